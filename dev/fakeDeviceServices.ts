@@ -1,0 +1,124 @@
+import { createSeededRandom } from '../src/playback/models/seededRandom';
+import { createEmitter, type Emitter } from '../src/services/emitter';
+import type {
+  AppLifecycle,
+  AudioSession,
+  FileStore,
+  HapticKind,
+  Haptics,
+  NetworkMonitor,
+  RandomSource,
+  SecretStore,
+  ShareSheet,
+  SystemLinks,
+} from '../src/services/services';
+
+type SharedItem =
+  | { kind: 'text'; content: string }
+  | { kind: 'file'; uri: string; content: string };
+
+/** Fakes of the small device services. Each records what the app asked of it. */
+export interface FakeDeviceServices {
+  audioSession: AudioSession & { isDucked: boolean };
+  files: FileStore & { contentsByUri: Map<string, string> };
+  haptics: Haptics & { triggeredKinds: HapticKind[] };
+  lifecycle: AppLifecycle & { setForeground(isForeground: boolean): void };
+  network: NetworkMonitor & { setOnline(isOnline: boolean): void };
+  random: RandomSource;
+  secretStore: SecretStore & { secretsByKey: Map<string, string> };
+  shareSheet: ShareSheet & { sharedItems: SharedItem[] };
+  systemLinks: SystemLinks & { openedLinks: ('appSettings' | 'musicApp')[] };
+  uncaughtErrors: Emitter<unknown>;
+}
+
+function createObservableFlag(): Emitter<boolean> & { getValue(): boolean } {
+  const emitter = createEmitter<boolean>();
+  let value = true;
+  return {
+    getValue: () => value,
+    subscribe: emitter.subscribe,
+    emit(nextValue) {
+      if (nextValue === value) return;
+      value = nextValue;
+      emitter.emit(value);
+    },
+  };
+}
+
+function createSeededRandomSource(seed: number): RandomSource {
+  const random = createSeededRandom(seed);
+  const createSeed = (): number => Math.floor(random() * 2 ** 32);
+  return {
+    createSeed,
+    createId: () => `${createSeed().toString(36)}-${createSeed().toString(36)}`,
+    getRandomBytes: byteCount =>
+      Uint8Array.from({ length: byteCount }, () => createSeed() % 256),
+  };
+}
+
+export function createFakeDeviceServices(seed: number): FakeDeviceServices {
+  const foreground = createObservableFlag();
+  const online = createObservableFlag();
+  const contentsByUri = new Map<string, string>();
+  const secretsByKey = new Map<string, string>();
+  const triggeredKinds: HapticKind[] = [];
+  const sharedItems: SharedItem[] = [];
+  const openedLinks: FakeDeviceServices['systemLinks']['openedLinks'] = [];
+  const audioSession = {
+    isDucked: false,
+    async setDucked(isDucked: boolean) {
+      audioSession.isDucked = isDucked;
+    },
+  };
+
+  return {
+    audioSession,
+    files: {
+      contentsByUri,
+      async writeTextFile(fileName, content) {
+        const uri = `file:///caches/${fileName}`;
+        contentsByUri.set(uri, content);
+        return uri;
+      },
+      deleteAllFiles: async () => contentsByUri.clear(),
+    },
+    haptics: {
+      triggeredKinds,
+      triggerHaptic: kind => void triggeredKinds.push(kind),
+    },
+    lifecycle: {
+      isForeground: foreground.getValue,
+      setForeground: foreground.emit,
+      subscribe: foreground.subscribe,
+    },
+    network: {
+      isOnline: online.getValue,
+      setOnline: online.emit,
+      subscribe: online.subscribe,
+    },
+    random: createSeededRandomSource(seed),
+    secretStore: {
+      secretsByKey,
+      getSecret: async key => secretsByKey.get(key) ?? null,
+      setSecret: async (key, value) => void secretsByKey.set(key, value),
+      deleteSecret: async key => void secretsByKey.delete(key),
+    },
+    shareSheet: {
+      sharedItems,
+      shareText: async content =>
+        void sharedItems.push({ kind: 'text', content }),
+      async shareJsonFile(uri) {
+        const content = contentsByUri.get(uri);
+        if (content === undefined)
+          throw new Error(`No file exists at uri "${uri}"`);
+        sharedItems.push({ kind: 'file', uri, content });
+      },
+    },
+    systemLinks: {
+      openedLinks,
+      openAppSettings: async () => void openedLinks.push('appSettings'),
+      openMusicApp: async () => void openedLinks.push('musicApp'),
+    },
+    uncaughtErrors: createEmitter(),
+  };
+}

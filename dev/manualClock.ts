@@ -1,0 +1,57 @@
+import type { Clock } from '../src/services/clock';
+
+const MICROTASK_TURN_COUNT = 500;
+
+export interface ManualClock extends Clock {
+  /** Runs each timer that falls due, in order, and the promises that it starts. */
+  advanceBy(durationMs: number): Promise<void>;
+  /** Moves the time without running a timer, as a suspension of the app does. */
+  jumpBy(durationMs: number): void;
+}
+
+interface Timer {
+  dueAtMs: number;
+  callback: () => void;
+}
+
+async function flushMicrotasks(): Promise<void> {
+  for (let turn = 0; turn < MICROTASK_TURN_COUNT; turn += 1) await undefined;
+}
+
+/** A clock for tests and benchmarks that moves only when it is told to. */
+export function createManualClock(startMs: number): ManualClock {
+  let nowMs = startMs;
+  const timers = new Set<Timer>();
+
+  const findDueTimer = (limitMs: number): Timer | undefined =>
+    [...timers]
+      .filter(timer => timer.dueAtMs <= limitMs)
+      .sort((first, second) => first.dueAtMs - second.dueAtMs)[0];
+
+  return {
+    getNowMs: () => nowMs,
+    setTimeout(callback, delayMs) {
+      const timer = { dueAtMs: nowMs + delayMs, callback };
+      timers.add(timer);
+      return () => void timers.delete(timer);
+    },
+    async advanceBy(durationMs) {
+      const targetMs = nowMs + durationMs;
+      await flushMicrotasks();
+      for (
+        let timer = findDueTimer(targetMs);
+        timer;
+        timer = findDueTimer(targetMs)
+      ) {
+        timers.delete(timer);
+        nowMs = Math.max(nowMs, timer.dueAtMs);
+        timer.callback();
+        await flushMicrotasks();
+      }
+      nowMs = targetMs;
+    },
+    jumpBy(durationMs) {
+      nowMs += durationMs;
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { Catalog } from '../catalog';
+import { createFakeDeviceServices } from '../fakeDeviceServices';
+import { createFakeMusicProvider } from '../fakeMusicProvider';
+import { createFakeWatchBridge } from '../fakeWatchBridge';
+import { createManualClock } from '../manualClock';
+import { createMemoryKeyValueStore } from '../memoryKeyValueStore';
+import { TEST_START_MS, testTracks } from './testData';
+
+export interface TestServiceOptions {
+  catalog?: Catalog;
+  seed?: number;
+}
+
+/** The services of an online phone with library access and a subscription. */
+export function createTestServices({
+  catalog = { tracks: testTracks, playlists: [] },
+  seed = 1,
+}: TestServiceOptions = {}) {
+  const clock = createManualClock(TEST_START_MS);
+  const device = createFakeDeviceServices(seed);
+  const music = createFakeMusicProvider({
+    catalog,
+    clock,
+    network: device.network,
+  });
+  music.configure({ authorizationStatus: 'authorized' });
+  return {
+    ...device,
+    appVersion: '1.0.0',
+    backupEndpoint: null,
+    clock,
+    keyValueStore: createMemoryKeyValueStore(),
+    music,
+    watchBridge: createFakeWatchBridge({ clock }),
+  };
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;

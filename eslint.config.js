@@ -1,0 +1,106 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const typescriptEslint = require('typescript-eslint');
+
+const testFiles = ['**/__tests__/**', 'dev/testing/**', 'e2e/**'];
+const toSourcePaths = names => names.map(name => `./src/${name}`);
+const featurePaths = toSourcePaths([
+  'backups',
+  'diagnostics',
+  'history',
+  'library',
+  'playback',
+  'sessions',
+  'settings',
+  'watch',
+]);
+const sharedPaths = toSourcePaths([
+  'components',
+  'constants',
+  'formatting',
+  'services',
+  'storage',
+]);
+
+module.exports = defineConfig([
+  { ignores: ['ios', 'dev/ios', 'dist', '**/.expo', '**/.build'] },
+  expoConfig,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: testFiles,
+    plugins: { typed: typescriptEslint.plugin },
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      'typed/explicit-module-boundary-types': 'error',
+      'typed/no-explicit-any': 'error',
+      'typed/no-floating-promises': 'error',
+      'typed/no-non-null-assertion': 'error',
+      'typed/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            {
+              target: ['./index.ts', './src', './modules', './server'],
+              from: ['./dev', './bench', './e2e'],
+              message: 'Production code must not import development code.',
+            },
+            {
+              target: [...featurePaths, ...sharedPaths],
+              from: './src/screens',
+              message: 'Only the navigator imports screens.',
+            },
+            {
+              target: sharedPaths,
+              from: featurePaths,
+              message: 'Shared code must not import a feature module.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: testFiles,
+    rules: {
+      'no-restricted-globals': ['error', '__DEV__', 'window', 'document'],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Platform', property: 'OS' },
+        ...['toSorted', 'toReversed', 'toSpliced', 'groupBy'].map(property => ({
+          property,
+          message: 'Hermes does not implement this method.',
+        })),
+      ],
+    },
+  },
+  {
+    files: ['src/*/models/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|expo|@react-|@expo/|zustand)',
+              message: 'Models are pure TypeScript.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: testFiles,
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: ['**/*.config.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);

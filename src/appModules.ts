@@ -1,0 +1,148 @@
+import { createBackups, type Backups } from './backups/backups';
+import { createToasts, type Toasts } from './components/toastStore';
+import { createDiagnostics, type Diagnostics } from './diagnostics/diagnostics';
+import type { ReportError } from './diagnostics/models/diagnosticEvent';
+import { createHistory, type History } from './history/history';
+import { createLibrary, type Library } from './library/library';
+import { createMusicAccess, type MusicAccess } from './library/musicAccess';
+import { createPlayback, type Playback } from './playback/playback';
+import { getErrorMessage } from './services/getErrorMessage';
+import type { Services } from './services/services';
+import { createSessions, type Sessions } from './sessions/sessions';
+import { createGenerationStorage } from './storage/generationStorage';
+import { createRecordStorage } from './storage/recordStorage';
+import {
+  createWatchController,
+  type WatchController,
+} from './watch/watchController';
+
+export interface AppModules {
+  services: Services;
+  backups: Backups;
+  diagnostics: Diagnostics;
+  history: History;
+  library: Library;
+  musicAccess: MusicAccess;
+  playback: Playback;
+  sessions: Sessions;
+  toasts: Toasts;
+  watch: WatchController;
+  reportError: ReportError;
+  /** Loads what the first screen needs. The rest continues in the background. */
+  start(): Promise<void>;
+  /** Removes every listener and timer, as the termination of the app would. */
+  stop(): void;
+  deleteAllData(): Promise<void>;
+}
+
+/** Wires the feature modules together. None of them has an effect before `start`. */
+export function createAppModules(services: Services): AppModules {
+  const userStorage = createGenerationStorage(
+    services.keyValueStore,
+    services.random,
+  );
+  // Data that belongs to this phone, and that a restore therefore leaves alone.
+  const libraryStorage = createRecordStorage(services.keyValueStore, 'library');
+  const deviceStorage = createRecordStorage(services.keyValueStore, 'device');
+
+  const toasts = createToasts();
+  const diagnostics = createDiagnostics({
+    services,
+    storage: userStorage,
+    toasts,
+  });
+  const { logEvent } = diagnostics;
+  const reportError: ReportError = (userMessage, error, kind = 'error') => {
+    toasts.showToast({ kind: 'error', text: userMessage });
+    logEvent(kind, userMessage, { error: getErrorMessage(error) });
+  };
+  const common = { services, logEvent, reportError };
+
+  const musicAccess = createMusicAccess({ ...common, storage: deviceStorage });
+  const library = createLibrary({
+    ...common,
+    storage: libraryStorage,
+    musicAccess,
+  });
+  const sessions = createSessions({ ...common, storage: userStorage, library });
+  const history = createHistory({ ...common, storage: userStorage });
+  const playback = createPlayback({
+    ...common,
+    storage: userStorage,
+    history,
+    library,
+    musicAccess,
+    sessions,
+  });
+  const watch = createWatchController({
+    ...common,
+    storage: deviceStorage,
+    playback,
+    sessions,
+  });
+  const backups = createBackups({
+    ...common,
+    storage: userStorage,
+    diagnostics,
+    history,
+    library,
+    playback,
+    sessions,
+    toasts,
+    reloadUserData,
+  });
+
+  async function reloadUserData(): Promise<void> {
+    await Promise.all([
+      diagnostics.load(),
+      sessions.load(),
+      history.load(),
+      backups.load(),
+    ]);
+  }
+
+  const listeningModules = [
+    diagnostics,
+    musicAccess,
+    library,
+    sessions,
+    playback,
+    watch,
+    backups,
+  ];
+
+  return {
+    services,
+    backups,
+    diagnostics,
+    history,
+    library,
+    musicAccess,
+    playback,
+    sessions,
+    toasts,
+    watch,
+    reportError,
+
+    async start() {
+      await Promise.all([musicAccess.load(), reloadUserData()]);
+      await playback.load();
+      listeningModules.forEach(listeningModule => listeningModule.start());
+    },
+
+    stop() {
+      listeningModules.forEach(listeningModule => listeningModule.stop());
+    },
+
+    async deleteAllData() {
+      await playback.discardRun();
+      await userStorage.replaceAllRecords(() => Promise.resolve());
+      await reloadUserData();
+      await Promise.all([
+        backups.deleteSecret(),
+        library.clearCache(),
+        services.files.deleteAllFiles(),
+      ]);
+    },
+  };
+}

@@ -1,0 +1,16 @@
+export const colors = {
+  background: '#000000',
+  card: '#1C1C1E',
+  control: '#3A3A3C',
+  separator: '#2C2C2E',
+  text: '#FFFFFF',
+  secondaryText: '#98989F',
+  secondaryTextOnTint: '#B4B4BA',
+  textOnAccent: '#000000',
+  accent: '#9DEC2C',
+  accentCard: '#141F05',
+  destructive: '#FF6259',
+  destructiveCard: '#3B0D0A',
+  warning: '#FF9F0A',
+  elapsedTime: '#FFD60A',
+} as const;

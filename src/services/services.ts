@@ -1,0 +1,93 @@
+import type { Clock } from './clock';
+import type { Unsubscribe } from './emitter';
+import type { MusicProvider } from './musicProvider';
+import type { WatchBridge } from './watchBridge';
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** The keychain. */
+export interface SecretStore {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}
+
+export interface RandomSource {
+  createId(): string;
+  /** An unsigned 32-bit integer. */
+  createSeed(): number;
+  getRandomBytes(byteCount: number): Uint8Array;
+}
+
+export interface AudioSession {
+  /** Lowers the music, where the system allows it, or restores its volume. */
+  setDucked(isDucked: boolean): Promise<void>;
+}
+
+export type HapticKind = 'selection' | 'impact' | 'success' | 'warning';
+
+export interface Haptics {
+  triggerHaptic(kind: HapticKind): void;
+}
+
+export interface NetworkMonitor {
+  isOnline(): boolean;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface AppLifecycle {
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface FileStore {
+  /** Writes to the caches directory and resolves to the file's URI. */
+  writeTextFile(fileName: string, content: string): Promise<string>;
+  /** Deletes every file that `writeTextFile` wrote. */
+  deleteAllFiles(): Promise<void>;
+}
+
+export interface ShareSheet {
+  shareText(text: string): Promise<void>;
+  shareJsonFile(fileUri: string): Promise<void>;
+}
+
+export interface SystemLinks {
+  openAppSettings(): Promise<void>;
+  openMusicApp(): Promise<void>;
+}
+
+export interface UncaughtErrorSource {
+  subscribe(listener: (error: unknown) => void): Unsubscribe;
+}
+
+export interface BackupEndpoint {
+  baseUrl: string;
+  fetch: typeof fetch;
+}
+
+/** Everything that the app needs from the device. The entry point supplies it. */
+export interface Services {
+  appVersion: string;
+  audioSession: AudioSession;
+  /** Null in a build that has no backup service configured. */
+  backupEndpoint: BackupEndpoint | null;
+  clock: Clock;
+  files: FileStore;
+  haptics: Haptics;
+  keyValueStore: KeyValueStore;
+  lifecycle: AppLifecycle;
+  music: MusicProvider;
+  network: NetworkMonitor;
+  random: RandomSource;
+  secretStore: SecretStore;
+  shareSheet: ShareSheet;
+  systemLinks: SystemLinks;
+  uncaughtErrors: UncaughtErrorSource;
+  watchBridge: WatchBridge;
+}

@@ -1,0 +1,19 @@
+const SLICE_BUDGET_MS = 8;
+
+/** A long computation that yields wherever it may be interrupted. */
+export type SlicedTask<Result> = Generator<void, Result, void>;
+
+/** Runs `task`, and returns to the event loop after each half frame of work. */
+export async function runInSlices<Result>(
+  task: SlicedTask<Result>,
+): Promise<Result> {
+  let sliceStartMs = performance.now();
+  for (;;) {
+    const step = task.next();
+    if (step.done) return step.value;
+    if (performance.now() - sliceStartMs >= SLICE_BUDGET_MS) {
+      await new Promise(resolve => setTimeout(resolve, 0));
+      sliceStartMs = performance.now();
+    }
+  }
+}
