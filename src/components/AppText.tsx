@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { colors, typography } from '../constants/theme';
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  /** Defaults to gray for `secondary` and `caption`, and to white otherwise. */
+  color?: string;
+  /** Digits of equal width, for timers. */
+  isTabular?: boolean;
+}
+
+/** Body text grows to 200%. Large text grows less, as in the system's apps. */
+export function getMaxFontScale(variant: keyof typeof typography): number {
+  return typography[variant].fontSize >= typography.title.fontSize ? 1.4 : 2;
+}
+
+export function AppText({
+  variant = 'body',
+  color = variant === 'secondary' || variant === 'caption'
+    ? colors.secondaryText
+    : colors.text,
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      style={[
+        typography[variant],
+        { color },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

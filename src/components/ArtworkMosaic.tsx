@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors } from '../constants/theme';
+import { Artwork, type ArtworkTrack } from './Artwork';
+import { Icon } from './Icon';
+
+const TILE_COUNT = 4;
+/** By cover count, the cover of each tile. A repeated cover lies on a diagonal. */
+const coverIndexesByCount = [[], [0], [0, 1, 1, 0], [0, 1, 2, 0], [0, 1, 2, 3]];
+
+interface ArtworkMosaicProps {
+  size: number;
+  /** Any number of tracks. The first four albums are shown. */
+  tracks: readonly ArtworkTrack[];
+  radius?: number;
+}
+
+function selectCovers(tracks: readonly ArtworkTrack[]): ArtworkTrack[] {
+  const coversByAlbum = new Map<string, ArtworkTrack>();
+  for (const track of tracks) {
+    if (coversByAlbum.size === TILE_COUNT) break;
+    const album = track.album || track.id;
+    if (!coversByAlbum.has(album)) coversByAlbum.set(album, track);
+  }
+  return [...coversByAlbum.values()];
+}
+
+export function ArtworkMosaic({
+  size,
+  tracks,
+  radius = Math.round(size * 0.26),
+}: ArtworkMosaicProps): ReactElement {
+  const covers = selectCovers(tracks);
+  const tiles = (coverIndexesByCount[covers.length] ?? []).flatMap(
+    coverIndex => covers[coverIndex] ?? [],
+  );
+  const tileSize = tiles.length === 1 ? size : size / 2;
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.mosaic,
+        { borderRadius: radius, height: size, width: size },
+      ]}
+    >
+      {tiles.length === 0 && (
+        <Icon
+          name="music-note"
+          size={size * 0.44}
+          color={colors.secondaryText}
+        />
+      )}
+      {tiles.map((track, index) => (
+        <View
+          key={index}
+          style={[
+            styles.tile,
+            { left: (index % 2) * tileSize, top: index < 2 ? 0 : tileSize },
+          ]}
+        >
+          <Artwork radius={0} size={tileSize} track={track} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mosaic: {
+    alignItems: 'center',
+    backgroundColor: colors.glass,
+    borderCurve: 'continuous',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  tile: { position: 'absolute' },
+});

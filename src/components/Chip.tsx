@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes } from '../constants/theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { PressableSurface } from './PressableSurface';
+
+interface ChipProps {
+  isSelected: boolean;
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  tint?: string;
+}
+
+export function Chip({
+  isSelected,
+  label,
+  onPress,
+  icon,
+  tint = colors.accent,
+}: ChipProps): ReactElement {
+  return (
+    <PressableSurface
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      pressedScale={0.95}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isSelected && { backgroundColor: tint }]}>
+        {icon && (
+          <Icon
+            name={icon}
+            size={17}
+            color={isSelected ? colors.textOnAccent : tint}
+          />
+        )}
+        <AppText
+          variant="callout"
+          color={isSelected ? colors.textOnAccent : colors.text}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      </View>
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  chip: {
+    alignItems: 'center',
+    backgroundColor: colors.card,
+    borderRadius: radii.full,
+    flexDirection: 'row',
+    gap: 6,
+    paddingHorizontal: 15,
+    paddingVertical: 9,
+  },
+  label: { fontWeight: '600' },
+});

@@ -1,0 +1,26 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons';
+import type { ReactElement } from 'react';
+
+import { colors } from '../constants/theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decorative: the surrounding control or text supplies the accessible label. */
+export function Icon({
+  name,
+  size = 24,
+  color = colors.text,
+}: IconProps): ReactElement {
+  return (
+    <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />
+  );
+}

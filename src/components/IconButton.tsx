@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { colors, radii, sizes } from '../constants/theme';
+import { getControlColors, type ControlVariant } from './controlColors';
+import { Icon, type IconName } from './Icon';
+import { PressableSurface, type PressHandler } from './PressableSurface';
+
+interface IconButtonProps {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  onPress: PressHandler;
+  iconSize?: number;
+  isDisabled?: boolean;
+  size?: number;
+  tint?: string;
+  variant?: ControlVariant;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  isDisabled = false,
+  size = sizes.iconButton,
+  iconSize = Math.round(size * 0.54),
+  tint,
+  variant = 'glass',
+}: IconButtonProps): ReactElement {
+  const { fill, content } = getControlColors(variant, isDisabled, tint);
+  return (
+    <PressableSurface
+      aria-label={label}
+      haptic="impact"
+      isDisabled={isDisabled}
+      onPress={onPress}
+      pressedScale={0.92}
+      style={[
+        styles.button,
+        variant === 'glass' && styles.glass,
+        { backgroundColor: fill, height: size, width: size },
+      ]}
+    >
+      <Icon name={icon} size={iconSize} color={content} />
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    borderRadius: radii.full,
+    justifyContent: 'center',
+  },
+  glass: { borderColor: colors.glassBorder, borderWidth: 1 },
+});

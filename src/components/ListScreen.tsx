@@ -1,0 +1,68 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../constants/theme';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+
+interface ListScreenProps<Item> extends ScreenFrameProps {
+  /** Scrolls above the first item, with the card gap between its elements. */
+  header?: ReactNode;
+  list: Omit<
+    FlashListProps<Item>,
+    'contentContainerStyle' | 'ListHeaderComponent' | 'onScroll'
+  >;
+  listRef?: Ref<FlashListRef<Item>>;
+}
+
+// With the default, an item inserted at the top would stay out of view.
+const fixedScrollOffset = { disabled: true };
+
+/** The `ItemSeparatorComponent` of a list of cards. */
+export function CardGap(): ReactElement {
+  return <View style={styles.cardGap} />;
+}
+
+/** A `Screen` whose content is a recycling list. Its items get the card inset. */
+export function ListScreen<Item>({
+  header,
+  list,
+  listRef,
+  ...frameProps
+}: ListScreenProps<Item>): ReactElement {
+  return (
+    <ScreenFrame
+      {...frameProps}
+      renderScrollView={({ scrollProps, contentInsets, titleElement }) => (
+        <FlashList
+          ref={listRef}
+          contentContainerStyle={contentInsets}
+          maintainVisibleContentPosition={fixedScrollOffset}
+          ListHeaderComponent={
+            titleElement || header ? (
+              <View style={styles.header}>
+                {titleElement}
+                {header}
+              </View>
+            ) : null
+          }
+          {...scrollProps}
+          {...list}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cardGap: { height: spacing.cardGap },
+  header: {
+    gap: spacing.cardGap,
+    paddingBottom: spacing.cardGap,
+    paddingTop: 4,
+  },
+});

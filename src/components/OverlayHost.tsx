@@ -1,0 +1,95 @@
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { durationsMs } from '../constants/theme';
+import { SheetView, type SheetContent } from './SheetView';
+
+interface SheetEntry {
+  id: string;
+  content: SheetContent;
+  /** False while the sheet slides out. */
+  isOpen: boolean;
+}
+
+interface Overlay {
+  /** Opens the sheet `id`, or replaces its content. */
+  showSheet(id: string, content: SheetContent): void;
+  hideSheet(id: string): void;
+}
+
+const OverlayContext = createContext<Overlay | null>(null);
+
+export function useOverlay(): Overlay {
+  const overlay = use(OverlayContext);
+  if (overlay === null) {
+    throw new Error('useOverlay must be called below OverlayHost');
+  }
+  return overlay;
+}
+
+/**
+ * Draws sheets above `children`, in the same view tree. iOS presents one native
+ * modal at a time, so a `Modal` could not lead to another or to the share sheet.
+ */
+export function OverlayHost({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const [entries, setEntries] = useState<SheetEntry[]>([]);
+  const overlay = useMemo<Overlay>(
+    () => ({
+      showSheet(id, content) {
+        const shown = { id, content, isOpen: true };
+        setEntries(current =>
+          current.some(entry => entry.id === id)
+            ? current.map(entry => (entry.id === id ? shown : entry))
+            : [...current, shown],
+        );
+      },
+      hideSheet: id =>
+        setEntries(current =>
+          current.some(entry => entry.id === id && entry.isOpen)
+            ? current.map(entry =>
+                entry.id === id ? { ...entry, isOpen: false } : entry,
+              )
+            : current,
+        ),
+    }),
+    [],
+  );
+
+  const topSheetId = entries.findLast(entry => entry.isOpen)?.id;
+  const closingCount = entries.filter(entry => !entry.isOpen).length;
+  useEffect(() => {
+    if (closingCount === 0) return;
+    const timerId = setTimeout(
+      () => setEntries(current => current.filter(entry => entry.isOpen)),
+      durationsMs.transition,
+    );
+    return () => clearTimeout(timerId);
+  }, [closingCount]);
+
+  return (
+    <OverlayContext value={overlay}>
+      <View style={styles.fill}>
+        <View aria-hidden={topSheetId !== undefined} style={styles.fill}>
+          {children}
+        </View>
+        {entries.map(({ id, content }) => (
+          <SheetView key={id} {...content} isOpen={id === topSheetId} />
+        ))}
+      </View>
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,170 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { applyOpacity, colors, spacing } from '../constants/theme';
+import { AppText } from './AppText';
+import { BackButton } from './BackButton';
+import { usePanelBottomInset } from './FloatingPanel';
+import { HeaderBar } from './HeaderBar';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+
+const COLLAPSE_OFFSET = 36;
+const transparentBackground = applyOpacity(colors.background, 0);
+
+export interface ScreenFrameProps {
+  /** Drawn behind the whole screen. */
+  background?: ReactNode;
+  /** Floats above the bottom edge, usually in a `FloatingPanel`. */
+  footer?: ReactNode;
+  /** Scrolls with the content, and then moves into the header bar. */
+  largeTitle?: string;
+  /** Drawn instead of the text of `largeTitle`, for an editable title. */
+  largeTitleContent?: ReactNode;
+  /** Defaults to a back button. Null leaves it out. */
+  leading?: ReactNode;
+  /** Stays below the header bar while the content scrolls. */
+  pinnedContent?: ReactNode;
+  /** The text in the header bar. */
+  title?: string;
+  trailing?: ReactNode;
+}
+
+interface ScrollLayout {
+  scrollProps: Pick<
+    ScrollViewProps,
+    | 'indicatorStyle'
+    | 'keyboardDismissMode'
+    | 'keyboardShouldPersistTaps'
+    | 'onScroll'
+    | 'scrollEventThrottle'
+  >;
+  contentInsets: { paddingBottom: number; paddingHorizontal: number };
+  titleElement: ReactNode;
+}
+
+/** The header, footer and keyboard handling of `Screen` and `ListScreen`. */
+export function ScreenFrame({
+  background,
+  footer,
+  largeTitle,
+  largeTitleContent,
+  leading = <BackButton />,
+  pinnedContent,
+  renderScrollView,
+  title,
+  trailing,
+}: ScreenFrameProps & {
+  renderScrollView: (layout: ScrollLayout) => ReactNode;
+}): ReactElement {
+  const insets = useSafeAreaInsets();
+  const panelBottomInset = usePanelBottomInset();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const hasHeaderBar = Boolean(leading ?? trailing ?? title ?? largeTitle);
+  // Above the keyboard the footer is docked, so it cannot cover the focused field.
+  const coveredHeight = isKeyboardVisible
+    ? 0
+    : Math.max(footerHeight, insets.bottom);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {background}
+      {hasHeaderBar ? (
+        <HeaderBar
+          leading={leading}
+          title={isCollapsed ? (largeTitle ?? title) : title}
+          trailing={trailing}
+        />
+      ) : (
+        <View style={{ height: insets.top }} />
+      )}
+      {pinnedContent && <View style={styles.pinned}>{pinnedContent}</View>}
+      <View style={styles.body}>
+        {renderScrollView({
+          scrollProps: {
+            indicatorStyle: 'white',
+            keyboardDismissMode: 'on-drag',
+            keyboardShouldPersistTaps: 'handled',
+            onScroll: ({ nativeEvent }) =>
+              setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
+            scrollEventThrottle: 16,
+          },
+          contentInsets: {
+            paddingBottom: coveredHeight + spacing.cardInset,
+            paddingHorizontal: spacing.cardInset,
+          },
+          titleElement: largeTitle !== undefined && (
+            <View style={styles.largeTitle}>
+              {largeTitleContent ?? (
+                <AppText role="heading" variant="largeTitle">
+                  {largeTitle}
+                </AppText>
+              )}
+            </View>
+          ),
+        })}
+        {isCollapsed && !background && (
+          <LinearGradient
+            colors={[colors.background, transparentBackground]}
+            style={styles.topFade}
+          />
+        )}
+        <View
+          onLayout={({ nativeEvent }) =>
+            setFooterHeight(nativeEvent.layout.height)
+          }
+          style={[
+            styles.footer,
+            !isKeyboardVisible && styles.floatingFooter,
+            { paddingBottom: isKeyboardVisible ? 6 : panelBottomInset },
+          ]}
+        >
+          <LinearGradient
+            colors={[transparentBackground, colors.background]}
+            locations={[0, 0.8]}
+            style={styles.bottomFade}
+          />
+          {footer}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { backgroundColor: colors.background, flex: 1 },
+  body: { flex: 1 },
+  pinned: {
+    gap: spacing.cardGap,
+    paddingBottom: 4,
+    paddingHorizontal: spacing.cardInset,
+    paddingTop: 4,
+  },
+  largeTitle: {
+    paddingBottom: 4,
+    paddingHorizontal: spacing.textInset - spacing.cardInset,
+  },
+  topFade: {
+    height: 16,
+    left: 0,
+    pointerEvents: 'none',
+    position: 'absolute',
+    right: 0,
+    top: 0,
+  },
+  bottomFade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  footer: {
+    gap: spacing.cardGap,
+    paddingHorizontal: spacing.cardInset,
+    pointerEvents: 'box-none',
+  },
+  floatingFooter: { bottom: 0, left: 0, position: 'absolute', right: 0 },
+});

@@ -1,0 +1,183 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { colors, durationsMs, radii, spacing } from '../constants/theme';
+import { AppText } from './AppText';
+import { FloatingPanel, usePanelBottomInset } from './FloatingPanel';
+
+const DISMISS_DISTANCE = 90;
+const DISMISS_VELOCITY = 800;
+const timing = {
+  duration: durationsMs.transition,
+  easing: Easing.out(Easing.cubic),
+};
+
+export interface SheetContent {
+  /** Called for a tap outside, a drag down and VoiceOver's escape gesture. */
+  onClose: () => void;
+  title: string;
+  children?: ReactNode;
+  /** Stays visible below the scrolling `children`, for buttons. */
+  footer?: ReactNode;
+  /** `children` is a list that scrolls by itself, so the sheet takes a fixed height. */
+  hasList?: boolean;
+  message?: string;
+}
+
+export function SheetView({
+  children,
+  footer,
+  hasList = false,
+  isOpen,
+  message,
+  onClose,
+  title,
+}: SheetContent & { isOpen: boolean }): ReactElement {
+  const frameHeight = useSafeAreaFrame().height;
+  const paddingTop = useSafeAreaInsets().top + spacing.cardInset;
+  const paddingBottom = usePanelBottomInset();
+  const openProgress = useSharedValue(0);
+  const dragOffset = useSharedValue(0);
+
+  useEffect(() => {
+    openProgress.set(withTiming(isOpen ? 1 : 0, timing));
+  }, [isOpen, openProgress]);
+
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: openProgress.get(),
+  }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: (1 - openProgress.get()) * frameHeight + dragOffset.get() },
+    ],
+  }));
+  const dragGesture = Gesture.Pan()
+    .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) {
+        scheduleOnRN(onClose);
+      }
+      dragOffset.set(withTiming(0, timing));
+    });
+
+  const messageElement = message !== undefined && (
+    <AppText
+      variant="callout"
+      color={colors.secondaryTextOnTint}
+      style={styles.text}
+    >
+      {message}
+    </AppText>
+  );
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-hidden={!isOpen}
+      aria-modal={isOpen}
+      accessibilityViewIsModal={isOpen}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
+      <Animated.View style={[styles.backdrop, backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={onClose}
+          style={styles.fill}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Animated.View
+          style={[styles.position, { paddingBottom, paddingTop }, slideStyle]}
+        >
+          <FloatingPanel
+            style={[styles.panel, hasList && { height: frameHeight * 0.72 }]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View style={styles.header}>
+                <View style={styles.handle} />
+                <AppText
+                  role="heading"
+                  variant="section"
+                  numberOfLines={4}
+                  style={styles.text}
+                >
+                  {title}
+                </AppText>
+              </View>
+            </GestureDetector>
+            {hasList ? (
+              <View style={styles.fill}>
+                {messageElement}
+                {children}
+              </View>
+            ) : (
+              <ScrollView
+                alwaysBounceVertical={false}
+                contentContainerStyle={styles.content}
+                indicatorStyle="white"
+                keyboardShouldPersistTaps="handled"
+              >
+                {messageElement}
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </FloatingPanel>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  container: { flex: 1, pointerEvents: 'box-none' },
+  position: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.cardInset,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    borderRadius: radii.controlPanel,
+    flexShrink: 1,
+    gap: 0,
+    overflow: 'hidden',
+    padding: 16,
+    paddingTop: 0,
+  },
+  header: { gap: 16, paddingBottom: 8, paddingTop: 8 },
+  handle: {
+    alignSelf: 'center',
+    backgroundColor: colors.disabledText,
+    borderRadius: radii.full,
+    height: 5,
+    width: 36,
+  },
+  text: { paddingHorizontal: 12, textAlign: 'center' },
+  content: { gap: 16 },
+  footer: { gap: 8, paddingTop: 20 },
+});

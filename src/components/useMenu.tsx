@@ -1,0 +1,105 @@
+import { useCallback, useEffect, useId, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { colors, radii } from '../constants/theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { useOverlay } from './OverlayHost';
+import { PressableSurface } from './PressableSurface';
+
+export interface MenuItem {
+  icon: IconName;
+  label: string;
+  onPress: () => unknown;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+type ShowMenu = (menu: { title: string; items: MenuItem[] }) => void;
+
+function MenuRow({
+  icon,
+  label,
+  onPress,
+  isDestructive = false,
+  isDisabled = false,
+}: MenuItem): ReactElement {
+  const enabledColor = isDestructive ? colors.destructive : colors.text;
+  const color = isDisabled ? colors.disabledText : enabledColor;
+  return (
+    <PressableSurface
+      aria-label={label}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon name={icon} size={22} color={color} />
+      <AppText color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </PressableSurface>
+  );
+}
+
+/** Shows actions in a sheet, which closes before the chosen action runs. */
+export function useMenu(): ShowMenu {
+  const id = useId();
+  const { showSheet, hideSheet } = useOverlay();
+
+  useEffect(() => () => hideSheet(id), [hideSheet, id]);
+
+  return useCallback(
+    ({ title, items }) => {
+      let isOpen = true;
+      const closeMenu = (): void => {
+        isOpen = false;
+        hideSheet(id);
+      };
+      const selectItem = (item: MenuItem): void => {
+        if (!isOpen) return;
+        closeMenu();
+        item.onPress();
+      };
+      Keyboard.dismiss();
+      showSheet(id, {
+        title,
+        onClose: closeMenu,
+        children: (
+          <View style={styles.group}>
+            {items.map(item => (
+              <MenuRow
+                key={item.label}
+                {...item}
+                onPress={() => selectItem(item)}
+              />
+            ))}
+          </View>
+        ),
+        footer: (
+          <Button label="Cancel" onPress={closeMenu} variant="secondary" />
+        ),
+      });
+    },
+    [hideSheet, id, showSheet],
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    borderRadius: radii.card,
+    gap: 1,
+    marginTop: 8,
+    overflow: 'hidden',
+  },
+  row: {
+    alignItems: 'center',
+    backgroundColor: colors.separator,
+    flexDirection: 'row',
+    gap: 14,
+    minHeight: 56,
+    paddingHorizontal: 18,
+    paddingVertical: 8,
+  },
+  label: { flex: 1 },
+});
