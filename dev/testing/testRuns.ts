@@ -1,0 +1,81 @@
+import type {
+  PlayEvent,
+  RunBlock,
+  RunRecord,
+} from '../../src/history/models/runRecord';
+import { createTestTrack, TEST_START_MS } from './testData';
+
+/** A track id stands for that test track, played in full. */
+type TestPlay = string | (Partial<PlayEvent> & Pick<PlayEvent, 'track'>);
+
+export interface TestRunBlock extends Partial<RunBlock> {
+  plays: TestPlay[];
+}
+
+/**
+ * An ended run that reached every block. Blocks default to Manual and to the
+ * names `Block 1`, `Block 2` and so on.
+ *
+ * @example createTestRun([{ plays: ['A', 'B'] }, { plays: ['C'] }], { id: 'run-2' })
+ */
+export function createTestRun(
+  blocks: TestRunBlock[] = [{ plays: ['A'] }],
+  overrides: Partial<RunRecord> = {},
+): RunRecord {
+  const { id = 'run', startedAt = TEST_START_MS } = overrides;
+  const playEvents: PlayEvent[] = [];
+  let endedAt = startedAt;
+  blocks.forEach(({ plays }, blockIndex) => {
+    for (const play of plays) {
+      const fields =
+        typeof play === 'string' ? { track: createTestTrack(play) } : play;
+      const event = {
+        blockIndex,
+        startedAt: endedAt,
+        playedSec: fields.track.durationSec,
+        skipped: false,
+        unavailable: false,
+        estimated: false,
+        ...fields,
+      };
+      playEvents.push(event);
+      endedAt += event.playedSec * 1000;
+    }
+  });
+  return {
+    id,
+    sessionId: 'session',
+    sessionName: 'Tuesday Tempo',
+    startedAt,
+    endedAt,
+    state: 'ended',
+    failureReason: null,
+    currentBlockIndex: blocks.length - 1,
+    replayOfRunId: null,
+    blocks: blocks.map(({ plays: _plays, ...block }, blockIndex) => ({
+      id: `${id}-block-${blockIndex + 1}`,
+      name: `Block ${blockIndex + 1}`,
+      endRule: 'manual',
+      endValue: null,
+      ...block,
+    })),
+    playEvents,
+    ...overrides,
+  };
+}
+
+export function createSkippedPlay(
+  trackId: string,
+  playedSec: number,
+): TestPlay {
+  return { track: createTestTrack(trackId), playedSec, skipped: true };
+}
+
+export function createUnavailablePlay(trackId: string): TestPlay {
+  return {
+    track: createTestTrack(trackId),
+    playedSec: 0,
+    skipped: true,
+    unavailable: true,
+  };
+}

@@ -1,0 +1,263 @@
+import fc from 'fast-check';
+
+import {
+  createTestServices,
+  type TestServices,
+} from '../../../dev/testing/testServices';
+import { createTestRun } from '../../../dev/testing/testRuns';
+import { createRecordStorage } from '../../storage/recordStorage';
+import { createHistory, type History } from '../history';
+import { writeAllRuns } from '../repositories/runRepository';
+
+const isIndexKey = (key: string) => key.includes('/runIndex/');
+const isRunKey = (key: string) => key.includes('/runs/');
+
+const createRun = (runNumber: number) =>
+  createTestRun(undefined, { id: `run-${runNumber}`, startedAt: runNumber });
+
+const getEntryIds = (history: History) =>
+  history.store.getState().entries.map(entry => entry.id);
+
+async function createServicesWithRuns(runCount: number) {
+  const services = createTestServices();
+  await writeAllRuns(
+    createRecordStorage(services.keyValueStore, 'test'),
+    Array.from({ length: runCount }, (_, index) => createRun(index + 1)),
+  );
+  return services;
+}
+
+function createTestHistory(services: TestServices) {
+  const reportError = jest.fn();
+  const logEvent = jest.fn();
+  const storage = createRecordStorage(services.keyValueStore, 'test');
+  const history = createHistory({ services, storage, logEvent, reportError });
+  return { ...history, reportError, logEvent };
+}
+
+async function launchHistory(services: TestServices) {
+  const history = createTestHistory(services);
+  await history.load();
+  await history.waitForIndex();
+  return history;
+}
+
+describe('saving', () => {
+  it('offers a run before its write completes', async () => {
+    const history = await launchHistory(createTestServices());
+
+    void history.saveRun(createRun(1));
+
+    expect(getEntryIds(history)).toEqual(['run-1']);
+    expect(await history.getRun('run-1')).toEqual(createRun(1));
+  });
+
+  it('keeps one entry for a run that is saved twice', async () => {
+    const services = createTestServices();
+    const history = await launchHistory(services);
+
+    await history.saveRun(createRun(1));
+    await history.saveRun({ ...createRun(1), sessionName: 'Leg Day' });
+    await history.waitForIndex();
+
+    expect((await launchHistory(services)).store.getState().entries).toEqual([
+      expect.objectContaining({ id: 'run-1', sessionName: 'Leg Day' }),
+    ]);
+  });
+
+  it('writes only the record and one index chunk', async () => {
+    const services = await createServicesWithRuns(120);
+    const history = await launchHistory(services);
+    const setItem = jest.spyOn(services.keyValueStore, 'setItem');
+
+    await history.saveRun(createRun(121));
+    await history.waitForIndex();
+
+    expect(setItem.mock.calls.map(([key]) => key)).toEqual([
+      'test/runs/run-121',
+      'test/runIndex/2',
+    ]);
+  });
+
+  it('keeps a run that is saved while the index loads', async () => {
+    const history = createTestHistory(await createServicesWithRuns(2));
+
+    await history.load();
+    await history.saveRun(createRun(3));
+    await history.waitForIndex();
+
+    expect(getEntryIds(history)).toEqual(['run-3', 'run-2', 'run-1']);
+  });
+
+  it('reports a failed write and keeps the run in memory', async () => {
+    const services = createTestServices();
+    const history = await launchHistory(services);
+    services.keyValueStore.failWrites(isRunKey);
+
+    expect(await history.saveRun(createRun(1))).toBe(false);
+
+    expect(history.reportError).toHaveBeenCalledTimes(1);
+    expect(await history.readAllRuns()).toEqual([createRun(1)]);
+  });
+});
+
+describe('deleting', () => {
+  it('removes the record and the entry', async () => {
+    const services = await createServicesWithRuns(1);
+    const history = await launchHistory(services);
+
+    await history.deleteRun('run-1');
+    await history.waitForIndex();
+
+    expect(getEntryIds(history)).toEqual([]);
+    expect(services.keyValueStore.items.size).toBe(0);
+  });
+
+  it('reports a failed removal and keeps the entry', async () => {
+    const services = await createServicesWithRuns(1);
+    const history = await launchHistory(services);
+    services.keyValueStore.failWrites(isRunKey);
+
+    expect(await history.deleteRun('run-1')).toBe(false);
+
+    expect(history.reportError).toHaveBeenCalledTimes(1);
+    expect(getEntryIds(history)).toEqual(['run-1']);
+  });
+});
+
+describe('loading', () => {
+  it('resolves before storage answers', async () => {
+    const services = await createServicesWithRuns(1);
+    services.keyValueStore.getAllKeys = () => new Promise(() => {});
+    const history = createTestHistory(services);
+
+    await history.load();
+
+    expect(history.store.getState().status).toBe('loading');
+  });
+
+  it('lists the runs without reading their records', async () => {
+    const services = await createServicesWithRuns(120);
+    const getItem = jest.spyOn(services.keyValueStore, 'getItem');
+
+    const history = await launchHistory(services);
+
+    expect(getEntryIds(history)).toHaveLength(120);
+    expect(getItem.mock.calls.filter(([key]) => isRunKey(key))).toEqual([]);
+  });
+
+  it.each([
+    [
+      'missing',
+      (items: Map<string, string>) => items.delete('test/runIndex/0'),
+    ],
+    [
+      'invalid',
+      (items: Map<string, string>) => items.set('test/runIndex/0', '{'),
+    ],
+  ])('rebuilds and stores an index chunk that is %s', async (_, damage) => {
+    const services = await createServicesWithRuns(60);
+    const expectedIds = getEntryIds(await launchHistory(services));
+    damage(services.keyValueStore.items);
+
+    await launchHistory(services);
+    services.keyValueStore.failReads(isRunKey);
+
+    expect(getEntryIds(await launchHistory(services))).toEqual(expectedIds);
+  });
+
+  it('writes no old entry after the data is replaced', async () => {
+    const services = await createServicesWithRuns(2);
+    const history = await launchHistory(services);
+    const saving = history.saveRun(createRun(3));
+    await Promise.resolve();
+
+    services.keyValueStore.items.clear();
+    await history.load();
+    await saving;
+    await history.waitForIndex();
+
+    expect(getEntryIds(history)).toEqual([]);
+    expect([...services.keyValueStore.items.keys()]).toEqual([]);
+  });
+
+  it('lists the stored runs after any sequence of changes and failed writes', async () => {
+    const operations = fc.array(
+      fc.record({
+        action: fc.constantFrom('save', 'delete', 'relaunch'),
+        runNumber: fc.integer({ min: 46, max: 55 }),
+        shouldFail: fc.constantFrom(isIndexKey, isRunKey, () => false),
+      }),
+      { maxLength: 20 },
+    );
+    await fc.assert(
+      fc.asyncProperty(operations, async steps => {
+        const services = await createServicesWithRuns(49);
+        let history = await launchHistory(services);
+        for (const { action, runNumber, shouldFail } of steps) {
+          services.keyValueStore.failWrites(shouldFail);
+          if (action === 'save') await history.saveRun(createRun(runNumber));
+          if (action === 'delete') await history.deleteRun(`run-${runNumber}`);
+          if (action === 'relaunch') history = await launchHistory(services);
+          await history.waitForIndex();
+        }
+
+        history = await launchHistory(services);
+
+        const storedIds = (await history.readAllRuns()).map(run => run.id);
+        expect(getEntryIds(history)).toEqual(storedIds.reverse());
+      }),
+      { seed: 5, numRuns: 50 },
+    );
+  });
+});
+
+describe('unreadable data', () => {
+  async function createServicesWithInvalidRun() {
+    const services = await createServicesWithRuns(3);
+    services.keyValueStore.items.set('test/runs/run-2', '{');
+    services.keyValueStore.items.delete('test/runIndex/0');
+    return services;
+  }
+
+  it('D1: reports an invalid run and lists the others', async () => {
+    const history = await launchHistory(await createServicesWithInvalidRun());
+
+    expect(getEntryIds(history)).toEqual(['run-3', 'run-1']);
+    expect(history.store.getState().unreadableRunIds).toEqual(['run-2']);
+    expect(history.reportError).toHaveBeenCalledTimes(1);
+  });
+
+  it('D1: leaves an invalid run in storage unchanged', async () => {
+    const services = await createServicesWithInvalidRun();
+    const history = await launchHistory(services);
+
+    await history.saveRun(createRun(4));
+    await history.waitForIndex();
+
+    expect(services.keyValueStore.items.get('test/runs/run-2')).toBe('{');
+  });
+
+  it('D1: rejects readAllRuns instead of omitting an invalid run', async () => {
+    const history = await launchHistory(await createServicesWithInvalidRun());
+
+    await expect(history.readAllRuns()).rejects.toThrow('runs/run-2');
+  });
+
+  it('D1: does not overwrite an index that could not be listed', async () => {
+    const services = await createServicesWithRuns(2);
+    const storedChunk = services.keyValueStore.items.get('test/runIndex/0');
+    jest
+      .spyOn(services.keyValueStore, 'getAllKeys')
+      .mockRejectedValueOnce(new Error('getAllKeys failed'));
+    const history = await launchHistory(services);
+
+    await history.saveRun(createRun(3));
+    await history.waitForIndex();
+
+    expect(history.store.getState().status).toBe('failed');
+    expect(services.keyValueStore.items.get('test/runIndex/0')).toBe(
+      storedChunk,
+    );
+  });
+});

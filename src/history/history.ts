@@ -1,0 +1,205 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ModuleDependencies } from '../moduleDependencies';
+import { getErrorMessage } from '../services/getErrorMessage';
+import { createTaskQueue } from '../services/taskQueue';
+import { createRevocableStorage } from '../storage/revocableStorage';
+import {
+  createHistoryEntry,
+  insertEntry,
+  type HistoryEntry,
+} from './models/historyEntry';
+import type { RunRecord } from './models/runRecord';
+import type { RunIndex } from './repositories/runIndexRepository';
+import {
+  listRunIds,
+  openRepairedIndex,
+  readRun,
+  removeRun,
+  writeRun,
+} from './repositories/runRepository';
+
+export interface HistoryState {
+  status: 'loading' | 'loaded' | 'failed';
+  /** Newest first. Until `status` is `loaded`, only the runs saved since `load`. */
+  entries: HistoryEntry[];
+  /** Runs that have no entry because their record cannot be read. */
+  unreadableRunIds: string[];
+}
+
+export interface History {
+  store: StoreApi<HistoryState>;
+  /** Discards the state and starts reading the index, without waiting for it. */
+  load(): Promise<void>;
+  /** Resolves once the index is read and every change so far is written. */
+  waitForIndex(): Promise<void>;
+  /** Reads the index again after a failure, and keeps the unsaved runs. */
+  retryLoad(): void;
+  /**
+   * Idempotent by id. `getRun` and the store have the run at once. Resolves to
+   * false, after reporting the error, if the record could not be written.
+   */
+  saveRun(run: RunRecord): Promise<boolean>;
+  /** Resolves to null for an unknown id. Rejects if the record is unreadable. */
+  getRun(runId: string): Promise<RunRecord | null>;
+  /** Resolves to false, after reporting the error, if the run was not deleted. */
+  deleteRun(runId: string): Promise<boolean>;
+  /** Oldest first. Rejects if any record is unreadable. */
+  readAllRuns(): Promise<RunRecord[]>;
+}
+
+const initialState: HistoryState = {
+  status: 'loading',
+  entries: [],
+  unreadableRunIds: [],
+};
+
+export function createHistory({
+  storage,
+  logEvent,
+  reportError,
+}: ModuleDependencies): History {
+  const store = createStore(() => initialState);
+  /** Runs whose write is in progress or has failed. */
+  const unsavedRuns = new Map<string, RunRecord>();
+  const enqueueIndexTask = createTaskQueue();
+  let currentStorage = createRevocableStorage(storage);
+  let index: RunIndex | null = null;
+
+  // The next load repairs the index from the records, so users are not told.
+  const logIndexError = (error: unknown): void =>
+    logEvent('error', 'The History index needs repair', {
+      error: getErrorMessage(error),
+    });
+
+  /** Queues `task`, and drops it if a later `load` replaces the data first. */
+  function enqueueUnlessReplaced(task: () => Promise<void>): Promise<void> {
+    const taskStorage = currentStorage;
+    return enqueueIndexTask(async () => {
+      if (!taskStorage.isRevoked()) await task();
+    });
+  }
+
+  function publishIndex(
+    entries: HistoryEntry[],
+    unreadableRunIds: string[],
+  ): void {
+    // Reversal first puts the later insertion on top when two runs tie.
+    const sortedEntries = entries
+      .reverse()
+      .sort((first, second) => second.startedAt - first.startedAt);
+    store.setState(state => ({
+      status: 'loaded',
+      entries: state.entries.reduceRight(insertEntry, sortedEntries),
+      unreadableRunIds,
+    }));
+  }
+
+  async function loadIndex(): Promise<void> {
+    const indexStorage = currentStorage;
+    try {
+      const repaired = await openRepairedIndex(indexStorage, logIndexError);
+      if (indexStorage.isRevoked()) return;
+      const { errorsByRunId } = repaired;
+      index = repaired.index;
+      publishIndex(index.getEntries(), [...errorsByRunId.keys()]);
+      if (errorsByRunId.size === 0) {
+        await index.saveChanges().catch(logIndexError);
+      } else {
+        const [firstError] = errorsByRunId.values();
+        reportError('Some of your past runs couldn’t be read.', firstError);
+      }
+    } catch (error) {
+      if (indexStorage.isRevoked()) return;
+      store.setState({ status: 'failed' });
+      reportError('Your history couldn’t be loaded.', error);
+    }
+  }
+
+  function updateIndex(change: (index: RunIndex) => void): void {
+    void enqueueUnlessReplaced(async () => {
+      if (index === null) return;
+      change(index);
+      await index.saveChanges().catch(logIndexError);
+    });
+  }
+
+  const waitForIndex = (): Promise<void> =>
+    enqueueIndexTask(() => Promise.resolve());
+
+  const getRun = async (runId: string): Promise<RunRecord | null> =>
+    unsavedRuns.get(runId) ?? readRun(storage, runId);
+
+  return {
+    store,
+    waitForIndex,
+    getRun,
+
+    async load() {
+      currentStorage.revoke();
+      currentStorage = createRevocableStorage(storage);
+      index = null;
+      unsavedRuns.clear();
+      store.setState(initialState);
+      void enqueueUnlessReplaced(loadIndex);
+    },
+
+    retryLoad() {
+      store.setState({
+        ...initialState,
+        entries: [...unsavedRuns.values()]
+          .map(createHistoryEntry)
+          .reduce(insertEntry, []),
+      });
+      void enqueueUnlessReplaced(loadIndex);
+    },
+
+    async saveRun(run) {
+      const entry = createHistoryEntry(run);
+      unsavedRuns.set(run.id, run);
+      store.setState(state => ({ entries: insertEntry(state.entries, entry) }));
+      try {
+        await writeRun(storage, run);
+      } catch (error) {
+        reportError('This run couldn’t be saved to your history.', error);
+        return false;
+      }
+      if (unsavedRuns.get(run.id) === run) {
+        unsavedRuns.delete(run.id);
+        updateIndex(runIndex => runIndex.putEntry(entry));
+      }
+      return true;
+    },
+
+    async deleteRun(runId) {
+      // An index that is still loading would bring the entry back.
+      await waitForIndex();
+      try {
+        await removeRun(storage, runId);
+      } catch (error) {
+        reportError('The run couldn’t be deleted. Try again.', error);
+        return false;
+      }
+      unsavedRuns.delete(runId);
+      store.setState(state => ({
+        entries: state.entries.filter(entry => entry.id !== runId),
+        unreadableRunIds: state.unreadableRunIds.filter(id => id !== runId),
+      }));
+      updateIndex(runIndex => runIndex.removeEntry(runId));
+      return true;
+    },
+
+    async readAllRuns() {
+      const runIds = new Set([
+        ...unsavedRuns.keys(),
+        ...(await listRunIds(storage)),
+      ]);
+      const runs: RunRecord[] = [];
+      for (const runId of runIds) {
+        const run = await getRun(runId);
+        if (run) runs.push(run);
+      }
+      return runs.sort((first, second) => first.startedAt - second.startedAt);
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { trackSchema } from '../../library/models/track';
+import { endRuleSchema } from '../../sessions/models/session';
+import type { RunRecord } from './runRecord';
+import { summarizeRun } from './runSummary';
+
+const MAX_COVER_COUNT = 4;
+
+/** What the History list shows of a run, so that it needs no PlayEvents. */
+export const historyEntrySchema = z.object({
+  id: z.string(),
+  sessionName: z.string(),
+  startedAt: z.number(),
+  durationSec: z.number(),
+  isReplay: z.boolean(),
+  isFailed: z.boolean(),
+  segments: z.array(
+    z.object({ endRule: endRuleSchema, durationSec: z.number() }),
+  ),
+  coverTracks: z.array(trackSchema.pick({ id: true, album: true })),
+});
+
+export type HistoryEntry = z.infer<typeof historyEntrySchema>;
+
+function selectCoverTracks(run: RunRecord): HistoryEntry['coverTracks'] {
+  const trackIdsByAlbum = new Map<string, string>();
+  for (const { track } of run.playEvents) {
+    if (trackIdsByAlbum.size === MAX_COVER_COUNT) break;
+    if (!trackIdsByAlbum.has(track.album)) {
+      trackIdsByAlbum.set(track.album, track.id);
+    }
+  }
+  return [...trackIdsByAlbum].map(([album, id]) => ({ id, album }));
+}
+
+export function createHistoryEntry(run: RunRecord): HistoryEntry {
+  const { durationSec, blocks } = summarizeRun(run);
+  return {
+    id: run.id,
+    sessionName: run.sessionName,
+    startedAt: run.startedAt,
+    durationSec,
+    isReplay: run.replayOfRunId !== null,
+    isFailed: run.state === 'failed',
+    segments: blocks
+      .filter(block => block.durationSec > 0)
+      .map(block => ({
+        endRule: block.endRule,
+        durationSec: block.durationSec,
+      })),
+    coverTracks: selectCoverTracks(run),
+  };
+}
+
+/** Adds `entry` to a newest-first list, replacing any entry with the same id. */
+export function insertEntry(
+  entries: readonly HistoryEntry[],
+  entry: HistoryEntry,
+): HistoryEntry[] {
+  const result = entries.filter(other => other.id !== entry.id);
+  const index = result.findIndex(other => other.startedAt <= entry.startedAt);
+  result.splice(index === -1 ? result.length : index, 0, entry);
+  return result;
+}

@@ -1,0 +1,31 @@
+import type { RecordStorage } from './recordStorage';
+
+export interface RevocableStorage extends RecordStorage {
+  isRevoked(): boolean;
+  /** Discards every later write and removal. */
+  revoke(): void;
+}
+
+/**
+ * Wraps `storage` for background work that a restore or a deletion can make
+ * obsolete, so that the work cannot write old data over the new records.
+ */
+export function createRevocableStorage(
+  storage: RecordStorage,
+): RevocableStorage {
+  let isRevoked = false;
+  return {
+    readRecord: storage.readRecord,
+    listKeys: storage.listKeys,
+    async writeRecord(key, data) {
+      if (!isRevoked) await storage.writeRecord(key, data);
+    },
+    async removeRecords(keys) {
+      if (!isRevoked) await storage.removeRecords(keys);
+    },
+    isRevoked: () => isRevoked,
+    revoke() {
+      isRevoked = true;
+    },
+  };
+}
