@@ -1,0 +1,77 @@
+import type { LibraryLookup } from '../../library/models/track';
+import type { Track } from '../../services/musicProvider';
+import type { Block } from './session';
+
+const COVER_COUNT = 4;
+const NO_TRACK_IDS: readonly string[] = [];
+
+export type CoverTrack = Pick<Track, 'id' | 'album'>;
+
+export interface TrackTotals {
+  trackCount: number;
+  durationSec: number;
+  coverTracks: CoverTrack[];
+}
+
+type TotalsCache = WeakMap<
+  LibraryLookup,
+  WeakMap<readonly string[], TrackTotals>
+>;
+
+// A pool drops duplicates, so one id list has different totals in a pool.
+const poolTotalsCache: TotalsCache = new WeakMap();
+const listTotalsCache: TotalsCache = new WeakMap();
+
+function getTrackIds(block: Block, lookup: LibraryLookup): readonly string[] {
+  if (block.type !== 'playlist') return block.trackIds;
+  if (block.playlistId === null) return NO_TRACK_IDS;
+  return lookup.getPlaylist(block.playlistId)?.trackIds ?? NO_TRACK_IDS;
+}
+
+/** The block's tracks in order, without ids that `lookup` cannot resolve. */
+export function getBlockTracks(block: Block, lookup: LibraryLookup): Track[] {
+  const tracks = getTrackIds(block, lookup)
+    .map(trackId => lookup.getTrack(trackId))
+    .filter(track => track !== undefined);
+  if (block.type !== 'pool') return tracks;
+  return [...new Map(tracks.map(track => [track.id, track])).values()];
+}
+
+/** The first track of each of the first four albums. */
+export function selectCoverTracks(tracks: readonly CoverTrack[]): CoverTrack[] {
+  const coverTracks: CoverTrack[] = [];
+  for (const { id, album } of tracks) {
+    if (coverTracks.length === COVER_COUNT) break;
+    if (coverTracks.every(cover => cover.album !== album)) {
+      coverTracks.push({ id, album });
+    }
+  }
+  return coverTracks;
+}
+
+/**
+ * Memoized by the identity of `lookup` and of the block's id list, so an edit
+ * resolves only the tracks of a list that it replaced.
+ */
+export function getTrackTotals(
+  block: Block,
+  lookup: LibraryLookup,
+): TrackTotals {
+  const cache = block.type === 'pool' ? poolTotalsCache : listTotalsCache;
+  const totalsByTrackIds =
+    cache.get(lookup) ?? new WeakMap<readonly string[], TrackTotals>();
+  cache.set(lookup, totalsByTrackIds);
+
+  const trackIds = getTrackIds(block, lookup);
+  const cachedTotals = totalsByTrackIds.get(trackIds);
+  if (cachedTotals) return cachedTotals;
+
+  const tracks = getBlockTracks(block, lookup);
+  const totals = {
+    trackCount: tracks.length,
+    durationSec: tracks.reduce((sum, track) => sum + track.durationSec, 0),
+    coverTracks: selectCoverTracks(tracks),
+  };
+  totalsByTrackIds.set(trackIds, totals);
+  return totals;
+}

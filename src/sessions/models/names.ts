@@ -1,0 +1,54 @@
+import { MAX_NAME_LENGTH } from './limits';
+
+const COPY_SUFFIX_PATTERN = / copy( \d+)?$/;
+
+/** Trims `text` and collapses its whitespace, such as pasted line breaks. */
+export function normalizeName(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+/** Returns the reason, in the user's words, why `text` cannot be a name. */
+export function validateName(text: string): string | null {
+  const codePointCount = [...normalizeName(text)].length;
+  if (codePointCount === 0) return 'Enter a name';
+  return codePointCount > MAX_NAME_LENGTH
+    ? `Use ${MAX_NAME_LENGTH} characters or fewer (now ${codePointCount})`
+    : null;
+}
+
+function findUnusedName(
+  existingNames: readonly string[],
+  formatName: (number: number) => string,
+  firstNumber = 1,
+): string {
+  let number = firstNumber;
+  while (existingNames.includes(formatName(number))) number += 1;
+  return formatName(number);
+}
+
+export function createSessionName(existingNames: readonly string[]): string {
+  return findUnusedName(existingNames, number =>
+    number === 1 ? 'New Session' : `New Session ${number}`,
+  );
+}
+
+export function createBlockName(existingNames: readonly string[]): string {
+  return findUnusedName(
+    existingNames,
+    number => `Block ${number}`,
+    existingNames.length + 1,
+  );
+}
+
+/** `<name> copy`, then `<name> copy 2`. Shortens `name` to keep the suffix. */
+export function createCopyName(
+  name: string,
+  existingNames: readonly string[],
+): string {
+  const codePoints = [...name.replace(COPY_SUFFIX_PATTERN, '')];
+  return findUnusedName(existingNames, number => {
+    const suffix = number === 1 ? ' copy' : ` copy ${number}`;
+    const stem = codePoints.slice(0, MAX_NAME_LENGTH - suffix.length).join('');
+    return stem.trimEnd() + suffix;
+  });
+}

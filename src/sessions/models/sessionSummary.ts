@@ -1,0 +1,74 @@
+import { z } from 'zod';
+
+import { getBlockStatus, type LibrarySnapshot } from './blockStatus';
+import { getTrackTotals, selectCoverTracks } from './blockTracks';
+import { estimateBlock, estimateSchema, estimateSession } from './estimate';
+import { endRuleSchema, sessionSchema, type Session } from './session';
+import { hasValidBlockCount } from './validation';
+
+/** What a list shows of a session, so that the list needs no record and no library. */
+export const sessionSummarySchema = sessionSchema
+  .pick({ id: true, name: true, createdAt: true, lastRunAt: true })
+  .extend({
+    blockCount: z.number(),
+    invalidBlockCount: z.number(),
+    isValid: z.boolean(),
+    estimate: estimateSchema,
+    /** `estimate` lacks the blocks whose tracks have not loaded yet. */
+    isEstimatePending: z.boolean(),
+    segments: z.array(
+      z.object({ endRule: endRuleSchema, durationSec: z.number() }),
+    ),
+    coverTracks: z.array(z.object({ id: z.string(), album: z.string() })),
+  });
+
+export type SessionSummary = z.infer<typeof sessionSummarySchema>;
+
+export function summarizeSession(
+  session: Session,
+  library: LibrarySnapshot,
+): SessionSummary {
+  const { id, name, createdAt, lastRunAt, blocks } = session;
+  const { lookup } = library;
+  const statusKinds = blocks.map(block => getBlockStatus(block, library).kind);
+  const invalidBlockCount = statusKinds.filter(
+    kind => kind === 'invalid',
+  ).length;
+  const coversByBlock = blocks.map(
+    block => getTrackTotals(block, lookup).coverTracks,
+  );
+
+  return {
+    id,
+    name,
+    createdAt,
+    lastRunAt,
+    blockCount: blocks.length,
+    invalidBlockCount,
+    isValid: hasValidBlockCount(session) && invalidBlockCount === 0,
+    estimate: estimateSession(session, lookup),
+    isEstimatePending: statusKinds.includes('pending'),
+    segments: blocks.map(block => ({
+      endRule: block.endRule,
+      durationSec: Math.round(estimateBlock(block, lookup).durationSec),
+    })),
+    // Each block's first cover takes precedence, so the mosaic spans the session.
+    coverTracks: selectCoverTracks([
+      ...coversByBlock.flatMap(covers => covers.slice(0, 1)),
+      ...coversByBlock.flat(),
+    ]),
+  };
+}
+
+/** Adds or replaces summaries by id. The newest session comes first. */
+export function mergeSummaries(
+  summaries: readonly SessionSummary[],
+  changedSummaries: readonly SessionSummary[],
+): SessionSummary[] {
+  const summariesById = new Map(
+    [...summaries, ...changedSummaries].map(summary => [summary.id, summary]),
+  );
+  return [...summariesById.values()].sort(
+    (first, second) => second.createdAt - first.createdAt,
+  );
+}

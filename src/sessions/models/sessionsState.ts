@@ -1,0 +1,68 @@
+import type { Session } from './session';
+import { mergeSummaries, type SessionSummary } from './sessionSummary';
+
+export interface SessionsState {
+  status: 'loading' | 'loaded' | 'failed';
+  /** Newest first. */
+  summaries: SessionSummary[];
+  /** The records read so far, and new sessions that have no summary yet. */
+  sessionsById: Readonly<Record<string, Session>>;
+  /** Sessions whose last read failed. They have a summary only if the index had one. */
+  unreadableIds: string[];
+  /** An edit exists only in memory, because its write failed. */
+  hasFailedWrite: boolean;
+}
+
+export const initialSessionsState: SessionsState = {
+  status: 'loading',
+  summaries: [],
+  sessionsById: {},
+  unreadableIds: [],
+  hasFailedWrite: false,
+};
+
+export function putSession(
+  state: SessionsState,
+  session: Session,
+): SessionsState {
+  return {
+    ...state,
+    sessionsById: { ...state.sessionsById, [session.id]: session },
+    unreadableIds: state.unreadableIds.includes(session.id)
+      ? state.unreadableIds.filter(id => id !== session.id)
+      : state.unreadableIds,
+  };
+}
+
+export function putSummaries(
+  state: SessionsState,
+  summaries: readonly SessionSummary[],
+): SessionsState {
+  return { ...state, summaries: mergeSummaries(state.summaries, summaries) };
+}
+
+export function markUnreadable(
+  state: SessionsState,
+  sessionId: string,
+): SessionsState {
+  const unreadableIds = [...new Set([...state.unreadableIds, sessionId])];
+  return { ...state, unreadableIds };
+}
+
+export function dropSession(
+  state: SessionsState,
+  sessionId: string,
+): SessionsState {
+  const sessionsById = { ...state.sessionsById };
+  delete sessionsById[sessionId];
+  return {
+    ...state,
+    sessionsById,
+    summaries: state.summaries.filter(({ id }) => id !== sessionId),
+    unreadableIds: state.unreadableIds.filter(id => id !== sessionId),
+  };
+}
+
+export function hasSummary(state: SessionsState, sessionId: string): boolean {
+  return state.summaries.some(({ id }) => id === sessionId);
+}

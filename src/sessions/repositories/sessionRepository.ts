@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import type { RecordStorage } from '../../storage/recordStorage';
+import { sessionSchema, type Session } from '../models/session';
+import {
+  sessionSummarySchema,
+  type SessionSummary,
+} from '../models/sessionSummary';
+
+const SESSION_KEY_PREFIX = 'sessions/';
+const INDEX_KEY = 'sessionIndex';
+
+const indexSchema = z.array(sessionSummarySchema);
+const getSessionKey = (id: string): string => SESSION_KEY_PREFIX + id;
+
+/**
+ * One record per session, and an index of summaries. A stored index never
+ * contradicts a record: `writeSession` removes the index first, so an
+ * interruption before the next `writeIndex` leaves it missing, not stale.
+ */
+export interface SessionRepository {
+  listSessionIds(): Promise<string[]>;
+  readSession(id: string): Promise<Session | null>;
+  writeSession(session: Session): Promise<void>;
+  removeSession(id: string): Promise<void>;
+  /** Can include summaries of removed sessions, and lack those of stored ones. */
+  readIndex(): Promise<SessionSummary[]>;
+  writeIndex(summaries: SessionSummary[]): Promise<void>;
+}
+
+export function createSessionRepository(
+  storage: RecordStorage,
+): SessionRepository {
+  return {
+    async listSessionIds() {
+      const keys = await storage.listKeys(SESSION_KEY_PREFIX);
+      return keys.map(key => key.slice(SESSION_KEY_PREFIX.length));
+    },
+    readSession: id => storage.readRecord(getSessionKey(id), sessionSchema),
+    async writeSession(session) {
+      await storage.removeRecords([INDEX_KEY]);
+      await storage.writeRecord(getSessionKey(session.id), session);
+    },
+    removeSession: id => storage.removeRecords([getSessionKey(id)]),
+    readIndex: async () =>
+      (await storage.readRecord(INDEX_KEY, indexSchema)) ?? [],
+    writeIndex: summaries => storage.writeRecord(INDEX_KEY, summaries),
+  };
+}
+
+/** Fills an empty `storage`. The next load builds the index from these records. */
+export async function writeAllSessions(
+  storage: RecordStorage,
+  sessions: readonly Session[],
+): Promise<void> {
+  for (const session of sessions) {
+    await storage.writeRecord(getSessionKey(session.id), session);
+  }
+}

@@ -1,0 +1,180 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { ModuleDependencies } from '../moduleDependencies';
+import { getErrorMessage } from '../services/getErrorMessage';
+import { createTaskQueue } from '../services/taskQueue';
+import { createRevocableStorage } from '../storage/revocableStorage';
+import type { Session } from './models/session';
+import {
+  dropSession,
+  hasSummary,
+  markUnreadable,
+  putSession,
+  putSummaries,
+  type SessionsState,
+} from './models/sessionsState';
+import type { SessionSummary } from './models/sessionSummary';
+import { createSessionRepository } from './repositories/sessionRepository';
+
+/** Moves sessions between the store and the storage. Only `readAllSessions` rejects. */
+export interface SessionPersistence {
+  loadSummaries(): Promise<void>;
+  getSession(sessionId: string): Promise<Session | null>;
+  readAllSessions(): Promise<Session[]>;
+  markChanged(sessionId: string): void;
+  /** Writes each changed session as it is by then, and the index. */
+  writeChanges(): Promise<void>;
+  removeSession(sessionId: string): Promise<boolean>;
+  /** Stops work in progress from changing the store or the storage. */
+  revoke(): void;
+}
+
+export function createSessionPersistence(
+  { storage, logEvent, reportError }: ModuleDependencies,
+  store: StoreApi<SessionsState>,
+  summarize: (session: Session) => SessionSummary,
+): SessionPersistence {
+  const revocableStorage = createRevocableStorage(storage);
+  const repository = createSessionRepository(revocableStorage);
+  const enqueueTask = createTaskQueue();
+  const changedIds = new Set<string>();
+  let indexedSummaries: SessionSummary[] | null = null;
+
+  function updateState(update: (state: SessionsState) => SessionsState): void {
+    if (!revocableStorage.isRevoked()) store.setState(update);
+  }
+
+  // The records hold everything that the index does, so users are not told.
+  function logIndexError(error: unknown): void {
+    logEvent('error', 'The session index needs to be rebuilt', {
+      error: getErrorMessage(error),
+    });
+  }
+
+  /** An edit made during the read is newer than the record, and is kept. */
+  function cacheSession(state: SessionsState, session: Session): SessionsState {
+    if (state.sessionsById[session.id]) return state;
+    const nextState = putSession(state, session);
+    return hasSummary(state, session.id)
+      ? nextState
+      : putSummaries(nextState, [summarize(session)]);
+  }
+
+  async function getSession(sessionId: string): Promise<Session | null> {
+    if (!store.getState().sessionsById[sessionId]) {
+      try {
+        const session = await repository.readSession(sessionId);
+        updateState(state => (session ? cacheSession(state, session) : state));
+      } catch (error) {
+        updateState(state => markUnreadable(state, sessionId));
+        reportError('A session couldn’t be read.', error);
+      }
+    }
+    return store.getState().sessionsById[sessionId] ?? null;
+  }
+
+  async function readSummaries(): Promise<void> {
+    const [sessionIds, index] = await Promise.all([
+      repository.listSessionIds(),
+      repository.readIndex().catch((error: unknown) => {
+        logIndexError(error);
+        return [];
+      }),
+    ]);
+    const summaries = index.filter(({ id }) => sessionIds.includes(id));
+    updateState(state =>
+      putSummaries({ ...state, summaries }, state.summaries),
+    );
+
+    const unindexedIds = sessionIds.filter(
+      sessionId => !hasSummary(store.getState(), sessionId),
+    );
+    if (unindexedIds.length === 0 && changedIds.size === 0) {
+      indexedSummaries = store.getState().summaries;
+    }
+    await Promise.all(unindexedIds.map(getSession));
+  }
+
+  async function writeSession(sessionId: string): Promise<boolean> {
+    const session = store.getState().sessionsById[sessionId];
+    if (!session) return true;
+    try {
+      await repository.writeSession(session);
+    } catch (error) {
+      reportError(`“${session.name}” couldn’t be saved.`, error);
+      return false;
+    }
+    if (store.getState().sessionsById[sessionId] === session) {
+      changedIds.delete(sessionId);
+    }
+    return true;
+  }
+
+  async function writeIndex(): Promise<void> {
+    const { summaries } = store.getState();
+    // The index must not describe an edit that its record lacks.
+    if (changedIds.size > 0 || summaries === indexedSummaries) return;
+    indexedSummaries = summaries;
+    await repository.writeIndex(summaries).catch(logIndexError);
+  }
+
+  function writeChanges(): Promise<void> {
+    return enqueueTask(async () => {
+      let hasFailedWrite = false;
+      for (const sessionId of [...changedIds]) {
+        if (!(await writeSession(sessionId))) hasFailedWrite = true;
+      }
+      updateState(state =>
+        state.hasFailedWrite === hasFailedWrite
+          ? state
+          : { ...state, hasFailedWrite },
+      );
+      await writeIndex();
+    });
+  }
+
+  return {
+    getSession,
+    writeChanges,
+    markChanged: sessionId => void changedIds.add(sessionId),
+    revoke: revocableStorage.revoke,
+
+    loadSummaries: () =>
+      enqueueTask(async () => {
+        try {
+          await readSummaries();
+          updateState(state => ({ ...state, status: 'loaded' }));
+          void writeChanges();
+        } catch (error) {
+          updateState(state => ({ ...state, status: 'failed' }));
+          reportError('Your sessions couldn’t be loaded.', error);
+        }
+      }),
+
+    async readAllSessions() {
+      const storedIds = await repository.listSessionIds();
+      const sessions: Session[] = [];
+      for (const sessionId of new Set([...storedIds, ...changedIds])) {
+        const session =
+          store.getState().sessionsById[sessionId] ??
+          (await repository.readSession(sessionId));
+        if (session) sessions.push(session);
+      }
+      return sessions;
+    },
+
+    removeSession: sessionId =>
+      enqueueTask(async () => {
+        try {
+          await repository.removeSession(sessionId);
+        } catch (error) {
+          reportError('The session couldn’t be deleted. Try again.', error);
+          return false;
+        }
+        changedIds.delete(sessionId);
+        updateState(state => dropSession(state, sessionId));
+        void writeChanges();
+        return true;
+      }),
+  };
+}

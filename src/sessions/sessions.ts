@@ -1,0 +1,168 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Library } from '../library/library';
+import type { ModuleDependencies } from '../moduleDependencies';
+import type { Unsubscribe } from '../services/emitter';
+import { createTaskQueue } from '../services/taskQueue';
+import { selectLibrarySnapshot } from './librarySnapshot';
+import type { Session } from './models/session';
+import {
+  copySession,
+  createEmptySession,
+  type CreationContext,
+  type SessionEdit,
+} from './models/sessionEdits';
+import {
+  dropSession,
+  hasSummary,
+  initialSessionsState,
+  putSession,
+  putSummaries,
+  type SessionsState,
+} from './models/sessionsState';
+import { summarizeSession, type SessionSummary } from './models/sessionSummary';
+import { refreshSummaries } from './refreshSummaries';
+import { createSessionPersistence } from './sessionPersistence';
+
+/** Only `readAllSessions` rejects. Every other method reports its own errors. */
+export interface Sessions {
+  store: StoreApi<SessionsState>;
+  /** Discards the state and reads the index. */
+  load(): Promise<void>;
+  start(): void;
+  stop(): void;
+  /** Resolves to null for an unknown id or an unreadable record. */
+  getSession(sessionId: string): Promise<Session | null>;
+  /** Rejects if any record is unreadable. */
+  readAllSessions(): Promise<Session[]>;
+  /** Returns the id of an empty session that is listed and stored from its first edit. */
+  createDraft(): string;
+  /** Forgets the session if it is a draft that was never edited. */
+  discardDraft(sessionId: string): void;
+  /** The store has the session at once. Resolves after the write. */
+  saveSession(session: Session): Promise<void>;
+  /** Applies `edit` at once to a session that is in the store, and saves it. */
+  editSession(sessionId: string, edit: SessionEdit): void;
+  /** Resolves to the copy, or to null if the source is unreadable. */
+  duplicateSession(sessionId: string): Promise<Session | null>;
+  /** Resolves to false if the session was not deleted. */
+  deleteSession(sessionId: string): Promise<boolean>;
+  markRun(sessionId: string, atMs: number): Promise<void>;
+  /** Repeats the writes that failed. */
+  retryWrites(): Promise<void>;
+}
+
+export function createSessions(
+  dependencies: ModuleDependencies & { library: Library },
+): Sessions {
+  const { library, services } = dependencies;
+  const store = createStore(() => initialSessionsState);
+  const enqueueRefresh = createTaskQueue();
+  let isRefreshQueued = false;
+  let unsubscribers: Unsubscribe[] = [];
+
+  const summarize = (session: Session): SessionSummary =>
+    summarizeSession(session, selectLibrarySnapshot(library.store.getState()));
+  let persistence = createSessionPersistence(dependencies, store, summarize);
+
+  function scheduleRefresh(): void {
+    if (isRefreshQueued) return;
+    isRefreshQueued = true;
+    void enqueueRefresh(async () => {
+      isRefreshQueued = false;
+      const snapshot = selectLibrarySnapshot(library.store.getState());
+      const isStarted = unsubscribers.length > 0;
+      if (isStarted && snapshot.isComplete) {
+        await refreshSummaries(store, persistence, snapshot);
+      }
+    });
+  }
+
+  function saveSession(session: Session): Promise<void> {
+    persistence.markChanged(session.id);
+    store.setState(state =>
+      putSummaries(putSession(state, session), [summarize(session)]),
+    );
+    return persistence.writeChanges();
+  }
+
+  const getCreationContext = (): CreationContext => ({
+    existingNames: store.getState().summaries.map(({ name }) => name),
+    nowMs: services.clock.getNowMs(),
+    createId: () => services.random.createId(),
+  });
+
+  return {
+    store,
+    saveSession,
+    getSession: sessionId => persistence.getSession(sessionId),
+    readAllSessions: () => persistence.readAllSessions(),
+    deleteSession: sessionId => persistence.removeSession(sessionId),
+    retryWrites: () => persistence.writeChanges(),
+
+    async load() {
+      persistence.revoke();
+      persistence = createSessionPersistence(dependencies, store, summarize);
+      store.setState(initialSessionsState);
+      await persistence.loadSummaries();
+      scheduleRefresh();
+    },
+
+    start() {
+      unsubscribers = [
+        library.store.subscribe((state, previousState) => {
+          const next = selectLibrarySnapshot(state);
+          const previous = selectLibrarySnapshot(previousState);
+          const hasChanged =
+            next.lookup !== previous.lookup ||
+            next.isComplete !== previous.isComplete;
+          if (hasChanged) scheduleRefresh();
+        }),
+        // Leaving the foreground is the last chance to repeat a failed write.
+        services.lifecycle.subscribe(() => void persistence.writeChanges()),
+      ];
+      scheduleRefresh();
+    },
+
+    stop() {
+      unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
+    },
+
+    createDraft() {
+      const draft = createEmptySession(getCreationContext());
+      store.setState(state => putSession(state, draft));
+      return draft.id;
+    },
+
+    discardDraft(sessionId) {
+      const state = store.getState();
+      if (state.sessionsById[sessionId] && !hasSummary(state, sessionId)) {
+        store.setState(dropSession(state, sessionId));
+      }
+    },
+
+    editSession(sessionId, edit) {
+      const session = store.getState().sessionsById[sessionId];
+      if (!session) return;
+      const editedSession = edit(session);
+      if (editedSession === session) return;
+      const updatedAt = services.clock.getNowMs();
+      void saveSession({ ...editedSession, updatedAt });
+    },
+
+    async duplicateSession(sessionId) {
+      const source = await persistence.getSession(sessionId);
+      if (!source) return null;
+      const copy = copySession(source, getCreationContext());
+      void saveSession(copy);
+      return copy;
+    },
+
+    async markRun(sessionId, atMs) {
+      await persistence.getSession(sessionId);
+      // Read after the wait, so that an edit made meanwhile is not reverted.
+      const session = store.getState().sessionsById[sessionId];
+      if (session) await saveSession({ ...session, lastRunAt: atMs });
+    },
+  };
+}
