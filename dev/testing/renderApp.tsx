@@ -1,0 +1,49 @@
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+
+import { App } from '../../src/App';
+import type { Services } from '../../src/services/services';
+import { startTestModules, type InitialData } from './startTestModules';
+import { createTestServices, type TestServices } from './testServices';
+
+interface RenderAppOptions extends InitialData {
+  services?: AppTestServices;
+}
+
+type AppTestServices = Omit<TestServices, 'backupEndpoint'> &
+  Pick<Services, 'backupEndpoint'>;
+
+async function launchApp(services: AppTestServices): Promise<void> {
+  render(<App services={services} />);
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Opening Splitbeat')).toBeNull(),
+  );
+  await act(() => services.clock.advanceBy(0));
+}
+
+/**
+ * Stores `sessions` and `runs`, launches the app and resolves at its first
+ * screen. `services.clock` is manual. Jest's timers stay real.
+ */
+export async function renderApp({
+  services = createTestServices(),
+  ...initialData
+}: RenderAppOptions = {}) {
+  if (initialData.sessions || initialData.runs) {
+    const modules = await startTestModules(services, initialData);
+    await modules.history.waitForIndex();
+    modules.stop();
+  }
+  await launchApp(services);
+
+  return {
+    services,
+    advanceClock: (durationMs: number) =>
+      act(() => services.clock.advanceBy(durationMs)),
+    /** Terminates the app, which also stops its player, and launches it again. */
+    async relaunch() {
+      screen.unmount();
+      await services.music.stopPlayback();
+      await launchApp(services);
+    },
+  };
+}

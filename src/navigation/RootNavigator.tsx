@@ -1,0 +1,83 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  createStackNavigator,
+  TransitionPresets,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { OverlayHost } from '../components/OverlayHost';
+import { colors } from '../constants/theme';
+import { useAppModules } from '../contexts/AppModulesContext';
+import { BackupsScreen } from '../screens/BackupsScreen';
+import { BlockEditorScreen } from '../screens/BlockEditorScreen';
+import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
+import { HistoryScreen } from '../screens/HistoryScreen';
+import { LibraryPickerScreen } from '../screens/LibraryPickerScreen';
+import { NowPlayingScreen } from '../screens/NowPlayingScreen';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { PreviewScreen } from '../screens/PreviewScreen';
+import { SessionEditorScreen } from '../screens/SessionEditorScreen';
+import { SessionsScreen } from '../screens/SessionsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SummaryScreen } from '../screens/SummaryScreen';
+import type { RootStackParamList } from './routes';
+
+const Stack = createStackNavigator<RootStackParamList>();
+
+const theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    background: colors.background,
+    primary: colors.accent,
+  },
+};
+
+const commonOptions: StackNavigationOptions = {
+  cardStyle: { flex: 1 },
+  headerShown: false,
+};
+const slideUpOptions = TransitionPresets.ModalSlideFromBottomIOS;
+
+export function RootNavigator(): ReactElement {
+  const { musicAccess } = useAppModules();
+  const isAuthorized = useStore(
+    musicAccess.store,
+    state => state.authorization === 'authorized',
+  );
+  const motionOptions: StackNavigationOptions = useReducedMotion()
+    ? { animation: 'none', gestureEnabled: true }
+    : {};
+
+  return (
+    <NavigationContainer theme={theme}>
+      <OverlayHost>
+        <Stack.Navigator screenOptions={{ ...commonOptions, ...motionOptions }}>
+          {/* The first screen is the initial route, and replaces a removed one. */}
+          {!isAuthorized && (
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          )}
+          <Stack.Screen name="Sessions" component={SessionsScreen} />
+          <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
+          <Stack.Screen name="Preview" component={PreviewScreen} />
+          <Stack.Screen name="Summary" component={SummaryScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+          <Stack.Screen name="Backups" component={BackupsScreen} />
+          <Stack.Group screenOptions={slideUpOptions}>
+            <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
+            <Stack.Screen
+              name="LibraryPicker"
+              component={LibraryPickerScreen}
+            />
+            <Stack.Screen name="NowPlaying" component={NowPlayingScreen} />
+          </Stack.Group>
+        </Stack.Navigator>
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}
