@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { colors } from '../../constants/theme';
+
+export const ROW_ARTWORK_SIZE = 48;
+
+interface MediaRowProps {
+  artwork: ReactNode;
+  subtitle: string;
+  title: string;
+  /** Follows `subtitle`, and stays visible when that is truncated. */
+  detail?: string;
+  isDimmed?: boolean;
+  trailing?: ReactNode;
+}
+
+/** The layout that song rows and playlist rows share. */
+export function MediaRow({
+  artwork,
+  subtitle,
+  title,
+  detail,
+  isDimmed = false,
+  trailing,
+}: MediaRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={isDimmed && styles.dimmedArtwork}>{artwork}</View>
+      <View style={styles.text}>
+        <AppText
+          variant="label"
+          color={isDimmed ? colors.secondaryText : colors.text}
+          numberOfLines={1}
+        >
+          {title}
+        </AppText>
+        <View style={styles.subtitleLine}>
+          <AppText
+            variant="secondary"
+            numberOfLines={1}
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </AppText>
+          {detail !== undefined && (
+            <AppText
+              variant="secondary"
+              numberOfLines={1}
+              style={styles.detail}
+            >
+              {`· ${detail}`}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 12,
+    paddingVertical: 7,
+  },
+  dimmedArtwork: { opacity: 0.4 },
+  text: { flex: 1, gap: 1 },
+  subtitleLine: { flexDirection: 'row', gap: 4 },
+  subtitle: { flexShrink: 1 },
+  detail: { flexShrink: 0, maxWidth: '75%' },
+});

@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Artwork } from '../../components/Artwork';
+import type { Track } from '../../services/musicProvider';
+import { getTrackArtist, getTrackTitle } from '../models/track';
+import { MediaRow, ROW_ARTWORK_SIZE } from './MediaRow';
+
+interface TrackRowProps {
+  track: Pick<Track, 'id' | 'title' | 'artist' | 'album'>;
+  /** Follows the artist, such as a duration or "Unavailable". */
+  detail?: string;
+  isDimmed?: boolean;
+  trailing?: ReactNode;
+}
+
+/** The artwork, title and artist of a song, in every list of songs. */
+export function TrackRow({ track, ...rowProps }: TrackRowProps): ReactElement {
+  return (
+    <MediaRow
+      artwork={<Artwork size={ROW_ARTWORK_SIZE} track={track} />}
+      subtitle={getTrackArtist(track)}
+      title={getTrackTitle(track)}
+      {...rowProps}
+    />
+  );
+}

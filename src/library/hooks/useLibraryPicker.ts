@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useAppModules } from '../../contexts/AppModulesContext';
+import type { PickerRequest, SongRequest } from '../pickerRequests';
+
+/** Each method resolves to null if the picker is dismissed. Every id resolves through `lookup`. */
+interface LibraryPicker {
+  /** Resolves to the songs to add, in the order of their selection. */
+  pickSongs(request: SongRequest): Promise<string[] | null>;
+  pickPlaylist(selectedPlaylistId: string | null): Promise<string | null>;
+}
+
+export function useLibraryPicker(): LibraryPicker {
+  const navigation = useNavigation();
+  const { pickerRequests } = useAppModules().library;
+
+  return useMemo(() => {
+    async function openPicker(
+      request: PickerRequest,
+    ): Promise<string[] | null> {
+      // The second tap of a double tap.
+      if (pickerRequests.getRequest() !== null) return null;
+      const ids = pickerRequests.openRequest(request);
+      navigation.navigate('LibraryPicker');
+      return ids;
+    }
+
+    return {
+      pickSongs: request => openPicker({ kind: 'songs', ...request }),
+      pickPlaylist: async selectedPlaylistId =>
+        (await openPicker({ kind: 'playlist', selectedPlaylistId }))?.[0] ??
+        null,
+    };
+  }, [navigation, pickerRequests]);
+}

@@ -1,0 +1,147 @@
+import type { ModuleDependencies } from '../moduleDependencies';
+import { getErrorMessage } from '../services/getErrorMessage';
+import type { Playlist, Track } from '../services/musicProvider';
+import { runInSlices } from '../services/timeSlices';
+import { withTimeout } from '../services/withTimeout';
+import { createCacheController } from './cacheController';
+import { createLibraryStore, type LibraryStore } from './libraryStore';
+import { fetchPlaylist } from './librarySync';
+import type { CachedPlaylist } from './models/track';
+import type { MusicAccess } from './musicAccess';
+import { createPickerRequests, type PickerRequests } from './pickerRequests';
+import type { LibraryCache } from './repositories/cacheRepository';
+import { createSyncScheduler } from './syncScheduler';
+
+const REFRESH_TIMEOUT_MS = 3_000;
+/** A playlist that is not cached has no fallback, so its request may take longer. */
+const ADD_TIMEOUT_MS = 15_000;
+
+export interface Library {
+  store: LibraryStore;
+  pickerRequests: PickerRequests;
+  start(): void;
+  stop(): void;
+  /** Starts the load if needed. Never rejects, and waits for no sync or index. */
+  waitForCache(): Promise<void>;
+  /** Resolves when the current sync, or else a new one, is over. Never rejects. */
+  syncLibrary(): Promise<void>;
+  /** Reads a cached playlist again. On failure or timeout, keeps the cached version. */
+  refreshPlaylist(playlistId: string): Promise<void>;
+  /** Caches a playlist from the service's results. Rejects if it cannot be read. */
+  addPlaylist(playlist: Playlist): Promise<void>;
+  /** Caches the tracks, from the service's results, that `lookup` lacks. */
+  addTracks(tracks: readonly Track[]): Promise<void>;
+  /**
+   * Adds the entries of a backup. An id that this library lacks resolves by
+   * title, artist and duration, or for a playlist by name, now or after a
+   * later sync. Rejects if the write fails.
+   */
+  importEntries(entries: {
+    tracks: readonly Track[];
+    playlists: readonly CachedPlaylist[];
+  }): Promise<void>;
+  /** Deletes the cache and the search index, and starts a new sync. */
+  clearCache(): Promise<void>;
+}
+
+export function createLibrary(
+  dependencies: ModuleDependencies & { musicAccess: MusicAccess },
+): Library {
+  const { services, logEvent, musicAccess, reportError } = dependencies;
+  const store = createLibraryStore();
+  const cacheController = createCacheController(dependencies, store);
+  const { getCache, publishChanges } = cacheController;
+  const syncScheduler = createSyncScheduler(
+    dependencies,
+    store,
+    cacheController,
+    musicAccess,
+  );
+
+  /** The changes stay in memory after a failed write, and the next save includes them. */
+  function commitChanges(cache: LibraryCache): void {
+    publishChanges(cache);
+    cache
+      .saveChanges()
+      .catch((error: unknown) =>
+        reportError('Couldn’t save your library.', error, 'sync'),
+      );
+  }
+
+  async function updatePlaylist(
+    playlist: Playlist,
+    timeoutMs: number,
+  ): Promise<void> {
+    const cache = await getCache();
+    await fetchPlaylist(cache, playlist, playlistId =>
+      withTimeout(
+        services.clock,
+        services.music.getPlaylistTracks(playlistId),
+        timeoutMs,
+      ),
+    );
+    commitChanges(cache);
+  }
+
+  async function waitForCache(): Promise<void> {
+    // The controller has reported the error.
+    await getCache().catch(() => undefined);
+  }
+
+  return {
+    store,
+    pickerRequests: createPickerRequests(),
+    waitForCache,
+    syncLibrary: syncScheduler.syncLibrary,
+
+    start() {
+      void waitForCache();
+      syncScheduler.start();
+    },
+
+    stop() {
+      syncScheduler.stop();
+    },
+
+    async refreshPlaylist(playlistId) {
+      try {
+        const { playlists } = await getCache();
+        const playlist =
+          playlists.getPlaylist(playlistId) ??
+          playlists.getRecord(playlistId)?.playlist;
+        if (playlist) await updatePlaylist(playlist, REFRESH_TIMEOUT_MS);
+      } catch (error) {
+        logEvent('sync', 'Playlist refresh failed', {
+          playlistId,
+          error: getErrorMessage(error),
+        });
+      }
+    },
+
+    addPlaylist: playlist => updatePlaylist(playlist, ADD_TIMEOUT_MS),
+
+    async addTracks(tracks) {
+      const cache = await getCache();
+      const unknownTracks = tracks.filter(
+        ({ id }) => !cache.tracks.getTrack(id)?.playable,
+      );
+      await runInSlices(cache.tracks.putTracks(unknownTracks));
+      commitChanges(cache);
+    },
+
+    async importEntries({ tracks, playlists }) {
+      const cache = await getCache();
+      await runInSlices(cache.tracks.importTracks(tracks));
+      await runInSlices(cache.tracks.matchMissingTracks());
+      playlists.forEach(cache.playlists.importPlaylist);
+      publishChanges(cache);
+      await cache.saveChanges();
+    },
+
+    async clearCache() {
+      syncScheduler.cancelSync();
+      await cacheController.clearCache();
+      void syncScheduler.syncLibrary();
+    },
+  };
+}
