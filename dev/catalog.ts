@@ -7,7 +7,7 @@ export const catalogSchema = z.object({
       title: z.string(),
       artist: z.string(),
       album: z.string(),
-      durationSec: z.number().nonnegative(),
+      durationSec: z.number().positive(),
     }),
   ),
   playlists: z.array(

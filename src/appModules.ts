@@ -40,6 +40,7 @@ export function createAppModules(services: Services): AppModules {
   const userStorage = createGenerationStorage(
     services.keyValueStore,
     services.random,
+    loadUserData,
   );
   // Data that belongs to this phone, and that a restore therefore leaves alone.
   const libraryStorage = createRecordStorage(services.keyValueStore, 'library');
@@ -58,7 +59,7 @@ export function createAppModules(services: Services): AppModules {
   };
   const common = { services, logEvent, reportError };
 
-  const musicAccess = createMusicAccess({ ...common, storage: deviceStorage });
+  const musicAccess = createMusicAccess(common);
   const library = createLibrary({
     ...common,
     storage: libraryStorage,
@@ -89,10 +90,9 @@ export function createAppModules(services: Services): AppModules {
     playback,
     sessions,
     toasts,
-    reloadUserData,
   });
 
-  async function reloadUserData(): Promise<void> {
+  async function loadUserData(): Promise<void> {
     await Promise.all([
       diagnostics.load(),
       sessions.load(),
@@ -125,7 +125,7 @@ export function createAppModules(services: Services): AppModules {
     reportError,
 
     async start() {
-      await Promise.all([musicAccess.load(), reloadUserData()]);
+      await Promise.all([musicAccess.load(), loadUserData()]);
       await playback.load();
       listeningModules.forEach(listeningModule => listeningModule.start());
     },
@@ -137,7 +137,6 @@ export function createAppModules(services: Services): AppModules {
     async deleteAllData() {
       await playback.discardRun();
       await userStorage.replaceAllRecords(() => Promise.resolve());
-      await reloadUserData();
       await Promise.all([
         backups.deleteSecret(),
         library.clearCache(),

@@ -31,7 +31,6 @@ export interface QueueEntry {
   endTimeSec: number | null;
 }
 
-/** `stopped` means that no queue is loaded or that the queue is exhausted. */
 export type PlayerStatus = 'playing' | 'paused' | 'stopped';
 
 export interface PlayerSnapshot {
@@ -41,6 +40,8 @@ export interface PlayerSnapshot {
   positionSec: number;
   /** `positionSec` plus the seconds rewound, minus the seconds seeked forward. */
   playedSec: number;
+  /** The player stopped because it passed the last entry, and for no other cause. */
+  isQueueExhausted: boolean;
 }
 
 /**

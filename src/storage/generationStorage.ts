@@ -25,10 +25,15 @@ export interface GenerationStorage extends RecordStorage {
   ): Promise<void>;
 }
 
-/** The storage for the user's data: everything that a restore replaces. */
+/**
+ * The storage for the user's data: everything that a restore replaces.
+ * `onReplaced` is called in the same turn as the switch, so that no state of
+ * the old generation can be written into the new one.
+ */
 export function createGenerationStorage(
   keyValueStore: KeyValueStore,
   random: RandomSource,
+  onReplaced: () => Promise<void>,
 ): GenerationStorage {
   const root = createRecordStorage(keyValueStore, NAMESPACE);
   const enqueueReplacement = createTaskQueue();
@@ -75,6 +80,7 @@ export function createGenerationStorage(
           padding: POINTER_PADDING,
         });
         generation = Promise.resolve(staging);
+        await onReplaced();
         // The replacement has taken effect. Keys that cannot be removed now
         // are unreachable, and the next replacement removes them.
         await removeOtherGenerations(generationId).catch(() => undefined);

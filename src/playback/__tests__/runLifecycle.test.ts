@@ -1,0 +1,199 @@
+import {
+  createTestSession,
+  testTracks,
+  TEST_START_MS,
+} from '../../../dev/testing/testData';
+import { previewBlock } from '../models/queuePlan';
+import { createSessionPlan } from '../models/runPlan';
+import {
+  createDurationBlock,
+  createManualBlock,
+  createSongCountBlock,
+  prepareTestRun,
+  startTestRun,
+} from './startTestRun';
+
+const createPlaylistCatalog = (trackIds: string) => ({
+  tracks: testTracks,
+  playlists: [{ id: 'climb', name: 'Climb', trackIds: [...trackIds] }],
+});
+const playlistBlock = createSongCountBlock('', 3, {
+  type: 'playlist',
+  playlistId: 'climb',
+});
+
+describe('start', () => {
+  test('is preparing until the first track starts', async () => {
+    const driver = await startTestRun([createManualBlock('A')]);
+    await driver.sendCommand('end');
+    driver.music.configure({ responseDelayMs: 2000 });
+    await driver.modules.playback.startSession('session');
+    await driver.advanceClock(1);
+    const statusDuringLoad = driver.getRun().status;
+    await driver.advanceClock(1);
+    expect([statusDuringLoad, driver.getRun().status]).toEqual([
+      'preparing',
+      'playing',
+    ]);
+  });
+
+  test('creates one run from two simultaneous requests', async () => {
+    const { modules } = await prepareTestRun([createManualBlock('A')]);
+    const results = await Promise.all([
+      modules.playback.startSession('session'),
+      modules.playback.startSession('session'),
+    ]);
+    expect(results).toEqual(['started', 'runActive']);
+  });
+
+  test.each([
+    [{ subscriptionStatus: 'inactive' }, 'noSubscription'],
+    [{ subscriptionStatus: 'unknown' }, 'started'],
+    [{ authorizationStatus: 'denied' }, 'noLibraryAccess'],
+  ] as const)(
+    'with %j results in %s',
+    async (musicSettings, expectedResult) => {
+      const { modules } = await prepareTestRun([createManualBlock('A')], {
+        musicSettings,
+      });
+      expect(await modules.playback.startSession('session')).toBe(
+        expectedResult,
+      );
+    },
+  );
+
+  test('refuses a session with an invalid block', async () => {
+    const { modules } = await prepareTestRun([createManualBlock('')]);
+    expect(await modules.playback.startSession('session')).toBe(
+      'invalidSession',
+    );
+  });
+
+  test("sets the session's lastRunAt", async () => {
+    const { modules } = await startTestRun([createManualBlock('A')]);
+    expect((await modules.sessions.getSession('session'))?.lastRunAt).toBe(
+      TEST_START_MS,
+    );
+  });
+
+  test('plays the order that a preview with the same seed showed', async () => {
+    const blocks = [
+      createSongCountBlock('ABCDEF', 8, { type: 'pool' }),
+      createDurationBlock('GHIJKL', 900, { type: 'pool' }),
+    ];
+    const driver = await startTestRun(blocks, { seed: 7 });
+    const plan = createSessionPlan(
+      createTestSession(blocks),
+      driver.modules.library.store.getState().lookup,
+      7,
+    );
+    await driver.advanceClock(3600);
+    expect(driver.getRecordedTrackIds()).toEqual(
+      [0, 1].flatMap(index =>
+        previewBlock(plan, index).map(({ track }) => track.id),
+      ),
+    );
+  });
+});
+
+describe('a playlist block', () => {
+  test('reads its tracks at the start of the run', async () => {
+    const driver = await prepareTestRun([playlistBlock], {
+      catalog: createPlaylistCatalog('AB'),
+    });
+    driver.music.setCatalog(createPlaylistCatalog('XY'));
+    await driver.modules.playback.startSession('session');
+    await driver.advanceClock(720);
+    expect(driver.getRecordedTrackIds()).toEqual(['X', 'Y', 'X']);
+  });
+
+  test('uses the cache when the service fails', async () => {
+    const driver = await prepareTestRun([playlistBlock], {
+      catalog: createPlaylistCatalog('AB'),
+    });
+    driver.music.configure({ failsRequests: true });
+    await driver.modules.playback.startSession('session');
+    await driver.advanceClock(720);
+    expect(driver.getRecordedTrackIds()).toEqual(['A', 'B', 'A']);
+  });
+
+  test('is refused when the playlist has been emptied', async () => {
+    const driver = await prepareTestRun([playlistBlock], {
+      catalog: createPlaylistCatalog('AB'),
+    });
+    driver.music.setCatalog(createPlaylistCatalog(''));
+    expect(await driver.modules.playback.startSession('session')).toBe(
+      'invalidSession',
+    );
+  });
+});
+
+describe('an active run', () => {
+  test('survives the deletion of its session, also across a relaunch', async () => {
+    const driver = await startTestRun([
+      createSongCountBlock('A', 1),
+      createSongCountBlock('B', 1),
+    ]);
+    await driver.modules.sessions.deleteSession('session');
+    await driver.relaunch();
+    await driver.sendCommand('play');
+    await driver.advanceClock(480);
+    expect(driver.getRecordedTrackIds()).toEqual(['A', 'B']);
+  });
+
+  test.each(['end', 'nextBlock'] as const)(
+    'ends and stops the player on %s in the last block',
+    async action => {
+      const driver = await startTestRun([createManualBlock('A')]);
+      await driver.sendCommand(action);
+      expect([driver.getRun().status, driver.music.getStatus()]).toEqual([
+        'ended',
+        'stopped',
+      ]);
+    },
+  );
+
+  test('is discarded without a record by Delete all data', async () => {
+    const driver = await startTestRun([createManualBlock('A')]);
+    await driver.modules.deleteAllData();
+    const playerStatus = driver.music.getStatus();
+    await driver.relaunch();
+    expect([
+      playerStatus,
+      driver.getRun(),
+      await driver.modules.history.readAllRuns(),
+    ]).toEqual(['stopped', null, []]);
+  });
+});
+
+describe('storage failures', () => {
+  test('a failed progress write shows an error, and the music continues', async () => {
+    const driver = await startTestRun([createManualBlock('AB')]);
+    driver.services.keyValueStore.failWrites(key => key.includes('activeRun'));
+    await driver.advanceClock(250);
+    expect(driver.modules.toasts.store.getState().toast?.kind).toBe('error');
+    expect(driver.getTrackId()).toBe('B');
+  });
+
+  test('a run that History could not store reaches it on the next launch', async () => {
+    const driver = await startTestRun([createSongCountBlock('A', 1)]);
+    driver.services.keyValueStore.failWrites(key => !key.includes('activeRun'));
+    await driver.advanceClock(240);
+    driver.services.keyValueStore.failWrites(() => false);
+    await driver.relaunch();
+    expect(await driver.modules.history.readAllRuns()).toHaveLength(1);
+  });
+
+  test('D1: an unreadable active run is reported, and offered once it can be read', async () => {
+    const driver = await startTestRun([createManualBlock('A')]);
+    driver.services.keyValueStore.failReads(key => key.includes('activeRun'));
+    await driver.relaunch();
+    const { toast } = driver.modules.toasts.store.getState();
+    driver.services.keyValueStore.failReads(() => false);
+    await driver.relaunch();
+    expect([toast?.kind, driver.getRun().pauseReason]).toEqual([
+      'error',
+      'terminated',
+    ]);
+  });
+});

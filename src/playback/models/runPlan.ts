@@ -1,0 +1,99 @@
+import type { RunBlock, RunRecord } from '../../history/models/runRecord';
+import type { LibraryLookup } from '../../library/models/track';
+import type { Track } from '../../services/musicProvider';
+import { getBlockTracks } from '../../sessions/models/blockTracks';
+import { estimateBlock } from '../../sessions/models/estimate';
+import type { Block, Session } from '../../sessions/models/session';
+
+/** `shuffled` plays each track once a cycle; `independent` draws with repeats. */
+export const drawModes = ['ordered', 'shuffled', 'independent'] as const;
+
+export interface PlanBlock extends RunBlock {
+  drawMode: (typeof drawModes)[number];
+  /** Never empty. */
+  tracks: Track[];
+  estimatedSec: number;
+}
+
+/** A run's own copy of what it plays, so that later edits do not affect it. */
+export interface RunPlan {
+  sessionId: string | null;
+  sessionName: string;
+  replayOfRunId: string | null;
+  seed: number;
+  blocks: PlanBlock[];
+}
+
+export type Ending = Pick<RunBlock, 'endRule' | 'endValue'>;
+
+function getDrawMode(block: Block): PlanBlock['drawMode'] {
+  if (block.type === 'pool')
+    return block.allowRepeats ? 'independent' : 'shuffled';
+  return block.type === 'playlist' && block.shuffle ? 'shuffled' : 'ordered';
+}
+
+/** `session` must be valid. */
+export function createSessionPlan(
+  session: Session,
+  lookup: LibraryLookup,
+  seed: number,
+): RunPlan {
+  return {
+    sessionId: session.id,
+    sessionName: session.name,
+    replayOfRunId: null,
+    seed,
+    blocks: session.blocks.map(block => ({
+      id: block.id,
+      name: block.name,
+      endRule: block.endRule,
+      endValue: block.endValue,
+      drawMode: getDrawMode(block),
+      tracks: getBlockTracks(block, lookup),
+      estimatedSec: estimateBlock(block, lookup).durationSec,
+    })),
+  };
+}
+
+/** One ordered block for each block of `source` in which a song was recorded. */
+export function createReplayPlan(
+  source: RunRecord,
+  lookup: LibraryLookup,
+): RunPlan {
+  const blocks = source.blocks.map((block, blockIndex): PlanBlock => {
+    const tracks = source.playEvents
+      .filter(playEvent => playEvent.blockIndex === blockIndex)
+      // After a restore on another phone, the library knows the song by another id.
+      .map(({ track }) => lookup.getTrack(track.id) ?? track);
+    const estimatedSec = tracks.reduce(
+      (sum, track) => sum + track.durationSec,
+      0,
+    );
+    return { ...block, drawMode: 'ordered', tracks, estimatedSec };
+  });
+  return {
+    sessionId: source.sessionId,
+    sessionName: source.sessionName,
+    replayOfRunId: source.id,
+    seed: 0,
+    blocks: blocks.filter(block => block.tracks.length > 0),
+  };
+}
+
+export function getPlanBlock(plan: RunPlan, blockIndex: number): PlanBlock {
+  const block = plan.blocks[blockIndex];
+  if (!block) {
+    throw new RangeError(
+      `blockIndex must be below ${plan.blocks.length}, received ${blockIndex}`,
+    );
+  }
+  return block;
+}
+
+/** The ending that applies. A replay keeps a block's `endRule` for display only. */
+export function getEnding(plan: RunPlan, blockIndex: number): Ending {
+  const block = getPlanBlock(plan, blockIndex);
+  return plan.replayOfRunId === null
+    ? block
+    : { endRule: 'songCount', endValue: block.tracks.length };
+}

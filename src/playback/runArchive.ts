@@ -1,0 +1,92 @@
+import type { History } from '../history/history';
+import type { ModuleDependencies } from '../moduleDependencies';
+import { applyCommand } from './models/applyCommand';
+import { createRunRecord, isRunActive, type RunState } from './models/runState';
+import { createActiveRunRepository } from './repositories/activeRunRepository';
+
+/** Keeps a run in storage while it is active, and hands it to History when it is over. */
+export interface RunArchive {
+  /** The run that the app's termination interrupted, if there is one. */
+  loadInterruptedRun(): Promise<RunState | null>;
+  storeRun(run: RunState): void;
+  discardRun(runId: string): Promise<void>;
+}
+
+export function createRunArchive({
+  storage,
+  reportError,
+  history,
+}: ModuleDependencies & { history: History }): RunArchive {
+  const repository = createActiveRunRepository(storage);
+  const unreadableRunIds: string[] = [];
+  let isFailureReported = false;
+
+  async function saveProgress(run: RunState): Promise<void> {
+    try {
+      await repository.saveRun(run);
+      isFailureReported = false;
+      // An unreadable run is kept for the next launch, until a newer run supersedes it.
+      for (const runId of unreadableRunIds.splice(0))
+        await repository.removeRun(runId);
+    } catch (error) {
+      // Progress is saved every few seconds, so a lasting failure is reported once.
+      if (!isFailureReported)
+        reportError(
+          'Couldn’t save this run’s progress. The music keeps playing.',
+          error,
+        );
+      isFailureReported = true;
+    }
+  }
+
+  async function moveToHistory(run: RunState): Promise<void> {
+    const [isInHistory] = await Promise.all([
+      history.saveRun(createRunRecord(run)),
+      saveProgress(run),
+    ]);
+    // Otherwise the record stays, and the next launch tries again.
+    if (isInHistory) await repository.removeRun(run.id);
+  }
+
+  function storeRun(run: RunState): void {
+    if (isRunActive(run)) void saveProgress(run);
+    else
+      moveToHistory(run).catch((error: unknown) =>
+        reportError('Couldn’t finish saving your run.', error),
+      );
+  }
+
+  async function readRuns(): Promise<RunState[]> {
+    const reportFailure = (error: unknown): never[] => {
+      reportError('Couldn’t open your unfinished run.', error);
+      return [];
+    };
+    const runs: RunState[] = [];
+    for (const runId of await repository.listRunIds().catch(reportFailure)) {
+      try {
+        runs.push(await repository.readRun(runId));
+      } catch (error) {
+        reportFailure(error);
+        unreadableRunIds.push(runId);
+      }
+    }
+    return runs;
+  }
+
+  return {
+    async loadInterruptedRun() {
+      const runs = (await readRuns()).sort(
+        (first, second) => second.startedAt - first.startedAt,
+      );
+      const interruptedRun = runs.find(isRunActive) ?? null;
+      for (const run of runs.filter(
+        storedRun => storedRun !== interruptedRun,
+      )) {
+        storeRun(isRunActive(run) ? applyCommand(run, { action: 'end' }) : run);
+      }
+      return interruptedRun;
+    },
+    storeRun,
+    discardRun: repository.removeRun,
+  };
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import { createFakeDeviceServices } from '../../../dev/fakeDeviceServices';
+import { createMemoryKeyValueStore } from '../../../dev/memoryKeyValueStore';
+import { createGenerationStorage } from '../generationStorage';
+import type { RecordStorage } from '../recordStorage';
+
+async function createStorageWithOldRecord() {
+  const keyValueStore = createMemoryKeyValueStore();
+  const { random } = createFakeDeviceServices(1);
+  const openStorage = () =>
+    createGenerationStorage(keyValueStore, random, async () => undefined);
+  const storage = openStorage();
+  await storage.writeRecord('old', 'old value');
+  return { keyValueStore, storage, openStorage };
+}
+
+const writeNewRecord = (staging: RecordStorage) =>
+  staging.writeRecord('new', 'new value');
+
+test('opens the replaced records after a relaunch', async () => {
+  const { storage, openStorage } = await createStorageWithOldRecord();
+  await storage.replaceAllRecords(writeNewRecord);
+  expect(await openStorage().listKeys('')).toEqual(['new']);
+});
+
+test('removes the old generation from the store', async () => {
+  const { keyValueStore, storage } = await createStorageWithOldRecord();
+  await storage.replaceAllRecords(writeNewRecord);
+  expect([...keyValueStore.items.values()].join()).not.toContain('old value');
+});
+
+test.each(['/new', '/generation'])(
+  'keeps the old records when the write of %s fails',
+  async keySuffix => {
+    const { keyValueStore, storage, openStorage } =
+      await createStorageWithOldRecord();
+    keyValueStore.failWrites(key => key.endsWith(keySuffix));
+    await expect(storage.replaceAllRecords(writeNewRecord)).rejects.toThrow();
+    expect([
+      await storage.listKeys(''),
+      await openStorage().listKeys(''),
+    ]).toEqual([['old'], ['old']]);
+  },
+);
+
+test('D1: rejects while the pointer is unreadable, and recovers afterwards', async () => {
+  const { keyValueStore, storage, openStorage } =
+    await createStorageWithOldRecord();
+  await storage.replaceAllRecords(writeNewRecord);
+  const reopenedStorage = openStorage();
+  keyValueStore.failReads(key => key.endsWith('/generation'));
+  await expect(reopenedStorage.readRecord('new', z.string())).rejects.toThrow();
+  keyValueStore.failReads(() => false);
+  expect(await reopenedStorage.readRecord('new', z.string())).toBe('new value');
+});
