@@ -1,0 +1,95 @@
+import fc from 'fast-check';
+
+import type { NativeEntry } from '../../../../../modules/splitbeat-music';
+import type { QueueEntry } from '../../../musicProvider';
+import { alignEntries } from '../queueAlignment';
+import { createEntries } from './musicHarness';
+
+function createNativeEntry(
+  { track }: QueueEntry,
+  overrides: Partial<NativeEntry> = {},
+): NativeEntry {
+  return {
+    songId: `catalog.${track.id}`,
+    title: track.title,
+    artist: track.artist,
+    isTransient: false,
+    ...overrides,
+  };
+}
+
+describe('alignEntries', () => {
+  const [entryA, entryB, entryC] = createEntries('A', 'B', 'C');
+
+  it('aligns by index while the counts match, whatever the names', () => {
+    const nativeEntries = [entryA, entryB].map(entry =>
+      createNativeEntry(entry, { title: 'Remastered' }),
+    );
+
+    expect(alignEntries([entryA, entryB], nativeEntries)).toEqual([
+      entryA,
+      entryB,
+    ]);
+  });
+
+  it('aligns a renamed song that precedes a dropped one', () => {
+    const nativeEntries = [
+      createNativeEntry(entryA, { title: 'Remastered' }),
+      createNativeEntry(entryC),
+    ];
+
+    expect(alignEntries([entryA, entryB, entryC], nativeEntries)).toEqual([
+      entryA,
+      entryC,
+    ]);
+  });
+
+  it('distinguishes songs of one title by artist', () => {
+    const cover = {
+      ...entryB,
+      track: { ...entryB.track, title: entryA.track.title },
+    };
+
+    expect(alignEntries([entryA, cover], [createNativeEntry(cover)])).toEqual([
+      cover,
+    ]);
+  });
+
+  it('aligns an inserted song with no entry', () => {
+    const nativeEntries = [entryA, entryC, entryB].map(entry =>
+      createNativeEntry(entry),
+    );
+
+    expect(alignEntries([entryA, entryB], nativeEntries)).toEqual([
+      entryA,
+      null,
+      entryB,
+    ]);
+  });
+
+  it('finds the remaining entries for any set of dropped songs', () => {
+    const trackId = fc.constantFrom(...'ABCDE');
+    fc.assert(
+      fc.property(
+        fc.array(trackId, { maxLength: 40 }),
+        fc.uniqueArray(trackId),
+        (trackIds, droppedIds) => {
+          const entries = createEntries(
+            ...trackIds.map((id, index) => `${id}${index}`),
+          );
+          const expectedEntries = entries.filter(
+            ({ track }) => !droppedIds.includes(track.id),
+          );
+
+          const alignedEntries = alignEntries(
+            entries,
+            expectedEntries.map(entry => createNativeEntry(entry)),
+          );
+
+          expect(alignedEntries).toEqual(expectedEntries);
+        },
+      ),
+      { seed: 1 },
+    );
+  });
+});

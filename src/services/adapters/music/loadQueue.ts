@@ -1,0 +1,107 @@
+import type {
+  NativeMusicErrorCode,
+  NativeMusicModule,
+} from '../../../../modules/splitbeat-music';
+import type { QueueEntry, SubscriptionStatus } from '../../musicProvider';
+import type { NetworkMonitor } from '../../services';
+import type { LoadedQueue } from './loadedQueue';
+import type { PlayerReader } from './playerReader';
+import { createQueueItems } from './queueItems';
+
+/** Each attempt can take seconds, and a run fails after three unplayable songs anyway. */
+const MAX_ATTEMPT_COUNT = 5;
+const SEEK_TOLERANCE_SEC = 2;
+const UNPLAYABLE_ERROR_CODE: NativeMusicErrorCode = 'ERR_UNPLAYABLE';
+
+export interface QueueLoaderDependencies {
+  nativeModule: NativeMusicModule;
+  network: NetworkMonitor;
+  reader: PlayerReader;
+  getSubscriptionStatus(): Promise<SubscriptionStatus>;
+}
+
+export interface QueueRequest extends Pick<
+  LoadedQueue,
+  'entries' | 'submittedEntries'
+> {
+  startPositionSec: number;
+}
+
+function isUnplayableError(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    'code' in error &&
+    error.code === UNPLAYABLE_ERROR_CODE
+  );
+}
+
+async function startQueue(
+  { nativeModule, reader }: QueueLoaderDependencies,
+  { entries, submittedEntries, startPositionSec }: QueueRequest,
+): Promise<LoadedQueue> {
+  await nativeModule.setQueue(createQueueItems(submittedEntries));
+  await nativeModule.disableShuffleAndRepeat();
+  await nativeModule.play();
+
+  // During a load the status passes through `stopped` and `paused`.
+  const queue = { submittedEntries, currentEntry: null };
+  let observation = await reader.observeUntil(
+    queue,
+    ({ status, alignedCurrentEntry }) =>
+      status === 'playing' && alignedCurrentEntry !== null,
+  );
+  const currentEntry = observation.alignedCurrentEntry;
+  if (!currentEntry) {
+    throw new Error(
+      `The player has no current entry after play(), and its status is "${observation.status}"`,
+    );
+  }
+
+  if (currentEntry === entries[0] && startPositionSec > 0) {
+    await nativeModule.seekTo(startPositionSec);
+    observation = await reader.observeUntil(
+      queue,
+      ({ positionSec }) =>
+        Math.abs(positionSec - startPositionSec) < SEEK_TOLERANCE_SEC,
+    );
+  }
+  const { status, positionSec, atMs } = observation;
+  return {
+    entries,
+    submittedEntries,
+    currentEntry,
+    isPlaying: status === 'playing',
+    positionSec,
+    playedSec: positionSec,
+    observedAtMs: atMs,
+  };
+}
+
+/** Starts the first entry that plays. Resolves to null if none does. */
+export async function loadQueue(
+  dependencies: QueueLoaderDependencies,
+  request: QueueRequest,
+): Promise<LoadedQueue | null> {
+  const { network, getSubscriptionStatus } = dependencies;
+  let { submittedEntries } = request;
+
+  for (
+    let attempt = 0;
+    attempt < MAX_ATTEMPT_COUNT && submittedEntries.length > 0;
+    attempt += 1
+  ) {
+    try {
+      return await startQueue(dependencies, { ...request, submittedEntries });
+    } catch (error) {
+      if (!network.isOnline()) return null;
+      // The player reports a lapsed subscription with the same code as an unplayable song.
+      if (
+        !isUnplayableError(error) ||
+        (await getSubscriptionStatus()) === 'inactive'
+      )
+        throw error;
+      submittedEntries = submittedEntries.slice(1);
+    }
+  }
+  return null;
+}
