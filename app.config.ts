@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BACKGROUND_COLOR = '#000000';
+
+/** Requests carry the access token, so an address without HTTPS fails the build. */
+function parseBackupUrl(value: string | undefined): string | undefined {
+  if (!value) return undefined;
+  if (!URL.canParse(value) || new URL(value).protocol !== 'https:') {
+    throw new Error(`BACKUP_URL must be an https:// URL, received "${value}"`);
+  }
+  const { origin, pathname } = new URL(value);
+  return origin + pathname.replace(/\/+$/, '');
+}
+
+export default function createConfig(): ExpoConfig {
+  return {
+    name: 'Splitbeat',
+    slug: 'splitbeat',
+    version: '1.0.0',
+    platforms: ['ios'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'dark',
+    icon: './assets/icon.png',
+    ios: {
+      appleTeamId: process.env.APPLE_TEAM_ID,
+      bundleIdentifier: process.env.BUNDLE_IDENTIFIER || 'app.splitbeat',
+      // The watch target copies this value. The App Store rejects a mismatch.
+      buildNumber: process.env.BUILD_NUMBER || '1',
+      supportsTablet: false,
+      infoPlist: {
+        NSAppleMusicUsageDescription:
+          'Splitbeat reads your songs and playlists to build workout sessions and play them.',
+        UIBackgroundModes: ['audio'],
+      },
+    },
+    plugins: [
+      '@bacons/apple-targets',
+      '@react-native-vector-icons/material-design-icons',
+      [
+        'expo-audio',
+        { microphonePermission: false, recordAudioAndroid: false },
+      ],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: './assets/splash.png',
+          imageWidth: 160,
+          backgroundColor: BACKGROUND_COLOR,
+        },
+      ],
+    ],
+    extra: { backupUrl: parseBackupUrl(process.env.BACKUP_URL) },
+  };
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+const expoConfigSchema = z.object({
+  version: z.string(),
+  extra: z
+    .object({ backupUrl: z.string().startsWith('https://').optional() })
+    .optional(),
+});
+
+interface AppConfig {
+  appVersion: string;
+  backupUrl: string | null;
+}
+
+/** Reads the values that `app.config.ts` embeds in the build. */
+export function parseAppConfig(expoConfig: unknown): AppConfig {
+  const { version, extra } = expoConfigSchema.parse(expoConfig);
+  return { appVersion: version, backupUrl: extra?.backupUrl ?? null };
+}

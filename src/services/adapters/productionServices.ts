@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+
+import { requireMusicModule } from '../../../modules/splitbeat-music';
+import { systemClock } from '../clock';
+import type { Services } from '../services';
+import { appLifecycle } from './appLifecycle';
+import { parseAppConfig } from './appConfig';
+import { createAudioSession } from './audioSession';
+import { fileStore } from './fileStore';
+import { haptics } from './haptics';
+import { createNativeMusicProvider } from './music/nativeMusicProvider';
+import { createNativeWatchBridge } from './nativeWatchBridge';
+import { createNetworkMonitor } from './networkMonitor';
+import { randomSource } from './randomSource';
+import { secretStore } from './secretStore';
+import { shareSheet } from './shareSheet';
+import { systemLinks } from './systemLinks';
+import { createUncaughtErrorSource } from './uncaughtErrorSource';
+
+/** Call once: the adapters add system listeners that last as long as the process. */
+export function createProductionServices(): Services {
+  const uncaughtErrors = createUncaughtErrorSource();
+  const { appVersion, backupUrl } = parseAppConfig(Constants.expoConfig);
+  const network = createNetworkMonitor();
+  return {
+    appVersion,
+    audioSession: createAudioSession(),
+    backupEndpoint: backupUrl === null ? null : { baseUrl: backupUrl, fetch },
+    clock: systemClock,
+    files: fileStore,
+    haptics,
+    keyValueStore: AsyncStorage,
+    lifecycle: appLifecycle,
+    music: createNativeMusicProvider({
+      nativeModule: requireMusicModule(),
+      clock: systemClock,
+      network,
+    }),
+    network,
+    random: randomSource,
+    secretStore,
+    shareSheet,
+    systemLinks,
+    uncaughtErrors,
+    watchBridge: createNativeWatchBridge(),
+  };
+}
