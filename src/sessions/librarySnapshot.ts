@@ -1,9 +1,9 @@
-import type { LibraryLookup } from '../library/models/track';
+import type { LibraryState } from '../library/libraryStore';
 import type { LibrarySnapshot } from './models/blockStatus';
 
-export function selectLibrarySnapshot(state: {
-  lookup: LibraryLookup;
-  isCacheLoaded: boolean;
-}): LibrarySnapshot {
-  return { lookup: state.lookup, isComplete: state.isCacheLoaded };
+export function selectLibrarySnapshot(state: LibraryState): LibrarySnapshot {
+  return {
+    lookup: state.lookup,
+    isComplete: state.isCacheLoaded && state.hasSynced,
+  };
 }

@@ -24,6 +24,12 @@ function* summarizeSessions(
   return summariesBySession;
 }
 
+function shouldReplace(summary: SessionSummary, next: SessionSummary): boolean {
+  // A stored estimate is better than one from a library that is still loading.
+  if (next.isEstimatePending && !summary.isEstimatePending) return false;
+  return JSON.stringify(next) !== JSON.stringify(summary);
+}
+
 /** Brings every summary up to date with `library`, without blocking the UI. */
 export async function refreshSummaries(
   store: StoreApi<SessionsState>,
@@ -45,8 +51,7 @@ export async function refreshSummaries(
   const changedSummaries = summaries.flatMap(summary => {
     const session = sessionsById[summary.id];
     const nextSummary = session && summariesBySession.get(session);
-    return nextSummary &&
-      JSON.stringify(nextSummary) !== JSON.stringify(summary)
+    return nextSummary && shouldReplace(summary, nextSummary)
       ? [nextSummary]
       : [];
   });

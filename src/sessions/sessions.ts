@@ -70,11 +70,11 @@ export function createSessions(
     isRefreshQueued = true;
     void enqueueRefresh(async () => {
       isRefreshQueued = false;
-      const snapshot = selectLibrarySnapshot(library.store.getState());
+      const libraryState = library.store.getState();
       const isStarted = unsubscribers.length > 0;
-      if (isStarted && snapshot.isComplete) {
-        await refreshSummaries(store, persistence, snapshot);
-      }
+      if (!isStarted || !libraryState.isCacheLoaded) return;
+      const snapshot = selectLibrarySnapshot(libraryState);
+      await refreshSummaries(store, persistence, snapshot);
     });
   }
 

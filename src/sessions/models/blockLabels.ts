@@ -1,7 +1,7 @@
 import { formatCount } from '../../formatting/formatCount';
 import { formatDuration } from '../../formatting/formatDuration';
 import type { LibraryLookup } from '../../library/models/track';
-import type { Block, BlockType } from './session';
+import type { Block, BlockType, EndRule } from './session';
 
 export const blockTypeLabels: Record<BlockType, string> = {
   fixed: 'Fixed',
@@ -38,3 +38,17 @@ export function formatBlockSource(block: Block, lookup: LibraryLookup): string {
   if (!playlist) return typeLabel;
   return `${typeLabel} · ${playlist.name}${block.shuffle ? ', shuffled' : ''}`;
 }
+
+export const blockTypeDescriptions: Record<BlockType, string> = {
+  fixed: 'Played in the order you set',
+  pool: 'Drawn at random on every run',
+  playlist: 'Follows changes to the playlist',
+};
+
+export const endingDescriptions: Record<EndRule, string> = {
+  songCount: 'Moves on after this many songs, played or skipped.',
+  duration:
+    'The last song plays out, or fades if it would run more than a minute over.',
+  manual: 'Keeps playing until you tap Next Block.',
+  finishSignal: 'Keeps playing until you tap Finish on your phone or watch.',
+};

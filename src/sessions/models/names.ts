@@ -32,11 +32,15 @@ export function createSessionName(existingNames: readonly string[]): string {
   );
 }
 
-export function createBlockName(existingNames: readonly string[]): string {
+/** `Block n` for the block at `blockIndex`, or the next number that is unused. */
+export function createBlockName(
+  blockIndex: number,
+  existingNames: readonly string[],
+): string {
   return findUnusedName(
     existingNames,
     number => `Block ${number}`,
-    existingNames.length + 1,
+    blockIndex + 1,
   );
 }
 

@@ -39,7 +39,7 @@ export function renameSession(session: Session, text: string): Session {
   return name === session.name ? session : { ...session, name };
 }
 
-export function canAddBlock(session: Session): boolean {
+export function canAddBlock(session: Pick<Session, 'blocks'>): boolean {
   return session.blocks.length < MAX_BLOCK_COUNT;
 }
 

@@ -1,14 +1,26 @@
 import { z } from 'zod';
 
+import { formatCount } from '../../formatting/formatCount';
 import { getBlockStatus, type LibrarySnapshot } from './blockStatus';
 import { getTrackTotals, selectCoverTracks } from './blockTracks';
-import { estimateBlock, estimateSchema, estimateSession } from './estimate';
+import {
+  estimateBlock,
+  estimateSchema,
+  estimateSession,
+  formatEstimate,
+} from './estimate';
 import { endRuleSchema, sessionSchema, type Session } from './session';
 import { hasValidBlockCount } from './validation';
 
 /** What a list shows of a session, so that the list needs no record and no library. */
 export const sessionSummarySchema = sessionSchema
-  .pick({ id: true, name: true, createdAt: true, lastRunAt: true })
+  .pick({
+    id: true,
+    name: true,
+    createdAt: true,
+    updatedAt: true,
+    lastRunAt: true,
+  })
   .extend({
     blockCount: z.number(),
     invalidBlockCount: z.number(),
@@ -28,7 +40,7 @@ export function summarizeSession(
   session: Session,
   library: LibrarySnapshot,
 ): SessionSummary {
-  const { id, name, createdAt, lastRunAt, blocks } = session;
+  const { id, name, createdAt, updatedAt, lastRunAt, blocks } = session;
   const { lookup } = library;
   const statusKinds = blocks.map(block => getBlockStatus(block, library).kind);
   const invalidBlockCount = statusKinds.filter(
@@ -42,6 +54,7 @@ export function summarizeSession(
     id,
     name,
     createdAt,
+    updatedAt,
     lastRunAt,
     blockCount: blocks.length,
     invalidBlockCount,
@@ -58,6 +71,24 @@ export function summarizeSession(
       ...coversByBlock.flat(),
     ]),
   };
+}
+
+/** For example `4 blocks · ≈ 48 min+`. Leaves out an estimate that is unknown. */
+export function formatSessionSize(summary: SessionSummary): string {
+  const { blockCount, estimate, isEstimatePending } = summary;
+  if (blockCount === 0) return 'No blocks yet';
+  const blocksText = formatCount(blockCount, 'block');
+  return isEstimatePending || estimate.trackCount === 0
+    ? blocksText
+    : `${blocksText} · ${formatEstimate(estimate)}`;
+}
+
+/** For example `1 block to fix`, or null if no block is invalid. */
+export function formatInvalidBlockCount({
+  invalidBlockCount,
+}: SessionSummary): string | null {
+  if (invalidBlockCount === 0) return null;
+  return `${formatCount(invalidBlockCount, 'block')} to fix`;
 }
 
 /** Adds or replaces summaries by id. The newest session comes first. */

@@ -46,7 +46,8 @@ export function validateBlockSettings(block: Block): string | null {
   return validateSelection(block) ?? validateEnding(block);
 }
 
-function validateBlockTracks(
+/** The check of `validateBlock` that depends on the library. */
+export function validateBlockTracks(
   block: Block,
   lookup: LibraryLookup,
 ): string | null {

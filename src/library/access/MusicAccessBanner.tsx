@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Banner } from '../../components/Banner';
+import { useIsOnline } from '../../components/useIsOnline';
+import { useAppModules } from '../../contexts/AppModulesContext';
+import { useOpenAppSettings } from './useOpenAppSettings';
+
+/** The most serious condition that limits playback, if there is one. */
+export function MusicAccessBanner(): ReactElement | null {
+  const { musicAccess, reportError, services } = useAppModules();
+  const { authorization, subscription } = useStore(musicAccess.store);
+  const isOnline = useIsOnline();
+  const openAppSettings = useOpenAppSettings();
+  const openMusicApp = (): Promise<void> =>
+    services.systemLinks
+      .openMusicApp()
+      .catch((error: unknown) => reportError('Couldn’t open Music.', error));
+
+  if (authorization !== 'authorized') {
+    return (
+      <Banner
+        action={
+          authorization === 'denied'
+            ? { label: 'Turn On', onPress: openAppSettings }
+            : { label: 'Allow', onPress: musicAccess.requestAuthorization }
+        }
+        icon="music-note-off"
+        message="Turn on Media & Apple Music to pick songs and run sessions."
+        title="No library access"
+      />
+    );
+  }
+  if (subscription === 'inactive') {
+    return (
+      <Banner
+        action={{ label: 'Open Music', onPress: openMusicApp }}
+        icon="alert-decagram-outline"
+        message="You can still plan. Running needs Apple Music."
+        title="No subscription"
+      />
+    );
+  }
+  if (!isOnline) {
+    return (
+      <Banner
+        icon="cloud-off-outline"
+        message="You can still plan. Only downloaded songs will play."
+        title="You’re offline"
+      />
+    );
+  }
+  return null;
+}

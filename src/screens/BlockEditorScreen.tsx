@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import type Animated from 'react-native-reanimated';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import { BackButton } from '../components/BackButton';
+import { Screen } from '../components/Screen';
+import { SectionTitle } from '../components/SectionTitle';
+import { useAppModules } from '../contexts/AppModulesContext';
+import type { ScreenProps } from '../navigation/routes';
+import { BlockFooter } from '../sessions/components/blockEditor/BlockFooter';
+import { EndingPicker } from '../sessions/components/blockEditor/EndingPicker';
+import { EndingSettings } from '../sessions/components/blockEditor/EndingSettings';
+import { MusicSettings } from '../sessions/components/blockEditor/MusicSettings';
+import { EditableTitle } from '../sessions/components/EditableTitle';
+import { SessionLoader } from '../sessions/components/SessionLoader';
+import { useDiscardGuard } from '../sessions/hooks/useDiscardGuard';
+import {
+  convertDraftToBlock,
+  createBlockDraft,
+  hasDraftChanges,
+} from '../sessions/models/blockDraft';
+import { validateName } from '../sessions/models/names';
+import type { Session } from '../sessions/models/session';
+import { upsertBlock } from '../sessions/models/sessionEdits';
+import { validateEnding } from '../sessions/models/validation';
+
+interface BlockEditorProps {
+  blockId: string | null;
+  session: Session;
+}
+
+function BlockEditor({ blockId, session }: BlockEditorProps): ReactElement {
+  const { services, sessions } = useAppModules();
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const [initialDraft] = useState(() =>
+    createBlockDraft(session, blockId ?? services.random.createId()),
+  );
+  const [draft, setDraft] = useState(initialDraft);
+  const leaveAfterSave = useDiscardGuard(hasDraftChanges(draft, initialDraft));
+  const block = convertDraftToBlock(draft);
+  const nameError = validateName(block.name);
+  const endingError = validateEnding(block);
+
+  function saveBlock(): void {
+    sessions.editSession(session.id, current => upsertBlock(current, block));
+    leaveAfterSave();
+  }
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      leading={<BackButton icon="close" label="Close" />}
+      title={blockId === null ? 'New Block' : 'Edit Block'}
+      largeTitle={block.name}
+      largeTitleContent={
+        <EditableTitle
+          error={nameError}
+          label="Block name"
+          onChangeText={name => setDraft(current => ({ ...current, name }))}
+          placeholder={draft.defaultName}
+          text={draft.name}
+        />
+      }
+      footer={
+        <BlockFooter
+          block={block}
+          canSave={nameError === null && endingError === null}
+          onSave={saveBlock}
+        />
+      }
+    >
+      <MusicSettings block={block} draft={draft} onEdit={setDraft} />
+      <SectionTitle title="Ends by" />
+      <EndingPicker onEdit={setDraft} selectedRule={draft.endRule} />
+      <EndingSettings
+        draft={draft}
+        error={endingError}
+        onEdit={setDraft}
+        onKeyboardShown={() => scrollRef.current?.scrollToEnd()}
+      />
+    </Screen>
+  );
+}
+
+export function BlockEditorScreen({
+  route,
+}: ScreenProps<'BlockEditor'>): ReactElement {
+  const { blockId, sessionId } = route.params;
+  return (
+    <SessionLoader sessionId={sessionId}>
+      {session => <BlockEditor blockId={blockId} session={session} />}
+    </SessionLoader>
+  );
+}

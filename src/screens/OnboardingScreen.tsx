@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '../components/Button';
+import { Screen } from '../components/Screen';
+import { colors } from '../constants/theme';
+import { useAppModules } from '../contexts/AppModulesContext';
+import { AccessSteps } from '../library/access/AccessSteps';
+import { DeniedAccessActions } from '../library/access/DeniedAccessActions';
+import { Introduction } from '../library/access/Introduction';
+import { OnboardingGlow } from '../library/access/OnboardingGlow';
+import type { ScreenProps } from '../navigation/routes';
+import { SampleBlocks } from '../sessions/components/SampleBlocks';
+
+/** The navigator removes this screen as soon as access is allowed. */
+export function OnboardingScreen({
+  navigation,
+}: ScreenProps<'Onboarding'>): ReactElement {
+  const { musicAccess } = useAppModules();
+  const isDenied = useStore(
+    musicAccess.store,
+    state => state.authorization === 'denied',
+  );
+
+  if (isDenied) {
+    return (
+      <Screen
+        background={<OnboardingGlow color={colors.warning} />}
+        leading={null}
+        footer={
+          <DeniedAccessActions onSkip={() => navigation.replace('Sessions')} />
+        }
+      >
+        <AccessSteps />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      background={<OnboardingGlow color={colors.accent} />}
+      leading={null}
+      footer={
+        <Button
+          label="Allow library access"
+          onPress={musicAccess.requestAuthorization}
+        />
+      }
+    >
+      <SampleBlocks />
+      <Introduction />
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { AppTextInput } from '../../components/AppTextInput';
+import { Icon } from '../../components/Icon';
+import { PressableSurface } from '../../components/PressableSurface';
+import { colors, sizes } from '../../constants/theme';
+
+interface EditableTitleProps {
+  /** Keeps the field open until it is null. */
+  error: string | null;
+  label: string;
+  onChangeText: (text: string) => void;
+  /** Stands in for a blank `text`. */
+  placeholder: string;
+  text: string;
+  onEndEditing?: () => void;
+}
+
+/** A large title that becomes a text field when tapped. */
+export function EditableTitle({
+  error,
+  label,
+  onChangeText,
+  placeholder,
+  text,
+  onEndEditing,
+}: EditableTitleProps): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+
+  function endEditing(): void {
+    if (error !== null) return;
+    setIsEditing(false);
+    onEndEditing?.();
+  }
+
+  if (!isEditing) {
+    const title = text.trim() || placeholder;
+    return (
+      <PressableSurface
+        aria-label={`${label}: ${title}`}
+        accessibilityHint="Edits the name"
+        onPress={() => setIsEditing(true)}
+        style={styles.title}
+      >
+        <AppText variant="largeTitle" style={styles.text}>
+          {title}
+        </AppText>
+        <Icon name="pencil-outline" size={21} color={colors.secondaryText} />
+      </PressableSurface>
+    );
+  }
+
+  return (
+    <View style={styles.field}>
+      <AppTextInput
+        autoFocus
+        selectTextOnFocus
+        aria-label={label}
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onBlur={endEditing}
+        onChangeText={onChangeText}
+        placeholder={placeholder}
+        style={[styles.input, error !== null && styles.invalidInput]}
+        value={text}
+        variant="largeTitle"
+      />
+      {error !== null && (
+        <AppText role="alert" variant="secondary" color={colors.destructive}>
+          {error}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 10,
+    minHeight: sizes.touchTarget,
+  },
+  text: { flexShrink: 1 },
+  field: { gap: 6 },
+  input: {
+    borderBottomColor: colors.accent,
+    borderBottomWidth: 1,
+    minHeight: sizes.touchTarget,
+  },
+  invalidInput: { borderBottomColor: colors.destructive },
+});

@@ -1,0 +1,74 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Icon } from '../../../components/Icon';
+import { PressableSurface } from '../../../components/PressableSurface';
+import { endRules } from '../../../constants/endRules';
+import { colors } from '../../../constants/theme';
+import type { DraftEdit } from '../../models/blockDraft';
+import { endingDescriptions } from '../../models/blockLabels';
+import { endRuleSchema, type EndRule } from '../../models/session';
+
+interface EndingPickerProps {
+  onEdit: (edit: DraftEdit) => void;
+  selectedRule: EndRule;
+}
+
+export const EndingPicker = memo(function EndingPicker({
+  onEdit,
+  selectedRule,
+}: EndingPickerProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Ends by" style={styles.grid}>
+      {endRuleSchema.options.map(endRule => {
+        const { card, color, icon, label } = endRules[endRule];
+        const isSelected = endRule === selectedRule;
+        return (
+          <PressableSurface
+            key={endRule}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={label}
+            accessibilityHint={endingDescriptions[endRule]}
+            onPress={() => onEdit(draft => ({ ...draft, endRule }))}
+            style={[
+              styles.tile,
+              { backgroundColor: isSelected ? color : card },
+            ]}
+          >
+            <Icon
+              name={icon}
+              color={isSelected ? colors.textOnAccent : color}
+            />
+            <AppText
+              variant="label"
+              color={isSelected ? colors.textOnAccent : colors.text}
+              maxFontSizeMultiplier={1.5}
+              style={styles.label}
+            >
+              {label}
+            </AppText>
+          </PressableSurface>
+        );
+      })}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tile: {
+    alignItems: 'center',
+    borderCurve: 'continuous',
+    borderRadius: 24,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    flexGrow: 1,
+    gap: 9,
+    minHeight: 60,
+    paddingHorizontal: 15,
+    paddingVertical: 8,
+  },
+  label: { flex: 1 },
+});

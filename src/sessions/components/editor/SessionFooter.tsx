@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { FloatingPanel } from '../../../components/FloatingPanel';
+import { colors } from '../../../constants/theme';
+import { formatCount } from '../../../formatting/formatCount';
+import { useStartRun } from '../../../playback/hooks/useStartRun';
+import { useLibrarySnapshot } from '../../hooks/useLibrarySnapshot';
+import { formatEstimate } from '../../models/estimate';
+import type { Session } from '../../models/session';
+import {
+  formatInvalidBlockCount,
+  summarizeSession,
+} from '../../models/sessionSummary';
+
+export function SessionFooter({ session }: { session: Session }): ReactElement {
+  const navigation = useNavigation();
+  const { canRun, startSession } = useStartRun();
+  const summary = summarizeSession(session, useLibrarySnapshot());
+  const { estimate, isEstimatePending } = summary;
+  const problemText = formatInvalidBlockCount(summary);
+  const isReady = summary.isValid && !isEstimatePending;
+
+  return (
+    <FloatingPanel>
+      <View accessible style={styles.totals}>
+        <AppText variant="title">
+          {isEstimatePending ? '≈ …' : formatEstimate(estimate)}
+        </AppText>
+        <AppText
+          variant="callout"
+          color={colors.secondaryText}
+          maxFontSizeMultiplier={1.4}
+        >
+          {isEstimatePending
+            ? 'Waiting for your library'
+            : formatCount(estimate.trackCount, 'track')}
+          {problemText !== null && ` · ${problemText}`}
+        </AppText>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          isDisabled={!isReady}
+          label="Preview"
+          onPress={() =>
+            navigation.navigate('Preview', { sessionId: session.id })
+          }
+          style={styles.button}
+          variant="secondary"
+        />
+        <Button
+          icon="play"
+          isDisabled={!isReady || !canRun}
+          label="Run"
+          onPress={() => startSession(session.id)}
+          style={styles.button}
+        />
+      </View>
+    </FloatingPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: {
+    alignItems: 'baseline',
+    columnGap: 12,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: 8,
+  },
+  buttons: { flexDirection: 'row', gap: 8 },
+  button: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useConfirmation } from '../../components/useConfirmation';
+import { useMenu } from '../../components/useMenu';
+import { useAppModules } from '../../contexts/AppModulesContext';
+import type { Session } from '../models/session';
+
+type NamedSession = Pick<Session, 'id' | 'name'>;
+
+interface SessionMenuListeners {
+  onDeleted?: () => void;
+  onDuplicated?: (copyId: string) => void;
+}
+
+interface SessionActions {
+  createSession(): void;
+  openSession(sessionId: string): void;
+  /** Asks first. Resolves to whether the session was deleted. */
+  deleteSession(session: NamedSession): Promise<boolean>;
+  showSessionMenu(
+    session: NamedSession,
+    listeners?: SessionMenuListeners,
+  ): void;
+}
+
+export function useSessionActions(): SessionActions {
+  const navigation = useNavigation();
+  const { sessions, toasts } = useAppModules();
+  const requestConfirmation = useConfirmation();
+  const showMenu = useMenu();
+
+  return useMemo(() => {
+    // After the first tap of a double tap, the screen is no longer focused.
+    function openEditor(getSessionId: () => string): void {
+      if (!navigation.isFocused()) return;
+      navigation.navigate('SessionEditor', { sessionId: getSessionId() });
+    }
+
+    async function duplicateSession(
+      sessionId: string,
+    ): Promise<Session | null> {
+      const copy = await sessions.duplicateSession(sessionId);
+      if (copy) {
+        toasts.showToast({ kind: 'success', text: `Created “${copy.name}”` });
+      }
+      return copy;
+    }
+
+    async function deleteSession({ id, name }: NamedSession): Promise<boolean> {
+      const isConfirmed = await requestConfirmation({
+        title: `Delete “${name}”?`,
+        message: 'This can’t be undone. Its past runs stay in History.',
+        confirmLabel: 'Delete Session',
+        isDestructive: true,
+      });
+      return isConfirmed && sessions.deleteSession(id);
+    }
+
+    return {
+      deleteSession,
+      createSession: () => openEditor(sessions.createDraft),
+      openSession: sessionId => openEditor(() => sessionId),
+
+      showSessionMenu: (session, { onDeleted, onDuplicated } = {}) =>
+        showMenu({
+          title: session.name,
+          items: [
+            {
+              icon: 'content-copy',
+              label: 'Duplicate',
+              async onPress() {
+                const copy = await duplicateSession(session.id);
+                if (copy) onDuplicated?.(copy.id);
+              },
+            },
+            {
+              icon: 'trash-can-outline',
+              label: 'Delete',
+              isDestructive: true,
+              async onPress() {
+                if (await deleteSession(session)) onDeleted?.();
+              },
+            },
+          ],
+        }),
+    };
+  }, [navigation, requestConfirmation, sessions, showMenu, toasts]);
+}
