@@ -1,4 +1,8 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {
   createStackNavigator,
   TransitionPresets,
@@ -11,6 +15,7 @@ import { useStore } from 'zustand';
 import { OverlayHost } from '../components/OverlayHost';
 import { colors } from '../constants/theme';
 import { useAppModules } from '../contexts/AppModulesContext';
+import { ResumeSheet } from '../playback/components/ResumeSheet';
 import { BackupsScreen } from '../screens/BackupsScreen';
 import { BlockEditorScreen } from '../screens/BlockEditorScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
@@ -24,6 +29,7 @@ import { SessionsScreen } from '../screens/SessionsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import type { RootStackParamList } from './routes';
+import { useRunNavigation } from './useRunNavigation';
 
 const Stack = createStackNavigator<RootStackParamList>();
 
@@ -51,9 +57,11 @@ export function RootNavigator(): ReactElement {
   const motionOptions: StackNavigationOptions = useReducedMotion()
     ? { animation: 'none', gestureEnabled: true }
     : {};
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  useRunNavigation(navigationRef);
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer ref={navigationRef} theme={theme}>
       <OverlayHost>
         <Stack.Navigator screenOptions={{ ...commonOptions, ...motionOptions }}>
           {/* The first screen is the initial route, and replaces a removed one. */}
@@ -77,6 +85,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="NowPlaying" component={NowPlayingScreen} />
           </Stack.Group>
         </Stack.Navigator>
+        <ResumeSheet />
       </OverlayHost>
     </NavigationContainer>
   );

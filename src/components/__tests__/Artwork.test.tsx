@@ -1,0 +1,73 @@
+import { act, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { createTestTrack } from '../../../dev/testing/testData';
+import { createTestServices } from '../../../dev/testing/testServices';
+import { Artwork } from '../Artwork';
+import { ArtworkMosaic } from '../ArtworkMosaic';
+import { renderComponent } from './renderComponent';
+
+const createArtwork = (trackId: string) => (
+  <Artwork size={48} track={createTestTrack(trackId)} />
+);
+
+const getImageUris = () =>
+  screen.UNSAFE_queryAllByType(Image).map(image => image.props.source.uri);
+
+/** Each request stays pending until the test calls `resolveRequest`. */
+function createArtworkService() {
+  const services = createTestServices();
+  const resolversByTrackId = new Map<string, (uri: string) => void>();
+  const resolveArtwork = jest
+    .spyOn(services.music, 'resolveArtwork')
+    .mockImplementation(
+      trackId =>
+        new Promise(resolve => resolversByTrackId.set(trackId, resolve)),
+    );
+  const resolveRequest = (trackId: string) =>
+    act(async () => resolversByTrackId.get(trackId)?.(`cover://${trackId}`));
+  return { services, resolveArtwork, resolveRequest };
+}
+
+test('drops the previous cover when a row is recycled', async () => {
+  const { services, resolveRequest } = createArtworkService();
+  renderComponent(createArtwork('A'), services);
+  await resolveRequest('A');
+
+  screen.rerender(createArtwork('B'));
+
+  expect(getImageUris()).toEqual([]);
+});
+
+test('ignores a late response for the previous track', async () => {
+  const { services, resolveRequest } = createArtworkService();
+  renderComponent(createArtwork('A'), services);
+  screen.rerender(createArtwork('B'));
+
+  await resolveRequest('B');
+  await resolveRequest('A');
+
+  expect(getImageUris()).toEqual(['cover://B']);
+});
+
+test('shows a cached cover at once after a remount', async () => {
+  const { services, resolveRequest } = createArtworkService();
+  renderComponent(createArtwork('A'), services);
+  await resolveRequest('A');
+  screen.unmount();
+
+  renderComponent(createArtwork('A'), services);
+
+  expect(getImageUris()).toEqual(['cover://A']);
+});
+
+test('a mosaic requests the first track of the first four albums', () => {
+  const { services, resolveArtwork } = createArtworkService();
+  const tracks = [...'ABCDEF'].map(id =>
+    createTestTrack(id, id === 'B' ? { album: 'Album A' } : {}),
+  );
+
+  renderComponent(<ArtworkMosaic size={60} tracks={tracks} />, services);
+
+  expect(resolveArtwork.mock.calls.map(([id]) => id)).toEqual([...'ACDE']);
+});

@@ -1,0 +1,25 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { applyOpacity, colors, durationsMs } from '../../constants/theme';
+
+/** A glow in the active block's color, which blends into the next block's. */
+export function BlockBackdrop({ color }: { color: string }): ReactElement {
+  const tintStyle = useAnimatedStyle(() => ({
+    backgroundColor: withTiming(color, { duration: durationsMs.tint }),
+  }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, tintStyle]}>
+      <LinearGradient
+        colors={[applyOpacity(colors.background, 0.77), colors.background]}
+        locations={[0, 0.6]}
+        style={StyleSheet.absoluteFill}
+      />
+    </Animated.View>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { BlockTimeline } from '../../components/BlockTimeline';
+import { Icon } from '../../components/Icon';
+import { endRules } from '../../constants/endRules';
+import { colors } from '../../constants/theme';
+import { useRunProgress } from '../hooks/useRunProgress';
+import type { RunView } from '../hooks/useRunView';
+import { getEnding } from '../models/runPlan';
+import { formatBlockProgress } from './blockProgressLabels';
+
+function RunTimeline({ run }: { run: RunView }): ReactElement {
+  const fraction = useRunProgress()?.blockFraction ?? 0;
+  return (
+    <BlockTimeline
+      height={6}
+      progress={{ blockIndex: run.blockIndex, fraction }}
+      segments={run.plan.blocks.map(({ endRule, estimatedSec }) => ({
+        endRule,
+        durationSec: estimatedSec,
+      }))}
+    />
+  );
+}
+
+function BlockCounter({ run }: { run: RunView }): ReactElement | null {
+  const progress = useRunProgress();
+  if (progress === null) return null;
+  const { value, caption } = formatBlockProgress(
+    getEnding(run.plan, run.blockIndex),
+    progress,
+  );
+  return (
+    <View accessible aria-label={`${value} ${caption}`} style={styles.counter}>
+      <AppText
+        variant="number"
+        color={endRules[run.block.endRule].color}
+        isTabular
+      >
+        {value}
+      </AppText>
+      <AppText variant="secondary" color={colors.secondaryTextOnTint}>
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+/** The active block: its index in the run, its name and the way to its ending. */
+export function BlockStatus({ run }: { run: RunView }): ReactElement {
+  const { color, icon } = endRules[run.block.endRule];
+  return (
+    <View style={styles.status}>
+      <RunTimeline run={run} />
+      <View style={styles.row}>
+        <View style={styles.block}>
+          <View style={styles.index}>
+            <Icon name={icon} size={15} color={color} />
+            <AppText variant="secondary" color={colors.secondaryTextOnTint}>
+              {`Block ${run.blockIndex + 1} of ${run.plan.blocks.length}`}
+            </AppText>
+          </View>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {run.block.name}
+          </AppText>
+        </View>
+        <BlockCounter run={run} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { gap: 12 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: 16 },
+  block: { flex: 1 },
+  index: { alignItems: 'center', flexDirection: 'row', gap: 4 },
+  name: { fontSize: 28 },
+  counter: { alignItems: 'flex-end', maxWidth: '50%' },
+});

@@ -1,0 +1,132 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import {
+  FloatingPanel,
+  usePanelBottomInset,
+} from '../../components/FloatingPanel';
+import { endRules } from '../../constants/endRules';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { useAppModules } from '../../contexts/AppModulesContext';
+import { formatClock } from '../../formatting/formatClock';
+import { useRunProgress } from '../hooks/useRunProgress';
+import type { RunView } from '../hooks/useRunView';
+import type { RunStatus } from '../models/runState';
+import { ProgressRing } from './ProgressRing';
+import { PlayPauseButton, SongButton } from './TransportButtons';
+
+/** On a shorter screen the transport buttons shrink to leave room for the cover. */
+const MIN_FULL_SIZE_HEIGHT = 740;
+const COMPACT_SCALE = 0.82;
+
+const statusLabels: Record<RunStatus, string> = {
+  preparing: 'Preparing…',
+  playing: 'Elapsed',
+  paused: 'Paused',
+  ended: 'Ended',
+  failed: 'Stopped',
+};
+
+function ElapsedTime({ status }: { status: RunStatus }): ReactElement | null {
+  const progress = useRunProgress();
+  if (progress === null) return null;
+  const elapsed = formatClock(progress.elapsedSec);
+  return (
+    <View style={styles.elapsedRow}>
+      <AppText
+        variant="secondary"
+        maxFontSizeMultiplier={1.3}
+        style={styles.side}
+      >
+        {statusLabels[status]}
+      </AppText>
+      <AppText
+        role="timer"
+        aria-label={`Elapsed time ${elapsed}`}
+        variant="number"
+        color={status === 'playing' ? colors.elapsedTime : colors.secondaryText}
+        isTabular
+        style={styles.elapsed}
+      >
+        {elapsed}
+      </AppText>
+      <View style={[styles.side, styles.ring]}>
+        <ProgressRing
+          fraction={progress.runFraction}
+          label="Session progress"
+        />
+      </View>
+    </View>
+  );
+}
+
+export function ControlPanel({ run }: { run: RunView }): ReactElement {
+  const { playback } = useAppModules();
+  const marginBottom = usePanelBottomInset();
+  const scale =
+    useSafeAreaFrame().height < MIN_FULL_SIZE_HEIGHT ? COMPACT_SCALE : 1;
+  const songButtonSize = Math.round(sizes.transportButton * scale);
+  const { blockIndex } = run;
+  const canLeaveBlock = run.isActive && run.status !== 'preparing';
+
+  return (
+    <FloatingPanel style={[styles.panel, { marginBottom }]}>
+      <ElapsedTime status={run.status} />
+      <View style={styles.transportRow}>
+        <SongButton action="previous" run={run} size={songButtonSize} />
+        <PlayPauseButton
+          run={run}
+          size={Math.round(sizes.playButton * scale)}
+        />
+        <SongButton action="skip" run={run} size={songButtonSize} />
+      </View>
+      <View style={styles.blockRow}>
+        <Button
+          icon="chevron-double-right"
+          isDisabled={!canLeaveBlock}
+          label="Next block"
+          onPress={() =>
+            playback.sendCommand({ action: 'nextBlock', blockIndex })
+          }
+          style={styles.side}
+          variant="secondary"
+        />
+        <Button
+          icon={endRules.finishSignal.icon}
+          isDisabled={!canLeaveBlock || !run.canFinish}
+          label="Finish"
+          onPress={() => playback.sendCommand({ action: 'finish', blockIndex })}
+          style={styles.side}
+          tint={endRules.finishSignal.color}
+        />
+      </View>
+    </FloatingPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    borderRadius: radii.controlPanel,
+    marginHorizontal: spacing.cardInset,
+    padding: 15,
+    paddingTop: 13,
+  },
+  elapsedRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    paddingHorizontal: 9,
+  },
+  side: { flex: 1 },
+  elapsed: { fontSize: 36 },
+  ring: { alignItems: 'flex-end' },
+  transportRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: 18,
+  },
+  blockRow: { flexDirection: 'row', gap: 8, paddingTop: 2 },
+});

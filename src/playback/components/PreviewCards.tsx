@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { BlockTimeline } from '../../components/BlockTimeline';
+import { Card } from '../../components/Card';
+import { Stat } from '../../components/Stat';
+import { endRules } from '../../constants/endRules';
+import { colors, spacing } from '../../constants/theme';
+import { formatCount } from '../../formatting/formatCount';
+import type { LibraryLookup } from '../../library/models/track';
+import { BlockCard } from '../../sessions/components/BlockCard';
+import { formatBlockSource } from '../../sessions/models/blockLabels';
+import {
+  estimateBlock,
+  estimateSession,
+  formatEstimate,
+} from '../../sessions/models/estimate';
+import type { Block, Session } from '../../sessions/models/session';
+import { validateBlock } from '../../sessions/models/validation';
+
+interface SessionEstimateCardProps {
+  lookup: LibraryLookup;
+  session: Session;
+}
+
+export function SessionEstimateCard({
+  lookup,
+  session,
+}: SessionEstimateCardProps): ReactElement {
+  const estimate = estimateSession(session, lookup);
+  return (
+    <Card style={styles.totals}>
+      <View style={styles.stats}>
+        <Stat
+          color={colors.elapsedTime}
+          label="Estimated time"
+          value={formatEstimate(estimate)}
+        />
+        <Stat
+          color={colors.trackCount}
+          label="Tracks"
+          value={String(estimate.trackCount)}
+        />
+      </View>
+      <BlockTimeline
+        height={12}
+        segments={session.blocks.map(block => ({
+          endRule: block.endRule,
+          durationSec: estimateBlock(block, lookup).durationSec,
+        }))}
+      />
+    </Card>
+  );
+}
+
+interface BlockEstimateCardProps {
+  block: Block;
+  lookup: LibraryLookup;
+}
+
+export function BlockEstimateCard({
+  block,
+  lookup,
+}: BlockEstimateCardProps): ReactElement {
+  const estimate = estimateBlock(block, lookup);
+  const invalidReason = validateBlock(block, lookup);
+  return (
+    <View accessible style={styles.block}>
+      <BlockCard
+        block={block}
+        detail={formatBlockSource(block, lookup)}
+        invalidReason={invalidReason}
+        trailing={
+          invalidReason === null && (
+            <View style={styles.estimate}>
+              <AppText
+                variant="cardTitle"
+                color={endRules[block.endRule].color}
+              >
+                {formatEstimate(estimate)}
+              </AppText>
+              <AppText variant="secondary" color={colors.secondaryTextOnTint}>
+                {formatCount(estimate.trackCount, 'track')}
+              </AppText>
+            </View>
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { gap: 12 },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  block: { paddingBottom: spacing.cardGap },
+  estimate: { alignItems: 'flex-end', gap: 2, maxWidth: '42%' },
+});

@@ -1,0 +1,37 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useAppModules } from '../../contexts/AppModulesContext';
+import type { CancelTimeout } from '../../services/clock';
+import { getRunProgress, type RunProgress } from '../models/runProgress';
+
+const TICK_MS = 1000;
+
+/** Renders the caller again each second of playback, so call it in leaf components only. */
+export function useRunProgress(): RunProgress | null {
+  const { playback, services } = useAppModules();
+  const { clock } = services;
+  const run = useStore(playback.store, state => state.run);
+  const [nowMs, setNowMs] = useState(() => clock.getNowMs());
+
+  useEffect(() => {
+    if (run?.status !== 'playing') return;
+    // Ticks fall on whole seconds of playing time, so that no digit is skipped.
+    const { observedAtMs } = run.song;
+    const originMs = Math.ceil(
+      observedAtMs - getRunProgress(run, observedAtMs).elapsedSec * 1000,
+    );
+    let cancelTick: CancelTimeout;
+    function scheduleTick(): void {
+      const delayMs = TICK_MS - ((clock.getNowMs() - originMs) % TICK_MS);
+      cancelTick = clock.setTimeout(() => {
+        setNowMs(clock.getNowMs());
+        scheduleTick();
+      }, delayMs);
+    }
+    scheduleTick();
+    return () => cancelTick();
+  }, [clock, run]);
+
+  return run && getRunProgress(run, nowMs);
+}
