@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '../../../src/components/AppText';
+import { colors, spacing } from '../../../src/constants/theme';
+import { formatCount } from '../../../src/formatting/formatCount';
+import { WatchSimulator } from '../../watch/WatchSimulator';
+import type { Preview, TextFile } from '../preview';
+import {
+  MusicServiceSection,
+  PhoneSection,
+  PlaybackSection,
+  WatchSection,
+} from './ConditionSections';
+import { PanelActions, PanelSection } from './PanelParts';
+
+export interface ControlPanelProps {
+  preview: Preview;
+  /** Resolves to null if the user cancels. */
+  pickFile: () => Promise<TextFile | null>;
+}
+
+function DataSection({ preview, pickFile }: ControlPanelProps): ReactElement {
+  const { catalog, errorMessage } = useStore(preview.store);
+
+  async function loadCatalog(): Promise<void> {
+    const file = await pickFile();
+    if (file) await preview.loadCatalogFile(file);
+  }
+
+  return (
+    <PanelSection icon="database" title="Data">
+      <AppText variant="secondary">
+        {formatCount(catalog.tracks.length, 'song')} and{' '}
+        {formatCount(catalog.playlists.length, 'playlist')} in the library
+      </AppText>
+      <PanelActions
+        actions={[
+          {
+            icon: 'file-music',
+            label: 'Load a catalog file',
+            onPress: loadCatalog,
+          },
+          {
+            icon: 'cellphone-remove',
+            label: 'Fresh install',
+            onPress: preview.reinstallApp,
+          },
+          {
+            icon: 'backup-restore',
+            label: 'Restore sample data',
+            onPress: preview.restoreSampleData,
+          },
+        ]}
+      />
+      {errorMessage !== null && (
+        <AppText role="alert" variant="secondary" color={colors.destructive}>
+          {errorMessage}
+        </AppText>
+      )}
+    </PanelSection>
+  );
+}
+
+/** The watch simulator and the controls of the fakes, in two columns where they fit. */
+export function ControlPanel(props: ControlPanelProps): ReactElement {
+  const { preview } = props;
+  return (
+    <View style={styles.columns}>
+      <View style={styles.column}>
+        <View testID="watch" style={styles.watch}>
+          <WatchSimulator bridge={preview.watchBridge} clock={preview.clock} />
+        </View>
+        <WatchSection preview={preview} />
+        <PlaybackSection preview={preview} />
+      </View>
+      <View style={styles.column}>
+        <MusicServiceSection preview={preview} />
+        <PhoneSection preview={preview} />
+        <DataSection {...props} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.cardGap },
+  column: {
+    flexBasis: 320,
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: spacing.cardGap,
+    justifyContent: 'space-between',
+  },
+  watch: { alignSelf: 'center', marginVertical: 'auto', padding: 8 },
+});

@@ -1,0 +1,173 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { getErrorMessage } from '../../src/services/getErrorMessage';
+import type { KeyValueStore } from '../../src/services/services';
+import { createTaskQueue } from '../../src/services/taskQueue';
+import { createRecordStorage } from '../../src/storage/recordStorage';
+import { catalogSchema, type Catalog } from '../catalog';
+import { defaultCatalog } from '../samples/defaultCatalog';
+import { createSampleData } from '../samples/sampleData';
+import { createAppProcess, type AppProcess } from './appProcess';
+import { parseCatalog } from './parseCatalog';
+import {
+  defaultSettings,
+  previewSettingsSchema,
+  type PreviewSettings,
+} from './previewSettings';
+import { writeScenarioData, type Scenario } from './scenario';
+import { createSimulatedPhone, type SimulatedPhone } from './simulatedPhone';
+
+const CLOCK_SAVE_INTERVAL_MS = 1000;
+
+export interface TextFile {
+  name: string;
+  content: string;
+}
+
+interface PreviewState {
+  /** Null between a termination and the next launch. */
+  appProcess: AppProcess | null;
+  catalog: Catalog;
+  /** Why the last operation of the preview failed. */
+  errorMessage: string | null;
+}
+
+/** The operations never reject: a failure sets `errorMessage`. */
+export interface Preview extends SimulatedPhone {
+  store: StoreApi<PreviewState>;
+  /** Launches the app with the stored state, or with the sample data the first time. */
+  start(): Promise<void>;
+  configure(changes: Partial<PreviewSettings>): void;
+  relaunchApp(): Promise<void>;
+  /** Erases the phone, then launches the app in `scenario`. */
+  installScenario(scenario: Scenario): Promise<void>;
+  /** Erases the app's data and authorization, and keeps the music library. */
+  reinstallApp(): Promise<void>;
+  restoreSampleData(): Promise<void>;
+  /** Replaces the music library, and keeps the app's data. */
+  loadCatalogFile(file: TextFile): Promise<void>;
+}
+
+export function createPreview(keyValueStore: KeyValueStore): Preview {
+  const backupUrl = process.env.EXPO_PUBLIC_PREVIEW_BACKUP_URL;
+  const phone = createSimulatedPhone(keyValueStore, backupUrl);
+  const { clock, music, services, settingsStore, sheetStore } = phone;
+  const storage = createRecordStorage(keyValueStore, 'preview');
+  const enqueueTask = createTaskQueue();
+  const store = createStore<PreviewState>(() => ({
+    appProcess: null,
+    catalog: defaultCatalog,
+    errorMessage: null,
+  }));
+
+  const reportFailure = (summary: string) => (error: unknown) =>
+    store.setState({ errorMessage: `${summary} ${getErrorMessage(error)}` });
+
+  function setCatalog(catalog: Catalog): void {
+    music.setCatalog(catalog);
+    store.setState({ catalog });
+  }
+
+  /** Terminates the app, runs `changePhone`, and launches the app again. */
+  const restartApp = (changePhone?: () => Promise<void>): Promise<void> =>
+    enqueueTask(async () => {
+      store.getState().appProcess?.terminate();
+      store.setState({ appProcess: null, errorMessage: null });
+      sheetStore.setState({ sheet: null });
+      // A terminated app receives no event from the player that stops with it.
+      music.setSuspended(true);
+      await music.stopPlayback();
+      await changePhone?.();
+      settingsStore.setState({ isSuspended: false });
+      store.setState({ appProcess: createAppProcess(services, settingsStore) });
+    }).catch(reportFailure('The app could not be launched.'));
+
+  async function writeScenario(scenario: Scenario): Promise<void> {
+    await keyValueStore.multiRemove(await keyValueStore.getAllKeys());
+    await writeScenarioData(services, scenario);
+    await storage.writeRecord('catalog', scenario.catalog ?? null);
+    setCatalog(scenario.catalog ?? defaultCatalog);
+    clock.setNowMs(scenario.nowMs ?? Date.now());
+    settingsStore.setState({ ...defaultSettings, ...scenario.settings });
+  }
+
+  async function readStoredState(): Promise<void> {
+    const settings = await storage.readRecord(
+      'settings',
+      previewSettingsSchema,
+    );
+    if (!settings) {
+      return writeScenario({
+        ...createSampleData(Date.now()),
+        settings: { authorizationStatus: 'notDetermined' },
+      });
+    }
+    const catalog = await storage.readRecord(
+      'catalog',
+      catalogSchema.nullable(),
+    );
+    const clockOffsetMs = await storage.readRecord('clockOffset', z.number());
+    setCatalog(catalog ?? defaultCatalog);
+    clock.setNowMs(Date.now() + (clockOffsetMs ?? 0));
+    settingsStore.setState(settings);
+  }
+
+  function saveRecord(key: string, data: unknown): void {
+    storage
+      .writeRecord(key, data)
+      .catch(reportFailure('The preview could not save its state.'));
+  }
+
+  function sendBackupFailureSwitch(isFailing: boolean): void {
+    fetch(`${backupUrl}/failure`, {
+      method: 'PUT',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ isFailing }),
+    }).catch(reportFailure('The backup service did not answer.'));
+  }
+
+  return {
+    ...phone,
+    store,
+
+    async start() {
+      settingsStore.subscribe((settings, previous) => {
+        saveRecord('settings', settings);
+        if (settings.failsBackups !== previous.failsBackups)
+          sendBackupFailureSwitch(settings.failsBackups);
+      });
+      await restartApp(readStoredState);
+      // Without the offset, a reload after fast playback would move time backward.
+      setInterval(
+        () => saveRecord('clockOffset', clock.getNowMs() - Date.now()),
+        CLOCK_SAVE_INTERVAL_MS,
+      );
+    },
+
+    configure: changes => settingsStore.setState(changes),
+    relaunchApp: () => restartApp(),
+    installScenario: scenario => restartApp(() => writeScenario(scenario)),
+
+    reinstallApp: () =>
+      restartApp(() =>
+        writeScenario({
+          catalog: store.getState().catalog,
+          settings: { authorizationStatus: 'notDetermined' },
+        }),
+      ),
+
+    restoreSampleData: () =>
+      restartApp(() => writeScenario(createSampleData(Date.now()))),
+
+    async loadCatalogFile({ name, content }) {
+      try {
+        const catalog = parseCatalog(content);
+        await storage.writeRecord('catalog', catalog);
+        await restartApp(async () => setCatalog(catalog));
+      } catch (error) {
+        reportFailure(`${name} was not loaded.`)(error);
+      }
+    },
+  };
+}

@@ -1,0 +1,141 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { version } from '../../package.json';
+import type { KeyValueStore, Services } from '../../src/services/services';
+import { createRecordStorage } from '../../src/storage/recordStorage';
+import {
+  createFakeDeviceServices,
+  type FakeDeviceServices,
+} from '../fakeDeviceServices';
+import {
+  createFakeMusicProvider,
+  type FakeMusicProvider,
+} from '../fakeMusicProvider';
+import { createFakeWatchBridge } from '../fakeWatchBridge';
+import { createCoverUri } from '../samples/coverArt';
+import { defaultCatalog } from '../samples/defaultCatalog';
+import { defaultSettings, type PreviewSettings } from './previewSettings';
+import { createScaledClock, type ScaledClock } from './scaledClock';
+
+/** What iOS would show over the app: the share sheet or another app. */
+export interface SystemSheet {
+  title: string;
+  content: string;
+}
+
+export interface SimulatedPhone {
+  clock: ScaledClock;
+  device: FakeDeviceServices;
+  music: FakeMusicProvider;
+  watchBridge: ReturnType<typeof createFakeWatchBridge>;
+  services: Services;
+  /** Each change is applied to the fakes. */
+  settingsStore: StoreApi<PreviewSettings>;
+  sheetStore: StoreApi<{ sheet: SystemSheet | null }>;
+}
+
+/** Combines the fakes into the `Services` of one phone that stores its data in `keyValueStore`. */
+export function createSimulatedPhone(
+  keyValueStore: KeyValueStore,
+  backupUrl: string | undefined,
+): SimulatedPhone {
+  const settingsStore = createStore(() => defaultSettings);
+  const sheetStore: SimulatedPhone['sheetStore'] = createStore(() => ({
+    sheet: null as SystemSheet | null,
+  }));
+  const clock = createScaledClock();
+  const device = createFakeDeviceServices(Math.random() * 2 ** 32);
+  const keychain = createRecordStorage(keyValueStore, 'keychain');
+  const watchBridge = createFakeWatchBridge({ clock });
+  const music = createFakeMusicProvider({
+    catalog: defaultCatalog,
+    clock,
+    network: device.network,
+    createArtworkUri: createCoverUri,
+  });
+
+  function applySettings(
+    settings: PreviewSettings,
+    previous: PreviewSettings,
+  ): void {
+    clock.setSpeed(settings.clockSpeed);
+    music.configure(settings);
+    music.setSuspended(settings.isSuspended);
+    device.network.setOnline(settings.isOnline);
+    watchBridge.configure({
+      isPhoneLocked: settings.isPhoneLocked,
+      isPhoneReachable: settings.isPhoneReachable,
+      messageDelayMs: settings.messageDelayMs,
+      status: settings.watchStatus,
+    });
+    // A user leaves the app to change these two, and the app reads them on return.
+    const changesAccess =
+      settings.refusesAuthorization !== previous.refusesAuthorization ||
+      settings.subscriptionStatus !== previous.subscriptionStatus;
+    if (changesAccess) device.lifecycle.setForeground(false);
+    device.lifecycle.setForeground(
+      !settings.isSuspended && !settings.isPhoneLocked,
+    );
+  }
+  applySettings(defaultSettings, defaultSettings);
+  settingsStore.subscribe(applySettings);
+
+  const showSheet = async (title: string, content: string): Promise<void> =>
+    sheetStore.setState({ sheet: { title, content } });
+
+  const fetchWhileOnline: typeof fetch = (input, init) =>
+    device.network.isOnline()
+      ? fetch(input, init)
+      : Promise.reject(new TypeError('Network request failed'));
+
+  const services: Services = {
+    ...device,
+    appVersion: version,
+    backupEndpoint: backupUrl
+      ? { baseUrl: backupUrl, fetch: fetchWhileOnline }
+      : null,
+    clock,
+    keyValueStore,
+    music: {
+      ...music,
+      async requestAuthorization() {
+        const authorizationStatus = await music.requestAuthorization();
+        settingsStore.setState({ authorizationStatus });
+        return authorizationStatus;
+      },
+    },
+    secretStore: {
+      getSecret: key => keychain.readRecord(key, z.string()),
+      setSecret: keychain.writeRecord,
+      deleteSecret: key => keychain.removeRecords([key]),
+    },
+    shareSheet: {
+      shareText: text => showSheet('Shared text', text),
+      shareJsonFile: uri =>
+        showSheet(
+          uri.slice(uri.lastIndexOf('/') + 1),
+          device.files.contentsByUri.get(uri) ?? `No file exists at ${uri}`,
+        ),
+    },
+    systemLinks: {
+      openAppSettings: () =>
+        showSheet(
+          'Settings',
+          'An iPhone opens Splitbeat’s page in Settings. Here, turn off “Refuse library access” in the controls.',
+        ),
+      openMusicApp: () => showSheet('Music', 'An iPhone opens the Music app.'),
+    },
+    watchBridge,
+  };
+
+  return {
+    clock,
+    device,
+    music,
+    watchBridge,
+    services,
+    settingsStore,
+    sheetStore,
+  };
+}

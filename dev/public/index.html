@@ -1,0 +1,54 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #000;
+        color-scheme: dark;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+
+      /* iOS draws no focus outline and reserves no space for a scrollbar. */
+      * {
+        outline: none;
+        scrollbar-width: none;
+      }
+      /* The control panel is a desktop page, so it keeps its keyboard focus. */
+      .workbench :focus-visible {
+        outline: 2px solid #fff;
+      }
+
+      /*
+       * A page cannot set env(safe-area-inset-*). This rule overrides the
+       * padding through which SafeAreaProvider measures those values.
+       */
+      .simulated-phone [style*='safe-area-inset-top'] {
+        padding: 59px 0 34px !important;
+      }
+      /* An iPhone with a Home button. */
+      @media (max-height: 736px) {
+        .simulated-phone [style*='safe-area-inset-top'] {
+          padding: 20px 0 0 !important;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,130 @@
+import {
+  test as baseTest,
+  expect,
+  type JSHandle,
+  type Locator,
+  type Page,
+} from '@playwright/test';
+import path from 'node:path';
+
+import { PHONE_PAGE_QUERY } from '../dev/browser/previewWindow';
+import type { Preview } from '../dev/preview/preview';
+import type { PreviewSettings } from '../dev/preview/previewSettings';
+import type { Scenario } from '../dev/preview/scenario';
+import { collectConsoleProblems } from './consoleProblems';
+
+const SCREENSHOT_DIRECTORY = path.join(__dirname, '../screenshots');
+const PHONE_SIZE = { width: 393, height: 852 };
+const SMALL_PHONE_SIZE = { width: 375, height: 667 };
+const WORKBENCH_SIZE = { width: 1440, height: 920 };
+const PAGE_LOAD_TIMEOUT_MS = 120_000;
+const TRANSITION_DURATION_MS = 500;
+
+/** Drives the preview in one page. */
+class PreviewDriver {
+  /** The app's screen. After `open`, `page` finds the same elements. */
+  phone: Locator;
+  /** The watch simulator, after `openWorkbench`. */
+  readonly watch: Locator;
+
+  constructor(private readonly page: Page) {
+    this.phone = page.locator('body');
+    this.watch = page.getByTestId('watch');
+  }
+
+  /** Shows the phone's screen alone. A second call reuses the loaded page. */
+  async open(scenario: Scenario = {}): Promise<void> {
+    this.phone = this.page.locator('body');
+    await this.page.setViewportSize(PHONE_SIZE);
+    await this.loadScenario(`/${PHONE_PAGE_QUERY}`, scenario);
+  }
+
+  /** Shows the phone beside the watch and the control panel. */
+  async openWorkbench(scenario: Scenario = {}): Promise<void> {
+    this.phone = this.page.frameLocator('iframe').locator('body');
+    await this.page.setViewportSize(WORKBENCH_SIZE);
+    await this.loadScenario('/', scenario);
+  }
+
+  /** Runs `callback` in the browser. It can use `argument`, but no other variable of the test. */
+  async evaluate<Result, Argument = undefined>(
+    callback: (preview: Preview, argument: Argument) => Result,
+    argument?: Argument,
+  ): Promise<Awaited<Result>> {
+    const preview = await this.waitForPreview();
+    return await preview.evaluate(callback as never, argument);
+  }
+
+  configure(changes: Partial<PreviewSettings>): Promise<void> {
+    return this.evaluate((preview, next) => preview.configure(next), changes);
+  }
+
+  advanceClock(durationMs: number): Promise<void> {
+    return this.evaluate(({ clock }, ms) => clock.advanceBy(ms), durationMs);
+  }
+
+  relaunchApp(): Promise<void> {
+    return this.evaluate(preview => preview.relaunchApp());
+  }
+
+  /** Affects this page only, unlike the service's own switch `failsBackups`. */
+  async interceptBackups(outcome: 'failure' | 'noResponse'): Promise<void> {
+    await this.page.route(/\/backups\/[0-9a-f]{64}/, async route => {
+      if (outcome === 'noResponse') return;
+      await route.fulfill({ status: 503, json: { error: 'unavailable' } });
+    });
+  }
+
+  /** Writes `screenshots/<name>-<width>x<height>.png` for both phone sizes, after `open`. */
+  async capture(name: string): Promise<void> {
+    for (const size of [PHONE_SIZE, SMALL_PHONE_SIZE]) {
+      await this.page.setViewportSize(size);
+      await this.captureElement(
+        `${name}-${size.width}x${size.height}`,
+        this.page,
+      );
+    }
+    await this.page.setViewportSize(PHONE_SIZE);
+  }
+
+  /** Writes `screenshots/<name>.png`. */
+  async captureElement(name: string, target: Locator | Page): Promise<void> {
+    // Reanimated runs on animation frames, so there is no event to wait for.
+    await this.page.waitForTimeout(TRANSITION_DURATION_MS);
+    await this.page.waitForFunction(() =>
+      [...document.images].every(image => image.complete),
+    );
+    await target.screenshot({
+      path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`),
+    });
+  }
+
+  private waitForPreview(): Promise<JSHandle> {
+    return this.page.waitForFunction(() => window.splitbeatPreview, undefined, {
+      timeout: PAGE_LOAD_TIMEOUT_MS,
+    });
+  }
+
+  private async loadScenario(url: string, scenario: Scenario): Promise<void> {
+    if (!this.page.url().endsWith(url)) await this.page.goto(url);
+    // A string transfers much faster than an object with thousands of records.
+    const errorMessage = await this.evaluate(async (preview, json) => {
+      await preview.installScenario(JSON.parse(json));
+      return preview.store.getState().errorMessage;
+    }, JSON.stringify(scenario));
+    expect(errorMessage).toBeNull();
+  }
+}
+
+/** Adds the `preview` fixture, which also fails a test on a console warning or error. */
+export const test = baseTest.extend<{ preview: PreviewDriver }>({
+  preview: async ({ page }, runTest) => {
+    const consoleProblems = collectConsoleProblems(page);
+    // Metro's sockets stay unconnected, so that an edit cannot reload the page.
+    await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+    await runTest(new PreviewDriver(page));
+    expect(consoleProblems, 'console warnings and errors').toEqual([]);
+  },
+});
+
+export { expect, type PreviewDriver };

@@ -1,0 +1,44 @@
+import { defineConfig } from '@playwright/test';
+
+import { getDevelopmentPorts } from './dev/scripts/developmentPorts';
+import { findChromium } from './e2e/findChromium';
+
+const { previewPort } = getDevelopmentPorts(process.env);
+const baseURL = `http://127.0.0.1:${previewPort}`;
+
+// Workers inherit the variable, and a concurrent run gets its own directory.
+process.env.PLAYWRIGHT_RUN_ID ??= String(process.pid);
+
+export default defineConfig({
+  outputDir: `test-results/${process.env.PLAYWRIGHT_RUN_ID}`,
+  globalSetup: './e2e/buildBundle.ts',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  workers: 1,
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-background-networking'],
+    },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'e2e/flows' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+  webServer: {
+    command: 'npm run dev',
+    url: `${baseURL}/status`,
+    reuseExistingServer: true,
+    timeout: 180_000,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+  },
+});
