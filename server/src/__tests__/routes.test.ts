@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+
+import { createMemoryBackupStore } from '../../../dev/backups/memoryBackupStore';
+import { createPostgresBackupStore } from '../postgresBackupStore';
+import { createTestApp, createTestBody, createTestDevice } from './testClient';
+import { getTestDatabaseUrl } from './testDatabase';
+
+const MAX_BODY_BYTE_COUNT = 32 * 1024 * 1024;
+
+const getIds = (records: { id: string }[]) => records.map(({ id }) => id);
+
+describe.each([
+  ['memory', () => createMemoryBackupStore()],
+  ['PostgreSQL', () => createPostgresBackupStore(getTestDatabaseUrl())],
+])('routes on the %s store', (_storeName, createStore) => {
+  let app: ReturnType<typeof createTestApp>;
+  let device: ReturnType<typeof createTestDevice>;
+
+  beforeEach(() => {
+    app = createTestApp({ store: createStore() });
+    device = createTestDevice();
+  });
+
+  test('/health answers 200', async () => {
+    expect((await app.inject('/health')).statusCode).toBe(200);
+  });
+
+  test('an upload answers 201 with the BackupRecord', async () => {
+    const response = await device.uploadBackup(app, createTestBody(100));
+
+    const record = response.json();
+    expect(response.statusCode).toBe(201);
+    expect(record).toEqual({
+      id: expect.any(String),
+      createdAt: new Date(record.createdAt).toISOString(),
+      sizeBytes: 100,
+      objectKey: `${device.deviceBackupId}/${record.id}`,
+      schemaVersion: 1,
+    });
+  });
+
+  test('a download returns the uploaded body', async () => {
+    const body = createTestBody();
+    const { id } = (await device.uploadBackup(app, body)).json();
+
+    expect((await device.downloadBackup(app, id)).json()).toEqual(body);
+  });
+
+  test('a device without backups gets an empty list', async () => {
+    expect((await device.listBackups(app)).json()).toEqual([]);
+  });
+
+  test('the list holds the 10 newest records, newest first', async () => {
+    const records = [];
+    for (let index = 0; index < 12; index += 1) {
+      records.unshift((await device.uploadBackup(app)).json());
+    }
+
+    expect((await device.listBackups(app)).json()).toEqual(
+      records.slice(0, 10),
+    );
+  });
+
+  test('30 concurrent uploads leave exactly 10', async () => {
+    const responses = await Promise.all(
+      Array.from({ length: 30 }, () => device.uploadBackup(app)),
+    );
+
+    expect(responses.map(({ statusCode }) => statusCode)).toEqual(
+      Array(30).fill(201),
+    );
+    expect((await device.listBackups(app)).json()).toHaveLength(10);
+  });
+
+  test('pruning leaves the backups of other devices', async () => {
+    const { id } = (await device.uploadBackup(app)).json();
+    const otherDevice = createTestDevice();
+
+    for (let index = 0; index < 11; index += 1) {
+      await otherDevice.uploadBackup(app);
+    }
+
+    expect(getIds((await device.listBackups(app)).json())).toEqual([id]);
+  });
+
+  test("another device's token reads and writes nothing", async () => {
+    const { id } = (await device.uploadBackup(app)).json();
+    const { headers } = createTestDevice();
+    const body = createTestBody();
+
+    const responses = await Promise.all([
+      app.inject({ url: device.path, headers }),
+      app.inject({ url: `${device.path}/${id}`, headers }),
+      app.inject({ method: 'PUT', url: device.path, headers, body }),
+    ]);
+
+    expect(responses.map(({ statusCode }) => statusCode)).toEqual([
+      401, 401, 401,
+    ]);
+    expect(getIds((await device.listBackups(app)).json())).toEqual([id]);
+  });
+
+  test("another device's backup id answers 404", async () => {
+    const { id } = (await device.uploadBackup(app)).json();
+
+    const response = await createTestDevice().downloadBackup(app, id);
+
+    expect(response.statusCode).toBe(404);
+  });
+
+  test('a request without a token answers 401', async () => {
+    expect((await app.inject(device.path)).statusCode).toBe(401);
+  });
+
+  test('the deviceBackupId is not accepted as the token', async () => {
+    const headers = { authorization: `Bearer ${device.deviceBackupId}` };
+
+    const response = await app.inject({ url: device.path, headers });
+
+    expect(response.statusCode).toBe(401);
+  });
+
+  test.each([
+    ['unknown', randomUUID()],
+    ['malformed', 'latest'],
+  ])('a backup id that is %s answers 404', async (_description, id) => {
+    expect((await device.downloadBackup(app, id)).statusCode).toBe(404);
+  });
+
+  test.each([
+    ['malformed JSON', '{"schemaVersion":'],
+    ['no fields', {}],
+    ['a text schemaVersion', { ...createTestBody(), schemaVersion: '1' }],
+    ['a huge schemaVersion', { ...createTestBody(), schemaVersion: 2 ** 31 }],
+    ['a short nonce', { ...createTestBody(), nonce: 'AAAA' }],
+    ['an empty ciphertext', { ...createTestBody(), ciphertext: '' }],
+    ['invalid base64', { ...createTestBody(), ciphertext: 'AAA!'.repeat(10) }],
+  ])('a body with %s answers 400', async (_description, body) => {
+    const response = await device.uploadBackup(app, body);
+
+    expect(response.json()).toMatchObject({ statusCode: 400 });
+    expect((await device.listBackups(app)).json()).toEqual([]);
+  });
+
+  test('a body just under 32 MB is stored', async () => {
+    const body = createTestBody((MAX_BODY_BYTE_COUNT / 4) * 3 - 100);
+
+    expect((await device.uploadBackup(app, body)).statusCode).toBe(201);
+  });
+
+  test('an oversized body answers 413', async () => {
+    const body = createTestBody((MAX_BODY_BYTE_COUNT / 4) * 3);
+
+    const response = await device.uploadBackup(app, body);
+
+    expect(response.json()).toMatchObject({ statusCode: 413 });
+  });
+});

@@ -1,0 +1,32 @@
+export const MAX_BACKUPS_PER_DEVICE = 10;
+
+export interface BackupContent {
+  schemaVersion: number;
+  nonce: Buffer;
+  ciphertext: Buffer;
+}
+
+export interface BackupMetadata {
+  id: string;
+  createdAt: Date;
+  /** The length of the ciphertext. */
+  sizeBytes: number;
+  schemaVersion: number;
+}
+
+export class StoreUnavailableError extends Error {}
+
+/** Every method rejects with `StoreUnavailableError` if the database fails. */
+export interface BackupStore {
+  /** Inserts the backup and keeps the device's newest `MAX_BACKUPS_PER_DEVICE`, atomically. */
+  insertBackup(
+    deviceBackupId: string,
+    content: BackupContent,
+  ): Promise<BackupMetadata>;
+  /** Newest first. */
+  listBackups(deviceBackupId: string): Promise<BackupMetadata[]>;
+  /** `id` must be a UUID. */
+  findBackup(deviceBackupId: string, id: string): Promise<BackupContent | null>;
+  checkHealth(): Promise<void>;
+  close(): Promise<void>;
+}
