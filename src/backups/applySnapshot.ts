@@ -1,0 +1,48 @@
+import { writeAllEvents } from '../diagnostics/repositories/diagnosticRepository';
+import { writeAllRuns } from '../history/repositories/runRepository';
+import { writeAllSessions } from '../sessions/repositories/sessionRepository';
+import type { BackupDependencies } from './backupDependencies';
+import { rethrowAs } from './models/backupError';
+import type { Snapshot } from './models/snapshot';
+import { readSecret, writeSecret } from './repositories/secretRepository';
+import { writeSettings } from './repositories/settingsRepository';
+
+interface ApplyOptions {
+  snapshot: Snapshot;
+  /** Becomes this phone's secret together with the data. */
+  secret: Uint8Array;
+  /** Runs directly before the switch to the new data. Throwing cancels the switch. */
+  assertCanSwitch(): void;
+}
+
+/** Replaces the user's data and the secret. If it rejects, both are unchanged. */
+export async function applySnapshot(
+  { library, services, storage }: BackupDependencies,
+  { snapshot, secret, assertCanSwitch }: ApplyOptions,
+): Promise<void> {
+  const previousSecret = await readSecret(services.secretStore);
+  let isSecretReplaced = false;
+
+  // The import only adds to a cache, so a failed restore need not undo it.
+  await library
+    .importEntries({ tracks: snapshot.tracks, playlists: snapshot.playlists })
+    .catch(rethrowAs('unwritableData'));
+
+  try {
+    await storage.replaceAllRecords(async staging => {
+      await writeAllSessions(staging, snapshot.sessions);
+      await writeAllRuns(staging, snapshot.runs);
+      await writeAllEvents(staging, snapshot.diagnosticEvents);
+      await writeSettings(staging, snapshot.settings);
+      // The keychain write precedes the switch, because only it can be undone.
+      await writeSecret(services.secretStore, secret);
+      isSecretReplaced = true;
+      assertCanSwitch();
+    });
+  } catch (error) {
+    if (isSecretReplaced) {
+      await writeSecret(services.secretStore, previousSecret);
+    }
+    rethrowAs('unwritableData')(error);
+  }
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '../../components/Button';
+import { ListGroup, ListRow } from '../../components/ListRow';
+import { colors } from '../../constants/theme';
+import { useServices } from '../../contexts/ServicesContext';
+import { formatDayAndTime } from '../../formatting/formatDate';
+import { formatBackupSize, type BackupRecord } from '../models/backupRecord';
+
+interface BackupRowsProps {
+  /** Newest first. */
+  records: BackupRecord[];
+  onRestore(record: BackupRecord): Promise<unknown>;
+}
+
+export function BackupRows({
+  records,
+  onRestore,
+}: BackupRowsProps): ReactElement {
+  const nowMs = useServices().clock.getNowMs();
+  return (
+    <ListGroup>
+      {records.map((record, index) => {
+        const date = formatDayAndTime(record.createdAt, nowMs);
+        const size = formatBackupSize(record.sizeBytes);
+        const isNewest = index === 0;
+        return (
+          <ListRow
+            key={record.id}
+            icon={isNewest ? 'cloud-check-outline' : 'history'}
+            iconColor={isNewest ? colors.accent : colors.secondaryText}
+            label={date}
+            detail={isNewest ? `${size} · Latest` : size}
+            trailing={
+              <Button
+                isCompact
+                aria-label={`Restore backup from ${date}`}
+                label="Restore"
+                onPress={() => onRestore(record)}
+                variant="glass"
+              />
+            }
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}

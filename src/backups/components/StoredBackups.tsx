@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { ListGroup, ListRow } from '../../components/ListRow';
+import { SkeletonGroup, SkeletonRow } from '../../components/Skeleton';
+import { colors } from '../../constants/theme';
+import type { ConfirmRestore } from '../hooks/useRestore';
+import { useStoredBackups } from '../hooks/useStoredBackups';
+import { BackupRows } from './BackupRows';
+
+/** This phone's backups, in each state of the request for them. */
+export function StoredBackups({
+  confirmRestore,
+}: {
+  confirmRestore: ConfirmRestore;
+}): ReactElement {
+  const { list, reloadList } = useStoredBackups();
+
+  switch (list.status) {
+    case 'loading':
+      return (
+        <Card>
+          <SkeletonGroup label="Loading backups">
+            <SkeletonRow />
+            <SkeletonRow />
+          </SkeletonGroup>
+        </Card>
+      );
+    case 'offline':
+      return (
+        <ListGroup>
+          <ListRow
+            icon="cloud-off-outline"
+            iconColor={colors.secondaryText}
+            label="Waiting for a connection"
+            detail="Your backups appear when you’re back online."
+          />
+        </ListGroup>
+      );
+    case 'failed':
+      return (
+        <Banner
+          icon="cloud-alert-outline"
+          title="Couldn’t load backups"
+          message={list.userMessage}
+          action={{ label: 'Retry', onPress: reloadList }}
+        />
+      );
+    case 'empty':
+      return (
+        <ListGroup>
+          <ListRow
+            icon="cloud-outline"
+            iconColor={colors.secondaryText}
+            label="No backups yet"
+            detail="Tap Back up now to make your first."
+          />
+        </ListGroup>
+      );
+    case 'loaded':
+      return (
+        <BackupRows
+          records={list.records}
+          onRestore={record => confirmRestore(list.secret, record)}
+        />
+      );
+  }
+}
