@@ -65,6 +65,7 @@ export function WatchRunStatus({
       <View style={styles.row}>
         <AppText
           role="timer"
+          aria-label={`Elapsed time ${elapsedTime}`}
           variant="number"
           color={isTimeDimmed ? colors.secondaryText : colors.elapsedTime}
           isTabular

@@ -1,0 +1,199 @@
+import { createTestSession } from '../../../dev/testing/testData';
+import { createTestServices } from '../../../dev/testing/testServices';
+import { extrapolateTimes } from '../models/watchProtocol';
+import { readWatchLog, startPhone, testSession } from './startPhone';
+
+describe('run', () => {
+  test('a playing song is not published again while its position advances', async () => {
+    const { startRun, services } = await startPhone();
+    await startRun();
+    const expectedCount = services.watchBridge.publishedStates.length;
+
+    await services.clock.advanceBy(200_000);
+
+    expect(services.watchBridge.publishedStates).toHaveLength(expectedCount);
+  });
+
+  test('the time anchor gives the playing time after a pause', async () => {
+    const { startRun, services, getPublishedSnapshot } = await startPhone();
+    await startRun();
+
+    await services.clock.advanceBy(40_000);
+    services.music.pressSystemPause();
+    await services.clock.advanceBy(30_000);
+    services.music.pressSystemPlay();
+    await services.clock.advanceBy(20_000);
+
+    const { run } = getPublishedSnapshot();
+    expect(run && extrapolateTimes(run, services.clock.getNowMs())).toEqual({
+      elapsedMs: 60_000,
+      blockElapsedMs: 60_000,
+    });
+  });
+
+  test('the next song is published when a song ends', async () => {
+    const { startRun, services, getPublishedSnapshot } = await startPhone();
+    await startRun();
+
+    await services.clock.advanceBy(240_000);
+
+    expect(getPublishedSnapshot().run?.songTitle).toBe('Song B');
+  });
+
+  test('a state request publishes what played while the app was suspended', async () => {
+    const { startRun, sendCommand, services, getPublishedSnapshot } =
+      await startPhone();
+    await startRun();
+    services.music.setSuspended(true);
+    services.music.pressSystemNext();
+
+    await sendCommand({ action: 'requestState' });
+    await services.clock.advanceBy(0);
+
+    expect(getPublishedSnapshot().run?.songTitle).toBe('Song B');
+  });
+
+  test('a replay shows each block as a count of its recorded songs', async () => {
+    const { startRun, sendCommand, getRun, modules, getPublishedSnapshot } =
+      await startPhone();
+    await startRun();
+    await sendCommand({ action: 'skip' });
+    await modules.playback.sendCommand({ action: 'end' });
+
+    await modules.playback.startReplay(getRun()?.id ?? '');
+    await modules.playback.reconcileRun();
+
+    expect(getPublishedSnapshot().run).toMatchObject({
+      status: 'playing',
+      blockName: 'Sprint',
+      endRule: 'songCount',
+      endValue: 2,
+      canFinish: false,
+    });
+  });
+
+  test('a block change gives a haptic on the phone and on the watch', async () => {
+    const { startRun, launchWatch, modules, services } = await startPhone();
+    await startRun();
+    const watch = await launchWatch();
+
+    await modules.playback.sendCommand({ action: 'nextBlock', blockIndex: 0 });
+    await services.clock.advanceBy(0);
+
+    expect(services.haptics.triggeredKinds).toEqual(['success']);
+    expect(watch.store.getState().playedHaptics).toEqual(['blockChanged']);
+  });
+
+  test('a failed publication is logged and does not affect the run', async () => {
+    const { startRun, getRun, modules, services } = await startPhone();
+    services.watchBridge.publishState = () =>
+      Promise.reject(new Error('deliveryFailed'));
+
+    await startRun();
+
+    expect(getRun()?.status).toBe('playing');
+    expect(await readWatchLog(modules)).toContain(
+      'The state could not be sent to the watch',
+    );
+  });
+});
+
+describe('session list', () => {
+  test('follows a rename', async () => {
+    const { modules, getPublishedSnapshot } = await startPhone();
+
+    await modules.sessions.saveSession({ ...testSession, name: 'Leg Day' });
+
+    expect(getPublishedSnapshot().sessions).toEqual([
+      { id: testSession.id, name: 'Leg Day', estimate: '≈ 24 min+' },
+    ]);
+  });
+
+  test('is not published for a save that changes nothing on the watch', async () => {
+    const { modules, services } = await startPhone();
+    const expectedCount = services.watchBridge.publishedStates.length;
+
+    await modules.sessions.saveSession({ ...testSession, updatedAt: 1 });
+
+    expect(services.watchBridge.publishedStates).toHaveLength(expectedCount);
+  });
+
+  test('starts with the session that ran last', async () => {
+    const sessions = [
+      createTestSession([{}], { id: 'old', createdAt: 1, lastRunAt: 3 }),
+      createTestSession([{}], { id: 'new', createdAt: 2 }),
+    ];
+
+    const { getPublishedSnapshot } = await startPhone({ sessions });
+
+    expect(getPublishedSnapshot().sessions.map(({ id }) => id)).toEqual([
+      'old',
+      'new',
+    ]);
+  });
+
+  test('is never published empty while the sessions reload', async () => {
+    const { modules, services } = await startPhone();
+    const expectedCount = services.watchBridge.publishedStates.length;
+
+    await modules.sessions.load();
+
+    expect(services.watchBridge.publishedStates).toHaveLength(expectedCount);
+  });
+
+  test('is cleared together with the run by Delete all data', async () => {
+    const { startRun, modules, getPublishedSnapshot } = await startPhone();
+    await startRun();
+
+    await modules.deleteAllData();
+
+    expect(getPublishedSnapshot()).toMatchObject({ sessions: [], run: null });
+  });
+});
+
+describe('revision', () => {
+  test('increases after a relaunch with the clock set back', async () => {
+    const { modules, services, getPublishedSnapshot } = await startPhone();
+    const { revision } = getPublishedSnapshot();
+    modules.stop();
+    services.clock.jumpBy(-3_600_000);
+
+    await startPhone({ services, sessions: [] });
+
+    expect(getPublishedSnapshot().revision).toBeGreaterThan(revision);
+  });
+
+  test('increases after Delete all data and a relaunch', async () => {
+    const { modules, services, getPublishedSnapshot } = await startPhone();
+    await modules.deleteAllData();
+    const { revision } = getPublishedSnapshot();
+    modules.stop();
+
+    await startPhone({ services, sessions: [] });
+
+    expect(getPublishedSnapshot().revision).toBeGreaterThan(revision);
+  });
+
+  test('overtakes a higher revision that the watch reports', async () => {
+    const { sendCommand, getPublishedSnapshot } = await startPhone();
+    const knownRevision = getPublishedSnapshot().revision + 1000;
+
+    const { snapshot } = await sendCommand({
+      action: 'requestState',
+      knownRevision,
+    });
+
+    expect(snapshot.revision).toBeGreaterThan(knownRevision);
+  });
+
+  test('D1: an unreadable revision is not overwritten, and publishing continues', async () => {
+    const services = createTestServices();
+    const { items } = services.keyValueStore;
+    items.set('device/watchRevision', '{');
+
+    const { getPublishedSnapshot } = await startPhone({ services });
+
+    expect(getPublishedSnapshot().sessions).toHaveLength(1);
+    expect(items.get('device/watchRevision')).toBe('{');
+  });
+});

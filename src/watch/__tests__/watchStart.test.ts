@@ -1,0 +1,95 @@
+import { startTestModules } from '../../../dev/testing/startTestModules';
+import { startPhone, testSession } from './startPhone';
+
+test('a start is refused for a session that no longer exists', async () => {
+  const { sendCommand, modules } = await startPhone();
+  await modules.sessions.deleteSession(testSession.id);
+
+  const { result } = await sendCommand({ action: 'startSession' });
+
+  expect(result).toBe('sessionNotFound');
+});
+
+test('a locked phone with an active run replies with that run at once', async () => {
+  const { sendCommand, startRun, getRun, services } = await startPhone();
+  await startRun();
+  const expectedRunId = getRun()?.id;
+  services.watchBridge.configure({ isPhoneLocked: true });
+
+  const { result, snapshot } = await sendCommand({ action: 'startSession' });
+
+  expect(result).toBe('runActive');
+  expect(snapshot.run?.runId).toBe(expectedRunId);
+});
+
+test('two starts that wait for the unlock begin one run', async () => {
+  const { sendCommand, services } = await startPhone();
+  services.watchBridge.configure({ isPhoneLocked: true });
+  const replies = Promise.all([
+    sendCommand({ action: 'startSession' }),
+    sendCommand({ action: 'startSession' }),
+  ]);
+  await services.clock.advanceBy(1000);
+
+  services.watchBridge.configure({ isPhoneLocked: false });
+
+  expect((await replies).map(({ result }) => result)).toEqual([
+    'accepted',
+    'runActive',
+  ]);
+});
+
+test('a start that expires while the app is suspended plays nothing', async () => {
+  const { sendCommand, getRun, services } = await startPhone();
+  services.watchBridge.configure({ isPhoneLocked: true });
+  const reply = sendCommand({ action: 'startSession' });
+  await services.clock.advanceBy(1000);
+
+  services.clock.jumpBy(60_000);
+  services.watchBridge.configure({ isPhoneLocked: false });
+
+  expect((await reply).result).toBe('expired');
+  expect(getRun()).toBeNull();
+});
+
+test('a start that spends 10 s in transit plays nothing', async () => {
+  const { launchWatch, getRun, services } = await startPhone();
+  const watch = await launchWatch();
+  services.watchBridge.configure({ messageDelayMs: 10_000 });
+
+  watch.sendEvent({ type: 'sessionPressed', sessionId: testSession.id });
+  await services.clock.advanceBy(30_000);
+
+  expect(getRun()).toBeNull();
+});
+
+test.each([
+  [3000, 'accepted'],
+  [12_000, 'expired'],
+])(
+  'a start that is buffered for %i ms until the app has launched is %s',
+  async (launchDelayMs, expectedResult) => {
+    const { sendCommand, modules, services } = await startPhone();
+    modules.stop();
+    const reply = sendCommand({ action: 'startSession' });
+    await services.clock.advanceBy(launchDelayMs);
+
+    await startTestModules(services);
+
+    expect((await reply).result).toBe(expectedResult);
+  },
+);
+
+test('the watch asks to open the app when the phone app never answers', async () => {
+  const { launchWatch, modules, services } = await startPhone();
+  const watch = await launchWatch();
+  modules.stop();
+
+  watch.sendEvent({ type: 'sessionPressed', sessionId: testSession.id });
+  await services.clock.advanceBy(10_000);
+
+  expect(watch.store.getState().screen).toEqual({
+    kind: 'startFailed',
+    failure: 'phoneUnavailable',
+  });
+});
