@@ -97,7 +97,11 @@ module.exports = defineConfig([
   },
   {
     files: testFiles,
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      // fast-check documents `fc.property` on its default export.
+      'import/no-named-as-default-member': 'off',
+    },
   },
   {
     files: ['**/*.config.js'],

@@ -8,6 +8,7 @@ const untranspiledPackages = [
   '@noble',
   '@scure',
   '@shopify/flash-list',
+  'cookie/',
 ];
 
 module.exports = {

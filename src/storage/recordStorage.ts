@@ -75,10 +75,11 @@ export function createRecordStorage(
     },
 
     async listKeys(keyPrefix) {
+      const storeKeyPrefix = getStoreKey(keyPrefix);
       const storeKeys = await keyValueStore.getAllKeys();
       return storeKeys
-        .filter(storeKey => storeKey.startsWith(getStoreKey(keyPrefix)))
-        .map(storeKey => storeKey.slice(getStoreKey('').length));
+        .filter(storeKey => storeKey.startsWith(storeKeyPrefix))
+        .map(storeKey => storeKey.slice(namespace.length + 1));
     },
   };
 }

@@ -130,6 +130,23 @@ describe('system controls', () => {
     ]).toEqual([1, 'Y']);
   });
 
+  test('previous while paused stays paused, and play continues the run', async () => {
+    const driver = await startTestRun([
+      createSongCountBlock('A', 1),
+      createManualBlock('YZ'),
+    ]);
+    await driver.advanceClock(242);
+    await driver.performExternally(driver.music.pressSystemPause);
+    await driver.performExternally(driver.music.pressSystemPrevious);
+    const statusAfterPrevious = driver.getRun().status;
+    await driver.performExternally(driver.music.pressSystemPlay);
+    expect([
+      statusAfterPrevious,
+      driver.getRun().status,
+      driver.music.getCurrentTrack()?.id,
+    ]).toEqual(['paused', 'playing', 'Y']);
+  });
+
   test('a seek does not count as playing time', async () => {
     const driver = await startTestRun([createDurationBlock('ABC', 600)]);
     await driver.advanceClock(10);

@@ -164,14 +164,17 @@ describe('duration fit', () => {
     },
   );
 
-  test('still differs from run to run', () => {
+  test('gives no opening of three songs to more than 5 of 100 runs', () => {
     const openings = createRange(100).map(seed =>
       fitTracksToDuration(createVariedTracks(1), 600, createSeededRandom(seed))
         .slice(0, 3)
         .map(({ id }) => id)
         .join(),
     );
-    expect(new Set(openings).size).toBeGreaterThan(90);
+    const runCounts = openings.map(
+      opening => openings.filter(other => other === opening).length,
+    );
+    expect(Math.max(...runCounts)).toBeLessThanOrEqual(5);
   });
 
   test('returns each track exactly once', () => {

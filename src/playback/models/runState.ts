@@ -50,7 +50,7 @@ export interface RunState extends PlanContext {
   playEvents: PlayEvent[];
   /** Null while the player does not hold this run. */
   queue: PlayerQueue | null;
-  /** Counts queue loads, to keep entry keys unique. */
+  /** Increases with each queue load, to keep entry keys unique. */
   loadCount: number;
 }
 

@@ -78,10 +78,11 @@ export function correctCursorTime(run: RunState): RunState {
 }
 
 export function restartSong(run: RunState): RunState {
+  // A new `loadCount` changes every entry key, which makes the player load the queue again.
   return correctCursorTime({
     ...run,
     song: { ...run.song, positionSec: 0 },
-    queue: null,
+    loadCount: run.loadCount + 1,
   });
 }
 

@@ -33,16 +33,15 @@ function loadQueue(previousRun: RunState, nowMs: number): RunUpdate {
     },
   };
   const entries = planQueue(run);
+  const isPlaying = run.status !== 'paused';
+  const effects: PlayerEffect[] = [
+    { type: 'playTracks', entries, startPositionSec: positionSec },
+  ];
+  if (!isPlaying) effects.push({ type: 'pausePlayback' });
+  const keys = entries.map(({ key }) => key);
   return {
-    run: {
-      ...run,
-      queue: {
-        keys: entries.map(({ key }) => key),
-        currentIndex: 0,
-        isPlaying: true,
-      },
-    },
-    effects: [{ type: 'playTracks', entries, startPositionSec: positionSec }],
+    run: { ...run, queue: { keys, currentIndex: 0, isPlaying } },
+    effects,
   };
 }
 
@@ -86,17 +85,18 @@ export function syncPlayer(
   nowMs: number,
 ): RunUpdate {
   const { queue } = run;
-  const stopUpdate: RunUpdate = {
-    run: { ...run, queue: null },
-    effects: queue ? [{ type: 'stopPlayback' }] : [],
-  };
-  if (!isRunActive(run) || run.pauseReason !== null) return stopUpdate;
-
+  if (!isRunActive(run) || run.pauseReason !== null) {
+    return {
+      run: { ...run, queue: null },
+      effects: queue ? [{ type: 'stopPlayback' }] : [],
+    };
+  }
   const isPlaying = run.status !== 'paused';
-  const currentIndex = queue?.keys.indexOf(getEntryKey(run, run.cursor)) ?? -1;
-  const skipCount = currentIndex - (queue?.currentIndex ?? 0);
-  if (!queue || skipCount < 0 || skipCount > 1)
-    return isPlaying ? loadQueue(run, nowMs) : stopUpdate;
+  if (!queue) return isPlaying ? loadQueue(run, nowMs) : { run, effects: [] };
+
+  const currentIndex = queue.keys.indexOf(getEntryKey(run, run.cursor));
+  const skipCount = currentIndex - queue.currentIndex;
+  if (skipCount !== 0 && skipCount !== 1) return loadQueue(run, nowMs);
 
   const effects: PlayerEffect[] = [];
   if (skipCount === 1) effects.push({ type: 'skipTrack' });
