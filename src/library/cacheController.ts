@@ -1,13 +1,15 @@
 import type { ModuleDependencies } from '../moduleDependencies';
+import type { Unsubscribe } from '../services/emitter';
 import type { LibraryStore } from './libraryStore';
 import {
   loadLibraryCache,
   type LibraryCache,
 } from './repositories/cacheRepository';
+import { startSearchIndexer } from './searchIndexer';
 
 const LOAD_ERROR_MESSAGE = 'Couldn’t read your saved library.';
 
-/** Holds the one current cache, and keeps the store's `lookup` in step with it. */
+/** Holds the one current cache, and keeps the store's `lookup` and indexes in step with it. */
 export interface CacheController {
   /** Loads the cache on first use. After a rejection, the next call tries again. */
   getCache(): Promise<LibraryCache>;
@@ -15,15 +17,29 @@ export interface CacheController {
   publishChanges(cache: LibraryCache): void;
   /** Deletes the stored records and continues with an empty cache. */
   clearCache(): Promise<void>;
+  /** Indexes the cache in the background, as soon as it is loaded. */
+  start(): void;
+  stop(): void;
 }
 
 export function createCacheController(
-  { services, storage, reportError }: ModuleDependencies,
+  dependencies: ModuleDependencies,
   store: LibraryStore,
 ): CacheController {
+  const { services, storage, reportError } = dependencies;
   let cachePromise: Promise<LibraryCache> | null = null;
   let currentCache: LibraryCache | null = null;
   let publishedVersion: string | null = null;
+  let isStarted = false;
+  let stopIndexer: Unsubscribe | null = null;
+
+  function restartIndexer(): void {
+    stopIndexer?.();
+    stopIndexer =
+      isStarted && currentCache
+        ? startSearchIndexer(dependencies, store, currentCache)
+        : null;
+  }
 
   function publishChanges(cache: LibraryCache): void {
     const { tracks, playlists } = cache;
@@ -51,6 +67,8 @@ export function createCacheController(
     }
     currentCache = cache;
     publishedVersion = null;
+    store.setState({ songIndex: null, playlistIndex: null });
+    restartIndexer();
     publishChanges(cache);
     return cache;
   }
@@ -60,6 +78,16 @@ export function createCacheController(
   return {
     getCache,
     publishChanges,
+
+    start() {
+      isStarted = true;
+      restartIndexer();
+    },
+
+    stop() {
+      isStarted = false;
+      restartIndexer();
+    },
 
     async clearCache() {
       const deletion = getCache().then(cache => cache.deleteAllRecords());

@@ -29,7 +29,7 @@ export interface Library {
   refreshPlaylist(playlistId: string): Promise<void>;
   /** Caches a playlist from the service's results. Rejects if it cannot be read. */
   addPlaylist(playlist: Playlist): Promise<void>;
-  /** Caches the tracks, from the service's results, that `lookup` lacks. */
+  /** Caches those of the service's `tracks` that `lookup` has no playable track for. */
   addTracks(tracks: readonly Track[]): Promise<void>;
   /**
    * Adds the entries of a backup. An id that this library lacks resolves by
@@ -95,11 +95,13 @@ export function createLibrary(
     syncLibrary: syncScheduler.syncLibrary,
 
     start() {
+      cacheController.start();
       void waitForCache();
       syncScheduler.start();
     },
 
     stop() {
+      cacheController.stop();
       syncScheduler.stop();
     },
 

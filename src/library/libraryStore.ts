@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Playlist, Track } from '../services/musicProvider';
 import type { SyncProgress } from './librarySync';
+import type { SearchIndex } from './models/searchIndex';
 import type { LibraryLookup } from './models/track';
 
 export interface LibraryState {
@@ -11,6 +13,9 @@ export interface LibraryState {
   hasSynced: boolean;
   syncStatus: 'idle' | 'syncing' | 'failed';
   syncProgress: SyncProgress;
+  /** Null until it is loaded or built. It can lag behind `lookup`. */
+  songIndex: SearchIndex<Track> | null;
+  playlistIndex: SearchIndex<Playlist> | null;
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
@@ -27,5 +32,7 @@ export function createLibraryStore(): LibraryStore {
     hasSynced: false,
     syncStatus: 'idle',
     syncProgress: initialSyncProgress,
+    songIndex: null,
+    playlistIndex: null,
   }));
 }

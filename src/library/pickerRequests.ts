@@ -31,6 +31,7 @@ export function createPickerRequests(): PickerRequests {
     getRequest: () => pending?.request ?? null,
     openRequest: request =>
       new Promise(resolve => {
+        pending?.resolve(null);
         pending = { request, resolve };
       }),
     closeRequest(request, ids) {

@@ -5,6 +5,8 @@ import { AppText } from '../../components/AppText';
 import { colors } from '../../constants/theme';
 
 export const ROW_ARTWORK_SIZE = 48;
+/** From the card inset to a row that lies directly on the screen. */
+export const ROW_INSET = 4;
 
 interface MediaRowProps {
   artwork: ReactNode;

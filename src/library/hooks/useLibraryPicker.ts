@@ -20,7 +20,7 @@ export function useLibraryPicker(): LibraryPicker {
       request: PickerRequest,
     ): Promise<string[] | null> {
       // The second tap of a double tap.
-      if (pickerRequests.getRequest() !== null) return null;
+      if (!navigation.isFocused()) return null;
       const ids = pickerRequests.openRequest(request);
       navigation.navigate('LibraryPicker');
       return ids;

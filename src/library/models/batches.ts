@@ -19,11 +19,13 @@ export function* processInBatches(
 
 /** Calls `processItem` for each of `items`, and yields after each `batchSize`. */
 export function forEachInBatches<Item>(
-  items: readonly Item[],
+  items: ArrayLike<Item>,
   batchSize: number,
-  processItem: (item: Item) => void,
+  processItem: (item: Item, index: number) => void,
 ): SlicedTask<void> {
-  return processInBatches(0, items.length, batchSize, (start, end) =>
-    items.slice(start, end).forEach(processItem),
-  );
+  return processInBatches(0, items.length, batchSize, (start, end) => {
+    for (let index = start; index < end; index += 1) {
+      processItem(items[index] as Item, index);
+    }
+  });
 }

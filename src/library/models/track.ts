@@ -34,3 +34,11 @@ export function getTrackTitle(track: Pick<Track, 'title'>): string {
 export function getTrackArtist(track: Pick<Track, 'artist'>): string {
   return track.artist.trim() || 'Unknown artist';
 }
+
+export function getPlaylistName(playlist: Playlist): string {
+  return playlist.name.trim() || 'Untitled playlist';
+}
+
+export function getTotalDurationSec(tracks: readonly Track[]): number {
+  return tracks.reduce((sum, track) => sum + track.durationSec, 0);
+}

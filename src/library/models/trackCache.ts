@@ -19,6 +19,8 @@ export interface TrackCache {
   /** Adds a stored chunk. For an id in two chunks, the one added first wins. */
   addChunk(chunk: TrackChunk): void;
   getTrack(trackId: string): Track | undefined;
+  /** Includes the missing tracks. */
+  getEntryCount(): number;
   /** Differs whenever the content differs, also across launches. */
   getFingerprint(): string;
   /** The tracks that are in the library, in an order that the fingerprint determines. */
@@ -137,6 +139,8 @@ export function createTrackCache(
       if (!entry || entry.replacementId === null) return entry?.track;
       return (entriesById.get(entry.replacementId) ?? entry).track;
     },
+
+    getEntryCount: () => entriesById.size,
 
     getFingerprint: () =>
       chunks

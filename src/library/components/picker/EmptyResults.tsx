@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { useIsOnline } from '../../../components/useIsOnline';
+import { colors } from '../../../constants/theme';
+import { useAppModules } from '../../../contexts/AppModulesContext';
+import type { SearchResults } from '../../hooks/useSearchResults';
+import type { PickerTab } from '../../models/pickerResults';
+import { RowSkeletons } from './RowSkeletons';
+
+export function ServiceError({
+  onRetry,
+}: {
+  onRetry: () => unknown;
+}): ReactElement {
+  return useIsOnline() ? (
+    <EmptyState
+      action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
+      icon="cloud-alert-outline"
+      message="Apple Music didn’t answer. Try again in a moment."
+      tint={colors.warning}
+      title="Couldn’t load your music"
+    />
+  ) : (
+    <EmptyState
+      action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
+      icon="cloud-off-outline"
+      message="Connect to the internet once, and it stays available offline."
+      tint={colors.warning}
+      title="Not loaded yet"
+    />
+  );
+}
+
+interface EmptyResultsProps {
+  isSearching: boolean;
+  onClearSearch: () => void;
+  results: SearchResults;
+  tab: PickerTab;
+}
+
+/** Says why the list has no row. */
+export function EmptyResults({
+  isSearching,
+  onClearSearch,
+  results,
+  tab,
+}: EmptyResultsProps): ReactElement {
+  const { library } = useAppModules();
+  const isOnline = useIsOnline();
+  const syncStatus = useStore(library.store, state => state.syncStatus);
+  const hasSynced = useStore(library.store, state => state.hasSynced);
+  const isIndexPending = !results.isIndexReady && syncStatus !== 'failed';
+
+  if (results.serviceStatus === 'loading' || isIndexPending) {
+    return <RowSkeletons label={`Loading ${tab}`} />;
+  }
+  if (results.serviceStatus === 'failed') {
+    return <ServiceError onRetry={results.retryService} />;
+  }
+  if (isSearching) {
+    return (
+      <EmptyState
+        action={{ label: 'Clear Search', onPress: onClearSearch }}
+        icon="magnify"
+        message={
+          isOnline
+            ? 'Check the spelling, or try fewer words.'
+            : `While you’re offline, only ${tab} loaded earlier are searched.`
+        }
+        title={`No ${tab} found`}
+      />
+    );
+  }
+  if (syncStatus === 'syncing')
+    return <RowSkeletons label={`Loading ${tab}`} />;
+  if (syncStatus === 'failed' && !hasSynced) {
+    return <ServiceError onRetry={library.syncLibrary} />;
+  }
+  return (
+    <EmptyState
+      action={{
+        label: 'Refresh',
+        icon: 'refresh',
+        onPress: library.syncLibrary,
+      }}
+      icon={tab === 'songs' ? 'music-box-multiple' : 'playlist-music'}
+      message={`Add ${tab} to your library in the Music app, and they appear here.`}
+      title={`No ${tab} in your library`}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+
+import { BackButton } from '../../../components/BackButton';
+import { Banner } from '../../../components/Banner';
+import { ListScreen } from '../../../components/ListScreen';
+import { SearchField } from '../../../components/SearchField';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { formatCount } from '../../../formatting/formatCount';
+import type { Playlist } from '../../../services/musicProvider';
+import { useSearchResults } from '../../hooks/useSearchResults';
+import type { SongSelection } from '../../hooks/useSongSelection';
+import {
+  isTrack,
+  type PickerItem,
+  type PickerTab,
+} from '../../models/pickerResults';
+import { EmptyResults } from './EmptyResults';
+import { ResultsBar } from './ResultsBar';
+import { SelectAllButton } from './SelectAllButton';
+import { SongOption } from './SongOption';
+import { SyncStatus } from './SyncStatus';
+
+/** Enough to fill a block after leaving out added, selected and unavailable songs. */
+const SELECT_ALL_RESULT_COUNT = 2_000;
+
+const tabOptions = [
+  { value: 'songs', label: 'Songs' },
+  { value: 'playlists', label: 'Playlists' },
+] as const;
+
+interface LibraryBrowserProps {
+  footer: ReactNode;
+  renderPlaylist: (playlist: Playlist) => ReactElement;
+  /** Null lists only playlists. */
+  selection: SongSelection | null;
+  title: string;
+}
+
+/** The tabs, search field and results of the Library Picker. */
+export function LibraryBrowser({
+  footer,
+  renderPlaylist,
+  selection,
+  title,
+}: LibraryBrowserProps): ReactElement {
+  const listRef = useRef<FlashListRef<PickerItem>>(null);
+  const [tab, setTab] = useState<PickerTab>(selection ? 'songs' : 'playlists');
+  const [query, setQuery] = useState('');
+  const results = useSearchResults(tab, query);
+  const hasResults = results.items.length > 0;
+  const noun = tab === 'songs' ? 'song' : 'playlist';
+
+  function changeSearch(nextTab: PickerTab, nextQuery: string): void {
+    setTab(nextTab);
+    setQuery(nextQuery);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <ListScreen
+      footer={footer}
+      leading={<BackButton icon="close" label="Close" />}
+      list={{
+        data: results.items,
+        getItemType: item => (isTrack(item) ? 'song' : 'playlist'),
+        keyExtractor: item => item.id,
+        ListEmptyComponent: (
+          <EmptyResults
+            isSearching={query.trim() !== ''}
+            onClearSearch={() => changeSearch(tab, '')}
+            results={results}
+            tab={tab}
+          />
+        ),
+        ListFooterComponent:
+          hasResults && results.serviceStatus === 'failed' ? (
+            <Banner
+              action={{ label: 'Retry', onPress: results.retryService }}
+              icon="cloud-alert-outline"
+              message="There may be more results."
+              title="Apple Music didn’t answer"
+            />
+          ) : null,
+        onEndReached: results.showNextPage,
+        renderItem: ({ item }) =>
+          isTrack(item)
+            ? selection && <SongOption selection={selection} track={item} />
+            : renderPlaylist(item),
+      }}
+      listRef={listRef}
+      pinnedContent={
+        <>
+          {selection && (
+            <SegmentedControl
+              label="Library section"
+              onChange={nextTab => changeSearch(nextTab, query)}
+              options={tabOptions}
+              value={tab}
+            />
+          )}
+          <SearchField
+            label={`Search ${tab}`}
+            onChangeText={nextQuery => changeSearch(tab, nextQuery)}
+            value={query}
+          />
+          {query === '' && <SyncStatus hasResults={hasResults} />}
+          <ResultsBar
+            action={
+              selection && (
+                <SelectAllButton
+                  listAllTracks={() =>
+                    results.listItems(SELECT_ALL_RESULT_COUNT).filter(isTrack)
+                  }
+                  selection={selection}
+                  shownTracks={results.items.filter(isTrack)}
+                />
+              )
+            }
+            isSearching={hasResults && results.serviceStatus === 'loading'}
+            summary={hasResults ? formatCount(results.totalCount, noun) : ''}
+          />
+        </>
+      }
+      title={title}
+    />
+  );
+}

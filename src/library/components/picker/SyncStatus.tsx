@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '../../../components/AppText';
+import { Banner } from '../../../components/Banner';
+import { Card } from '../../../components/Card';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { useIsOnline } from '../../../components/useIsOnline';
+import { colors } from '../../../constants/theme';
+import { useAppModules } from '../../../contexts/AppModulesContext';
+import { formatCount } from '../../../formatting/formatCount';
+
+function FirstSyncProgress(): ReactElement {
+  const { library } = useAppModules();
+  const progress = useStore(library.store, state => state.syncProgress);
+  return (
+    <Card color={colors.accentCard} style={styles.card}>
+      <ActivityIndicator aria-hidden color={colors.accent} />
+      <View accessible style={styles.text}>
+        <AppText variant="label" color={colors.accent}>
+          Reading your library
+        </AppText>
+        <AppText variant="secondary" color={colors.secondaryTextOnTint}>
+          {progress.phase === 'songs'
+            ? `${formatCount(progress.songCount, 'song')} so far. You can search already.`
+            : `Playlist ${progress.playlistIndex + 1} of ${progress.playlistCount}`}
+        </AppText>
+        {progress.phase === 'playlists' && (
+          <ProgressBar
+            fraction={(progress.playlistIndex + 1) / progress.playlistCount}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+/** The progress of the first sync, or a failure that leaves `hasResults` incomplete. */
+export function SyncStatus({
+  hasResults,
+}: {
+  hasResults: boolean;
+}): ReactElement | null {
+  const { library } = useAppModules();
+  const isOnline = useIsOnline();
+  const syncStatus = useStore(library.store, state => state.syncStatus);
+  const hasSynced = useStore(library.store, state => state.hasSynced);
+
+  if (syncStatus === 'syncing' && !hasSynced) return <FirstSyncProgress />;
+  if (syncStatus !== 'failed' || !isOnline || !hasResults) return null;
+  return (
+    <Banner
+      action={{ label: 'Retry', onPress: library.syncLibrary }}
+      icon="sync-alert"
+      message="Some music may be missing."
+      title="Library not updated"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 14,
+    paddingHorizontal: 16,
+    paddingVertical: 13,
+  },
+  text: { flex: 1, gap: 3 },
+});

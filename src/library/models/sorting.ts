@@ -1,0 +1,66 @@
+import type { SlicedTask } from '../../services/timeSlices';
+import { processInBatches } from './batches';
+
+const MERGE_BATCH_SIZE = 4_000;
+
+/** Sorts after every character of a key, so `prefix + MAX_CHARACTER` ends a prefix range. */
+export const MAX_CHARACTER = '\uffff';
+
+/** The index of the first ascending key from `start` up to `end` that is not below `key`. */
+export function findLowerBound(
+  getKey: (index: number) => string,
+  start: number,
+  end: number,
+  key: string,
+): number {
+  let low = start;
+  let high = end;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (getKey(middle) < key) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Merges each two adjacent sorted runs of `order` into one of twice the length. */
+function* mergeRuns(
+  keys: readonly string[],
+  order: readonly number[],
+  runLength: number,
+): SlicedTask<number[]> {
+  const count = order.length;
+  const merged = new Array<number>(count);
+  let left = 0;
+  let leftEnd = 0;
+  let right = 0;
+  let rightEnd = 0;
+  yield* processInBatches(0, count, MERGE_BATCH_SIZE, (start, end) => {
+    for (let target = start; target < end; target += 1) {
+      if (target === rightEnd) {
+        left = target;
+        leftEnd = right = Math.min(left + runLength, count);
+        rightEnd = Math.min(right + runLength, count);
+      }
+      const takesRight =
+        left === leftEnd ||
+        (right < rightEnd &&
+          (keys[order[right] ?? 0] ?? '') < (keys[order[left] ?? 0] ?? ''));
+      merged[target] = order[takesRight ? right++ : left++] ?? 0;
+    }
+  });
+  return merged;
+}
+
+/**
+ * The indexes of `keys` in the stable ascending order of the keys. This is a
+ * merge sort, because `Array.prototype.sort` cannot be interrupted.
+ */
+export function* sortIndexes(keys: readonly string[]): SlicedTask<number[]> {
+  let order = keys.map((_, index) => index);
+  for (let runLength = 1; runLength < keys.length; runLength *= 2) {
+    order = yield* mergeRuns(keys, order, runLength);
+    yield;
+  }
+  return order;
+}

@@ -1,0 +1,63 @@
+import { WORD_END, type TermIndex, type TermRange } from './termIndex';
+
+const MIN_WORD_LENGTH = 3;
+/** One edit turns a shorter word into the beginning of almost any term. */
+const MIN_PREFIX_LENGTH = 4;
+/** Characters whose codes differ only in the lowest byte count as one alphabet. */
+const ALPHABET_SIZE = 256;
+
+export function toWholeWord(prefix: string): string {
+  return prefix.endsWith(WORD_END) ? prefix : prefix + WORD_END;
+}
+
+/** The terms in the alphabet of `word`, which leaves out the thousands of Chinese initials. */
+function narrowToAlphabet(index: TermIndex, word: string): TermRange {
+  const firstCode = word.charCodeAt(0) - (word.charCodeAt(0) % ALPHABET_SIZE);
+  const findStart = (code: number): number =>
+    index.findRange(String.fromCharCode(code)).start;
+  return {
+    prefix: '',
+    start: findStart(firstCode),
+    end: findStart(firstCode + ALPHABET_SIZE),
+  };
+}
+
+/**
+ * The prefixes in `index` that are `word` with at most one character deleted,
+ * inserted, replaced or swapped with the next. The most frequent word comes first.
+ */
+export function listCorrections(index: TermIndex, word: string): string[] {
+  if (word.length < MIN_WORD_LENGTH) return [word];
+  const suffix = word.length < MIN_PREFIX_LENGTH ? WORD_END : '';
+  const wordCountsByPrefix = new Map<string, number>();
+
+  function addIfIndexed(head: TermRange, tail: string): void {
+    const range = index.findRange(head.prefix + tail, head);
+    if (range.start === range.end) return;
+    const wholeWord = index.findRange(toWholeWord(range.prefix), range);
+    wordCountsByPrefix.set(range.prefix, index.countPostings(wholeWord));
+  }
+
+  // `head` covers the characters before the error, which must begin some term.
+  let head = narrowToAlphabet(index, word);
+  addIfIndexed(head, word);
+  for (
+    let position = 0;
+    position < word.length && head.start < head.end;
+    position += 1
+  ) {
+    const character = word.charAt(position);
+    const rest = word.slice(position + 1);
+    addIfIndexed(head, rest + suffix);
+    addIfIndexed(head, rest.charAt(0) + character + rest.slice(1) + suffix);
+    for (const child of index.listChildren(head)) {
+      if (child.prefix.endsWith(WORD_END)) continue;
+      addIfIndexed(child, rest + suffix);
+      addIfIndexed(child, character + rest + suffix);
+    }
+    head = index.findRange(head.prefix + character, head);
+  }
+  return [...wordCountsByPrefix]
+    .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
+    .map(([prefix]) => prefix);
+}

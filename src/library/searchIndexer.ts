@@ -1,0 +1,124 @@
+import type { ModuleDependencies } from '../moduleDependencies';
+import type { Unsubscribe } from '../services/emitter';
+import { getErrorMessage } from '../services/getErrorMessage';
+import { runInSlices, type SlicedTask } from '../services/timeSlices';
+import type { LibraryStore } from './libraryStore';
+import {
+  buildIndexData,
+  buildSearchIndex,
+  openSearchIndex,
+} from './models/searchIndex';
+import type { LibraryCache } from './repositories/cacheRepository';
+import { loadIndexData, saveIndexData } from './repositories/indexRepository';
+
+/** During a sync, this keeps the total work of all rebuilds linear in the library's size. */
+const REBUILD_GROWTH_FACTOR = 2;
+
+/** Keeps the store's indexes in step with `cache`, until the result is called. */
+export function startSearchIndexer(
+  { storage, logEvent }: ModuleDependencies,
+  store: LibraryStore,
+  cache: LibraryCache,
+): Unsubscribe {
+  let indexedSongs: { fingerprint: string; entryCount: number } | null = null;
+  let indexedPlaylistRevision: number | null = null;
+  let isUpdating = false;
+  let isUpdateRequested = false;
+  let isStopped = false;
+
+  function* abortOnStop<Result>(task: SlicedTask<Result>): SlicedTask<Result> {
+    for (let step = task.next(); ; step = task.next()) {
+      if (isStopped) throw new Error('The search indexer was stopped');
+      if (step.done) return step.value;
+      yield;
+    }
+  }
+  const runTask = <Result>(task: SlicedTask<Result>): Promise<Result> =>
+    runInSlices(abortOnStop(task));
+
+  async function updatePlaylistIndex(): Promise<void> {
+    const revision = cache.playlists.getRevision();
+    if (revision === indexedPlaylistRevision) return;
+    const playlists = cache.playlists
+      .listPlaylists()
+      .map(({ id, name }) => ({
+        id,
+        name,
+        title: name,
+        artist: '',
+        album: '',
+      }));
+    const playlistIndex = await runTask(buildSearchIndex(playlists));
+    indexedPlaylistRevision = revision;
+    store.setState({ playlistIndex });
+  }
+
+  function isSongIndexDue(): boolean {
+    if (indexedSongs === null) return true;
+    if (indexedSongs.fingerprint === cache.tracks.getFingerprint())
+      return false;
+    return (
+      store.getState().syncStatus !== 'syncing' ||
+      cache.tracks.getEntryCount() >=
+        indexedSongs.entryCount * REBUILD_GROWTH_FACTOR
+    );
+  }
+
+  async function updateSongIndex(): Promise<void> {
+    if (!isSongIndexDue()) return;
+    const fingerprint = cache.tracks.getFingerprint();
+    const entryCount = cache.tracks.getEntryCount();
+    const isCurrent = (): boolean =>
+      cache.tracks.getFingerprint() === fingerprint;
+    const tracks = await runTask(cache.tracks.listTracks());
+
+    // A saved index that is absent, outdated or invalid is simply built again.
+    const savedIndex =
+      indexedSongs === null && isCurrent()
+        ? await loadIndexData(storage, fingerprint)
+            .then(data => runTask(openSearchIndex(tracks, data)))
+            .catch(() => null)
+        : null;
+    indexedSongs = { fingerprint, entryCount };
+    if (savedIndex) return store.setState({ songIndex: savedIndex });
+
+    const data = await runTask(buildIndexData(tracks));
+    store.setState({ songIndex: await runTask(openSearchIndex(tracks, data)) });
+    if (tracks.length > 0 && isCurrent()) {
+      await saveIndexData(cache.writeDerivedRecord, fingerprint, data);
+    }
+  }
+
+  async function updateIndexes(): Promise<void> {
+    isUpdateRequested = true;
+    if (isUpdating) return;
+    isUpdating = true;
+    while (isUpdateRequested && !isStopped) {
+      isUpdateRequested = false;
+      await updatePlaylistIndex()
+        .then(updateSongIndex)
+        .catch((error: unknown) => {
+          if (isStopped) return;
+          logEvent('sync', 'Search index update failed', {
+            error: getErrorMessage(error),
+          });
+        });
+    }
+    isUpdating = false;
+  }
+
+  const unsubscribe = store.subscribe((state, previousState) => {
+    if (
+      state.lookup !== previousState.lookup ||
+      state.syncStatus !== previousState.syncStatus
+    ) {
+      void updateIndexes();
+    }
+  });
+  void updateIndexes();
+
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
+}
