@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import type { SlicedTask } from '../../services/timeSlices';
 import type { DiagnosticEvent } from './diagnosticEvent';

@@ -1,5 +1,7 @@
-import { addDays, isSameDay, startOfISOWeek } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { daysInWeek } from 'date-fns/constants';
+import { isSameDay } from 'date-fns/isSameDay';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 import type { HistoryEntry } from './historyEntry';
 
@@ -13,7 +15,6 @@ export interface WeekActivity {
   /** Monday to Sunday. */
   days: DayActivity[];
   durationSec: number;
-  runCount: number;
 }
 
 /** Sums the week of `nowMs`. A run counts on the local day on which it started. */
@@ -40,7 +41,6 @@ export function getWeekActivity(
   return {
     days,
     durationSec: sumDurationSec(weekEntries),
-    runCount: weekEntries.length,
   };
 }
 

@@ -1,0 +1,213 @@
+import type { Page } from '@playwright/test';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { Scenario } from '../../dev/preview/scenario';
+import { createSampleData } from '../../dev/samples/sampleData';
+import {
+  createSkippedPlay,
+  createTestRun,
+  createUnavailablePlay,
+} from '../../dev/testing/testRuns';
+import { createTestTrack } from '../../dev/testing/testData';
+import type { DiagnosticEvent } from '../../src/diagnostics/models/diagnosticEvent';
+import { endRuleSchema } from '../../src/sessions/models/session';
+import { expect, test, type PreviewDriver } from '../preview';
+
+const NOW_MS = new Date(2027, 0, 9, 9, 41).getTime();
+const LONG_NAME =
+  'Wednesday morning hill repeats with the whole running club!!';
+const sampleData = createSampleData(NOW_MS);
+
+const longRun = createTestRun(
+  Array.from({ length: 50 }, (_, index) => ({
+    name: index === 0 ? LONG_NAME : `Interval ${index}`,
+    endRule: endRuleSchema.options[index % 4],
+    plays: [
+      { track: createTestTrack('A', { title: LONG_NAME, artist: LONG_NAME }) },
+      createSkippedPlay('B', 42),
+      'C',
+      'D',
+    ],
+  })),
+  { id: 'long', sessionName: LONG_NAME, replayOfRunId: 'source' },
+);
+
+const failedRun = createTestRun(
+  [
+    {
+      name: 'Warm-up',
+      endRule: 'songCount',
+      plays: [
+        createSkippedPlay('A', 42),
+        { track: createTestTrack('B'), estimated: true },
+      ],
+    },
+    {
+      name: 'Tempo',
+      endRule: 'duration',
+      plays: ['C', 'D', 'E'].map(createUnavailablePlay),
+    },
+    { name: 'Hill finish', endRule: 'finishSignal', plays: [] },
+  ],
+  { state: 'failed', failureReason: 'unplayableTracks', currentBlockIndex: 1 },
+);
+
+const eventDetails: Pick<DiagnosticEvent, 'kind' | 'message' | 'context'>[] = [
+  { kind: 'auth', message: 'Library access allowed', context: {} },
+  { kind: 'playback', message: 'Run started', context: { blockCount: 4 } },
+  { kind: 'watch', message: 'Watch is not reachable', context: {} },
+  {
+    kind: 'error',
+    message: 'This run couldn’t be saved to your history.',
+    context: { error: 'There is not enough space on the disk', attempt: 1 },
+  },
+  { kind: 'playback', message: 'Run ended', context: { playedSec: 2846 } },
+];
+const events = eventDetails.map((details, index) => ({
+  ...details,
+  id: `event-${index}`,
+  at: NOW_MS - (eventDetails.length - index) * 9_973_000,
+}));
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name }).first().click();
+
+async function openScreen(
+  page: Page,
+  preview: PreviewDriver,
+  buttonName: 'History' | 'Settings',
+  scenario: Scenario,
+) {
+  await preview.open({ nowMs: NOW_MS, ...scenario });
+  await pressButton(page, buttonName);
+}
+
+async function scrollToEnd(page: Page) {
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 100_000);
+}
+
+test('history', async ({ page, preview }) => {
+  await openScreen(page, preview, 'History', {});
+  await preview.capture('history-empty');
+
+  await openScreen(page, preview, 'History', sampleData);
+  await preview.capture('history');
+  await page.getByRole('button', { name: /Friday 8/ }).click({ delay: 800 });
+  await preview.capture('history-delete');
+
+  await openScreen(page, preview, 'History', {
+    runs: [longRun, failedRun, ...sampleData.runs.slice(4)],
+  });
+  await preview.capture('history-long-names');
+
+  await openScreen(page, preview, 'History', {
+    ...sampleData,
+    settings: { stalledReadKey: 'runIndex' },
+  });
+  await preview.capture('history-loading');
+
+  // The failing key matches the index, and then the record of one run.
+  await openScreen(page, preview, 'History', {
+    runs: [{ ...failedRun, id: 'runIndex' }, ...sampleData.runs],
+    settings: { failingReadKey: 'runIndex' },
+  });
+  await expect(page.getByText('1 run couldn’t be read')).toBeVisible();
+  await preview.capture('history-unreadable');
+});
+
+test('summary', async ({ page, preview }) => {
+  const openSummary = async (scenario: Scenario) => {
+    await openScreen(page, preview, 'History', scenario);
+    await pressButton(page, /January/);
+  };
+
+  await openSummary(sampleData);
+  await preview.capture('summary');
+
+  await openSummary({ runs: [failedRun] });
+  await preview.capture('summary-failed');
+  await scrollToEnd(page);
+  await preview.capture('summary-failed-end');
+
+  await openSummary({ runs: [longRun] });
+  await preview.capture('summary-50-blocks');
+
+  await openSummary({ runs: [createTestRun([{ plays: [] }])] });
+  await preview.capture('summary-no-songs');
+
+  await openSummary({
+    ...sampleData,
+    settings: { subscriptionStatus: 'inactive' },
+  });
+  await preview.capture('summary-no-subscription');
+
+  await openSummary({ ...sampleData, settings: { stalledReadKey: 'runs/' } });
+  await preview.capture('summary-loading');
+
+  await openSummary({ ...sampleData, settings: { failingReadKey: 'runs/' } });
+  await preview.capture('summary-unreadable');
+});
+
+test('settings', async ({ page, preview }) => {
+  await openScreen(page, preview, 'Settings', sampleData);
+  await preview.capture('settings');
+  await pressButton(page, 'Delete all data');
+  await preview.capture('settings-delete');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, /^Backups/);
+  await page.getByRole('switch', { name: 'Enable backups' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).last().click();
+  await pressButton(page, 'Delete all data');
+  await expect(page.getByLabel(/^Recovery code/)).toBeVisible();
+  await preview.capture('settings-delete-with-backups');
+
+  await openScreen(page, preview, 'Settings', {
+    settings: {
+      subscriptionStatus: 'inactive',
+      watchStatus: 'appNotInstalled',
+    },
+  });
+  await preview.capture('settings-no-subscription');
+
+  await openScreen(page, preview, 'Settings', {
+    settings: { subscriptionStatus: 'unknown', watchStatus: 'notReachable' },
+  });
+  await preview.capture('settings-unknown');
+});
+
+test('diagnostics', async ({ page, preview }) => {
+  const openDiagnostics = async (scenario: Scenario) => {
+    await openScreen(page, preview, 'Settings', scenario);
+    await pressButton(page, 'Diagnostics');
+  };
+
+  await openDiagnostics({ events });
+  await pressButton(page, /^This run couldn’t be saved/);
+  await preview.capture('diagnostics');
+  await page.getByRole('button', { name: 'Backup', exact: true }).click();
+  await preview.capture('diagnostics-no-match');
+
+  await openDiagnostics({
+    events,
+    settings: { failingReadKey: 'diagnostics/' },
+  });
+  await preview.capture('diagnostics-unreadable');
+
+  await openDiagnostics({
+    events,
+    settings: { stalledReadKey: 'diagnostics/' },
+  });
+  await preview.capture('diagnostics-loading');
+
+  await openDiagnostics({});
+  // The events of the launch expire, and the next filter change drops them.
+  await preview.evaluate(
+    ({ clock }, expiryMs) => clock.setNowMs(expiryMs),
+    NOW_MS + 15 * millisecondsInDay,
+  );
+  await page.getByRole('button', { name: 'Error', exact: true }).click();
+  await pressButton(page, 'Show all events');
+  await preview.capture('diagnostics-empty');
+});

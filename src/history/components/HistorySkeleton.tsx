@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { HISTORY_CARD_HEIGHT } from './HistoryCard';
+
+const CARD_COUNT = 4;
+
+export function HistorySkeleton(): ReactElement {
+  return (
+    <SkeletonGroup label="Loading history">
+      <Skeleton height={HISTORY_CARD_HEIGHT} />
+      <View style={styles.heading}>
+        <Skeleton height={20} width={140} />
+      </View>
+      {Array.from({ length: CARD_COUNT }, (_, index) => (
+        <Skeleton key={index} height={HISTORY_CARD_HEIGHT} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingLeft: 7, paddingTop: 14 },
+});

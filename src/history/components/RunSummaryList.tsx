@@ -1,0 +1,81 @@
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { ListScreen } from '../../components/ListScreen';
+import type { ScreenFrameProps } from '../../components/ScreenFrame';
+import { useServices } from '../../contexts/ServicesContext';
+import { MusicAccessBanner } from '../../library/access/MusicAccessBanner';
+import { useStartRun } from '../../playback/hooks/useStartRun';
+import { createHistoryEntry } from '../models/historyEntry';
+import type { RunRecord } from '../models/runRecord';
+import { summarizeRun } from '../models/runSummary';
+import { createSummaryRows } from '../models/summaryRows';
+import { SummaryActions } from './SummaryActions';
+import { SummaryHeader } from './SummaryHeader';
+import { SummaryListRow } from './SummaryListRow';
+
+interface RunSummaryListProps extends Pick<
+  ScreenFrameProps,
+  'leading' | 'trailing'
+> {
+  run: RunRecord;
+}
+
+export function RunSummaryList({
+  run,
+  ...headerButtons
+}: RunSummaryListProps): ReactElement {
+  const { clock } = useServices();
+  const { canRun } = useStartRun();
+  const entry = useMemo(() => createHistoryEntry(run), [run]);
+  const summary = useMemo(() => summarizeRun(run), [run]);
+  const rows = useMemo(() => createSummaryRows(summary.blocks), [summary]);
+  const isThisYear = isSameYear(run.startedAt, clock.getNowMs());
+
+  return (
+    <ListScreen
+      {...headerButtons}
+      title={format(run.startedAt, isThisYear ? 'EEE d MMM' : 'EEE d MMM yyyy')}
+      footer={<SummaryActions run={run} />}
+      header={
+        <>
+          <SummaryHeader
+            entry={entry}
+            playedTrackCount={summary.playedTrackCount}
+            run={run}
+          />
+          {!canRun && <MusicAccessBanner />}
+          {run.playEvents.length === 0 && (
+            <Banner
+              icon="music-note-off"
+              title="No songs played"
+              message="This run ended before its first song, so there is nothing to replay."
+            />
+          )}
+        </>
+      }
+      list={{
+        data: rows,
+        getItemType: row => row.type,
+        keyExtractor: row => row.key,
+        renderItem: ({ item }) => <SummaryListRow row={item} />,
+        ListFooterComponent: run.playEvents.some(event => event.estimated) ? (
+          <View style={styles.note}>
+            <AppText variant="secondary">
+              Estimated songs played while Splitbeat was in the background, and
+              count as played in full.
+            </AppText>
+          </View>
+        ) : null,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: 16 },
+});

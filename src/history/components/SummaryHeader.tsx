@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { ArtworkMosaic } from '../../components/ArtworkMosaic';
+import { Banner } from '../../components/Banner';
+import { BlockTimeline } from '../../components/BlockTimeline';
+import { Card } from '../../components/Card';
+import { Stat } from '../../components/Stat';
+import { colors } from '../../constants/theme';
+import { formatClock } from '../../formatting/formatClock';
+import { formatTimeOfDay } from '../../formatting/formatDate';
+import type { HistoryEntry } from '../models/historyEntry';
+import { describeFailure } from '../models/runFailure';
+import type { RunRecord } from '../models/runRecord';
+import { RunBadges } from './RunBadges';
+
+export const COVER_SIZE = 84;
+
+interface SummaryHeaderProps {
+  entry: HistoryEntry;
+  playedTrackCount: number;
+  run: RunRecord;
+}
+
+export function SummaryHeader({
+  entry,
+  playedTrackCount,
+  run,
+}: SummaryHeaderProps): ReactElement {
+  const failure = run.failureReason && describeFailure(run.failureReason);
+  return (
+    <>
+      <View style={styles.heading}>
+        <ArtworkMosaic size={COVER_SIZE} tracks={entry.coverTracks} />
+        <View style={styles.headingText}>
+          <AppText role="heading" variant="title">
+            {run.sessionName}
+          </AppText>
+          <View style={styles.timeLine}>
+            <AppText color={colors.secondaryText}>
+              {formatTimeOfDay(run.startedAt)}–{formatTimeOfDay(run.endedAt)}
+            </AppText>
+            <RunBadges isFailed={entry.isFailed} isReplay={entry.isReplay} />
+          </View>
+        </View>
+      </View>
+      {failure && (
+        <Banner
+          icon="alert-circle-outline"
+          tone="error"
+          title={failure.title}
+          message={failure.remedy}
+        />
+      )}
+      <Card style={styles.totals}>
+        <View style={styles.stats}>
+          <Stat
+            color={colors.elapsedTime}
+            label="Total time"
+            value={formatClock(entry.durationSec)}
+          />
+          <Stat
+            color={colors.trackCount}
+            label="Tracks played"
+            value={String(playedTrackCount)}
+          />
+        </View>
+        {entry.segments.length > 0 && (
+          <BlockTimeline height={10} segments={entry.segments} />
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', flexDirection: 'row', gap: 16, padding: 5 },
+  headingText: { flex: 1, gap: 2 },
+  timeLine: {
+    alignItems: 'center',
+    columnGap: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 4,
+  },
+  totals: { gap: 10, paddingTop: 15 },
+  stats: { flexDirection: 'row', gap: 12 },
+});

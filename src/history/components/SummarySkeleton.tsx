@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import {
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRow,
+} from '../../components/Skeleton';
+import { COVER_SIZE } from './SummaryHeader';
+
+export function SummarySkeleton(): ReactElement {
+  return (
+    <SkeletonGroup label="Loading summary">
+      <View style={styles.heading}>
+        <Skeleton height={COVER_SIZE} width={COVER_SIZE} />
+        <Skeleton height={24} width="50%" />
+      </View>
+      <Skeleton height={108} />
+      <Card style={styles.tracks}>
+        <SkeletonRow />
+        <SkeletonRow />
+        <SkeletonRow />
+      </Card>
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', flexDirection: 'row', gap: 16, padding: 5 },
+  tracks: { gap: 10 },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Banner } from '../../components/Banner';
+import { useMenu } from '../../components/useMenu';
+import { useAppModules } from '../../contexts/AppModulesContext';
+import { formatCount } from '../../formatting/formatCount';
+import { useDeleteRuns } from '../hooks/useDeleteRuns';
+
+/** These runs have no card, so the banner is the only way to retry or delete them. */
+export function UnreadableRunsBanner(): ReactElement | null {
+  const { history } = useAppModules();
+  const runIds = useStore(history.store, state => state.unreadableRunIds);
+  const deleteRuns = useDeleteRuns();
+  const showMenu = useMenu();
+  if (runIds.length === 0) return null;
+
+  const title = `${formatCount(runIds.length, 'run')} couldn’t be read`;
+  const showOptions = (): void =>
+    showMenu({
+      title,
+      items: [
+        { icon: 'refresh', label: 'Try again', onPress: history.retryLoad },
+        {
+          icon: 'trash-can-outline',
+          label: `Delete ${formatCount(runIds.length, 'run')}`,
+          isDestructive: true,
+          onPress: () => deleteRuns(runIds),
+        },
+      ],
+    });
+
+  return (
+    <Banner
+      icon="alert-outline"
+      title={title}
+      message="The rest of your history is fine."
+      action={{ label: 'Options', onPress: showOptions }}
+    />
+  );
+}
