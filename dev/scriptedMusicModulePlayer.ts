@@ -194,7 +194,7 @@ export function createScriptedPlayer({
       else startEntry(index - 1);
     },
     replaceQueue(entries) {
-      player.entries = entries;
+      player.entries = [...entries];
       setStatus('stopped');
       setCurrentEntry(null);
     },

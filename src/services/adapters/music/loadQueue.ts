@@ -2,10 +2,11 @@ import type {
   NativeMusicErrorCode,
   NativeMusicModule,
 } from '../../../../modules/splitbeat-music';
-import type { QueueEntry, SubscriptionStatus } from '../../musicProvider';
+import type { SubscriptionStatus } from '../../musicProvider';
 import type { NetworkMonitor } from '../../services';
 import type { LoadedQueue } from './loadedQueue';
 import type { PlayerReader } from './playerReader';
+import type { Observation } from './queueAlignment';
 import { createQueueItems } from './queueItems';
 
 /** Each attempt can take seconds, and a run fails after three unplayable songs anyway. */
@@ -35,21 +36,24 @@ function isUnplayableError(error: unknown): boolean {
   );
 }
 
+function isPlayingQueue({ status, alignedCurrentEntry }: Observation): boolean {
+  return status === 'playing' && alignedCurrentEntry !== null;
+}
+
 async function startQueue(
   { nativeModule, reader }: QueueLoaderDependencies,
   { entries, submittedEntries, startPositionSec }: QueueRequest,
 ): Promise<LoadedQueue> {
   await nativeModule.setQueue(createQueueItems(submittedEntries));
   await nativeModule.disableShuffleAndRepeat();
-  await nativeModule.play();
+  const queue = { submittedEntries, currentEntry: null };
+  await nativeModule.play().catch(async (error: unknown) => {
+    // The player can throw code 2 although the music has started.
+    if (!isPlayingQueue(await reader.observePlayer(queue))) throw error;
+  });
 
   // During a load the status passes through `stopped` and `paused`.
-  const queue = { submittedEntries, currentEntry: null };
-  let observation = await reader.observeUntil(
-    queue,
-    ({ status, alignedCurrentEntry }) =>
-      status === 'playing' && alignedCurrentEntry !== null,
-  );
+  let observation = await reader.observeUntil(queue, isPlayingQueue);
   const currentEntry = observation.alignedCurrentEntry;
   if (!currentEntry) {
     throw new Error(

@@ -66,6 +66,23 @@ describe('player faults', () => {
     });
   });
 
+  it('accepts a load that throws although the music has started', async () => {
+    const harness = createAdapterHarness();
+    const { play, player } = harness.nativeModule;
+    jest.spyOn(harness.nativeModule, 'play').mockImplementation(async () => {
+      await play();
+      player.setStatus('playing');
+      throw new Error('ERR_MUSIC_KIT');
+    });
+
+    await harness.playKeys('A');
+
+    expect(await harness.getSnapshot()).toMatchObject({
+      status: 'playing',
+      entryKey: 'A',
+    });
+  });
+
   it('stops loading after five unplayable first entries', async () => {
     const harness = createAdapterHarness({
       unplayableTrackIds: [...'ABCDEFGH'],
