@@ -8,8 +8,7 @@ function parseBackupUrl(value: string | undefined): string | undefined {
   if (!URL.canParse(value) || new URL(value).protocol !== 'https:') {
     throw new Error(`BACKUP_URL must be an https:// URL, received "${value}"`);
   }
-  const { origin, pathname } = new URL(value);
-  return origin + pathname.replace(/\/+$/, '');
+  return new URL(value).href;
 }
 
 export default function createConfig(): ExpoConfig {
