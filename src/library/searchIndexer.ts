@@ -3,11 +3,8 @@ import type { Unsubscribe } from '../services/emitter';
 import { getErrorMessage } from '../services/getErrorMessage';
 import { runInSlices, type SlicedTask } from '../services/timeSlices';
 import type { LibraryStore } from './libraryStore';
-import {
-  buildIndexData,
-  buildSearchIndex,
-  openSearchIndex,
-} from './models/searchIndex';
+import { buildIndexData } from './models/indexData';
+import { buildSearchIndex, openSearchIndex } from './models/searchIndex';
 import type { LibraryCache } from './repositories/cacheRepository';
 import { loadIndexData, saveIndexData } from './repositories/indexRepository';
 
@@ -39,15 +36,13 @@ export function startSearchIndexer(
   async function updatePlaylistIndex(): Promise<void> {
     const revision = cache.playlists.getRevision();
     if (revision === indexedPlaylistRevision) return;
-    const playlists = cache.playlists
-      .listPlaylists()
-      .map(({ id, name }) => ({
-        id,
-        name,
-        title: name,
-        artist: '',
-        album: '',
-      }));
+    const playlists = cache.playlists.listPlaylists().map(({ id, name }) => ({
+      id,
+      name,
+      title: name,
+      artist: '',
+      album: '',
+    }));
     const playlistIndex = await runTask(buildSearchIndex(playlists));
     indexedPlaylistRevision = revision;
     store.setState({ playlistIndex });

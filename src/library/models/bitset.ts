@@ -10,10 +10,10 @@ export function hasDocument(bitset: Bitset, document: number): boolean {
   return (((bitset[document >> 5] ?? 0) >> document) & 1) === 1;
 }
 
-/** Adds `documents[start]` to `documents[end - 1]`, as far as `filter` has them. */
+/** Adds `documents[start]` to `documents[end - 1]`, except those that a `filter` lacks. */
 export function addDocuments(
   target: Bitset,
-  filter: Bitset,
+  filter: Bitset | null,
   documents: Int32Array,
   start: number,
   end: number,
@@ -22,8 +22,9 @@ export function addDocuments(
     const document = documents[index] ?? 0;
     const wordIndex = document >> 5;
     // A shift uses only the lowest five bits of its count.
-    const bit = (filter[wordIndex] ?? 0) & (1 << document);
-    if (bit !== 0) target[wordIndex] = (target[wordIndex] ?? 0) | bit;
+    const bit = 1 << document;
+    if (filter !== null && ((filter[wordIndex] ?? 0) & bit) === 0) continue;
+    target[wordIndex] = (target[wordIndex] ?? 0) | bit;
   }
 }
 
@@ -39,6 +40,14 @@ export function addBitset(
     if (filterWord === 0) continue;
     target[index] = (target[index] ?? 0) | (filterWord & (source[index] ?? 0));
   }
+}
+
+export function isEmpty(bitset: Bitset): boolean {
+  const wordCount = bitset.length;
+  for (let index = 0; index < wordCount; index += 1) {
+    if (bitset[index] !== 0) return false;
+  }
+  return true;
 }
 
 export function countDocuments(bitset: Bitset): number {

@@ -1,5 +1,5 @@
-import { addBitset, countDocuments, type Bitset } from './bitset';
-import { getJoinedWords, getWords, splitUnspacedText } from './searchTerms';
+import { addBitset, countDocuments, isEmpty, type Bitset } from './bitset';
+import { splitUnspacedText, type TextAnalysis } from './searchTerms';
 import { listCorrections } from './spelling';
 import type { TermIndex } from './termIndex';
 
@@ -20,15 +20,23 @@ export function filterByConditions(
   documents: Bitset,
   conditions: readonly Condition[],
 ): Bitset {
-  return conditions.reduce(index.filterDocuments, documents);
+  let matches = documents;
+  for (const prefixes of conditions) {
+    if (isEmpty(matches)) break;
+    matches = index.filterDocuments(matches, prefixes);
+  }
+  return matches;
 }
 
-/** Finds the documents that have every word of `query`, which must have a word. */
+/** Finds the documents that have every word of `query`. */
 export function matchQuery(
   index: TermIndex,
   allDocuments: Bitset,
-  query: string,
+  query: TextAnalysis,
 ): QueryMatch {
+  // Symbols count only in a query that has nothing else.
+  const queryWords = query.words.length > 0 ? query.words : query.symbols;
+
   function matchWords(
     words: string[],
     getCondition: (term: string) => Condition,
@@ -51,13 +59,9 @@ export function matchQuery(
 
   /** `ac/dc` is read both as two words and as `acdc`. */
   function matchExactly(): QueryMatch {
-    const words = getWords(query);
-    const match = matchWords(words, term => [term]);
-    const joinedWords = getJoinedWords(query);
-    if (joinedWords.length === 0 || joinedWords.length === words.length) {
-      return match;
-    }
-    const joinedMatch = matchWords(joinedWords, term => [term]);
+    const match = matchWords(queryWords, term => [term]);
+    if (query.joinedWords.length === query.words.length) return match;
+    const joinedMatch = matchWords(query.joinedWords, term => [term]);
     if (match.documentCount === 0) return joinedMatch;
     addBitset(match.documents, allDocuments, joinedMatch.documents);
     return { ...match, documentCount: countDocuments(match.documents) };
@@ -66,7 +70,6 @@ export function matchQuery(
   const exactMatch = matchExactly();
   if (exactMatch.documentCount > 0) return exactMatch;
 
-  const words = getWords(query);
   const correctionsByTerm = new Map<string, Condition>();
   function getCorrections(term: string): Condition {
     const corrections =
@@ -78,11 +81,11 @@ export function matchQuery(
   // A word that no document has is the likeliest error, so it is corrected alone first.
   const isKnown = (term: string): boolean =>
     index.countPostings(index.findRange(term)) > 0;
-  if (!words.flatMap(splitUnspacedText).every(isKnown)) {
-    const match = matchWords(words, term =>
+  if (!queryWords.flatMap(splitUnspacedText).every(isKnown)) {
+    const match = matchWords(queryWords, term =>
       isKnown(term) ? [term] : getCorrections(term),
     );
     if (match.documentCount > 0) return match;
   }
-  return matchWords(words, getCorrections);
+  return matchWords(queryWords, getCorrections);
 }

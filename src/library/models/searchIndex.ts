@@ -6,21 +6,20 @@ import {
   hasDocument,
   type Bitset,
 } from './bitset';
+import {
+  buildIndexData,
+  getTitleKey,
+  type SearchableTrack,
+  type SearchIndexData,
+} from './indexData';
 import { filterByConditions, matchQuery, type QueryMatch } from './matchQuery';
-import { getIndexTerms, getWords } from './searchTerms';
-import { findLowerBound, MAX_CHARACTER, sortIndexes } from './sorting';
+import { analyzeText } from './searchTerms';
+import { findLowerBound, MAX_CHARACTER } from './sorting';
 import { toWholeWord } from './spelling';
-import { buildTermTable, openTermIndex, type TermTable } from './termIndex';
+import { openTermIndex, WORD_END } from './termIndex';
+import { joinWords } from './vocabulary';
 
-const NORMALIZE_BATCH_SIZE = 200;
 const COPY_BATCH_SIZE = 10_000;
-
-export interface SearchableTrack {
-  id: string;
-  title: string;
-  artist: string;
-  album: string;
-}
 
 export interface SearchResult<Item> {
   tracks: Item[];
@@ -36,49 +35,6 @@ export interface SearchIndex<Item> {
   ): SearchResult<Item>;
 }
 
-/** The part of an index that is slow to compute, and is therefore saved. */
-export interface SearchIndexData {
-  /** The indexes of the tracks, sorted by title. A position here is a document number. */
-  trackOrder: Int32Array;
-  titleTable: TermTable;
-  /** The terms of title, artist and album. */
-  textTable: TermTable;
-}
-
-/** Orders titles alphabetically, with empty ones last. */
-function getTitleKey(title: string): string {
-  return getWords(title).join(' ') || MAX_CHARACTER;
-}
-
-export function* buildIndexData(
-  tracks: readonly SearchableTrack[],
-): SlicedTask<SearchIndexData> {
-  const termsByName = new Map<string, string[]>();
-  /** Artists and albums repeat, so each is split once. */
-  function getNameTerms(name: string): string[] {
-    const terms = termsByName.get(name) ?? getIndexTerms(name);
-    termsByName.set(name, terms);
-    return terms;
-  }
-
-  const titleKeys: string[] = [];
-  const titleTerms: string[][] = [];
-  const textTerms: string[][] = [];
-  yield* forEachInBatches(tracks, NORMALIZE_BATCH_SIZE, track => {
-    const terms = getIndexTerms(track.title);
-    titleKeys.push(getTitleKey(track.title));
-    titleTerms.push(terms);
-    textTerms.push(
-      terms.concat(getNameTerms(track.artist), getNameTerms(track.album)),
-    );
-  });
-
-  const trackOrder = yield* sortIndexes(titleKeys);
-  const titleTable = yield* buildTermTable(trackOrder, titleTerms);
-  const textTable = yield* buildTermTable(trackOrder, textTerms);
-  return { trackOrder: new Int32Array(trackOrder), titleTable, textTable };
-}
-
 /** `data` must come from `buildIndexData` for the same `tracks` in the same order. */
 export function* openSearchIndex<Item extends SearchableTrack>(
   tracks: readonly Item[],
@@ -91,26 +47,40 @@ export function* openSearchIndex<Item extends SearchableTrack>(
     sortedTracks.push(track);
   });
   const allDocuments = createBitset(tracks.length).fill(-1);
-  const titleIndex = yield* openTermIndex(data.titleTable, allDocuments);
-  const textIndex = yield* openTermIndex(data.textTable, allDocuments);
+  const titleIndex = yield* openTermIndex(
+    data.terms,
+    data.titleTable,
+    allDocuments,
+  );
+  const textIndex = yield* openTermIndex(
+    data.terms,
+    data.textTable,
+    allDocuments,
+  );
 
-  const findTitle = (key: string): number =>
-    findLowerBound(
-      document => getTitleKey(sortedTracks[document]?.title ?? ''),
-      0,
-      sortedTracks.length,
-      key,
-    );
+  const getDocumentKey = (document: number): string =>
+    getTitleKey(sortedTracks[document]?.title ?? '');
+
+  /** The documents whose title key is from `firstKey` up to `endKey`. */
+  function findTitles(
+    firstKey: string,
+    endKey: string,
+  ): [start: number, end: number] {
+    const start = findLowerBound(getDocumentKey, 0, tracks.length, firstKey);
+    return getDocumentKey(start) < endKey
+      ? [start, findLowerBound(getDocumentKey, start, tracks.length, endKey)]
+      : [start, start];
+  }
 
   /** The first `count` matches. Each tier is in title order, and is computed only if needed. */
   function rankDocuments(match: QueryMatch, count: number): number[] {
     const { conditions, documents, words } = match;
     const ranked = new Set<number>();
 
-    function addTitles(startKey: string, endKey: string): void {
+    function addTitles(firstKey: string, endKey: string): void {
       if (ranked.size >= count) return;
-      const end = findTitle(endKey);
-      for (let document = findTitle(startKey); document < end; document += 1) {
+      const [start, end] = findTitles(firstKey, endKey);
+      for (let document = start; document < end; document += 1) {
         if (ranked.size >= count) return;
         if (hasDocument(documents, document)) ranked.add(document);
       }
@@ -119,15 +89,18 @@ export function* openSearchIndex<Item extends SearchableTrack>(
       if (ranked.size < count) collectDocuments(ranked, getTier(), count);
     }
 
-    const phrase = words.join(' ');
+    // A long query costs the most to rank, and often has only one match.
+    if (match.documentCount === 1) addTier(() => documents);
+
+    const phrase = words.join(WORD_END);
     const wholeWords = conditions.map(prefixes => prefixes.map(toWholeWord));
     addTitles(phrase, phrase + MAX_CHARACTER);
     addTier(() => filterByConditions(titleIndex, documents, wholeWords));
     // The query is a whole title, before or after words of its artist or album.
     for (let length = words.length - 1; length > 0; length -= 1) {
       for (const titleWords of [words.slice(0, length), words.slice(-length)]) {
-        const title = titleWords.join(' ');
-        addTitles(title, `${title} `);
+        const key = joinWords(titleWords);
+        addTitles(key, key + WORD_END);
       }
     }
     addTier(() => filterByConditions(titleIndex, documents, conditions));
@@ -138,13 +111,14 @@ export function* openSearchIndex<Item extends SearchableTrack>(
 
   return {
     searchTracks(query, offset, limit) {
-      if (getWords(query).length === 0) {
+      const analysis = analyzeText(query);
+      if (analysis.terms.length === 0) {
         return {
           tracks: sortedTracks.slice(offset, offset + limit),
           totalCount: sortedTracks.length,
         };
       }
-      const match = matchQuery(textIndex, allDocuments, query);
+      const match = matchQuery(textIndex, allDocuments, analysis);
       const totalCount = match.documentCount;
       return {
         tracks: rankDocuments(match, Math.min(totalCount, offset + limit))

@@ -1,6 +1,6 @@
 import { normalizeText } from './searchText';
 
-const PLAIN_WORDS = /^[a-z0-9 ]*$/;
+const PLAIN_WORDS = /^[A-Za-z0-9]+( [A-Za-z0-9]+)*$/;
 const ASCII = /^[ -~]*$/;
 const ASCII_PUNCTUATION = /[^a-z0-9']+/;
 const PUNCTUATION = /[^\p{L}\p{N}\p{M}']+/u;
@@ -8,19 +8,15 @@ const PUNCTUATION = /[^\p{L}\p{N}\p{M}']+/u;
 const UNSPACED_RUN =
   /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3099-\u30ff\u3400-\u9fff\u{20000}-\u{3ffff}]+)/u;
 
-function splitAtSpaces(normalizedText: string): string[] {
-  return normalizedText.split(/\s+/).filter(Boolean);
-}
-
-function removeApostrophes(word: string): string {
-  return word.includes("'") ? word.replaceAll("'", '') : word;
-}
-
-/** `ac/dc` gives `ac` and `dc`. The parts keep their apostrophes. */
-function splitAtPunctuation(token: string): string[] {
-  return token
-    .split(ASCII.test(token) ? ASCII_PUNCTUATION : PUNCTUATION)
-    .filter(part => removeApostrophes(part) !== '');
+export interface TextAnalysis {
+  /** Without punctuation: `AC/DC` gives `ac` and `dc`, and `Can't` gives `cant`. */
+  words: string[];
+  /** As `words`, but split only at spaces: `AC/DC` gives `acdc`. */
+  joinedWords: string[];
+  /** The tokens that have neither a letter nor a digit. */
+  symbols: string[];
+  /** Every term by whose beginning the text can be found. */
+  terms: string[];
 }
 
 /**
@@ -39,42 +35,43 @@ export function splitUnspacedText(word: string): string[] {
   });
 }
 
-/** The words of `text` without punctuation, or its symbols if it has no word. */
-export function getWords(text: string): string[] {
-  const normalizedText = normalizeText(text);
-  if (PLAIN_WORDS.test(normalizedText)) {
-    return normalizedText.split(' ').filter(Boolean);
-  }
-  const tokens = splitAtSpaces(normalizedText);
-  const words = tokens.flatMap(splitAtPunctuation).map(removeApostrophes);
-  return words.length > 0 ? words : tokens;
-}
-
-/** As `getWords`, but `ac/dc` gives `acdc`. */
-export function getJoinedWords(text: string): string[] {
-  return splitAtSpaces(normalizeText(text))
-    .map(token => removeApostrophes(splitAtPunctuation(token).join('')))
-    .filter(Boolean);
-}
-
-function getTokenTerms(token: string): string[] {
-  if (PLAIN_WORDS.test(token)) return [token];
-  if (token === '&') return [token, 'and'];
-  const parts = splitAtPunctuation(token);
-  if (parts.length === 0) return [token];
-  const words = new Set([
-    ...parts.map(removeApostrophes),
-    removeApostrophes(parts.join('')),
+function addToken(analysis: TextAnalysis, token: string): void {
+  const words: string[] = [];
+  const searchableWords = new Set<string>();
+  const punctuation = ASCII.test(token) ? ASCII_PUNCTUATION : PUNCTUATION;
+  for (const part of token.split(punctuation)) {
+    const pieces = part.split("'").filter(Boolean);
+    if (pieces.length === 0) continue;
+    const word = pieces.join('');
+    words.push(word);
+    searchableWords.add(word);
     // `l'amour` is also found by `amour`.
-    ...parts.flatMap(part => part.split("'").slice(1)).filter(Boolean),
-  ]);
-  return [...words].flatMap(splitUnspacedText);
+    pieces.slice(1).forEach(piece => searchableWords.add(piece));
+  }
+
+  if (words.length === 0) {
+    analysis.symbols.push(token);
+    analysis.terms.push(...splitUnspacedText(token));
+    if (token === '&') analysis.terms.push('and');
+    return;
+  }
+  const joinedWord = words.join('');
+  analysis.words.push(...words);
+  analysis.joinedWords.push(joinedWord);
+  searchableWords
+    .add(joinedWord)
+    .forEach(word => analysis.terms.push(...splitUnspacedText(word)));
 }
 
-/** Every term by whose beginning `text` can be found. A term can occur twice. */
-export function getIndexTerms(text: string): string[] {
-  const normalizedText = normalizeText(text);
-  return PLAIN_WORDS.test(normalizedText)
-    ? normalizedText.split(' ').filter(Boolean)
-    : splitAtSpaces(normalizedText).flatMap(getTokenTerms);
+/** The one analysis that both the indexed names and the queries go through. */
+export function analyzeText(text: string): TextAnalysis {
+  if (PLAIN_WORDS.test(text)) {
+    const words = text.toLowerCase().split(' ');
+    return { words, joinedWords: words, symbols: [], terms: words };
+  }
+  const analysis = { words: [], joinedWords: [], symbols: [], terms: [] };
+  for (const token of normalizeText(text).split(/\s+/)) {
+    if (token !== '') addToken(analysis, token);
+  }
+  return analysis;
 }

@@ -1,21 +1,17 @@
 import type { SlicedTask } from '../../services/timeSlices';
-import { forEachInBatches, processInBatches } from './batches';
+import { processInBatches } from './batches';
 import { addBitset, addDocuments, type Bitset } from './bitset';
-import { findLowerBound, MAX_CHARACTER, sortIndexes } from './sorting';
+import { findLowerBound, MAX_CHARACTER } from './sorting';
 
 /** Ends every term, so that a whole word is the prefix `word + WORD_END`. */
 export const WORD_END = ' ';
 
 /** A prefix with this many postings gets a bitset, which bounds the work of a query. */
 const FREQUENT_POSTING_COUNT = 5_000;
-const DOCUMENT_BATCH_SIZE = 100;
-const TERM_BATCH_SIZE = 200;
 const POSTING_BATCH_SIZE = 10_000;
 
-/** An inverted index. The postings of all terms with one prefix are adjacent. */
-export interface TermTable {
-  /** In ascending order. */
-  terms: string[];
+/** An inverted index over sorted terms, so the postings of one prefix are adjacent. */
+export interface PostingTable {
   /** The postings of `terms[i]` are those from `offsets[i]` up to `offsets[i + 1]`. */
   offsets: Int32Array;
   /** Document numbers. */
@@ -39,51 +35,9 @@ export interface TermIndex {
   filterDocuments(documents: Bitset, prefixes: readonly string[]): Bitset;
 }
 
-/** A track's position in `trackOrder` is its document number. */
-export function* buildTermTable(
-  trackOrder: readonly number[],
-  termsByTrack: readonly string[][],
-): SlicedTask<TermTable> {
-  const documentsByTerm = new Map<string, number[]>();
-  const unsortedTerms: string[] = [];
-  const documentLists: number[][] = [];
-  let postingCount = 0;
-
-  yield* forEachInBatches(
-    trackOrder,
-    DOCUMENT_BATCH_SIZE,
-    (trackIndex, document) =>
-      termsByTrack[trackIndex]?.forEach(term => {
-        let documents = documentsByTerm.get(term);
-        if (!documents) {
-          documents = [];
-          documentsByTerm.set(term, documents);
-          unsortedTerms.push(term + WORD_END);
-          documentLists.push(documents);
-        }
-        if (documents[documents.length - 1] === document) return;
-        documents.push(document);
-        postingCount += 1;
-      }),
-  );
-
-  const order = yield* sortIndexes(unsortedTerms);
-  const terms: string[] = [];
-  const offsets = new Int32Array(order.length + 1);
-  const postings = new Int32Array(postingCount);
-  let offset = 0;
-  yield* forEachInBatches(order, TERM_BATCH_SIZE, termIndex => {
-    const documents = documentLists[termIndex] ?? [];
-    terms.push(unsortedTerms[termIndex] ?? '');
-    postings.set(documents, offset);
-    offset += documents.length;
-    offsets[terms.length] = offset;
-  });
-  return { terms, offsets, postings };
-}
-
 export function* openTermIndex(
-  { terms, offsets, postings }: TermTable,
+  terms: readonly string[],
+  { offsets, postings }: PostingTable,
   allDocuments: Bitset,
 ): SlicedTask<TermIndex> {
   const getTerm = (termIndex: number): string => terms[termIndex] ?? '';
@@ -122,18 +76,33 @@ export function* openTermIndex(
     countPostings(range) >= FREQUENT_POSTING_COUNT;
 
   const frequentBitsets = new Map<string, Bitset>();
-  const rangeStack = listChildren(root).filter(isFrequent);
-  for (let range = rangeStack.pop(); range; range = rangeStack.pop()) {
+
+  /** Reuses the bitsets of the frequent children, so that no posting is read twice. */
+  function* buildBitset(range: TermRange): SlicedTask<Bitset> {
     const bitset = createEmptySet();
-    yield* processInBatches(
-      getOffset(range.start),
-      getOffset(range.end),
-      POSTING_BATCH_SIZE,
-      (start, end) => addDocuments(bitset, allDocuments, postings, start, end),
-    );
+    const addPostings = (
+      startTerm: number,
+      endTerm: number,
+    ): SlicedTask<void> =>
+      processInBatches(
+        getOffset(startTerm),
+        getOffset(endTerm),
+        POSTING_BATCH_SIZE,
+        (start, end) => addDocuments(bitset, null, postings, start, end),
+      );
+    let nextTerm = range.start;
+    for (const child of listChildren(range).filter(isFrequent)) {
+      yield* addPostings(nextTerm, child.start);
+      addBitset(bitset, allDocuments, yield* buildBitset(child));
+      nextTerm = child.end;
+    }
+    yield* addPostings(nextTerm, range.end);
     frequentBitsets.set(range.prefix, bitset);
-    rangeStack.push(...listChildren(range).filter(isFrequent));
     yield;
+    return bitset;
+  }
+  for (const range of listChildren(root).filter(isFrequent)) {
+    yield* buildBitset(range);
   }
 
   return {

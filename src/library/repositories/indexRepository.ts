@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import type { RecordStorage } from '../../storage/recordStorage';
 import { numberListSchema, stringListSchema } from '../models/listSchemas';
-import type { SearchIndexData } from '../models/searchIndex';
-import type { TermTable } from '../models/termIndex';
+import type { SearchIndexData } from '../models/indexData';
+import type { PostingTable } from '../models/termIndex';
 
 /** Raise it whenever the same tracks would give other terms or another order. */
 const INDEX_VERSION = 1;
@@ -22,7 +22,7 @@ const getVersion = (fingerprint: string): string =>
 export async function saveIndexData(
   writeRecord: WriteRecord,
   fingerprint: string,
-  { trackOrder, titleTable, textTable }: SearchIndexData,
+  { trackOrder, terms, titleTable, textTable }: SearchIndexData,
 ): Promise<void> {
   async function writeList(
     name: string,
@@ -40,12 +40,12 @@ export async function saveIndexData(
     }
   }
 
-  async function writeTable(name: string, table: TermTable): Promise<void> {
-    await writeList(`${name}Terms`, table.terms, TERMS_PER_PART);
+  async function writeTable(name: string, table: PostingTable): Promise<void> {
     await writeList(`${name}Offsets`, table.offsets, NUMBERS_PER_PART);
     await writeList(`${name}Postings`, table.postings, NUMBERS_PER_PART);
   }
 
+  await writeList('terms', terms, TERMS_PER_PART);
   await writeTable('title', titleTable);
   await writeTable('text', textTable);
   // Written last and read first, so that an incomplete save is noticed at once.
@@ -86,11 +86,11 @@ export async function loadIndexData(
     return numbers;
   }
 
-  async function readTable(name: string): Promise<TermTable> {
-    const terms: string[] = [];
-    await readList(`${name}Terms`, stringListSchema, items =>
-      terms.push(...items),
-    );
+  const trackOrder = await readNumbers('trackOrder');
+  const terms: string[] = [];
+  await readList('terms', stringListSchema, items => terms.push(...items));
+
+  async function readTable(name: string): Promise<PostingTable> {
     const offsets = await readNumbers(`${name}Offsets`);
     const postings = await readNumbers(`${name}Postings`);
     if (offsets[terms.length] !== postings.length) {
@@ -98,11 +98,12 @@ export async function loadIndexData(
         `The offsets of table "${name}" do not match its postings`,
       );
     }
-    return { terms, offsets, postings };
+    return { offsets, postings };
   }
 
   return {
-    trackOrder: await readNumbers('trackOrder'),
+    trackOrder,
+    terms,
     titleTable: await readTable('title'),
     textTable: await readTable('text'),
   };

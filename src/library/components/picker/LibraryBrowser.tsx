@@ -83,6 +83,7 @@ export function LibraryBrowser({
             />
           ) : null,
         onEndReached: results.showNextPage,
+        onEndReachedThreshold: 2,
         renderItem: ({ item }) =>
           isTrack(item)
             ? selection && <SongOption selection={selection} track={item} />

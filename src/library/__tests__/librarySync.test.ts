@@ -1,0 +1,348 @@
+import type { Catalog } from '../../../dev/catalog';
+import { startTestModules } from '../../../dev/testing/startTestModules';
+import { createTestTrack, testTracks } from '../../../dev/testing/testData';
+import { createTestServices } from '../../../dev/testing/testServices';
+import {
+  createNumberedTracks,
+  failAfterFirstPage,
+  interceptSongPages,
+  recordWrites,
+  searchTrackIds,
+  waitUntil,
+} from './libraryTestSteps';
+
+const climb = { id: 'climb', name: 'Climb', trackIds: ['B', 'A', 'B'] };
+const manyTracks = createNumberedTracks(2_100);
+
+async function startLibrary({
+  tracks = testTracks,
+  playlists = [],
+}: Partial<Catalog> = {}) {
+  const services = createTestServices({ catalog: { tracks, playlists } });
+  const { library } = await startTestModules(services);
+  return {
+    services,
+
+    library,
+    getLookup: () => library.store.getState().lookup,
+    syncCatalog(catalog: Partial<Catalog>) {
+      services.music.setCatalog({ tracks, playlists, ...catalog });
+      return library.syncLibrary();
+    },
+  };
+}
+
+describe('first sync', () => {
+  test('caches every page of songs', async () => {
+    const { getLookup } = await startLibrary({ tracks: manyTracks });
+
+    const cachedTracks = manyTracks.map(({ id }) => getLookup().getTrack(id));
+
+    expect(cachedTracks).toEqual(manyTracks);
+  });
+
+  test('caches a playlist in order, with its repeats', async () => {
+    const { getLookup } = await startLibrary({ playlists: [climb] });
+
+    expect(getLookup().getPlaylist('climb')).toEqual(climb);
+  });
+
+  test('starts when access is granted', async () => {
+    const services = createTestServices();
+    services.music.configure({ authorizationStatus: 'notDetermined' });
+    const { library, musicAccess } = await startTestModules(services);
+
+    await musicAccess.requestAuthorization();
+
+    await waitUntil(() => library.store.getState().hasSynced);
+    expect(library.store.getState().lookup.getTrack('A')).toBeDefined();
+  });
+
+  test('continues at the next launch from where it was interrupted', async () => {
+    const catalog = { tracks: manyTracks, playlists: [] };
+    const services = createTestServices({ catalog });
+    const failingRequests = failAfterFirstPage(services);
+    (await startTestModules(services)).stop();
+    failingRequests.mockRestore();
+    const offsets: number[] = [];
+    interceptSongPages(services, offset => offsets.push(offset));
+
+    const { library } = await startTestModules(services);
+
+    expect(offsets[0]).toBe(500);
+    const { lookup } = library.store.getState();
+    expect(manyTracks.map(({ id }) => lookup.getTrack(id))).toEqual(manyTracks);
+  });
+
+  test('is tried again when the connection returns', async () => {
+    const services = createTestServices();
+    services.network.setOnline(false);
+    const { library } = await startTestModules(services);
+    expect(library.store.getState().syncStatus).toBe('failed');
+
+    services.network.setOnline(true);
+
+    expect(await searchTrackIds(library, 26, 'song z')).toEqual(['Z']);
+  });
+
+  test('fails when the service does not answer within a minute', async () => {
+    const { library, services } = await startLibrary();
+    services.music.configure({ responseDelayMs: 120_000 });
+
+    const sync = library.syncLibrary();
+    await services.clock.advanceBy(60_000);
+    await sync;
+
+    expect(library.store.getState().syncStatus).toBe('failed');
+  });
+
+  test('caches the other playlists when one cannot be read', async () => {
+    const broken = { id: 'broken', name: 'Broken', trackIds: [] };
+    const services = createTestServices({
+      catalog: { tracks: testTracks, playlists: [broken, climb] },
+    });
+    jest
+      .spyOn(services.music, 'getPlaylistTracks')
+      .mockRejectedValueOnce(new Error('Playlist "broken" is unreadable'));
+
+    const { library } = await startTestModules(services);
+
+    expect(library.store.getState().lookup.getPlaylist('climb')).toEqual(climb);
+  });
+});
+
+describe('later sync', () => {
+  test('picks up an added song', async () => {
+    const { library, syncCatalog } = await startLibrary();
+
+    await syncCatalog({ tracks: [...testTracks, createTestTrack('new')] });
+
+    expect(await searchTrackIds(library, 27, 'new')).toEqual(['new']);
+  });
+
+  test('rewrites only the chunk of a changed song', async () => {
+    const { getLookup, services, syncCatalog } = await startLibrary({
+      tracks: manyTracks,
+    });
+    const getWrittenKeys = recordWrites(services, 'library/tracks/');
+    const renamedTrack = createTestTrack('1500', { title: 'Renamed' });
+
+    await syncCatalog({ tracks: manyTracks.with(1_500, renamedTrack) });
+
+    expect(getLookup().getTrack('1500')).toEqual(renamedTrack);
+    expect(getWrittenKeys()).toEqual(['library/tracks/1']);
+  });
+
+  test('keeps the identity of lookup when nothing changed', async () => {
+    const { getLookup, library } = await startLibrary({ playlists: [climb] });
+    const previousLookup = getLookup();
+
+    await library.syncLibrary();
+
+    expect(getLookup()).toBe(previousLookup);
+  });
+
+  test('keeps the details of a removed song, as unplayable', async () => {
+    const { getLookup, syncCatalog } = await startLibrary();
+
+    await syncCatalog({ tracks: testTracks.slice(1) });
+
+    expect(getLookup().getTrack('A')).toEqual(
+      createTestTrack('A', { playable: false }),
+    );
+  });
+
+  test('leaves a removed song out of the index', async () => {
+    const { library, syncCatalog } = await startLibrary();
+
+    await syncCatalog({ tracks: testTracks.slice(1) });
+
+    expect(await searchTrackIds(library, 25, '')).not.toContain('A');
+  });
+
+  test('makes a song that returns playable again', async () => {
+    const { getLookup, syncCatalog } = await startLibrary();
+    await syncCatalog({ tracks: testTracks.slice(1) });
+
+    await syncCatalog({ tracks: testTracks });
+
+    expect(getLookup().getTrack('A')).toEqual(createTestTrack('A'));
+  });
+
+  test('resolves a song that was added again under a new id', async () => {
+    const { getLookup, syncCatalog } = await startLibrary();
+
+    await syncCatalog({ tracks: [{ ...createTestTrack('A'), id: 'new' }] });
+
+    expect(getLookup().getTrack('A')?.id).toBe('new');
+  });
+
+  test('counts a song that only a playlist has as present', async () => {
+    const { getLookup, library, services } = await startLibrary({
+      playlists: [climb],
+    });
+    jest
+      .spyOn(services.music, 'searchSongs')
+      .mockResolvedValue({ items: [], hasMore: false });
+
+    await library.syncLibrary();
+
+    expect(getLookup().getTrack('A')?.playable).toBe(true);
+  });
+
+  test('removes a deleted playlist', async () => {
+    const { getLookup, syncCatalog } = await startLibrary({
+      playlists: [climb],
+    });
+
+    await syncCatalog({ playlists: [] });
+
+    expect(getLookup().getPlaylist('climb')).toBeUndefined();
+  });
+
+  test('marks no song as removed when it fails', async () => {
+    const { getLookup, library, services } = await startLibrary({
+      tracks: manyTracks,
+    });
+    failAfterFirstPage(services);
+
+    await library.syncLibrary();
+
+    expect(getLookup().getTrack('2000')?.playable).toBe(true);
+  });
+
+  test('marks no song as removed when deletions shift the pages', async () => {
+    const { getLookup, library, services } = await startLibrary({
+      tracks: manyTracks,
+    });
+    interceptSongPages(services, offset => {
+      if (offset === 0) return;
+      services.music.setCatalog({ tracks: manyTracks.slice(3), playlists: [] });
+    });
+
+    await library.syncLibrary();
+
+    expect(getLookup().getTrack('0500')?.playable).toBe(true);
+  });
+
+  test.each([
+    [4, 'idle'],
+    [5, 'syncing'],
+  ])(
+    'after %i minutes, a return to the app leaves the status %s',
+    async (minuteCount, expectedStatus) => {
+      const { library, services } = await startLibrary();
+      services.lifecycle.setForeground(false);
+      services.clock.jumpBy(minuteCount * 60_000);
+
+      services.lifecycle.setForeground(true);
+
+      expect(library.store.getState().syncStatus).toBe(expectedStatus);
+    },
+  );
+});
+
+describe('refreshPlaylist', () => {
+  test('caches the current tracks', async () => {
+    const { getLookup, library, services } = await startLibrary({
+      playlists: [climb],
+    });
+    const playlists = [{ ...climb, trackIds: ['C'] }];
+    services.music.setCatalog({ tracks: testTracks, playlists });
+
+    await library.refreshPlaylist('climb');
+
+    expect(getLookup().getPlaylist('climb')?.trackIds).toEqual(['C']);
+  });
+
+  test('removes a playlist that the service has deleted', async () => {
+    const { getLookup, library, services } = await startLibrary({
+      playlists: [climb],
+    });
+    services.music.setCatalog({ tracks: testTracks, playlists: [] });
+
+    await library.refreshPlaylist('climb');
+
+    expect(getLookup().getPlaylist('climb')).toBeUndefined();
+  });
+
+  test('keeps the cached tracks after a timeout of 3 s', async () => {
+    const { getLookup, library, services } = await startLibrary({
+      playlists: [climb],
+    });
+    services.music.configure({ responseDelayMs: 10_000 });
+
+    const refresh = library.refreshPlaylist('climb');
+    await services.clock.advanceBy(3_000);
+    await refresh;
+
+    expect(getLookup().getPlaylist('climb')).toEqual(climb);
+  });
+});
+
+describe('importEntries', () => {
+  const importedTrack = createTestTrack('old', {
+    title: 'SONG A',
+    artist: 'Ártist A',
+    durationSec: 241,
+  });
+
+  test('resolves an unknown id by title, artist and duration', async () => {
+    const { getLookup, library } = await startLibrary();
+
+    await library.importEntries({ tracks: [importedTrack], playlists: [] });
+
+    expect(getLookup().getTrack('old')).toEqual(createTestTrack('A'));
+  });
+
+  test('does not match a recording of another length', async () => {
+    const { getLookup, library } = await startLibrary();
+    const liveTrack = { ...importedTrack, durationSec: 300 };
+
+    await library.importEntries({ tracks: [liveTrack], playlists: [] });
+
+    expect(getLookup().getTrack('old')).toEqual({
+      ...liveTrack,
+      playable: false,
+    });
+  });
+
+  test('resolves an id once a later sync finds its song', async () => {
+    const { getLookup, library, syncCatalog } = await startLibrary({
+      tracks: [],
+    });
+    await library.importEntries({ tracks: [importedTrack], playlists: [] });
+
+    await syncCatalog({ tracks: testTracks });
+
+    expect(getLookup().getTrack('old')?.id).toBe('A');
+  });
+
+  test('resolves a playlist by name once a later sync finds it', async () => {
+    const { getLookup, library, syncCatalog } = await startLibrary();
+    const playlists = [{ id: 'old', name: 'climb ', trackIds: [] }];
+    await library.importEntries({ tracks: [], playlists });
+
+    await syncCatalog({ playlists: [climb] });
+
+    expect(getLookup().getPlaylist('old')).toEqual(climb);
+  });
+
+  test('does not replace a track that the library has', async () => {
+    const { getLookup, library } = await startLibrary();
+    const tracks = [createTestTrack('A', { title: 'Outdated' })];
+
+    await library.importEntries({ tracks, playlists: [] });
+
+    expect(getLookup().getTrack('A')).toEqual(createTestTrack('A'));
+  });
+
+  test('rejects if the write fails', async () => {
+    const { library, services } = await startLibrary();
+    services.keyValueStore.failWrites(key => key.startsWith('library/'));
+
+    await expect(
+      library.importEntries({ tracks: [importedTrack], playlists: [] }),
+    ).rejects.toThrow('library/tracks/0');
+  });
+});

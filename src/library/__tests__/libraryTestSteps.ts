@@ -1,0 +1,59 @@
+import { createTestTrack } from '../../../dev/testing/testData';
+import type { TestServices } from '../../../dev/testing/testServices';
+import type { Track } from '../../services/musicProvider';
+import type { Library } from '../library';
+
+/** Tracks with the ids `0000`, `0001` and so on. */
+export function createNumberedTracks(trackCount: number): Track[] {
+  return Array.from({ length: trackCount }, (_, index) =>
+    createTestTrack(String(index).padStart(4, '0')),
+  );
+}
+
+export async function waitUntil(condition: () => boolean): Promise<void> {
+  while (!condition()) await new Promise(resolve => setTimeout(resolve, 5));
+}
+
+/** Waits for an index of `trackCount` tracks, and returns the ids that it finds. */
+export async function searchTrackIds(
+  library: Library,
+  trackCount: number,
+  query: string,
+): Promise<string[]> {
+  const searchTracks = (text: string) =>
+    library.store.getState().songIndex?.searchTracks(text, 0, 50);
+  await waitUntil(() => searchTracks('')?.totalCount === trackCount);
+  return searchTracks(query)?.tracks.map(track => track.id) ?? [];
+}
+
+/** Runs `beforePage` before each request for songs. A throw fails that request. */
+export function interceptSongPages(
+  { music }: TestServices,
+  beforePage: (offset: number) => void,
+): jest.SpyInstance {
+  const { searchSongs } = music;
+  return jest
+    .spyOn(music, 'searchSongs')
+    .mockImplementation(async (query, offset, limit) => {
+      beforePage(offset);
+      return searchSongs(query, offset, limit);
+    });
+}
+
+export function failAfterFirstPage(services: TestServices): jest.SpyInstance {
+  return interceptSongPages(services, offset => {
+    if (offset > 0) throw new Error(`The request for offset ${offset} failed`);
+  });
+}
+
+/** Returns a function that lists the keys with `keyPrefix` written since this call. */
+export function recordWrites(
+  { keyValueStore }: TestServices,
+  keyPrefix: string,
+): () => string[] {
+  const setItem = jest.spyOn(keyValueStore, 'setItem');
+  return () =>
+    setItem.mock.calls
+      .map(([key]) => key)
+      .filter(key => key.startsWith(keyPrefix));
+}

@@ -1,0 +1,275 @@
+import fc from 'fast-check';
+
+import { createSeededRandom } from '../../playback/models/seededRandom';
+import type { SearchableTrack } from '../models/indexData';
+import { createSearchIndex } from '../models/searchIndex';
+
+type TrackNames = [title: string, artist?: string, album?: string];
+
+function createTracks(names: (string | TrackNames)[]): SearchableTrack[] {
+  return names.map((name, index) => {
+    const [title, artist = '', album = ''] =
+      typeof name === 'string' ? [name] : name;
+    return { id: `track-${index}`, title, artist, album };
+  });
+}
+
+function findTitles(names: (string | TrackNames)[], query: string): string[] {
+  return createSearchIndex(createTracks(names))
+    .searchTracks(query, 0, 50)
+    .tracks.map(track => track.title);
+}
+
+/** Few distinct words, so that many prefixes are frequent enough to get a bitset. */
+function createLargeLibrary(trackCount: number): SearchableTrack[] {
+  const words = 'the then theme love low a and you night run'.split(' ');
+  const random = createSeededRandom(1);
+  const pickWord = () => words[Math.floor(random() ** 2 * words.length)];
+  return createTracks(
+    Array.from({ length: trackCount }, (_, index) => [
+      `${pickWord()} ${pickWord()} ${index}`,
+      pickWord(),
+    ]),
+  );
+}
+
+describe('matching', () => {
+  const tracks: TrackNames[] = [
+    ['Running Lights', 'The Low Tides', 'Harbor'],
+    ['Rerun', 'Paper Kites', 'Harbor'],
+  ];
+
+  test('matches words by prefix, in any order, across fields', () => {
+    expect(findTitles(tracks, 'harb tid run')).toEqual(['Running Lights']);
+  });
+
+  test('does not match from the middle of a word', () => {
+    expect(findTitles(tracks, 'run')).toEqual(['Running Lights']);
+  });
+
+  test('requires every word', () => {
+    expect(findTitles(tracks, 'running kites')).toEqual([]);
+  });
+
+  test.each(["can't", 'can’t', 'cant', 'can´t'])(
+    'S1: %s finds both styles of apostrophe',
+    query => {
+      expect(
+        findTitles(['Can’t Stop', "Can't Stop", 'Can Talk'], query),
+      ).toEqual(['Can’t Stop', "Can't Stop"]);
+    },
+  );
+
+  test.each([
+    ['dvorak', 'Dvořák'],
+    ['nothing', 'Nøthing'],
+    ['strasse', 'Straße'],
+    ['acdc', 'AC/DC'],
+    ['ac dc', 'AC/DC'],
+  ])('S2: %s finds %s', (query, title) => {
+    // The second track matches exactly, so typo tolerance cannot be the cause.
+    expect(findTitles([title, `Also ${query}`], query)).toContain(title);
+  });
+
+  test.each([
+    ['伝言', 'ルージュの伝言'],
+    ['丽君', '邓丽君'],
+    ['КИНО', 'Кино'],
+  ])('S3: %s finds %s', (query, title) => {
+    expect(findTitles([title, '言葉', '君丽'], query)).toEqual([title]);
+  });
+
+  test.each([
+    ['lodz', 'Łódź'],
+    ['aeon', 'Æon'],
+    ['kirmizi', 'Kırmızı'],
+    ['istanbul', 'İstanbul'],
+    ['beyonce', 'Beyonce\u0301'],
+    ['BJÖRK', 'Bjork'],
+    ['tokyo', 'ＴＯＫＹＯ'],
+    ['ＴＯＫＹＯ', 'Tokyo'],
+    ['ﾙｰｼﾞｭ', 'ルージュ'],
+    ['るーじゅ', 'ルージュ'],
+    ['の', 'ルージュの伝言'],
+    ['言', 'ルージュの伝言'],
+    ['รัก', 'ความรักของเรา'],
+    ['love', '恋love物語'],
+    ['οδος', 'ΟΔΌΣ'],
+    ['ac/dc', 'ACDC'],
+    ['jay-z', 'Jay Z'],
+    ['rem', 'R.E.M.'],
+    ['amour', "L'amour"],
+    ['salt and pepper', 'Salt & Pepper'],
+    ['salt & pepper', 'Salt and Pepper'],
+    ['  hey   jude ', 'Hey\u00a0Jude'],
+  ])('%s finds %s', (query, title) => {
+    expect(findTitles([title, `Also ${query}`], query)).toContain(title);
+  });
+
+  test.each(['!!!', '÷', '+/-', '( )', '❤️'])(
+    'finds the name %s, which has only symbols',
+    title => {
+      expect(findTitles([title, 'Help!', '?'], title)).toEqual([title]);
+    },
+  );
+
+  test('finds a track with an empty title by its artist', () => {
+    expect(findTitles([['', 'Halden'], 'Other'], 'halden')).toEqual(['']);
+  });
+
+  test('finds nothing in an empty library', () => {
+    expect(createSearchIndex([]).searchTracks('run', 0, 50)).toEqual({
+      tracks: [],
+      totalCount: 0,
+    });
+  });
+
+  test('finds any track by its own title and artist', () => {
+    const name = fc.oneof(
+      fc.string({ unit: 'grapheme' }),
+      fc.string({ unit: 'binary' }),
+      fc.string({ unit: fc.constantFrom(..."ab '’-/&.伝のßé") }),
+    );
+    fc.assert(
+      fc.property(fc.array(fc.tuple(name, name, name)), names => {
+        const library = createTracks(names);
+        const index = createSearchIndex(library);
+        for (const track of library) {
+          const query = `${track.title} ${track.artist}`;
+          expect(index.searchTracks(query, 0, 50).tracks).toContain(track);
+        }
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
+
+describe('typing errors', () => {
+  const tracks: TrackNames[] = [
+    ['Bohemian Rhapsody', 'Queen'],
+    ['Letter from Home', 'Halden'],
+    ['Form and Void', 'Okto'],
+    ['Группа крови', 'Кино'],
+  ];
+
+  test.each([
+    ['a missing letter', 'bohmian'],
+    ['an extra letter', 'bohemmian'],
+    ['a wrong letter', 'bohenian'],
+    ['a wrong first letter', 'vohemian'],
+    ['two swapped letters', 'bohemain'],
+    ['an error in an incomplete word', 'bhoem'],
+    ['an error in each word', 'rapsody qeuen'],
+  ])('tolerates %s', (_description, query) => {
+    expect(findTitles(tracks, query)).toEqual(['Bohemian Rhapsody']);
+  });
+
+  test('tolerates an error in a word of three letters', () => {
+    expect(findTitles(tracks, 'nad void')).toEqual(['Form and Void']);
+  });
+
+  test('tolerates an error in another alphabet', () => {
+    expect(findTitles(tracks, 'група')).toEqual(['Группа крови']);
+  });
+
+  test('tolerates an error that spells another word of the library', () => {
+    expect(findTitles(tracks, 'letter form')).toEqual(['Letter from Home']);
+  });
+
+  test('does not tolerate two errors in one word', () => {
+    expect(findTitles(tracks, 'bahemain')).toEqual([]);
+  });
+
+  test('adds no near match when something matches exactly', () => {
+    expect(findTitles(tracks, 'form')).toEqual(['Form and Void']);
+  });
+});
+
+describe('order', () => {
+  test('lists every track by title for an empty query, with nameless ones last', () => {
+    expect(
+      findTitles(['', 'Zebra', 'éclair', '(Don’t) Go', 'Apple'], ' '),
+    ).toEqual(['Apple', '(Don’t) Go', 'éclair', 'Zebra', '']);
+  });
+
+  test('ranks exact titles, then other title matches, then other fields', () => {
+    const tracks: TrackNames[] = [
+      ['Afternoon', 'Runaways'],
+      ['Busy', 'Run Club'],
+      ['Front Runner'],
+      ['Long Run Home'],
+      ['Runaway'],
+      ['Run the Night'],
+      ['Run'],
+    ];
+
+    expect(findTitles(tracks, 'run')).toEqual([
+      'Run',
+      'Run the Night',
+      'Runaway',
+      'Long Run Home',
+      'Front Runner',
+      'Busy',
+      'Afternoon',
+    ]);
+  });
+
+  test.each(['tide halden', 'halden tide'])(
+    'ranks the exact title first for %s',
+    query => {
+      const tracks: TrackNames[] = [
+        ['Anchor', 'Halden', 'Tide'],
+        ['High Tide', 'Halden', 'Tide'],
+        ['Tide', 'Halden', 'Tide'],
+      ];
+
+      expect(findTitles(tracks, query)[0]).toBe('Tide');
+    },
+  );
+
+  test('ranks the corrected title first', () => {
+    expect(findTitles(['All Yesterday', 'Yesterday'], 'yesterdya')).toEqual([
+      'Yesterday',
+      'All Yesterday',
+    ]);
+  });
+});
+
+describe('a library of 21,502 tracks', () => {
+  const tracks = createLargeLibrary(21_502);
+  const index = createSearchIndex(tracks);
+
+  const scanTrackIds = (query: string): string[] =>
+    tracks
+      .filter(({ title, artist }) =>
+        query
+          .split(' ')
+          .every(word => ` ${title} ${artist}`.includes(` ${word}`)),
+      )
+      .map(track => track.id)
+      .sort();
+
+  test('S5: paging to the end has no gap and no duplicate', () => {
+    const { totalCount } = index.searchTracks('the', 0, 50);
+    const pagedIds: string[] = [];
+
+    for (let offset = 0; offset < totalCount; offset += 50) {
+      const page = index.searchTracks('the', offset, 50);
+      pagedIds.push(...page.tracks.map(track => track.id));
+    }
+
+    expect(pagedIds.sort()).toEqual(scanTrackIds('the'));
+  });
+
+  test.each(['t', 'then', 'lo', 'a t', 'the love 1', '2150'])(
+    'finds the same tracks for %s as a scan does',
+    query => {
+      const result = index.searchTracks(query, 0, tracks.length);
+
+      expect(result.tracks.map(track => track.id).sort()).toEqual(
+        scanTrackIds(query),
+      );
+      expect(result.totalCount).toBe(result.tracks.length);
+    },
+  );
+});

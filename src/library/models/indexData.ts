@@ -1,0 +1,104 @@
+import type { SlicedTask } from '../../services/timeSlices';
+import { forEachInBatches } from './batches';
+import { analyzeText } from './searchTerms';
+import { MAX_CHARACTER, sortIndexes } from './sorting';
+import type { PostingTable } from './termIndex';
+import { createVocabulary, joinWords } from './vocabulary';
+
+const TRACK_BATCH_SIZE = 50;
+const DOCUMENT_BATCH_SIZE = 500;
+const TERM_BATCH_SIZE = 5_000;
+
+export interface SearchableTrack {
+  id: string;
+  title: string;
+  artist: string;
+  album: string;
+}
+
+/** The part of an index that is slow to compute, and is therefore saved. */
+export interface SearchIndexData {
+  /** The indexes of the tracks, sorted by title. A position here is a document number. */
+  trackOrder: Int32Array;
+  /** In ascending order, each with `WORD_END`. */
+  terms: string[];
+  titleTable: PostingTable;
+  /** Covers title, artist and album. */
+  textTable: PostingTable;
+}
+
+/** The key by which documents are sorted. A title without a word comes last. */
+export function getTitleKey(title: string): string {
+  return joinWords(analyzeText(title).words) || MAX_CHARACTER;
+}
+
+/** A counting sort of all pairs of term and document. */
+function* buildPostingTable(
+  trackOrder: readonly number[],
+  termOrder: readonly number[],
+  termIdsByTrack: readonly number[][],
+): SlicedTask<PostingTable> {
+  // First the number of postings of each term, then the offset of its next one.
+  const cursors = new Array<number>(termOrder.length).fill(0);
+  yield* forEachInBatches(termIdsByTrack, DOCUMENT_BATCH_SIZE, termIds => {
+    for (let index = 0; index < termIds.length; index += 1) {
+      const termId = termIds[index] ?? 0;
+      cursors[termId] = (cursors[termId] ?? 0) + 1;
+    }
+  });
+
+  const offsets = new Int32Array(termOrder.length + 1);
+  let postingCount = 0;
+  yield* forEachInBatches(termOrder, TERM_BATCH_SIZE, (termId, position) => {
+    const count = cursors[termId] ?? 0;
+    cursors[termId] = postingCount;
+    postingCount += count;
+    offsets[position + 1] = postingCount;
+  });
+
+  const postings = new Int32Array(postingCount);
+  yield* forEachInBatches(
+    trackOrder,
+    DOCUMENT_BATCH_SIZE,
+    (trackIndex, document) => {
+      const termIds = termIdsByTrack[trackIndex] ?? [];
+      for (let index = 0; index < termIds.length; index += 1) {
+        const termId = termIds[index] ?? 0;
+        const offset = cursors[termId] ?? 0;
+        postings[offset] = document;
+        cursors[termId] = offset + 1;
+      }
+    },
+  );
+  return { offsets, postings };
+}
+
+export function* buildIndexData(
+  tracks: readonly SearchableTrack[],
+): SlicedTask<SearchIndexData> {
+  const vocabulary = createVocabulary();
+  const titleKeys: string[] = [];
+  const titleTermIds: number[][] = [];
+  const textTermIds: number[][] = [];
+  yield* forEachInBatches(tracks, TRACK_BATCH_SIZE, track => {
+    const title = vocabulary.analyzePhrase(track.title);
+    const artist = vocabulary.getCachedPhrase(track.artist);
+    const album = vocabulary.getCachedPhrase(track.album);
+    titleKeys.push(title.key || MAX_CHARACTER);
+    titleTermIds.push(title.termIds);
+    textTermIds.push(title.termIds.concat(artist.termIds, album.termIds));
+  });
+
+  const trackOrder = yield* sortIndexes(titleKeys);
+  const termOrder = yield* sortIndexes(vocabulary.terms);
+  const terms: string[] = [];
+  yield* forEachInBatches(termOrder, TERM_BATCH_SIZE, termId =>
+    terms.push(vocabulary.terms[termId] ?? ''),
+  );
+  return {
+    trackOrder: new Int32Array(trackOrder),
+    terms,
+    titleTable: yield* buildPostingTable(trackOrder, termOrder, titleTermIds),
+    textTable: yield* buildPostingTable(trackOrder, termOrder, textTermIds),
+  };
+}
