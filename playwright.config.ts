@@ -23,7 +23,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-background-networking'],
+      // Without a GPU, Chromium's emulation of one is slower than its software renderer.
+      args: ['--disable-background-networking', '--disable-gpu'],
     },
   },
   projects: [

@@ -12,13 +12,13 @@ import type { Preview } from '../dev/preview/preview';
 import type { PreviewSettings } from '../dev/preview/previewSettings';
 import type { Scenario } from '../dev/preview/scenario';
 import { collectConsoleProblems } from './consoleProblems';
+import { waitForStableLayout } from './waitForStableLayout';
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../screenshots');
 const PHONE_SIZE = { width: 393, height: 852 };
 const SMALL_PHONE_SIZE = { width: 375, height: 667 };
 const WORKBENCH_SIZE = { width: 1440, height: 920 };
 const PAGE_LOAD_TIMEOUT_MS = 120_000;
-const TRANSITION_DURATION_MS = 500;
 
 /** Drives the preview in one page. */
 class PreviewDriver {
@@ -67,6 +67,12 @@ class PreviewDriver {
     return this.evaluate(preview => preview.relaunchApp());
   }
 
+  /** Keeps the stored data, as a termination of the app does. */
+  async reloadPage(): Promise<void> {
+    await this.page.reload();
+    await this.waitForPreview();
+  }
+
   /** Affects this page only, unlike the service's own switch `failsBackups`. */
   async interceptBackups(outcome: 'failure' | 'noResponse'): Promise<void> {
     await this.page.route(/\/backups\/[0-9a-f]{64}/, async route => {
@@ -89,10 +95,8 @@ class PreviewDriver {
 
   /** Writes `screenshots/<name>.png`. */
   async captureElement(name: string, target: Locator | Page): Promise<void> {
-    // Reanimated runs on animation frames, so there is no event to wait for.
-    await this.page.waitForTimeout(TRANSITION_DURATION_MS);
-    await this.page.waitForFunction(() =>
-      [...document.images].every(image => image.complete),
+    await Promise.all(
+      this.page.frames().map(frame => frame.evaluate(waitForStableLayout)),
     );
     await target.screenshot({
       path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`),

@@ -9,7 +9,7 @@ import {
 import { AppText } from '../../src/components/AppText';
 import { colors } from '../../src/constants/theme';
 import { ServicesContext } from '../../src/contexts/ServicesContext';
-import { ControlPanel } from '../preview/components/ControlPanel';
+import { PreviewPanel } from '../preview/components/PreviewPanel';
 import { pickBrowserFile } from './pickBrowserFile';
 import { PHONE_PAGE_QUERY, PREVIEW_READY_EVENT } from './previewWindow';
 
@@ -62,7 +62,7 @@ export function Workbench(): ReactElement {
         </View>
         {preview && (
           <ServicesContext value={preview.services}>
-            <ControlPanel preview={preview} pickFile={pickBrowserFile} />
+            <PreviewPanel preview={preview} pickFile={pickBrowserFile} />
           </ServicesContext>
         )}
       </ScrollView>

@@ -119,6 +119,13 @@ export function createPreview(keyValueStore: KeyValueStore): Preview {
       .catch(reportFailure('The preview could not save its state.'));
   }
 
+  /** Without the offset, a reload after fast playback would move time backward. */
+  function saveClockOffset(): void {
+    const clockOffsetMs = clock.getNowMs() - Date.now();
+    if (Math.abs(clockOffsetMs) > CLOCK_SAVE_INTERVAL_MS)
+      saveRecord('clockOffset', clockOffsetMs);
+  }
+
   function sendBackupFailureSwitch(isFailing: boolean): void {
     fetch(`${backupUrl}/failure`, {
       method: 'PUT',
@@ -138,11 +145,7 @@ export function createPreview(keyValueStore: KeyValueStore): Preview {
           sendBackupFailureSwitch(settings.failsBackups);
       });
       await restartApp(readStoredState);
-      // Without the offset, a reload after fast playback would move time backward.
-      setInterval(
-        () => saveRecord('clockOffset', clock.getNowMs() - Date.now()),
-        CLOCK_SAVE_INTERVAL_MS,
-      );
+      setInterval(saveClockOffset, CLOCK_SAVE_INTERVAL_MS);
     },
 
     configure: changes => settingsStore.setState(changes),

@@ -7,7 +7,7 @@ test('first launch', async ({ page, preview }) => {
     settings: { authorizationStatus: 'notDetermined' },
   });
   await page.getByRole('button', { name: 'Allow library access' }).click();
-  await expect(page.getByText('Tuesday Tempo')).toBeVisible();
+  await expect(page.getByText('3 blocks · ≈')).toBeVisible();
   await preview.capture('preview-sample-data');
 
   await preview.configure({ isPhoneLocked: true });
@@ -16,6 +16,6 @@ test('first launch', async ({ page, preview }) => {
 
 test('workbench', async ({ page, preview }) => {
   await preview.openWorkbench(createSampleData(Date.now()));
-  await expect(preview.phone.getByText('Tuesday Tempo')).toBeVisible();
+  await expect(preview.phone.getByText('3 blocks · ≈')).toBeVisible();
   await preview.captureElement('preview-workbench', page);
 });

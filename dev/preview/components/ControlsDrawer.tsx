@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../src/components/AppText';
 import { IconButton } from '../../../src/components/IconButton';
 import { colors, radii, spacing } from '../../../src/constants/theme';
-import { ControlPanel, type ControlPanelProps } from './ControlPanel';
+import { PreviewPanel, type PreviewPanelProps } from './PreviewPanel';
 
 /** Opens the control panel from a handle on the right edge, where the app fills the screen. */
-export function ControlsDrawer(props: ControlPanelProps): ReactElement {
+export function ControlsDrawer(props: PreviewPanelProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { top, bottom } = useSafeAreaInsets();
 
@@ -43,7 +43,7 @@ export function ControlsDrawer(props: ControlPanelProps): ReactElement {
           { paddingBottom: bottom + spacing.cardInset },
         ]}
       >
-        <ControlPanel {...props} />
+        <PreviewPanel {...props} />
       </ScrollView>
     </View>
   );

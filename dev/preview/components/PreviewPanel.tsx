@@ -15,13 +15,13 @@ import {
 } from './ConditionSections';
 import { PanelActions, PanelSection } from './PanelParts';
 
-export interface ControlPanelProps {
+export interface PreviewPanelProps {
   preview: Preview;
   /** Resolves to null if the user cancels. */
   pickFile: () => Promise<TextFile | null>;
 }
 
-function DataSection({ preview, pickFile }: ControlPanelProps): ReactElement {
+function DataSection({ preview, pickFile }: PreviewPanelProps): ReactElement {
   const { catalog, errorMessage } = useStore(preview.store);
 
   async function loadCatalog(): Promise<void> {
@@ -64,7 +64,7 @@ function DataSection({ preview, pickFile }: ControlPanelProps): ReactElement {
 }
 
 /** The watch simulator and the controls of the fakes, in two columns where they fit. */
-export function ControlPanel(props: ControlPanelProps): ReactElement {
+export function PreviewPanel(props: PreviewPanelProps): ReactElement {
   const { preview } = props;
   return (
     <View style={styles.columns}>
