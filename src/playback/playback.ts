@@ -103,6 +103,10 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
         library.refreshPlaylist(playlistId),
       ),
     );
+    // Before the first sync is over, the cache can still lack the session's songs.
+    const { hasSynced, lookup: cachedLookup } = library.store.getState();
+    if (!hasSynced && !isSessionValid(session, cachedLookup))
+      await library.syncLibrary();
     const { lookup } = library.store.getState();
     return isSessionValid(session, lookup)
       ? createSessionPlan(session, lookup, seed)

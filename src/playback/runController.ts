@@ -190,7 +190,16 @@ export function createRunController(
   const unsubscribes = [
     music.subscribe(handleMusicEvent),
     musicAccess.store.subscribe(checkSubscription),
-    lifecycle.subscribe(requestReconcile),
+    lifecycle.subscribe(isForeground => {
+      if (isRunActive(run)) {
+        logEvent(
+          'playback',
+          `App entered the ${isForeground ? 'foreground' : 'background'}`,
+          { runId: run.id },
+        );
+      }
+      requestReconcile();
+    }),
     network.subscribe(isOnline => {
       if (isOnline)
         void enqueueEvent(nowMs => ({ type: 'connectionRestored', nowMs }));

@@ -69,6 +69,12 @@ describe('start', () => {
     );
   });
 
+  test('waits for the first library sync when the cache lacks the songs', async () => {
+    const { modules } = await prepareTestRun([createManualBlock('A')]);
+    await modules.library.clearCache();
+    expect(await modules.playback.startSession('session')).toBe('started');
+  });
+
   test("sets the session's lastRunAt", async () => {
     const { modules } = await startTestRun([createManualBlock('A')]);
     expect((await modules.sessions.getSession('session'))?.lastRunAt).toBe(
