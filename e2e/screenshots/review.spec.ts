@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import type { Scenario } from '../../dev/preview/scenario';
 import { createSampleData } from '../../dev/samples/sampleData';
@@ -147,6 +147,28 @@ test('summary', async ({ page, preview }) => {
 
   await openSummary({ ...sampleData, settings: { failingReadKey: 'runs/' } });
   await preview.capture('summary-unreadable');
+});
+
+test('summary after a run', async ({ page, preview }) => {
+  await preview.open({ nowMs: NOW_MS, ...sampleData });
+  await pressButton(page, 'Run Tuesday Tempo');
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  await preview.advanceClock(15 * millisecondsInMinute);
+  await pressButton(page, 'End session');
+  await page.getByRole('button', { name: 'End session' }).last().click();
+  await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
+  await preview.capture('summary-after-run');
+});
+
+test('recovery from a render error', async ({ page, preview }) => {
+  // No date can be formatted from this time, so History throws while rendering.
+  const startedAt = Number.MAX_SAFE_INTEGER;
+  await preview.open({ runs: [createTestRun(undefined, { startedAt })] });
+  // React prints each error that a boundary catches.
+  await page.evaluate(() => void (console.error = () => undefined));
+  await pressButton(page, 'History');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await preview.capture('recovery');
 });
 
 test('settings', async ({ page, preview }) => {

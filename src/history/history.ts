@@ -103,6 +103,7 @@ export function createHistory({
       const { errorsByRunId } = repaired;
       index = repaired.index;
       publishIndex(index.getEntries(), [...errorsByRunId.keys()]);
+      // While reads fail, a stored chunk may be intact, so it is not replaced.
       if (errorsByRunId.size === 0) {
         await index.saveChanges().catch(logIndexError);
       } else {
@@ -145,6 +146,7 @@ export function createHistory({
     },
 
     retryLoad() {
+      if (store.getState().status === 'loading') return;
       store.setState({
         ...initialState,
         entries: [...unsavedRuns.values()]

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -42,7 +42,7 @@ it('adds an event that is logged while it is open', async () => {
 it('filters the timeline by kind', async () => {
   await openDiagnostics(await createServicesWithEvents());
 
-  await pressButton(/^Playback$/);
+  fireEvent.press(screen.getByLabelText('Playback'));
 
   expect(screen.getByText('Run started')).toBeOnTheScreen();
   expect(screen.queryByText('Command ignored')).toBeNull();
@@ -50,7 +50,7 @@ it('filters the timeline by kind', async () => {
 
 it('offers to clear a filter that matches nothing', async () => {
   await openDiagnostics(await createServicesWithEvents());
-  await pressButton(/^Backup$/);
+  fireEvent.press(screen.getByLabelText('Backup'));
 
   await pressButton('Show all events');
 

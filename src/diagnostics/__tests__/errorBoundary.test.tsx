@@ -43,7 +43,7 @@ it('exports the logged render error from the recovery screen', async () => {
     kind: 'error',
     context: {
       error: 'block is undefined',
-      componentStack: expect.stringContaining('FailingContent'),
+      componentStack: expect.stringContaining('errorBoundary.test.tsx'),
     },
   });
 });

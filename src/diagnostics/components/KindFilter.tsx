@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { spacing } from '../../constants/theme';
 import {
   diagnosticKinds,
   type DiagnosticKind,
@@ -20,12 +19,7 @@ export function KindFilter({
   selectedKind,
 }: KindFilterProps): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      contentContainerStyle={styles.chips}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-    >
+    <View style={styles.chips}>
       <Chip
         isSelected={selectedKind === null}
         label="All"
@@ -41,12 +35,10 @@ export function KindFilter({
           tint={kindStyles[kind].color}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The chips scroll to the edges of the screen, past the inset of the content.
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.cardInset },
-  chips: { gap: 8, paddingHorizontal: spacing.cardInset },
+  chips: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
 });

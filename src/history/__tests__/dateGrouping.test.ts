@@ -1,7 +1,8 @@
 /** @jest-environment ./dev/testing/berlinEnvironment.js */
 import { createTestRun } from '../../../dev/testing/testRuns';
 import { createHistoryEntry } from '../models/historyEntry';
-import { formatMonth, groupEntriesByMonth } from '../models/historyRows';
+import { groupEntriesByMonth } from '../models/historyRows';
+import { formatMonth } from '../models/runDates';
 import { getWeekActivity } from '../models/weekActivity';
 
 /** A 4-minute run whose id is its start time. */

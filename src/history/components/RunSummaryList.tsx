@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +9,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { MusicAccessBanner } from '../../library/access/MusicAccessBanner';
 import { useStartRun } from '../../playback/hooks/useStartRun';
 import { createHistoryEntry } from '../models/historyEntry';
+import { formatRunDate } from '../models/runDates';
 import type { RunRecord } from '../models/runRecord';
 import { summarizeRun } from '../models/runSummary';
 import { createSummaryRows } from '../models/summaryRows';
@@ -34,12 +33,11 @@ export function RunSummaryList({
   const entry = useMemo(() => createHistoryEntry(run), [run]);
   const summary = useMemo(() => summarizeRun(run), [run]);
   const rows = useMemo(() => createSummaryRows(summary.blocks), [summary]);
-  const isThisYear = isSameYear(run.startedAt, clock.getNowMs());
 
   return (
     <ListScreen
       {...headerButtons}
-      title={format(run.startedAt, isThisYear ? 'EEE d MMM' : 'EEE d MMM yyyy')}
+      title={formatRunDate(run.startedAt, clock.getNowMs())}
       footer={<SummaryActions run={run} />}
       header={
         <>
@@ -77,5 +75,5 @@ export function RunSummaryList({
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: 16 },
+  note: { paddingBottom: 8, paddingHorizontal: 16 },
 });

@@ -34,7 +34,7 @@ export function UnreadableRunsBanner(): ReactElement | null {
     <Banner
       icon="alert-outline"
       title={title}
-      message="The rest of your history is fine."
+      message="Other runs aren’t affected."
       action={{ label: 'Options', onPress: showOptions }}
     />
   );

@@ -3,19 +3,27 @@ import { useCallback } from 'react';
 import { useConfirmation } from '../../components/useConfirmation';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatCount } from '../../formatting/formatCount';
+import { formatRunDate } from '../models/runDates';
 
 /** Asks first, and resolves to whether every run was deleted. */
 export function useDeleteRuns(): (runIds: string[]) => Promise<boolean> {
-  const { history, toasts } = useAppModules();
+  const { history, services, toasts } = useAppModules();
   const requestConfirmation = useConfirmation();
 
   return useCallback(
     async runIds => {
       const isSingle = runIds.length === 1;
       const runCount = formatCount(runIds.length, 'run');
+      const entry = history.store
+        .getState()
+        .entries.find(({ id }) => id === runIds[0]);
+      const subject =
+        isSingle && entry
+          ? `“${entry.sessionName}” from ${formatRunDate(entry.startedAt, services.clock.getNowMs())}`
+          : runCount;
       const isConfirmed = await requestConfirmation({
         title: isSingle ? 'Delete this run?' : `Delete ${runCount}?`,
-        message: 'This can’t be undone. Your sessions stay as they are.',
+        message: `${subject} will be removed from History. This can’t be undone.`,
         confirmLabel: 'Delete',
         isDestructive: true,
       });
@@ -29,6 +37,6 @@ export function useDeleteRuns(): (runIds: string[]) => Promise<boolean> {
       });
       return true;
     },
-    [history, requestConfirmation, toasts],
+    [history, requestConfirmation, services, toasts],
   );
 }

@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
 import { trackSchema } from '../../library/models/track';
+import { selectCoverTracks } from '../../sessions/models/blockTracks';
 import { endRuleSchema } from '../../sessions/models/session';
 import type { RunRecord } from './runRecord';
 import { summarizeRun } from './runSummary';
-
-const MAX_COVER_COUNT = 4;
 
 /** What the History list shows of a run, so that it needs no PlayEvents. */
 export const historyEntrySchema = z.object({
@@ -23,17 +22,6 @@ export const historyEntrySchema = z.object({
 
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
-function selectCoverTracks(run: RunRecord): HistoryEntry['coverTracks'] {
-  const trackIdsByAlbum = new Map<string, string>();
-  for (const { track } of run.playEvents) {
-    if (trackIdsByAlbum.size === MAX_COVER_COUNT) break;
-    if (!trackIdsByAlbum.has(track.album)) {
-      trackIdsByAlbum.set(track.album, track.id);
-    }
-  }
-  return [...trackIdsByAlbum].map(([album, id]) => ({ id, album }));
-}
-
 export function createHistoryEntry(run: RunRecord): HistoryEntry {
   const { durationSec, blocks } = summarizeRun(run);
   return {
@@ -49,7 +37,7 @@ export function createHistoryEntry(run: RunRecord): HistoryEntry {
         endRule: block.endRule,
         durationSec: block.durationSec,
       })),
-    coverTracks: selectCoverTracks(run),
+    coverTracks: selectCoverTracks(run.playEvents.map(event => event.track)),
   };
 }
 

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { HistoryEntry } from './historyEntry';
@@ -21,8 +20,4 @@ export function groupEntriesByMonth(
     rows.push({ type: 'run', key: entry.id, entry });
   }
   return rows;
-}
-
-export function formatMonth(monthStartMs: number): string {
-  return format(monthStartMs, 'MMMM yyyy');
 }
