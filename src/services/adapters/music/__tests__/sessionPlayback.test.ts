@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import type { ScriptedSettings } from '../../../../../dev/scriptedMusicModule';
 import { startTestModules } from '../../../../../dev/testing/startTestModules';
 import {
@@ -5,6 +7,7 @@ import {
   createTestTrack,
 } from '../../../../../dev/testing/testData';
 import { createTestServices } from '../../../../../dev/testing/testServices';
+import { getCursorTrack } from '../../../../playback/models/cursor';
 import type { RunCommand } from '../../../../playback/models/runState';
 import type { Block } from '../../../../sessions/models/session';
 import {
@@ -37,13 +40,15 @@ async function startSession(
     { ...createTestServices(), music, network, clock: appClock },
     { sessions: [session] },
   );
+  const reconcileRun = () => runToCompletion(playback.reconcileRun());
   await runToCompletion(playback.startSession(session.id));
-  await runToCompletion(playback.reconcileRun());
+  await reconcileRun();
 
   const getRun = () => playback.store.getState().run!;
   return {
     ...harness,
     getRun,
+    reconcileRun,
     listRecordedIds: () => getRun().playEvents.map(({ track }) => track.id),
     sendCommand: (command: RunCommand) =>
       runToCompletion(playback.sendCommand(command)),
@@ -51,7 +56,7 @@ async function startSession(
       harness.system.setSuspended(true);
       await harness.advanceSec(durationSec);
       harness.system.setSuspended(false);
-      await runToCompletion(playback.reconcileRun());
+      await reconcileRun();
     },
   };
 }
@@ -262,4 +267,62 @@ describe('a session on the adapter', () => {
       failureReason: 'subscriptionLost',
     });
   });
+});
+
+type App = Awaited<ReturnType<typeof startSession>>;
+
+const actions = {
+  wait: (app: App) => app.advanceSec(17),
+  suspend: (app: App) => app.suspendForSec(47),
+  systemNext: (app: App) => app.system.pressSystemNext(),
+  systemPrevious: (app: App) => app.system.pressSystemPrevious(),
+  skip: (app: App) => app.sendCommand({ action: 'skip' }),
+  previous: (app: App) => app.sendCommand({ action: 'previous' }),
+  pause: (app: App) => app.sendCommand({ action: 'pause' }),
+  play: (app: App) => app.sendCommand({ action: 'play' }),
+};
+
+it('shows the song that the player holds after any sequence of controls', async () => {
+  const actionName = fc.constantFrom(
+    ...(Object.keys(actions) as (keyof typeof actions)[]),
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(actionName, { minLength: 6, maxLength: 12 }),
+      fc.record({
+        dropsOnLoad: fc.boolean(),
+        hasEntryGap: fc.boolean(),
+        unplayableTrackIds: fc.subarray(['B', 'E']),
+      }),
+      async (names, settings) => {
+        const app = await startSession(
+          [
+            createCountBlock('A', 'B', 'C'),
+            {
+              type: 'pool',
+              endRule: 'duration',
+              endValue: 100,
+              trackIds: [...'DEFL'],
+            },
+            { trackIds: [...'GH'] },
+          ],
+          settings,
+        );
+
+        for (const name of names) {
+          await actions[name](app);
+          await app.advanceSec(2.3);
+          await app.reconcileRun();
+
+          const { cursor, pauseReason } = app.getRun();
+          const { currentEntry } = app.nativeModule.player;
+          expect(pauseReason).toBeNull();
+          // The engine unloads the player when "previous" moves a paused run.
+          if (currentEntry)
+            expect(getCursorTrack(cursor).id).toBe(currentEntry.song.id);
+        }
+      },
+    ),
+    { seed: 1, numRuns: 15 },
+  );
 });
