@@ -13,6 +13,8 @@ type AppTestServices = Omit<TestServices, 'backupEndpoint'> &
   Pick<Services, 'backupEndpoint'>;
 
 async function launchApp(services: AppTestServices): Promise<void> {
+  // Transitions and toasts end on real timers, so updates outside `act` are expected.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(<App services={services} />);
   await waitFor(() =>
     expect(screen.queryByLabelText('Opening Splitbeat')).toBeNull(),

@@ -1,10 +1,18 @@
 import { configure } from '@testing-library/react-native';
+import { Platform, ReactNativeVersion, ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // Rendering the whole app on a slow machine exceeds the default of 1 s.
 configure({ asyncUtilTimeout: 15_000 });
 
 setUpTests();
+
+// The preset reports version 1000, for which the stack navigator calls a deprecated API.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
+// Reanimated needs a view tag to follow the scroll offset of a sortable list.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 jest.mock(
   'react-native-safe-area-context',

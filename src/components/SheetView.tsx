@@ -52,8 +52,8 @@ export function SheetView({
   title,
 }: SheetContent & { isOpen: boolean }): ReactElement {
   const frameHeight = useSafeAreaFrame().height;
-  const paddingTop = useSafeAreaInsets().top + spacing.cardInset;
-  const paddingBottom = usePanelBottomInset();
+  const marginTop = useSafeAreaInsets().top + spacing.cardInset;
+  const marginBottom = usePanelBottomInset();
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
 
@@ -108,7 +108,7 @@ export function SheetView({
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <Animated.View
-          style={[styles.position, { paddingBottom, paddingTop }, slideStyle]}
+          style={[styles.position, { marginBottom, marginTop }, slideStyle]}
         >
           <FloatingPanel
             style={[styles.panel, hasList && { height: frameHeight * 0.72 }]}
@@ -154,13 +154,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   closing: { pointerEvents: 'none' },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
-  container: { flex: 1, pointerEvents: 'box-none' },
-  position: {
-    flex: 1,
-    justifyContent: 'flex-end',
-    paddingHorizontal: spacing.cardInset,
-    pointerEvents: 'box-none',
-  },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  position: { flexShrink: 1, marginHorizontal: spacing.cardInset },
   panel: {
     borderRadius: radii.controlPanel,
     flexShrink: 1,

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -39,7 +39,6 @@ export function SessionPreview({
     lookup,
   );
   const { canRun, startSession } = useStartRun();
-  const [isStarting, setIsStarting] = useState(false);
   usePlaylistRefresh(session.blocks);
 
   const items = useMemo(() => {
@@ -55,12 +54,6 @@ export function SessionPreview({
         )
       : blockItems;
   }, [order, session.blocks]);
-
-  async function startPreviewedOrder(): Promise<void> {
-    setIsStarting(true);
-    await startSession(session.id, order?.seed);
-    setIsStarting(false);
-  }
 
   function renderItem({ item }: { item: PreviewItem }): ReactElement {
     if (item.type === 'block') {
@@ -121,9 +114,8 @@ export function SessionPreview({
           <Button
             icon="play"
             isDisabled={!canRun || !isValid}
-            isLoading={isStarting}
             label="Start"
-            onPress={startPreviewedOrder}
+            onPress={() => startSession(session.id, order?.seed)}
           />
         </FloatingPanel>
       }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import type { ToastMessage } from '../../components/toastStore';
 import { useConfirmation } from '../../components/useConfirmation';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { isRunActive } from '../models/runState';
@@ -17,6 +18,13 @@ const refusalMessages: Partial<Record<StartResult, string>> = {
   noLibraryAccess: 'Allow library access in Settings to play your music.',
   noSubscription: 'You need an Apple Music subscription to run a session.',
   invalidSession: 'Some blocks have nothing to play. Fix them and try again.',
+};
+
+/** A start waits for its playlists, which can take seconds on a weak connection. */
+const SLOW_START_MS = 500;
+const slowStartToast: ToastMessage = {
+  kind: 'info',
+  text: 'Getting your songs ready…',
 };
 
 /** Shared by every caller, so that taps on two different cards start one run. */
@@ -46,12 +54,26 @@ export function useStartRun(): RunStarter {
       return isConfirmed;
     }
 
+    async function announceIfSlow(
+      pendingStart: Promise<StartResult>,
+    ): Promise<StartResult> {
+      const timerId = setTimeout(
+        () => toasts.showToast(slowStartToast),
+        SLOW_START_MS,
+      );
+      const result = await pendingStart.finally(() => clearTimeout(timerId));
+      if (toasts.store.getState().toast === slowStartToast) {
+        toasts.dismissToast();
+      }
+      return result;
+    }
+
     async function startRun(start: () => Promise<StartResult>): Promise<void> {
       if (startingPlaybacks.has(playback)) return;
       startingPlaybacks.add(playback);
       try {
         if (!(await endActiveRun())) return;
-        const text = refusalMessages[await start()];
+        const text = refusalMessages[await announceIfSlow(start())];
         if (text) toasts.showToast({ kind: 'error', text });
       } finally {
         startingPlaybacks.delete(playback);
