@@ -26,7 +26,8 @@ function useNowMs(run: WatchRun, clock: Clock): number {
   useEffect(() => {
     if (!run.isCounting) return;
     const { elapsedMs } = extrapolateTimes(run, nowMs);
-    return clock.setTimeout(requestRender, 1000 - (elapsedMs % 1000));
+    const dueAtMs = nowMs + 1000 - (elapsedMs % 1000);
+    return clock.setTimeout(requestRender, dueAtMs - clock.getNowMs());
   });
   return nowMs;
 }

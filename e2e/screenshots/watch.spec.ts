@@ -1,0 +1,139 @@
+import type { Scenario } from '../../dev/preview/scenario';
+import {
+  createTestSession,
+  createTestTrack,
+  testTracks,
+} from '../../dev/testing/testData';
+import { expect, test, type PreviewDriver } from '../preview';
+
+const LONG_NAME =
+  'Sunday long run along the river and back over the four hills';
+const catalog = {
+  tracks: [
+    createTestTrack('crest', { title: 'Over the Crest' }),
+    createTestTrack('long', { title: LONG_NAME }),
+    ...testTracks,
+  ],
+  playlists: [],
+};
+const trackIds = ['crest', 'A'];
+const tempoSession = createTestSession([
+  {
+    name: 'Warm-up',
+    endRule: 'songCount',
+    endValue: 2,
+    trackIds: ['A', 'crest'],
+  },
+  { name: 'Tempo', endRule: 'duration', endValue: 1200, trackIds },
+  { name: 'Hill finish', endRule: 'finishSignal', trackIds },
+  { name: 'Cool-down', endRule: 'manual', trackIds },
+]);
+const incompleteSession = createTestSession([{ trackIds: [] }], {
+  id: 'incomplete',
+  name: 'Leg Day',
+  createdAt: 1,
+});
+const longSession = createTestSession(
+  Array.from({ length: 50 }, () => ({
+    name: LONG_NAME,
+    endRule: 'duration' as const,
+    endValue: 14_400,
+    trackIds: ['long'],
+  })),
+  { id: 'long', name: LONG_NAME, createdAt: 2 },
+);
+
+function openWatch(preview: PreviewDriver, scenario: Scenario = {}) {
+  return preview.openWorkbench({
+    catalog,
+    sessions: [tempoSession, longSession, incompleteSession],
+    ...scenario,
+    settings: { clockSpeed: 0, ...scenario.settings },
+  });
+}
+
+function pressButton(preview: PreviewDriver, name: string) {
+  return preview.watch.getByRole('button', { name }).click();
+}
+
+async function captureWatch(
+  preview: PreviewDriver,
+  name: string,
+  expectedText: string,
+) {
+  await expect(preview.watch.getByText(expectedText).first()).toBeVisible();
+  await preview.captureElement(`watch-${name}`, preview.watch);
+}
+
+test('session list', async ({ preview }) => {
+  await openWatch(preview);
+  await captureWatch(preview, 'sessions', 'Tuesday Tempo');
+
+  await preview.configure({ isPhoneReachable: false });
+  await preview.advanceClock(1000);
+  await captureWatch(preview, 'sessions-unreachable', 'Open the app');
+
+  await openWatch(preview, { sessions: [] });
+  await captureWatch(preview, 'sessions-empty', 'No sessions yet');
+});
+
+test('start', async ({ preview }) => {
+  await openWatch(preview, { settings: { isPhoneLocked: true } });
+  await pressButton(preview, 'Start Sunday');
+  await captureWatch(preview, 'starting', 'Starting');
+
+  await preview.advanceClock(10_000);
+  await captureWatch(preview, 'start-expired', 'Open the app');
+
+  await preview.configure({ isPhoneLocked: false });
+  await pressButton(preview, 'Done');
+  await pressButton(preview, 'Start Leg Day');
+  await captureWatch(preview, 'start-incomplete', 'Incomplete session');
+
+  await preview.configure({ subscriptionStatus: 'inactive' });
+  await pressButton(preview, 'Done');
+  await pressButton(preview, 'Start Tuesday');
+  await captureWatch(preview, 'start-no-subscription', 'No subscription');
+});
+
+test('remote', async ({ preview }) => {
+  await openWatch(preview);
+  await pressButton(preview, 'Start Tuesday');
+  await preview.advanceClock(332_000);
+  await captureWatch(preview, 'song-count', '5:32');
+
+  await pressButton(preview, 'Next block');
+  await preview.advanceClock(522_000);
+  await captureWatch(preview, 'duration', 'left');
+
+  await pressButton(preview, 'Next block');
+  await preview.advanceClock(41_000);
+  await captureWatch(preview, 'finish-signal', 'Hill finish');
+
+  await preview.configure({ isPhoneReachable: false });
+  await preview.advanceClock(1000);
+  await captureWatch(preview, 'reconnecting', 'Reconnecting');
+
+  await preview.configure({ isPhoneReachable: true });
+  await pressButton(preview, 'Finish');
+  await pressButton(preview, 'Pause');
+  await captureWatch(preview, 'manual-paused', 'Cool-down');
+
+  await preview.advanceClock(1000);
+  await pressButton(preview, 'Next block');
+  await captureWatch(preview, 'ended', 'Session ended');
+});
+
+test('long names and a failure', async ({ preview }) => {
+  await openWatch(preview);
+  await pressButton(preview, 'Start Sunday');
+  await preview.advanceClock(4_080_000);
+  await captureWatch(preview, 'long-names', '1:08:00');
+
+  await preview.configure({ isOnline: false });
+  await pressButton(preview, 'Skip song');
+  await captureWatch(preview, 'offline', 'Phone is offline');
+
+  await preview.configure({ isOnline: true, subscriptionStatus: 'inactive' });
+  await captureWatch(preview, 'failed', 'Session stopped');
+});
