@@ -62,6 +62,9 @@ export function createMusicAccess({
     const requestId = ++subscriptionRequestId;
     try {
       const subscription = await music.getSubscriptionStatus();
+      if (!network.isOnline()) {
+        logEvent('auth', 'Subscription checked offline', { subscription });
+      }
       if (requestId === subscriptionRequestId) setSubscription(subscription);
     } catch (error) {
       logEvent('auth', 'Subscription check failed', {

@@ -5,17 +5,15 @@ import { Banner } from '../../components/Banner';
 import { useIsOnline } from '../../components/useIsOnline';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { useOpenAppSettings } from './useOpenAppSettings';
+import { useOpenMusicApp } from './useOpenMusicApp';
 
 /** The most serious condition that limits playback, if there is one. */
 export function MusicAccessBanner(): ReactElement | null {
-  const { musicAccess, reportError, services } = useAppModules();
+  const { musicAccess } = useAppModules();
   const { authorization, subscription } = useStore(musicAccess.store);
   const isOnline = useIsOnline();
   const openAppSettings = useOpenAppSettings();
-  const openMusicApp = (): Promise<void> =>
-    services.systemLinks
-      .openMusicApp()
-      .catch((error: unknown) => reportError('Couldn’t open Music.', error));
+  const openMusicApp = useOpenMusicApp();
 
   if (authorization !== 'authorized') {
     return (

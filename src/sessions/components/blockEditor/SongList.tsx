@@ -84,6 +84,8 @@ export function SongList({
       ) : (
         <FlashList
           data={songs}
+          // FlashList does not render a row again when only its index changes.
+          extraData={songs}
           indicatorStyle="white"
           keyExtractor={getSongKey}
           maintainVisibleContentPosition={fixedScrollOffset}

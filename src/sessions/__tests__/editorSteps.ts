@@ -1,0 +1,68 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../../dev/testing/pressButton';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { createTestSession } from '../../../dev/testing/testData';
+import { createTestServices } from '../../../dev/testing/testServices';
+import type { Block } from '../models/session';
+
+export const getButton = (name: string | RegExp) =>
+  screen.getByRole('button', { name });
+
+/** The text before the first comma in the label of each matching button, in order. */
+export const getButtonTitles = (name: RegExp): string[] =>
+  screen
+    .getAllByRole('button', { name })
+    .map(button => button.props.accessibilityLabel.split(',')[0]);
+
+export async function openSessionEditor(
+  blocks: Partial<Block>[],
+  services = createTestServices(),
+) {
+  const app = await renderApp({
+    services,
+    sessions: [createTestSession(blocks)],
+  });
+  await pressButton(/^Tuesday Tempo,/);
+  return app;
+}
+
+export async function openBlockEditor(
+  block: Partial<Block>,
+  services = createTestServices(),
+) {
+  const app = await openSessionEditor([block], services);
+  await pressButton(/^Block 1,/);
+  return app;
+}
+
+export async function typeName(
+  label: 'Session name' | 'Block name',
+  text: string,
+): Promise<void> {
+  await pressButton(new RegExp(`^${label}:`));
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+}
+
+/** Both presses arrive before the next render. */
+export async function doubleTapButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await new Promise(resolve => setImmediate(resolve));
+  });
+}
+
+export function performAccessibilityAction(
+  name: RegExp,
+  actionName: string,
+): Promise<void> {
+  return act(async () =>
+    fireEvent(getButton(name), 'accessibilityAction', {
+      nativeEvent: { actionName },
+    }),
+  );
+}

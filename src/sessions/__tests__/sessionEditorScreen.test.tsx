@@ -1,0 +1,181 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { pressButton } from '../../../dev/testing/pressButton';
+import { renderApp } from '../../../dev/testing/renderApp';
+import {
+  getButton,
+  getButtonTitles,
+  openSessionEditor,
+  performAccessibilityAction,
+  typeName,
+} from './editorSteps';
+
+const BLOCK_LABEL = /^Block \d.*,/;
+
+test('acceptance check 4: a Fixed block without tracks is marked, and Preview and Run stay disabled', async () => {
+  await renderApp();
+  await pressButton('Create');
+  await pressButton('Add Block');
+
+  await pressButton('Save');
+
+  expect(getButton(/^Block 1,.*Add at least one song$/)).toBeOnTheScreen();
+  expect(getButton('Preview')).toBeDisabled();
+  expect(getButton('Run')).toBeDisabled();
+});
+
+test('E2: a Song Count changed from 5 to 2 shows ≈ 8 min in the footer, Preview and Sessions', async () => {
+  await openSessionEditor([{ endRule: 'songCount', endValue: 5 }]);
+  await pressButton(/^Block 1,/);
+  fireEvent.changeText(screen.getByLabelText('Number of songs'), '2');
+
+  await pressButton('Save');
+  expect(screen.getByText('≈ 8 min')).toBeOnTheScreen();
+
+  await pressButton('Preview');
+  expect(await screen.findAllByText('≈ 8 min')).not.toHaveLength(0);
+
+  await pressButton('Back');
+  await pressButton('Back');
+  expect(screen.getByText('1 block · ≈ 8 min')).toBeOnTheScreen();
+});
+
+test('a trimmed name is saved without a further tap', async () => {
+  const { relaunch } = await openSessionEditor([{}]);
+
+  await typeName('Session name', '  Hill Repeats ');
+  await relaunch();
+
+  expect(getButton('Run Hill Repeats')).toBeOnTheScreen();
+});
+
+test('a name of 61 characters shows an error and is not saved', async () => {
+  await openSessionEditor([{}]);
+
+  await typeName('Session name', 'x'.repeat(61));
+  expect(
+    screen.getByText('Use 60 characters or fewer (now 61)'),
+  ).toBeOnTheScreen();
+
+  await pressButton('Back');
+  expect(getButton('Run Tuesday Tempo')).toBeOnTheScreen();
+});
+
+test('a name that is erased letter by letter returns to the previous name', async () => {
+  await openSessionEditor([{}]);
+  await typeName('Session name', 'T');
+  const input = screen.getByLabelText('Session name');
+
+  await act(async () => fireEvent.changeText(input, ''));
+  fireEvent(input, 'blur');
+
+  expect(getButton('Session name: Tuesday Tempo')).toBeOnTheScreen();
+});
+
+test('a duplicated block follows its source', async () => {
+  await openSessionEditor([{}, {}]);
+  await pressButton('Options for Block 1');
+
+  await pressButton('Duplicate');
+
+  expect(getButtonTitles(BLOCK_LABEL)).toEqual([
+    'Block 1',
+    'Block 1 copy',
+    'Block 2',
+  ]);
+});
+
+test('a confirmed deletion removes the block', async () => {
+  await openSessionEditor([{}, {}]);
+  await pressButton('Options for Block 1');
+  await pressButton('Delete');
+
+  await pressButton('Delete Block');
+
+  expect(getButtonTitles(BLOCK_LABEL)).toEqual(['Block 2']);
+});
+
+test('the Move down accessibility action reorders the blocks', async () => {
+  await openSessionEditor([{}, {}, {}]);
+
+  await performAccessibilityAction(/^Block 1,/, 'moveDown');
+
+  expect(getButtonTitles(BLOCK_LABEL)).toEqual([
+    'Block 2',
+    'Block 1',
+    'Block 3',
+  ]);
+});
+
+test('at 50 blocks, Add Block is disabled and the limit is explained', async () => {
+  await openSessionEditor(Array(50).fill({}));
+
+  expect(getButton('Add Block')).toBeDisabled();
+  expect(screen.getByText(/holds up to 50 blocks/)).toBeOnTheScreen();
+});
+
+test('a failed write shows an error and keeps the edit', async () => {
+  const { services } = await openSessionEditor([{}, {}]);
+  services.keyValueStore.failWrites(key => key.includes('/sessions/'));
+
+  await performAccessibilityAction(/^Block 2,/, 'moveUp');
+
+  expect(await screen.findByText('Changes not saved')).toBeOnTheScreen();
+  expect(getButtonTitles(BLOCK_LABEL)).toEqual(['Block 2', 'Block 1']);
+});
+
+test('Retry stores the edit of a failed write', async () => {
+  const { relaunch, services } = await openSessionEditor([{}]);
+  services.keyValueStore.failWrites(key => key.includes('/sessions/'));
+  await typeName('Session name', 'Hills');
+  await screen.findByText('Changes not saved');
+  services.keyValueStore.failWrites(() => false);
+
+  await pressButton('Retry');
+  await relaunch();
+
+  expect(getButton('Run Hills')).toBeOnTheScreen();
+});
+
+test('no block is marked while the library cache is loading', async () => {
+  const { relaunch, services } = await openSessionEditor([{}]);
+  const { getItem } = services.keyValueStore;
+  services.keyValueStore.getItem = key =>
+    key.startsWith('library/') ? new Promise(() => undefined) : getItem(key);
+  await relaunch();
+
+  await pressButton('Tuesday Tempo, 1 block · ≈ 4 min+, Not run yet');
+
+  expect(getButton(/^Block 1,.*Fixed · 1 song$/)).toBeOnTheScreen();
+  expect(screen.getByText('Waiting for your library')).toBeOnTheScreen();
+});
+
+test('without a subscription, Preview is enabled and Run is not', async () => {
+  const { services } = await openSessionEditor([{}]);
+
+  await act(async () =>
+    services.music.configure({ subscriptionStatus: 'inactive' }),
+  );
+
+  expect(getButton('Preview')).toBeEnabled();
+  expect(getButton('Run')).toBeDisabled();
+});
+
+test('duplicating the session opens the copy', async () => {
+  await openSessionEditor([{}]);
+  await pressButton('Session options');
+
+  await pressButton('Duplicate');
+
+  expect(getButton('Session name: Tuesday Tempo copy')).toBeOnTheScreen();
+});
+
+test('deleting the session returns to Sessions', async () => {
+  await openSessionEditor([{}]);
+  await pressButton('Session options');
+  await pressButton('Delete');
+
+  await pressButton('Delete Session');
+
+  expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
+});
