@@ -98,6 +98,13 @@ test('Now Playing through each ending', async ({ page, preview }) => {
 
   await pressButton(page, 'End session');
   await preview.capture('now-playing-end-confirmation');
+
+  const sheetTitle = page.getByRole('heading', { name: 'End this session?' });
+  await sheetTitle.hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 840, { steps: 10 });
+  await page.mouse.up();
+  await expect(sheetTitle).toBeHidden();
 });
 
 test('Now Playing interruptions', async ({ page, preview }) => {

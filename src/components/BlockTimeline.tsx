@@ -10,7 +10,7 @@ const UPCOMING_OPACITY = 0.3;
 const MIN_RELATIVE_WIDTH = 0.35;
 const DENSE_SEGMENT_COUNT = 16;
 
-export interface TimelineSegment {
+interface TimelineSegment {
   durationSec: number;
   endRule: keyof typeof endRules;
 }
@@ -31,7 +31,9 @@ export function BlockTimeline({
   const averageSec =
     segments.reduce((sum, { durationSec }) => sum + durationSec, 0) /
     segments.length;
-  const gap = segments.length > DENSE_SEGMENT_COUNT ? 1.5 : 3;
+  const isDense = segments.length > DENSE_SEGMENT_COUNT;
+  const gap = isDense ? 1.5 : 3;
+  const borderRadius = isDense ? 2 : radii.full;
 
   return (
     <View aria-hidden style={[styles.timeline, { gap, height }]}>
@@ -57,10 +59,7 @@ export function BlockTimeline({
         const isUpcoming = progress && index > progress.blockIndex;
         const backgroundColor = isUpcoming ? dimmedColor : color;
         return (
-          <View
-            key={index}
-            style={[styles.segment, { backgroundColor, flex }]}
-          />
+          <View key={index} style={{ backgroundColor, borderRadius, flex }} />
         );
       })}
     </View>
@@ -69,5 +68,4 @@ export function BlockTimeline({
 
 const styles = StyleSheet.create({
   timeline: { flexDirection: 'row' },
-  segment: { borderRadius: radii.full },
 });

@@ -81,7 +81,12 @@ export function OverlayHost({
   return (
     <OverlayContext value={overlay}>
       <View style={styles.fill}>
-        <View aria-hidden={topSheetId !== undefined} style={styles.fill}>
+        {/* A view that is flattened until `aria-hidden` is set would reparent the screens. */}
+        <View
+          aria-hidden={topSheetId !== undefined}
+          collapsable={false}
+          style={styles.fill}
+        >
           {children}
         </View>
         {entries.map(({ id, content }) => (

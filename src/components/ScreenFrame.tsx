@@ -16,6 +16,7 @@ import { HeaderBar } from './HeaderBar';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const COLLAPSE_OFFSET = 36;
+const MAX_LARGE_TITLE_LENGTH = 32;
 const transparentBackground = applyOpacity(colors.background, 0);
 
 export interface ScreenFrameProps {
@@ -47,6 +48,11 @@ interface ScrollLayout {
   >;
   contentInsets: { paddingBottom: number; paddingHorizontal: number };
   titleElement: ReactNode;
+}
+
+/** A long title is set smaller, so that it leaves room for the content. */
+function getTitleVariant(title: string): 'largeTitle' | 'title' {
+  return title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle';
 }
 
 /** The header, footer and keyboard handling of `Screen` and `ListScreen`. */
@@ -104,7 +110,7 @@ export function ScreenFrame({
           titleElement: largeTitle !== undefined && (
             <View style={styles.largeTitle}>
               {largeTitleContent ?? (
-                <AppText role="heading" variant="largeTitle">
+                <AppText role="heading" variant={getTitleVariant(largeTitle)}>
                   {largeTitle}
                 </AppText>
               )}

@@ -47,6 +47,11 @@ const commonOptions: StackNavigationOptions = {
   headerShown: false,
 };
 const slideUpOptions = TransitionPresets.ModalSlideFromBottomIOS;
+const reducedMotionOptions: StackNavigationOptions = {
+  ...commonOptions,
+  animation: 'none',
+  gestureEnabled: true,
+};
 
 export function RootNavigator(): ReactElement {
   const { musicAccess } = useAppModules();
@@ -54,16 +59,16 @@ export function RootNavigator(): ReactElement {
     musicAccess.store,
     state => state.authorization === 'authorized',
   );
-  const motionOptions: StackNavigationOptions = useReducedMotion()
-    ? { animation: 'none', gestureEnabled: true }
-    : {};
+  const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   useRunNavigation(navigationRef);
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <OverlayHost>
-        <Stack.Navigator screenOptions={{ ...commonOptions, ...motionOptions }}>
+        <Stack.Navigator
+          screenOptions={isMotionReduced ? reducedMotionOptions : commonOptions}
+        >
           {/* The first screen is the initial route, and replaces a removed one. */}
           {!isAuthorized && (
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
@@ -76,7 +81,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
           <Stack.Screen name="Backups" component={BackupsScreen} />
-          <Stack.Group screenOptions={slideUpOptions}>
+          <Stack.Group screenOptions={isMotionReduced ? {} : slideUpOptions}>
             <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
             <Stack.Screen
               name="LibraryPicker"

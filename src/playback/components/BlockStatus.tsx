@@ -11,6 +11,8 @@ import type { RunView } from '../hooks/useRunView';
 import { getEnding } from '../models/runPlan';
 import { formatBlockProgress } from './blockProgressLabels';
 
+const MAX_SHORT_NAME_LENGTH = 20;
+
 function RunTimeline({ run }: { run: RunView }): ReactElement {
   const fraction = useRunProgress()?.blockFraction ?? 0;
   return (
@@ -51,6 +53,7 @@ function BlockCounter({ run }: { run: RunView }): ReactElement | null {
 /** The active block: its index in the run, its name and the way to its ending. */
 export function BlockStatus({ run }: { run: RunView }): ReactElement {
   const { color, icon } = endRules[run.block.endRule];
+  const isLongName = run.block.name.length > MAX_SHORT_NAME_LENGTH;
   return (
     <View style={styles.status}>
       <RunTimeline run={run} />
@@ -64,9 +67,9 @@ export function BlockStatus({ run }: { run: RunView }): ReactElement {
           </View>
           <AppText
             role="heading"
-            variant="title"
-            numberOfLines={2}
-            style={styles.name}
+            variant={isLongName ? 'cardTitle' : 'title'}
+            numberOfLines={isLongName ? 3 : 2}
+            style={!isLongName && styles.shortName}
           >
             {run.block.name}
           </AppText>
@@ -82,6 +85,6 @@ const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: 16 },
   block: { flex: 1 },
   index: { alignItems: 'center', flexDirection: 'row', gap: 4 },
-  name: { fontSize: 28 },
+  shortName: { fontSize: 28 },
   counter: { alignItems: 'flex-end', maxWidth: '50%' },
 });

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Stat } from '../../components/Stat';
 import { endRules } from '../../constants/endRules';
 import { colors, spacing } from '../../constants/theme';
-import { formatCount } from '../../formatting/formatCount';
+import { formatCount, formatInteger } from '../../formatting/formatCount';
 import type { LibraryLookup } from '../../library/models/track';
 import { BlockCard } from '../../sessions/components/BlockCard';
 import { formatBlockSource } from '../../sessions/models/blockLabels';
@@ -40,7 +40,7 @@ export function SessionEstimateCard({
         <Stat
           color={colors.trackCount}
           label="Tracks"
-          value={String(estimate.trackCount)}
+          value={formatInteger(estimate.trackCount)}
         />
       </View>
       <BlockTimeline
