@@ -8,7 +8,7 @@ import type {
   SubscriptionStatus,
 } from '../services/musicProvider';
 
-export interface MusicAccessState {
+interface MusicAccessState {
   authorization: AuthorizationStatus;
   subscription: SubscriptionStatus;
 }

@@ -27,7 +27,7 @@ export function AccessSteps(): ReactElement {
           Library access is off
         </AppText>
         <AppText color={colors.secondaryTextOnTint}>
-          Splitbeat needs it to find and play your music.
+          Splitbeat needs it to play your music.
         </AppText>
       </View>
       {steps.map((step, index) => (

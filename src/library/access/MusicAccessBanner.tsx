@@ -24,7 +24,7 @@ export function MusicAccessBanner(): ReactElement | null {
             : { label: 'Allow', onPress: musicAccess.requestAuthorization }
         }
         icon="music-note-off"
-        message="Turn on Media & Apple Music to pick songs and run sessions."
+        message="You need it to pick songs and run a session."
         title="No library access"
       />
     );
@@ -34,7 +34,7 @@ export function MusicAccessBanner(): ReactElement | null {
       <Banner
         action={{ label: 'Open Music', onPress: openMusicApp }}
         icon="alert-decagram-outline"
-        message="You can still plan. Running needs Apple Music."
+        message="You need Apple Music to run a session."
         title="No subscription"
       />
     );
@@ -43,7 +43,7 @@ export function MusicAccessBanner(): ReactElement | null {
     return (
       <Banner
         icon="cloud-off-outline"
-        message="You can still plan. Only downloaded songs will play."
+        message="Only downloaded songs will play."
         title="You’re offline"
       />
     );

@@ -7,6 +7,9 @@ import { Icon } from '../../components/Icon';
 import { PressableSurface } from '../../components/PressableSurface';
 import { colors, sizes } from '../../constants/theme';
 
+/** At the large size, a longer name would fill more than two lines. */
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 interface EditableTitleProps {
   /** Keeps the field open until it is null. */
   error: string | null;
@@ -28,6 +31,9 @@ export function EditableTitle({
   onEndEditing,
 }: EditableTitleProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
+  const title = text.trim() || placeholder;
+  const variant =
+    title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'largeTitle';
 
   function endEditing(): void {
     if (error !== null) return;
@@ -36,7 +42,6 @@ export function EditableTitle({
   }
 
   if (!isEditing) {
-    const title = text.trim() || placeholder;
     return (
       <PressableSurface
         aria-label={`${label}: ${title}`}
@@ -44,7 +49,7 @@ export function EditableTitle({
         onPress={() => setIsEditing(true)}
         style={styles.title}
       >
-        <AppText variant="largeTitle" style={styles.text}>
+        <AppText variant={variant} style={styles.text}>
           {title}
         </AppText>
         <Icon name="pencil-outline" size={21} color={colors.secondaryText} />
@@ -65,7 +70,7 @@ export function EditableTitle({
         placeholder={placeholder}
         style={[styles.input, error !== null && styles.invalidInput]}
         value={text}
-        variant="largeTitle"
+        variant={variant}
       />
       {error !== null && (
         <AppText role="alert" variant="secondary" color={colors.destructive}>

@@ -15,7 +15,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   usePreventRemove(hasChanges && !isSaved, ({ data }) => {
     void requestConfirmation({
       title: 'Discard your changes?',
-      message: 'Your changes to this block haven’t been saved.',
+      message: 'This block hasn’t been saved.',
       confirmLabel: 'Discard Changes',
       cancelLabel: 'Keep Editing',
       isDestructive: true,

@@ -46,9 +46,9 @@ export const blockTypeDescriptions: Record<BlockType, string> = {
 };
 
 export const endingDescriptions: Record<EndRule, string> = {
-  songCount: 'Moves on after this many songs, played or skipped.',
+  songCount: 'Skipped songs count too.',
   duration:
     'The last song plays out, or fades if it would run more than a minute over.',
-  manual: 'Keeps playing until you tap Next Block.',
-  finishSignal: 'Keeps playing until you tap Finish on your phone or watch.',
+  manual: 'Plays until you tap Next Block.',
+  finishSignal: 'Plays until you tap Finish on phone or watch.',
 };

@@ -7,7 +7,7 @@ const NO_TRACK_IDS: readonly string[] = [];
 
 export type CoverTrack = Pick<Track, 'id' | 'album'>;
 
-export interface TrackTotals {
+interface TrackTotals {
   trackCount: number;
   durationSec: number;
   coverTracks: CoverTrack[];

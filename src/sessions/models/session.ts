@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { stringListSchema } from '../../library/models/listSchemas';
+
 export const endRuleSchema = z.enum([
   'songCount',
   'duration',
@@ -18,7 +20,7 @@ export const blockSchema = z.object({
   allowRepeats: z.boolean(),
   playlistId: z.string().nullable(),
   /** The picked songs in order. Empty for type `playlist`. */
-  trackIds: z.array(z.string()),
+  trackIds: stringListSchema,
 });
 
 export const sessionSchema = z.object({

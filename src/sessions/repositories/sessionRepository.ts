@@ -18,7 +18,7 @@ const getSessionKey = (id: string): string => SESSION_KEY_PREFIX + id;
  * contradicts a record: `writeSession` removes the index first, so an
  * interruption before the next `writeIndex` leaves it missing, not stale.
  */
-export interface SessionRepository {
+interface SessionRepository {
   listSessionIds(): Promise<string[]>;
   readSession(id: string): Promise<Session | null>;
   writeSession(session: Session): Promise<void>;

@@ -11,9 +11,10 @@ import {
   type BlockDraft,
   type DraftEdit,
 } from '../../models/blockDraft';
-import { blockTypeDescriptions } from '../../models/blockLabels';
 import { MAX_PICKED_TRACK_COUNT } from '../../models/limits';
 import { SongList } from './SongList';
+
+const LIMIT_TEXT = `A block holds up to ${MAX_PICKED_TRACK_COUNT} songs.`;
 
 interface SongSheetProps {
   draft: BlockDraft;
@@ -32,17 +33,17 @@ export function SongSheet({
 }: SongSheetProps): ReactElement {
   const songs = getActiveSongs(draft);
   const isFull = getFreeSongCount(draft) === 0;
+  const isOrdered = draft.type === 'fixed';
+  const usageText = isOrdered
+    ? 'Played in order. Tap a song to move it.'
+    : 'Drawn at random on every run.';
   return (
     <Sheet
       hasList
       isOpen={isOpen}
       onClose={onClose}
       title={formatCount(songs.length, 'song')}
-      message={
-        isFull
-          ? `A block holds up to ${MAX_PICKED_TRACK_COUNT} songs`
-          : blockTypeDescriptions[draft.type]
-      }
+      message={isFull ? `${usageText}\n${LIMIT_TEXT}` : usageText}
       footer={
         <View style={styles.buttons}>
           <Button
@@ -59,7 +60,7 @@ export function SongSheet({
     >
       <SongList
         isFull={isFull}
-        isOrdered={draft.type === 'fixed'}
+        isOrdered={isOrdered}
         onEdit={onEdit}
         songs={songs}
       />

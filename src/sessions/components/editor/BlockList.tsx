@@ -54,7 +54,7 @@ export const BlockList = memo(function BlockList({
     return (
       <EmptyState
         action={addAction}
-        icon="view-agenda"
+        icon="playlist-plus"
         message="A block is one part of your workout, with its own music and its own ending."
         title="Add your first block"
       />

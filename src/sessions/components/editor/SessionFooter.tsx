@@ -13,6 +13,7 @@ import { formatEstimate } from '../../models/estimate';
 import type { Session } from '../../models/session';
 import {
   formatInvalidBlockCount,
+  formatSessionSize,
   summarizeSession,
 } from '../../models/sessionSummary';
 
@@ -28,7 +29,9 @@ export function SessionFooter({ session }: { session: Session }): ReactElement {
     <FloatingPanel>
       <View accessible style={styles.totals}>
         <AppText variant="title">
-          {isEstimatePending ? '≈ …' : formatEstimate(estimate)}
+          {isEstimatePending
+            ? formatSessionSize(summary)
+            : formatEstimate(estimate)}
         </AppText>
         <AppText
           variant="callout"
