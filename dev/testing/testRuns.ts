@@ -8,7 +8,7 @@ import { createTestTrack, TEST_START_MS } from './testData';
 /** A track id stands for that test track, played in full. */
 type TestPlay = string | (Partial<PlayEvent> & Pick<PlayEvent, 'track'>);
 
-export interface TestRunBlock extends Partial<RunBlock> {
+interface TestRunBlock extends Partial<RunBlock> {
   plays: TestPlay[];
 }
 

@@ -114,6 +114,14 @@ test('history', async ({ page, preview }) => {
   });
   await expect(page.getByText('1 run couldn’t be read')).toBeVisible();
   await preview.capture('history-unreadable');
+
+  await preview.evaluate(({ services }) => {
+    services.keyValueStore.getAllKeys = () =>
+      Promise.reject(new Error('getAllKeys failed'));
+  });
+  await preview.relaunchApp();
+  await pressButton(page, 'History');
+  await preview.capture('history-error');
 });
 
 test('summary', async ({ page, preview }) => {
@@ -147,6 +155,14 @@ test('summary', async ({ page, preview }) => {
 
   await openSummary({ ...sampleData, settings: { failingReadKey: 'runs/' } });
   await preview.capture('summary-unreadable');
+
+  await openScreen(page, preview, 'History', sampleData);
+  await preview.evaluate(async ({ services: { keyValueStore } }) => {
+    const keys = await keyValueStore.getAllKeys();
+    await keyValueStore.multiRemove(keys.filter(key => key.includes('/runs/')));
+  });
+  await pressButton(page, /January/);
+  await preview.capture('summary-missing');
 });
 
 test('summary after a run', async ({ page, preview }) => {
@@ -197,6 +213,13 @@ test('settings', async ({ page, preview }) => {
     settings: { subscriptionStatus: 'unknown', watchStatus: 'notReachable' },
   });
   await preview.capture('settings-unknown');
+
+  await preview.configure({
+    authorizationStatus: 'denied',
+    watchStatus: 'notPaired',
+  });
+  await pressButton(page, /^Check again/);
+  await preview.capture('settings-no-access');
 });
 
 test('diagnostics', async ({ page, preview }) => {
@@ -216,6 +239,9 @@ test('diagnostics', async ({ page, preview }) => {
     settings: { failingReadKey: 'diagnostics/' },
   });
   await preview.capture('diagnostics-unreadable');
+
+  await openDiagnostics({ events, settings: { failsWrites: true } });
+  await preview.capture('diagnostics-write-failure');
 
   await openDiagnostics({
     events,

@@ -30,7 +30,7 @@ import {
   readChunk,
 } from './repositories/diagnosticRepository';
 
-export interface DiagnosticsState {
+interface DiagnosticsState {
   isLoaded: boolean;
   /** Oldest first. They never change, and can still hold expired events. */
   closedChunks: EventChunk[];

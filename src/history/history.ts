@@ -7,6 +7,7 @@ import { createRevocableStorage } from '../storage/revocableStorage';
 import {
   createHistoryEntry,
   insertEntry,
+  sortNewestFirst,
   type HistoryEntry,
 } from './models/historyEntry';
 import type { RunRecord } from './models/runRecord';
@@ -19,7 +20,7 @@ import {
   writeRun,
 } from './repositories/runRepository';
 
-export interface HistoryState {
+interface HistoryState {
   status: 'loading' | 'loaded' | 'failed';
   /** Newest first. Until `status` is `loaded`, only the runs saved since `load`. */
   entries: HistoryEntry[];
@@ -84,10 +85,7 @@ export function createHistory({
     entries: HistoryEntry[],
     unreadableRunIds: string[],
   ): void {
-    // Reversal first puts the later insertion on top when two runs tie.
-    const sortedEntries = entries
-      .reverse()
-      .sort((first, second) => second.startedAt - first.startedAt);
+    const sortedEntries = sortNewestFirst(entries);
     store.setState(state => ({
       status: 'loaded',
       entries: state.entries.reduceRight(insertEntry, sortedEntries),

@@ -1,6 +1,6 @@
 import type { RecordStorage } from './recordStorage';
 
-export interface RevocableStorage extends RecordStorage {
+interface RevocableStorage extends RecordStorage {
   isRevoked(): boolean;
   /** Discards every later write and removal. */
   revoke(): void;

@@ -28,7 +28,6 @@ export function KindFilter({
       {diagnosticKinds.map(kind => (
         <Chip
           key={kind}
-          icon={kindStyles[kind].icon}
           isSelected={kind === selectedKind}
           label={kindStyles[kind].label}
           onPress={() => onSelect(kind === selectedKind ? null : kind)}

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import type { SlicedTask } from '../../services/timeSlices';
 import type { DiagnosticEvent } from './diagnosticEvent';
 
-export interface ExportContent {
+interface ExportContent {
   appVersion: string;
   exportedAt: number;
   events: readonly DiagnosticEvent[];

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { DiagnosticEvent } from './diagnosticEvent';
 
-export const MAX_EVENT_COUNT = 5000;
+const MAX_EVENT_COUNT = 5000;
 export const MAX_EVENT_AGE_DAYS = 14;
 
 export interface EventChunk {

@@ -8,7 +8,7 @@ export interface ChunkWriter {
   scheduleRemoval(keys: readonly string[]): void;
 }
 
-export interface ChunkWriterListener {
+interface ChunkWriterListener {
   onSuccess(): void;
   onFailure(error: unknown): void;
 }

@@ -71,7 +71,7 @@ describe('content', () => {
     await openSummary(tempoRun);
 
     const texts = screen
-      .getAllByText(/^Song [A-Z]$|Skipped$|Unavailable$|Estimated$/)
+      .getAllByText(/^Song [A-Z]$|Skipped$|Unavailable$/)
       .map(text => [text.props.children].flat().join('').replace(/^\W+/, ''));
     expect(texts).toEqual([
       'Song A',
@@ -81,8 +81,14 @@ describe('content', () => {
       'Song D',
       'Unavailable',
       'Song E',
-      'Estimated',
     ]);
+  });
+
+  it('marks an estimated time and explains the mark', async () => {
+    await openSummary(tempoRun);
+
+    expect(screen.getByLabelText('Estimated 4:00')).toHaveTextContent('≈ 4:00');
+    expect(screen.getByText(/^≈ marks an estimate/)).toBeOnTheScreen();
   });
 
   it('marks a block that the run did not reach', async () => {

@@ -64,8 +64,8 @@ export function RunSummaryList({
         ListFooterComponent: run.playEvents.some(event => event.estimated) ? (
           <View style={styles.note}>
             <AppText variant="secondary">
-              Estimated songs played while Splitbeat was in the background, and
-              count as played in full.
+              ≈ marks an estimate: the song played while Splitbeat was in the
+              background, and counts in full.
             </AppText>
           </View>
         ) : null,

@@ -45,10 +45,14 @@ function PlayedTime({ event }: { event: PlayEvent }): ReactElement {
   if (event.unavailable) {
     return <Icon name="cancel" size={18} color={colors.warning} />;
   }
+  const time = formatClock(event.playedSec);
   return (
-    <AppText variant="secondary" isTabular>
-      {event.estimated && '≈ '}
-      {formatClock(event.playedSec)}
+    <AppText
+      variant="secondary"
+      isTabular
+      aria-label={event.estimated ? `Estimated ${time}` : time}
+    >
+      {event.estimated ? `≈ ${time}` : time}
     </AppText>
   );
 }
@@ -76,7 +80,7 @@ export const SummaryListRow = memo(function SummaryListRow({
       ) : (
         <TrackRow
           track={row.event.track}
-          detail={getPlayEventMark(row.event) ?? undefined}
+          detail={getPlayEventMark(row.event)}
           isDimmed={row.event.unavailable}
           trailing={<PlayedTime event={row.event} />}
         />

@@ -41,6 +41,22 @@ export function createHistoryEntry(run: RunRecord): HistoryEntry {
   };
 }
 
+/** Of two entries with the same start time, the later one in `entries` comes first. */
+export function sortNewestFirst(
+  entries: readonly HistoryEntry[],
+): HistoryEntry[] {
+  const reversed = [...entries].reverse();
+  // Runs are nearly always saved in time order, and on Hermes sorting 5,000
+  // ordered entries takes most of a frame.
+  const isSorted = reversed.every(
+    (entry, index) =>
+      entry.startedAt >= (reversed[index + 1]?.startedAt ?? -Infinity),
+  );
+  return isSorted
+    ? reversed
+    : reversed.sort((first, second) => second.startedAt - first.startedAt);
+}
+
 /** Adds `entry` to a newest-first list, replacing any entry with the same id. */
 export function insertEntry(
   entries: readonly HistoryEntry[],

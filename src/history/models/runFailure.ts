@@ -1,6 +1,6 @@
 import type { FailureReason } from './runRecord';
 
-export interface FailureDescription {
+interface FailureDescription {
   title: string;
   remedy: string;
 }

@@ -6,7 +6,7 @@ export interface BlockSummary extends RunBlock {
   isReached: boolean;
 }
 
-export interface RunSummary {
+interface RunSummary {
   durationSec: number;
   /** Counts skipped tracks, but not unavailable ones, which never started. */
   playedTrackCount: number;
@@ -36,9 +36,8 @@ export function summarizeRun(run: RunRecord): RunSummary {
   };
 }
 
-/** The word that marks a track which did not simply play to its end. */
-export function getPlayEventMark(event: PlayEvent): string | null {
+/** The word that marks a track which did not play to its end. */
+export function getPlayEventMark(event: PlayEvent): string | undefined {
   if (event.unavailable) return 'Unavailable';
-  if (event.skipped) return 'Skipped';
-  return event.estimated ? 'Estimated' : null;
+  return event.skipped ? 'Skipped' : undefined;
 }

@@ -4,13 +4,17 @@ import { formatClock } from '../../formatting/formatClock';
 import { formatCount } from '../../formatting/formatCount';
 import { getTrackArtist, getTrackTitle } from '../../library/models/track';
 import type { PlayEvent, RunRecord } from './runRecord';
-import { summarizeRun, type BlockSummary } from './runSummary';
+import {
+  getPlayEventMark,
+  summarizeRun,
+  type BlockSummary,
+} from './runSummary';
 
 function formatTrackLine(event: PlayEvent, eventIndex: number): string {
   const { track } = event;
   const line = `${eventIndex + 1}. ${getTrackTitle(track)} – ${getTrackArtist(track)}`;
-  if (event.unavailable) return `${line} (unavailable)`;
-  return event.skipped ? `${line} (skipped)` : line;
+  const mark = getPlayEventMark(event);
+  return mark ? `${line} (${mark.toLowerCase()})` : line;
 }
 
 function formatBlock(block: BlockSummary): string {

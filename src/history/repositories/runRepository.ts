@@ -31,7 +31,7 @@ export async function listRunIds(storage: RecordStorage): Promise<string[]> {
   return keys.map(key => key.slice(KEY_PREFIX.length));
 }
 
-export interface RepairedIndex {
+interface RepairedIndex {
   index: RunIndex;
   errorsByRunId: Map<string, unknown>;
 }

@@ -21,7 +21,7 @@ it('shows the statuses, the backup state and the version', async () => {
 
 it.each([
   ['notPaired', 'Not paired', 'Pair an Apple Watch'],
-  ['appNotInstalled', 'App not installed', 'Install Splitbeat on your watch'],
+  ['appNotInstalled', 'Not installed', 'Install Splitbeat on your watch'],
   ['notReachable', 'Not reachable', 'Open Splitbeat on your watch'],
 ] as const)(
   'follows the watch status to %s and shows its remedy',
@@ -54,6 +54,16 @@ it('checks an unknown subscription again', async () => {
   await pressButton(/^Check again/);
 
   expect(screen.getByLabelText('Subscription: Active')).toBeOnTheScreen();
+});
+
+it('says so when a repeated subscription check gets no answer', async () => {
+  const services = createTestServices();
+  services.music.configure({ subscriptionStatus: 'unknown' });
+  await openSettings(services);
+
+  await pressButton(/^Check again/);
+
+  expect(screen.getByText(/^Still no answer/)).toBeOnTheScreen();
 });
 
 it('links to the system settings after library access is withdrawn', async () => {

@@ -15,16 +15,31 @@ import { StatusTile, toneColors, type StatusTileProps } from './StatusTile';
 
 /** The live subscription and watch status, and what to do about each. */
 export function ConnectionStatuses(): ReactElement {
-  const { musicAccess, services } = useAppModules();
+  const { musicAccess, services, toasts } = useAppModules();
   const { authorization, subscription } = useStore(musicAccess.store);
   const watchStatus = useSyncExternalStore(
     services.watchBridge.subscribeToStatus,
     services.watchBridge.getStatus,
   );
+
+  async function checkSubscription(): Promise<void> {
+    await musicAccess.refreshStatus();
+    const state = musicAccess.store.getState();
+    if (
+      state.authorization !== 'authorized' ||
+      state.subscription !== 'unknown'
+    )
+      return;
+    toasts.showToast({
+      kind: 'info',
+      text: 'Still no answer. Check your connection.',
+    });
+  }
+
   const remedyActions = {
     openAppSettings: useOpenAppSettings(),
     openMusicApp: useOpenMusicApp(),
-    refreshStatus: musicAccess.refreshStatus,
+    checkSubscription,
     requestAuthorization: musicAccess.requestAuthorization,
   };
 

@@ -5,7 +5,10 @@ import type {
 import type { WatchStatus } from '../../services/watchBridge';
 
 type RemedyAction =
-  'requestAuthorization' | 'openAppSettings' | 'openMusicApp' | 'refreshStatus';
+  | 'requestAuthorization'
+  | 'openAppSettings'
+  | 'openMusicApp'
+  | 'checkSubscription';
 
 interface Remedy {
   title: string;
@@ -59,7 +62,7 @@ const subscriptionStatuses: Record<SubscriptionStatus, ConnectionStatus> = {
     remedy: {
       title: 'Check again',
       detail: 'Apple Music hasn’t answered. You can still start a run.',
-      action: 'refreshStatus',
+      action: 'checkSubscription',
     },
   },
 };
@@ -71,11 +74,11 @@ const watchStatuses: Record<WatchStatus, ConnectionStatus> = {
     tone: 'neutral',
     remedy: {
       title: 'Open Splitbeat on your watch',
-      detail: 'Keep it near this iPhone, with Bluetooth on.',
+      detail: 'Keep it nearby, with Bluetooth on.',
     },
   },
   appNotInstalled: {
-    value: 'App not installed',
+    value: 'Not installed',
     tone: 'neutral',
     remedy: {
       title: 'Install Splitbeat on your watch',
