@@ -50,6 +50,8 @@ export const Artwork = memo(function Artwork({
       {uri !== null && (
         <Image
           accessibilityIgnoresInvertColors
+          // The source is a cached file, and a second copy would outlive Delete all data.
+          cachePolicy="memory"
           recyclingKey={track.id}
           source={{ uri }}
           style={StyleSheet.absoluteFill}

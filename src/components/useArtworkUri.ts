@@ -1,21 +1,13 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
-import type { MusicLibrary } from '../services/musicProvider';
+import { getArtworkUriCache } from '../services/artworkUriCache';
 
 const MAX_CACHED_URI_COUNT = 1000;
 /** Two request sizes, so that the rows and mosaics of a track share one image. */
 const THUMBNAIL_PX = 180;
 const FULL_SIZE_PX = 1024;
 const MAX_THUMBNAIL_POINTS = 90;
-
-const cachesByLibrary = new WeakMap<MusicLibrary, Map<string, string>>();
-
-function getCache(library: MusicLibrary): Map<string, string> {
-  const cache = cachesByLibrary.get(library) ?? new Map<string, string>();
-  cachesByLibrary.set(library, cache);
-  return cache;
-}
 
 function addToCache(
   cache: Map<string, string>,
@@ -34,7 +26,9 @@ export function useArtworkUri(trackId: string, size: number): string | null {
   const key = `${sizePx}:${trackId}`;
   const [resolved, setResolved] = useState<{ key: string; uri: string }>();
   const uri =
-    resolved?.key === key ? resolved.uri : (getCache(music).get(key) ?? null);
+    resolved?.key === key
+      ? resolved.uri
+      : (getArtworkUriCache(music).get(key) ?? null);
   const isResolved = uri !== null;
 
   useEffect(() => {
@@ -43,7 +37,7 @@ export function useArtworkUri(trackId: string, size: number): string | null {
     music.resolveArtwork(trackId, sizePx).then(
       resolvedUri => {
         if (resolvedUri === null) return;
-        addToCache(getCache(music), key, resolvedUri);
+        addToCache(getArtworkUriCache(music), key, resolvedUri);
         if (isCurrent) setResolved({ key, uri: resolvedUri });
       },
       // The placeholder stays, and the next mount requests the artwork again.

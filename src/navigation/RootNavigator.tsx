@@ -28,6 +28,7 @@ import { SessionEditorScreen } from '../screens/SessionEditorScreen';
 import { SessionsScreen } from '../screens/SessionsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import type { RootStackParamList } from './routes';
 import { useRunNavigation } from './useRunNavigation';
 
@@ -53,6 +54,10 @@ const reducedMotionOptions: StackNavigationOptions = {
   gestureEnabled: true,
 };
 
+function renderGuarded({ children }: { children: ReactElement }): ReactElement {
+  return <DoubleTapGuard>{children}</DoubleTapGuard>;
+}
+
 export function RootNavigator(): ReactElement {
   const { musicAccess } = useAppModules();
   const isAuthorized = useStore(
@@ -76,7 +81,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Sessions" component={SessionsScreen} />
           <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
           <Stack.Screen name="Preview" component={PreviewScreen} />
-          <Stack.Screen name="Summary" component={SummaryScreen} />
+          <Stack.Screen
+            name="Summary"
+            component={SummaryScreen}
+            layout={renderGuarded}
+          />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
@@ -87,7 +96,11 @@ export function RootNavigator(): ReactElement {
               name="LibraryPicker"
               component={LibraryPickerScreen}
             />
-            <Stack.Screen name="NowPlaying" component={NowPlayingScreen} />
+            <Stack.Screen
+              name="NowPlaying"
+              component={NowPlayingScreen}
+              layout={renderGuarded}
+            />
           </Stack.Group>
         </Stack.Navigator>
         <ResumeSheet />

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { startTestModules } from '../../../dev/testing/startTestModules';
 import { createTestTrack } from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
 import { Artwork } from '../Artwork';
@@ -59,6 +60,19 @@ test('shows a cached cover at once after a remount', async () => {
   renderComponent(createArtwork('A'), services);
 
   expect(getImageUris()).toEqual(['cover://A']);
+});
+
+test('requests a cover again after all data was deleted', async () => {
+  const { services, resolveArtwork, resolveRequest } = createArtworkService();
+  const { deleteAllData } = await startTestModules(services);
+  renderComponent(createArtwork('A'), services);
+  await resolveRequest('A');
+  screen.unmount();
+
+  await deleteAllData();
+  renderComponent(createArtwork('A'), services);
+
+  expect(resolveArtwork).toHaveBeenCalledTimes(2);
 });
 
 test('a mosaic requests the first track of the first four albums', () => {
