@@ -6,6 +6,7 @@ import { createHistory, type History } from './history/history';
 import { createLibrary, type Library } from './library/library';
 import { createMusicAccess, type MusicAccess } from './library/musicAccess';
 import { createPlayback, type Playback } from './playback/playback';
+import { getArtworkUriCache } from './services/artworkUriCache';
 import { getErrorMessage } from './services/getErrorMessage';
 import type { Services } from './services/services';
 import { createSessions, type Sessions } from './sessions/sessions';
@@ -101,6 +102,11 @@ export function createAppModules(services: Services): AppModules {
     ]);
   }
 
+  async function deleteFiles(): Promise<void> {
+    await services.files.deleteAllFiles();
+    getArtworkUriCache(services.music).clear();
+  }
+
   const listeningModules = [
     diagnostics,
     musicAccess,
@@ -140,7 +146,7 @@ export function createAppModules(services: Services): AppModules {
       await Promise.all([
         backups.deleteSecret(),
         library.clearCache(),
-        services.files.deleteAllFiles(),
+        deleteFiles(),
       ]);
     },
   };
