@@ -13,7 +13,7 @@ const environmentSchema = z.object({
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(60),
 });
 
-export type Config = z.infer<typeof environmentSchema>;
+type Config = z.infer<typeof environmentSchema>;
 
 /** Treats an empty variable as unset. Throws one message that names each invalid variable. */
 export function parseConfig(

@@ -1,12 +1,15 @@
 import { createApp } from './app';
 import { applyMigrations } from './applyMigrations';
 import { parseConfig } from './config';
+import { describeDatabaseError } from './describeDatabaseError';
 import { createPostgresBackupStore } from './postgresBackupStore';
 
 async function startService(): Promise<void> {
   const config = parseConfig(process.env);
   await applyMigrations(config.DATABASE_URL).catch((error: unknown) => {
-    throw new Error(`Cannot migrate the database at DATABASE_URL: ${error}`);
+    throw new Error(
+      `Cannot migrate the database at DATABASE_URL: ${describeDatabaseError(error)}`,
+    );
   });
 
   const app = createApp({

@@ -7,6 +7,7 @@ import {
   type BackupMetadata,
   type BackupStore,
 } from './backupStore';
+import { describeDatabaseError } from './describeDatabaseError';
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const QUERY_TIMEOUT_MS = 15_000;
@@ -74,8 +75,7 @@ export function createPostgresBackupStore(databaseUrl: string): BackupStore {
     } catch (error) {
       // Destroying the connection also rolls back its open transaction.
       client?.release(true);
-      // A pg error's other properties can quote row values, which must not be logged.
-      throw new StoreUnavailableError(String(error));
+      throw new StoreUnavailableError(describeDatabaseError(error));
     }
   }
 

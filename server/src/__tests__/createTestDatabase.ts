@@ -1,4 +1,5 @@
 import { applyMigrations } from '../applyMigrations';
+import { describeDatabaseError } from '../describeDatabaseError';
 import {
   getTestDatabaseName,
   getTestDatabaseUrl,
@@ -11,7 +12,7 @@ export default async function createTestDatabase() {
   } catch (error) {
     // Jest would print a thrown error twice, with its stack.
     console.error(
-      `\nThe server tests cannot create their PostgreSQL database (${error}).\n` +
+      `\nThe server tests cannot create their PostgreSQL database (${describeDatabaseError(error)}).\n` +
         'Start PostgreSQL and allow your user to create databases ' +
         '(sudo -u postgres createuser --createdb "$USER"), or set TEST_DATABASE_URL.',
     );

@@ -23,7 +23,7 @@ test('concurrent uploads to two instances leave exactly 10', async () => {
   expect((await device.listBackups(firstInstance)).json()).toHaveLength(10);
 });
 
-describe('while the database refuses connections', () => {
+describe('while the database is gone', () => {
   // Its own database, so that the outage does not reach the other test files.
   const databaseName = `${getTestDatabaseName()}_outage`;
   let app: ReturnType<typeof createInstance>;
