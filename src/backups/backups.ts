@@ -24,10 +24,14 @@ import {
   defaultBackupSettings,
   type BackupSettings,
 } from './models/backupSettings';
-import { formatRecoveryCode, SECRET_BYTE_COUNT } from './models/recoveryCode';
+import { formatRecoveryCode } from './models/recoveryCode';
 import { readSnapshot } from './readSnapshot';
 import { createBackupApi } from './repositories/backupApi';
-import { readSecret, writeSecret } from './repositories/secretRepository';
+import {
+  readOrCreateSecret,
+  readSecret,
+  writeSecret,
+} from './repositories/secretRepository';
 import { readSettings, writeSettings } from './repositories/settingsRepository';
 
 const BACKUP_FILE_NAME = 'splitbeat-backup.json';
@@ -35,7 +39,7 @@ const BACKUP_FILE_NAME = 'splitbeat-backup.json';
 export type BackupStep = 'reading' | 'encrypting' | 'uploading';
 export type RestoreStep = 'downloading' | 'verifying' | 'replacing';
 
-export interface BackupsState {
+interface BackupsState {
   settings: BackupSettings;
   backupStep: BackupStep | null;
   restoreStep: RestoreStep | null;
@@ -82,14 +86,6 @@ export function createBackups(dependencies: BackupDependencies): Backups {
     reportError(`${summary} ${describeBackupError(error)}`, error, 'backup');
   }
 
-  async function getOrCreateSecret(): Promise<Uint8Array> {
-    const storedSecret = await readSecret(secretStore);
-    if (storedSecret !== null) return storedSecret;
-    const secret = random.getRandomBytes(SECRET_BYTE_COUNT);
-    await writeSecret(secretStore, secret);
-    return secret;
-  }
-
   async function updateSettings(patch: Partial<BackupSettings>): Promise<void> {
     const settings = { ...store.getState().settings, ...patch };
     await writeSettings(storage, settings).catch(rethrowAs('unwritableData'));
@@ -99,7 +95,8 @@ export function createBackups(dependencies: BackupDependencies): Backups {
   /** Resolves to false if backups were turned off or the data was deleted meanwhile. */
   async function uploadSnapshot(): Promise<boolean> {
     const startRevision = dataRevision;
-    const keys = deriveBackupKeys(await enqueueWrite(getOrCreateSecret));
+    const secret = await enqueueWrite(() => readOrCreateSecret(services));
+    const keys = deriveBackupKeys(secret);
     const snapshot = await readSnapshot(dependencies);
 
     store.setState({ backupStep: 'encrypting' });
@@ -211,7 +208,7 @@ export function createBackups(dependencies: BackupDependencies): Backups {
 
     setBackupsEnabled: backupsEnabled =>
       enqueueWrite(async () => {
-        if (backupsEnabled) await getOrCreateSecret();
+        if (backupsEnabled) await readOrCreateSecret(services);
         await updateSettings({ backupsEnabled });
         logEvent('backup', `Backups turned ${backupsEnabled ? 'on' : 'off'}`);
       }).catch((error: unknown) =>

@@ -108,7 +108,7 @@ describe('a manual backup', () => {
 
     expect(service.countUploads()).toBe(0);
     expect(getToast(phone)?.text).toBe(
-      'Backup failed. Some data on this phone can’t be read.',
+      'Backup failed. A session or run can’t be read. Check Sessions and History.',
     );
   });
 

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { colors } from '../../constants/theme';
 import { useAppModules } from '../../contexts/AppModulesContext';
 
+const MAX_FOUR_COLUMN_FONT_SCALE = 1.15;
+
 /** Shows `code` in its groups, with a button that opens the share sheet to save it. */
 export function RecoveryCode({ code }: { code: string }): ReactElement {
   const { reportError, services } = useAppModules();
+  const { fontScale } = useWindowDimensions();
+  const groupWidth = fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
   const groups = code.split('-');
   // Without the spaces, VoiceOver pronounces a group as a word.
   const spokenCode = groups.map(group => [...group].join(' ')).join(', ');
@@ -32,9 +36,11 @@ export function RecoveryCode({ code }: { code: string }): ReactElement {
           <AppText
             key={index}
             isTabular
-            variant="cardTitle"
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            variant="headline"
             color={colors.elapsedTime}
-            style={styles.group}
+            style={[styles.group, { width: groupWidth }]}
           >
             {group}
           </AppText>
@@ -63,11 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     rowGap: 8,
   },
-  // Four groups fit a row, and fewer at large text sizes.
-  group: {
-    flexGrow: 1,
-    letterSpacing: 0.6,
-    minWidth: '24%',
-    textAlign: 'center',
-  },
+  group: { letterSpacing: 0.4, textAlign: 'center' },
 });

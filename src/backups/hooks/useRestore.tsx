@@ -1,8 +1,10 @@
 import { useConfirmation } from '../../components/useConfirmation';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatDayAndTime } from '../../formatting/formatDate';
+import { isRunActive } from '../../playback/models/runState';
 import { RecoveryCode } from '../components/RecoveryCode';
-import type { BackupRecord } from '../models/backupRecord';
+import { userMessagesByReason } from '../models/backupError';
+import { formatBackupSize, type BackupRecord } from '../models/backupRecord';
 import { formatRecoveryCode } from '../models/recoveryCode';
 
 export type ConfirmRestore = (
@@ -12,24 +14,28 @@ export type ConfirmRestore = (
 
 /** Asks for confirmation, restores `record`, and resolves to whether the data was replaced. */
 export function useRestore(currentSecret: Uint8Array | null): ConfirmRestore {
-  const { backups, services } = useAppModules();
+  const { backups, playback, services, toasts } = useAppModules();
   const requestConfirmation = useConfirmation();
 
   return async (secret, record) => {
+    if (isRunActive(playback.store.getState().run)) {
+      toasts.showToast({ kind: 'info', text: userMessagesByReason.runActive });
+      return false;
+    }
     const currentCode = currentSecret && formatRecoveryCode(currentSecret);
     const isReplacingCode =
       currentCode !== null && currentCode !== formatRecoveryCode(secret);
     const date = formatDayAndTime(record.createdAt, services.clock.getNowMs());
     const sentences = [
-      `It replaces the sessions and history on this phone with the backup from ${date}.`,
+      'It replaces the sessions and history on this phone.',
       !backups.store.getState().settings.backupsEnabled &&
         'Backups will be turned on.',
       isReplacingCode &&
-        'This phone will switch to the code you entered. Save its current code, below, to keep access to its own backups.',
+        'The code you entered replaces the one below. Save the old code to keep access to its backups.',
     ];
     const isConfirmed = await requestConfirmation({
       title: 'Restore this backup?',
-      message: sentences.filter(Boolean).join(' '),
+      message: `${date} · ${formatBackupSize(record.sizeBytes)}\n\n${sentences.filter(Boolean).join(' ')}`,
       content: isReplacingCode && <RecoveryCode code={currentCode} />,
       confirmLabel: 'Replace and restore',
       isDestructive: true,

@@ -1,6 +1,6 @@
 import { getErrorMessage } from '../../services/getErrorMessage';
 
-const userMessagesByReason = {
+export const userMessagesByReason = {
   notConfigured: 'This version of Splitbeat has no backup service.',
   offline: 'You’re offline. Connect to the internet and try again.',
   unreachable: 'The backup service can’t be reached. Try again later.',
@@ -13,7 +13,7 @@ const userMessagesByReason = {
   newerVersion: 'Update Splitbeat to restore that backup.',
   runActive: 'End your run before you restore a backup.',
   keychain: 'The recovery code isn’t accessible. Unlock your phone.',
-  unreadableData: 'Some data on this phone can’t be read.',
+  unreadableData: 'A session or run can’t be read. Check Sessions and History.',
   unwritableData: 'This phone can’t save data. Check its free space.',
   unexpected: 'Something went wrong. Try again.',
 } as const;

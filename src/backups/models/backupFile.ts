@@ -1,34 +1,22 @@
-import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { utf8ToBytes } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
 import { z } from 'zod';
 
 import type { SlicedTask } from '../../services/timeSlices';
 import { BackupError } from './backupError';
-import { encryptInSlices } from './slicedEncryption';
 import { parseSnapshot } from './parseSnapshot';
 import { serializeSnapshot } from './serializeSnapshot';
+import { decodeBase64, encodeBase64 } from './slicedEncoding';
+import { decryptInSlices, encryptInSlices } from './slicedEncryption';
 import { SNAPSHOT_SCHEMA_VERSION, type Snapshot } from './snapshot';
 
 export const NONCE_BYTE_COUNT = 24;
-// A multiple of 3, so that only the last chunk is padded.
-const BASE64_CHUNK_BYTE_COUNT = 3 * 2048;
 
 const versionSchema = z.object({ schemaVersion: z.number().int().positive() });
 const contentSchema = z.object({ nonce: z.string(), ciphertext: z.string() });
 
 function getAssociatedData(schemaVersion: number): Uint8Array {
   return utf8ToBytes(String(schemaVersion));
-}
-
-function* encodeBase64(bytes: Uint8Array): SlicedTask<string> {
-  const chunks: string[] = [];
-  for (let start = 0; start < bytes.length; start += BASE64_CHUNK_BYTE_COUNT) {
-    const end = start + BASE64_CHUNK_BYTE_COUNT;
-    chunks.push(base64.encode(bytes.subarray(start, end)));
-    yield;
-  }
-  return chunks.join('');
 }
 
 /** Returns the JSON text `{ schemaVersion, nonce, ciphertext }` that the service stores. */
@@ -60,14 +48,11 @@ export function* decodeBackupFile(
     );
   }
   const { nonce, ciphertext } = contentSchema.parse(file);
-  const encryptedBytes = base64.decode(ciphertext);
   yield;
-  // The user waits for a restore, so the library's uninterruptible call serves here.
-  const plaintext = xchacha20poly1305(
+  const plaintext = yield* decryptInSlices(yield* decodeBase64(ciphertext), {
     key,
-    base64.decode(nonce),
-    getAssociatedData(schemaVersion),
-  ).decrypt(encryptedBytes);
-  yield;
+    nonce: base64.decode(nonce),
+    associatedData: getAssociatedData(schemaVersion),
+  });
   return yield* parseSnapshot(plaintext);
 }

@@ -10,6 +10,7 @@ import type { Track } from '../../services/musicProvider';
 import type { SlicedTask } from '../../services/timeSlices';
 import { sessionSchema } from '../../sessions/models/session';
 import { backupSettingsSchema } from './backupSettings';
+import { decodeUtf8 } from './slicedEncoding';
 import { playEventFlags, type Snapshot } from './snapshot';
 
 const recordListSchema = z.array(z.unknown());
@@ -87,7 +88,7 @@ function* parseRecords<Data>(
 
 /** The inverse of `serializeSnapshot`. Throws at the first invalid record. */
 export function* parseSnapshot(bytes: Uint8Array): SlicedTask<Snapshot> {
-  const json = new TextDecoder().decode(bytes);
+  const json = yield* decodeUtf8(bytes);
   yield;
   const stored = documentSchema.parse(JSON.parse(json));
   const trackTable = yield* parseRecords(stored.tracks, trackSchema);

@@ -6,7 +6,7 @@ export const SECRET_BYTE_COUNT = 16;
 const CHECKSUM_BYTE_COUNT = 4;
 const CODE_LENGTH = 32;
 
-export type ParsedRecoveryCode =
+type ParsedRecoveryCode =
   | { isValid: true; secret: Uint8Array }
   | { isValid: false; userMessage: string };
 

@@ -1,6 +1,7 @@
 import type { PlayEvent, RunRecord } from '../../history/models/runRecord';
 import type { Track } from '../../services/musicProvider';
 import type { SlicedTask } from '../../services/timeSlices';
+import { joinBytes } from './slicedEncoding';
 import { playEventFlags, type Snapshot } from './snapshot';
 
 interface TrackTable {
@@ -45,19 +46,6 @@ function packRun(run: RunRecord, trackTable: TrackTable): object {
   };
 }
 
-function* concatenateChunks(chunks: Uint8Array[]): SlicedTask<Uint8Array> {
-  const bytes = new Uint8Array(
-    chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0),
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-    yield;
-  }
-  return bytes;
-}
-
 /** Writes one UTF-8 JSON document, a record at a time. `parseSnapshot` declares its schema. */
 export function* serializeSnapshot(snapshot: Snapshot): SlicedTask<Uint8Array> {
   const trackTable = createTrackTable();
@@ -93,5 +81,5 @@ export function* serializeSnapshot(snapshot: Snapshot): SlicedTask<Uint8Array> {
     writeText(']');
   }
   writeText('}');
-  return yield* concatenateChunks(chunks);
+  return yield* joinBytes(chunks);
 }

@@ -1,5 +1,10 @@
+// noble's xchacha20poly1305 cannot be interrupted, and blocks Hermes for
+// seconds on a large snapshot. This is the same construction (RFC 8439,
+// section 2.8) on noble's primitives, and the tests compare the two.
+
 import { poly1305 } from '@noble/ciphers/_poly1305.js';
 import { xchacha20 } from '@noble/ciphers/chacha.js';
+import { concatBytes, equalBytes } from '@noble/ciphers/utils.js';
 
 import type { SlicedTask } from '../../services/timeSlices';
 
@@ -27,34 +32,57 @@ function encodeUint64(value: number): Uint8Array {
   return new Uint8Array(view.buffer);
 }
 
-/**
- * Returns the same bytes as `xchacha20poly1305(...).encrypt(plaintext)`, which
- * cannot be interrupted and blocks Hermes for seconds on a large snapshot.
- * The construction is RFC 8439, section 2.8.
- */
-export function* encryptInSlices(
-  plaintext: Uint8Array,
+/** Starts at keystream block 1, because block 0 supplies the MAC key. */
+function* applyKeystream(
+  input: Uint8Array,
+  { key, nonce }: AeadParameters,
+): SlicedTask<Uint8Array> {
+  const output = new Uint8Array(input.length);
+  for (let offset = 0; offset < input.length; offset += CHUNK_BYTE_COUNT) {
+    const chunk = input.subarray(offset, offset + CHUNK_BYTE_COUNT);
+    const blockCounter = 1 + offset / CHACHA_BLOCK_BYTE_COUNT;
+    output.set(xchacha20(key, nonce, chunk, undefined, blockCounter), offset);
+    yield;
+  }
+  return output;
+}
+
+function* computeTag(
+  encrypted: Uint8Array,
   { key, nonce, associatedData }: AeadParameters,
 ): SlicedTask<Uint8Array> {
-  // Keystream block 0 supplies the MAC key. The message starts at block 1.
   const macKey = xchacha20(key, nonce, new Uint8Array(MAC_KEY_BYTE_COUNT));
   const mac = poly1305.create(macKey);
   mac.update(associatedData);
   mac.update(createPadding(associatedData.length));
-
-  const output = new Uint8Array(plaintext.length + TAG_BYTE_COUNT);
-  for (let offset = 0; offset < plaintext.length; offset += CHUNK_BYTE_COUNT) {
-    const chunk = plaintext.subarray(offset, offset + CHUNK_BYTE_COUNT);
-    const encryptedChunk = output.subarray(offset, offset + chunk.length);
-    const blockCounter = 1 + offset / CHACHA_BLOCK_BYTE_COUNT;
-    xchacha20(key, nonce, chunk, encryptedChunk, blockCounter);
-    mac.update(encryptedChunk);
+  for (let offset = 0; offset < encrypted.length; offset += CHUNK_BYTE_COUNT) {
+    mac.update(encrypted.subarray(offset, offset + CHUNK_BYTE_COUNT));
     yield;
   }
-
-  mac.update(createPadding(plaintext.length));
+  mac.update(createPadding(encrypted.length));
   mac.update(encodeUint64(associatedData.length));
-  mac.update(encodeUint64(plaintext.length));
-  output.set(mac.digest(), plaintext.length);
-  return output;
+  mac.update(encodeUint64(encrypted.length));
+  return mac.digest();
+}
+
+/** Returns the encrypted bytes followed by the tag. */
+export function* encryptInSlices(
+  plaintext: Uint8Array,
+  parameters: AeadParameters,
+): SlicedTask<Uint8Array> {
+  const encrypted = yield* applyKeystream(plaintext, parameters);
+  return concatBytes(encrypted, yield* computeTag(encrypted, parameters));
+}
+
+/** Verifies the tag before it decrypts anything. */
+export function* decryptInSlices(
+  ciphertext: Uint8Array,
+  parameters: AeadParameters,
+): SlicedTask<Uint8Array> {
+  const encrypted = ciphertext.subarray(0, -TAG_BYTE_COUNT);
+  const expectedTag = yield* computeTag(encrypted, parameters);
+  if (!equalBytes(ciphertext.subarray(-TAG_BYTE_COUNT), expectedTag)) {
+    throw new Error('ciphertext has an invalid tag');
+  }
+  return yield* applyKeystream(encrypted, parameters);
 }

@@ -11,7 +11,7 @@ export const SNAPSHOT_SCHEMA_VERSION = 1;
 /** The bits of a serialized play event's `flags`. */
 export const playEventFlags = { skipped: 1, unavailable: 2, estimated: 4 };
 
-export interface LibraryEntries {
+interface LibraryEntries {
   tracks: Track[];
   playlists: CachedPlaylist[];
 }

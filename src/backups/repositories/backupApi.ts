@@ -25,7 +25,7 @@ interface ApiRequest {
 }
 
 /** The client of the backup service. Every method rejects with a `BackupError`. */
-export interface BackupApi {
+interface BackupApi {
   uploadBackup(fileText: string): Promise<BackupRecord>;
   /** Newest first. */
   listBackups(): Promise<BackupRecord[]>;

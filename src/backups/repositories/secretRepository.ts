@@ -1,7 +1,8 @@
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 
-import type { SecretStore } from '../../services/services';
+import type { SecretStore, Services } from '../../services/services';
 import { rethrowAs } from '../models/backupError';
+import { SECRET_BYTE_COUNT } from '../models/recoveryCode';
 
 const SECRET_KEY = 'backupSecret';
 
@@ -25,4 +26,15 @@ export function writeSecret(
       ? secretStore.deleteSecret(SECRET_KEY)
       : secretStore.setSecret(SECRET_KEY, bytesToHex(secret));
   return write.catch(rethrowAs('keychain'));
+}
+
+export async function readOrCreateSecret({
+  random,
+  secretStore,
+}: Services): Promise<Uint8Array> {
+  const storedSecret = await readSecret(secretStore);
+  if (storedSecret !== null) return storedSecret;
+  const secret = random.getRandomBytes(SECRET_BYTE_COUNT);
+  await writeSecret(secretStore, secret);
+  return secret;
 }
