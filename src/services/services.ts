@@ -48,7 +48,7 @@ export interface AppLifecycle {
 export interface FileStore {
   /** Writes to the caches directory and resolves to the file's URI. */
   writeTextFile(fileName: string, content: string): Promise<string>;
-  /** Deletes every file that `writeTextFile` wrote. */
+  /** Deletes every file that `writeTextFile` and `resolveArtwork` wrote. */
   deleteAllFiles(): Promise<void>;
 }
 

@@ -1,18 +1,22 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { ARTWORK_DIRECTORY_NAME } from '../../../modules/splitbeat-music';
 import type { FileStore } from '../services';
 
-const directory = new Directory(Paths.cache, 'exports');
+const exportDirectory = new Directory(Paths.cache, 'exports');
+const artworkDirectory = new Directory(Paths.cache, ARTWORK_DIRECTORY_NAME);
 
 export const fileStore: FileStore = {
   async writeTextFile(fileName, content) {
-    directory.create({ idempotent: true });
-    const file = new File(directory, fileName);
+    exportDirectory.create({ idempotent: true });
+    const file = new File(exportDirectory, fileName);
     file.create({ overwrite: true });
     file.write(content);
     return file.uri;
   },
   async deleteAllFiles() {
-    if (directory.exists) directory.delete();
+    for (const directory of [exportDirectory, artworkDirectory]) {
+      if (directory.exists) directory.delete();
+    }
   },
 };
