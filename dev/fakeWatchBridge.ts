@@ -6,7 +6,7 @@ import type {
   WatchStatus,
 } from '../src/services/watchBridge';
 
-/** Equals `replyTimeoutSec` in the native module. */
+/** Equals `requestLifetimeSec` in the native module. */
 const REPLY_TIMEOUT_MS = 15_000;
 
 export interface FakeWatchSettings {
