@@ -2,16 +2,16 @@ import type {
   NativeMusicErrorCode,
   NativeMusicModule,
 } from '../../../../modules/splitbeat-music';
-import type { SubscriptionStatus } from '../../musicProvider';
+import type { QueueEntry, SubscriptionStatus } from '../../musicProvider';
 import type { NetworkMonitor } from '../../services';
 import type { LoadedQueue } from './loadedQueue';
 import type { PlayerReader } from './playerReader';
 import type { Observation } from './queueAlignment';
-import { createQueueItems } from './queueItems';
+import { createQueueItems, filterPlayableEntries } from './queueItems';
 
 /** Each attempt can take seconds, and a run fails after three unplayable songs anyway. */
 const MAX_ATTEMPT_COUNT = 5;
-const SEEK_TOLERANCE_SEC = 2;
+const POSITION_TOLERANCE_SEC = 2;
 const UNPLAYABLE_ERROR_CODE: NativeMusicErrorCode = 'ERR_UNPLAYABLE';
 
 export interface QueueLoaderDependencies {
@@ -21,7 +21,7 @@ export interface QueueLoaderDependencies {
   getSubscriptionStatus(): Promise<SubscriptionStatus>;
 }
 
-export interface QueueRequest extends Pick<
+interface QueueRequest extends Pick<
   LoadedQueue,
   'entries' | 'submittedEntries'
 > {
@@ -52,8 +52,13 @@ async function startQueue(
     if (!isPlayingQueue(await reader.observePlayer(queue))) throw error;
   });
 
-  // During a load the status passes through `stopped` and `paused`.
-  let observation = await reader.observeUntil(queue, isPlayingQueue);
+  // During a load the status passes through `stopped` and `paused`, and the
+  // position can still be that of the replaced entry.
+  let observation = await reader.observeUntil(
+    queue,
+    state =>
+      isPlayingQueue(state) && state.positionSec < POSITION_TOLERANCE_SEC,
+  );
   const currentEntry = observation.alignedCurrentEntry;
   if (!currentEntry) {
     throw new Error(
@@ -66,7 +71,7 @@ async function startQueue(
     observation = await reader.observeUntil(
       queue,
       ({ positionSec }) =>
-        Math.abs(positionSec - startPositionSec) < SEEK_TOLERANCE_SEC,
+        Math.abs(positionSec - startPositionSec) < POSITION_TOLERANCE_SEC,
     );
   }
   const { status, positionSec, atMs } = observation;
@@ -84,10 +89,11 @@ async function startQueue(
 /** Starts the first entry that plays. Resolves to null if none does. */
 export async function loadQueue(
   dependencies: QueueLoaderDependencies,
-  request: QueueRequest,
+  entries: QueueEntry[],
+  startPositionSec: number,
 ): Promise<LoadedQueue | null> {
-  const { network, getSubscriptionStatus } = dependencies;
-  let { submittedEntries } = request;
+  const { nativeModule, network, getSubscriptionStatus } = dependencies;
+  let submittedEntries = await filterPlayableEntries(nativeModule, entries);
 
   for (
     let attempt = 0;
@@ -95,7 +101,11 @@ export async function loadQueue(
     attempt += 1
   ) {
     try {
-      return await startQueue(dependencies, { ...request, submittedEntries });
+      return await startQueue(dependencies, {
+        entries,
+        submittedEntries,
+        startPositionSec,
+      });
     } catch (error) {
       if (!network.isOnline()) return null;
       // The player reports a lapsed subscription with the same code as an unplayable song.

@@ -19,7 +19,6 @@ import { loadQueue } from './loadQueue';
 import { createPlayerReader } from './playerReader';
 import { createPlayerTracker } from './playerTracker';
 import type { Observation } from './queueAlignment';
-import { filterPlayableEntries } from './queueItems';
 import { replaceUpcoming } from './replaceUpcoming';
 
 interface Dependencies {
@@ -57,12 +56,12 @@ export function createNativeMusicPlayer(
     entries: QueueEntry[],
     startPositionSec: number,
   ): Promise<void> {
-    const submittedEntries = await filterPlayableEntries(nativeModule, entries);
     const queue = await loadQueue(
       { ...dependencies, reader },
-      { entries, submittedEntries, startPositionSec },
+      entries,
+      startPositionSec,
     ).catch(async (error: unknown) => {
-      // A load that timed out could otherwise start the music later.
+      // The previous queue would otherwise continue, and a load that timed out could start later.
       await stopPlayer(false);
       throw error;
     });

@@ -66,6 +66,18 @@ describe('player faults', () => {
     });
   });
 
+  it('stops the previous queue when the songs of a load cannot be read', async () => {
+    const harness = createAdapterHarness();
+    await harness.playKeys('A');
+    jest
+      .spyOn(harness.nativeModule, 'findPlayableSongIds')
+      .mockRejectedValue(new Error('ERR_TIMEOUT'));
+
+    await expect(harness.playKeys('B')).rejects.toThrow('ERR_TIMEOUT');
+
+    expect(await harness.getSnapshot()).toMatchObject({ status: 'stopped' });
+  });
+
   it('accepts a load that throws although the music has started', async () => {
     const harness = createAdapterHarness();
     const { play, player } = harness.nativeModule;
@@ -80,6 +92,27 @@ describe('player faults', () => {
     expect(await harness.getSnapshot()).toMatchObject({
       status: 'playing',
       entryKey: 'A',
+    });
+  });
+
+  it('does not count the position of a replaced entry as played', async () => {
+    const harness = createAdapterHarness();
+    const { appClock, nativeModule } = harness;
+    await harness.playKeys('A');
+    await harness.advanceSec(20);
+    const staleUntilMs = appClock.getNowMs() + 800;
+    jest.spyOn(nativeModule, 'getPlayerState').mockImplementation(async () => {
+      const state = nativeModule.player.getState();
+      const isStale = appClock.getNowMs() < staleUntilMs;
+      return isStale ? { ...state, positionSec: 20 } : state;
+    });
+
+    await harness.playKeys('B');
+    await harness.advanceSec(5);
+
+    expect(await harness.getSnapshot()).toMatchObject({
+      entryKey: 'B',
+      playedSec: closeToSec(5),
     });
   });
 
