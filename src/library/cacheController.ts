@@ -48,7 +48,8 @@ export function createCacheController(
     publishedVersion = version;
     store.setState({
       isCacheLoaded: true,
-      hasSynced: cache.getResumeOffset() === null,
+      hasSynced:
+        cache.getResumeOffset() === null && cache.listReadErrors().length === 0,
       lookup: { getTrack: tracks.getTrack, getPlaylist: playlists.getPlaylist },
     });
   }
@@ -62,9 +63,8 @@ export function createCacheController(
         throw error;
       },
     );
-    if (cache.readErrors.length > 0) {
-      reportError(LOAD_ERROR_MESSAGE, cache.readErrors[0]);
-    }
+    const [readError] = cache.listReadErrors();
+    if (readError) reportError(LOAD_ERROR_MESSAGE, readError);
     currentCache = cache;
     publishedVersion = null;
     store.setState({ songIndex: null, playlistIndex: null });

@@ -27,7 +27,7 @@ export interface Library {
   syncLibrary(): Promise<void>;
   /** Reads a cached playlist again. On failure or timeout, keeps the cached version. */
   refreshPlaylist(playlistId: string): Promise<void>;
-  /** Caches a playlist from the service's results. Rejects if it cannot be read. */
+  /** Reads any playlist of the service into the cache. Rejects if the request fails. */
   addPlaylist(playlist: Playlist): Promise<void>;
   /** Caches those of the service's `tracks` that `lookup` has no playable track for. */
   addTracks(tracks: readonly Track[]): Promise<void>;
@@ -138,6 +138,11 @@ export function createLibrary(
       playlists.forEach(cache.playlists.importPlaylist);
       publishChanges(cache);
       await cache.saveChanges();
+      logEvent('sync', 'Restored songs matched', {
+        importedCount: tracks.length,
+        missingIdCount: tracks.filter(({ id }) => cache.tracks.isMissing(id))
+          .length,
+      });
     },
 
     async clearCache() {

@@ -9,13 +9,14 @@ export interface LibraryState {
   isCacheLoaded: boolean;
   /** Has a new identity whenever the content of the cache changes. */
   lookup: LibraryLookup;
-  /** A sync has completed on this phone, at this launch or an earlier one. */
+  /** A sync has completed, at any launch, and none of its records is unreadable. */
   hasSynced: boolean;
   syncStatus: 'idle' | 'syncing' | 'failed';
   syncProgress: SyncProgress;
   /** Null until it is loaded or built. It can lag behind `lookup`. */
   songIndex: SearchIndex<Track> | null;
   playlistIndex: SearchIndex<Playlist> | null;
+  isIndexing: boolean;
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
@@ -34,5 +35,6 @@ export function createLibraryStore(): LibraryStore {
     syncProgress: initialSyncProgress,
     songIndex: null,
     playlistIndex: null,
+    isIndexing: false,
   }));
 }

@@ -3,6 +3,7 @@ import type { Unsubscribe } from '../services/emitter';
 import { getErrorMessage } from '../services/getErrorMessage';
 import { runInSlices, type SlicedTask } from '../services/timeSlices';
 import type { LibraryStore } from './libraryStore';
+import type { SyncProgress } from './librarySync';
 import { buildIndexData } from './models/indexData';
 import { buildSearchIndex, openSearchIndex } from './models/searchIndex';
 import type { LibraryCache } from './repositories/cacheRepository';
@@ -13,11 +14,15 @@ const REBUILD_GROWTH_FACTOR = 2;
 
 /** Keeps the store's indexes in step with `cache`, until the result is called. */
 export function startSearchIndexer(
-  { storage, logEvent }: ModuleDependencies,
+  { services: { clock }, storage, logEvent }: ModuleDependencies,
   store: LibraryStore,
   cache: LibraryCache,
 ): Unsubscribe {
-  let indexedSongs: { fingerprint: string; entryCount: number } | null = null;
+  let indexedSongs: {
+    fingerprint: string;
+    entryCount: number;
+    syncPhase: SyncProgress['phase'];
+  } | null = null;
   let indexedPlaylistRevision: number | null = null;
   let isUpdating = false;
   let isUpdateRequested = false;
@@ -52,8 +57,10 @@ export function startSearchIndexer(
     if (indexedSongs === null) return true;
     if (indexedSongs.fingerprint === cache.tracks.getFingerprint())
       return false;
+    const { syncStatus, syncProgress } = store.getState();
     return (
-      store.getState().syncStatus !== 'syncing' ||
+      syncStatus !== 'syncing' ||
+      syncProgress.phase !== indexedSongs.syncPhase ||
       cache.tracks.getEntryCount() >=
         indexedSongs.entryCount * REBUILD_GROWTH_FACTOR
     );
@@ -63,6 +70,7 @@ export function startSearchIndexer(
     if (!isSongIndexDue()) return;
     const fingerprint = cache.tracks.getFingerprint();
     const entryCount = cache.tracks.getEntryCount();
+    const syncPhase = store.getState().syncProgress.phase;
     const isCurrent = (): boolean =>
       cache.tracks.getFingerprint() === fingerprint;
     const tracks = await runTask(cache.tracks.listTracks());
@@ -74,12 +82,17 @@ export function startSearchIndexer(
             .then(data => runTask(openSearchIndex(tracks, data)))
             .catch(() => null)
         : null;
-    indexedSongs = { fingerprint, entryCount };
+    indexedSongs = { fingerprint, entryCount, syncPhase };
     if (savedIndex) return store.setState({ songIndex: savedIndex });
 
+    const startMs = clock.getNowMs();
     const data = await runTask(buildIndexData(tracks));
     store.setState({ songIndex: await runTask(openSearchIndex(tracks, data)) });
     if (tracks.length > 0 && isCurrent()) {
+      logEvent('sync', 'Search index built', {
+        trackCount: tracks.length,
+        durationMs: clock.getNowMs() - startMs,
+      });
       await saveIndexData(cache.writeDerivedRecord, fingerprint, data);
     }
   }
@@ -88,6 +101,7 @@ export function startSearchIndexer(
     isUpdateRequested = true;
     if (isUpdating) return;
     isUpdating = true;
+    store.setState({ isIndexing: true });
     while (isUpdateRequested && !isStopped) {
       isUpdateRequested = false;
       await updatePlaylistIndex()
@@ -100,6 +114,7 @@ export function startSearchIndexer(
         });
     }
     isUpdating = false;
+    if (!isStopped) store.setState({ isIndexing: false });
   }
 
   const unsubscribe = store.subscribe((state, previousState) => {

@@ -34,6 +34,7 @@ export function createSyncScheduler(
     const cache = await getCache();
     if (isCancelled()) return;
     const previousLookup = store.getState().lookup;
+    const startMs = clock.getNowMs();
     await syncCache({
       cache,
       clock,
@@ -45,7 +46,11 @@ export function createSyncScheduler(
       },
     }).finally(() => publishChanges(cache));
     if (!isCancelled() && store.getState().lookup !== previousLookup) {
-      logEvent('sync', 'Library updated');
+      logEvent('sync', 'Library updated', {
+        trackCount: cache.tracks.getEntryCount(),
+        playlistCount: cache.playlists.listPlaylists().length,
+        durationMs: clock.getNowMs() - startMs,
+      });
     }
   }
 

@@ -362,6 +362,18 @@ describe('states', () => {
     await expectTitles(['Song new']);
   });
 
+  test('says so when an opened playlist was deleted', async () => {
+    const { services } = await openSongPicker();
+    await pressOption('tab', 'Playlists');
+    services.music.setCatalog({ tracks: testTracks, playlists: [] });
+
+    await pressButton('Climb, 3 songs');
+
+    expect(
+      await screen.findByText('This playlist was deleted'),
+    ).toBeOnTheScreen();
+  });
+
   test('leads to Settings when access was withdrawn', async () => {
     const { services } = await openSongPicker();
     services.music.configure({ authorizationStatus: 'denied' });

@@ -90,6 +90,15 @@ describe('stored cache', () => {
     expect(services.keyValueStore.items.get(FIRST_CHUNK_KEY)).toBe('{invalid');
   });
 
+  test('counts a cache with an invalid chunk as not synced', async () => {
+    const services = await createSyncedServices();
+    services.keyValueStore.items.set(FIRST_CHUNK_KEY, '{invalid');
+
+    const { library } = await startOffline(services);
+
+    expect(library.store.getState().hasSynced).toBe(false);
+  });
+
   test('does not show the error again once a sync has made up for the chunk', async () => {
     const services = await createSyncedServices();
     services.keyValueStore.items.set(FIRST_CHUNK_KEY, '{invalid');

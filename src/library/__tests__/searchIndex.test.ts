@@ -113,6 +113,10 @@ describe('matching', () => {
     },
   );
 
+  test('splits the query at apostrophes when nothing else matches', () => {
+    expect(findTitles(["Rock 'n' Roll"], "rock'n'roll")).toHaveLength(1);
+  });
+
   test('finds a track with an empty title by its artist', () => {
     expect(findTitles([['', 'Halden'], 'Other'], 'halden')).toEqual(['']);
   });

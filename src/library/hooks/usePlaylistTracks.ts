@@ -8,7 +8,7 @@ import { useLibraryLookup } from './useLibraryLookup';
 interface PlaylistTracks {
   /** Null while the playlist is not cached, and once it is deleted. */
   tracks: Track[] | null;
-  isLoading: boolean;
+  status: 'loading' | 'loaded' | 'failed';
   retry(): void;
 }
 
@@ -16,20 +16,21 @@ interface PlaylistTracks {
 export function usePlaylistTracks(playlist: Playlist): PlaylistTracks {
   const { diagnostics, library } = useAppModules();
   const lookup = useLibraryLookup();
-  const [isLoading, setIsLoading] = useState(true);
+  const [status, setStatus] = useState<PlaylistTracks['status']>('loading');
 
   useEffect(() => {
-    if (!isLoading) return;
-    void library
-      .addPlaylist(playlist)
-      .catch((error: unknown) =>
+    if (status !== 'loading') return;
+    library.addPlaylist(playlist).then(
+      () => setStatus('loaded'),
+      (error: unknown) => {
         diagnostics.logEvent('sync', 'Playlist read failed', {
           playlistId: playlist.id,
           error: getErrorMessage(error),
-        }),
-      )
-      .then(() => setIsLoading(false));
-  }, [diagnostics, isLoading, library, playlist]);
+        });
+        setStatus('failed');
+      },
+    );
+  }, [diagnostics, library, playlist, status]);
 
   const tracks = useMemo(
     () =>
@@ -39,5 +40,5 @@ export function usePlaylistTracks(playlist: Playlist): PlaylistTracks {
         .filter(track => track !== undefined) ?? null,
     [lookup, playlist.id],
   );
-  return { tracks, isLoading, retry: () => setIsLoading(true) };
+  return { tracks, status, retry: () => setStatus('loading') };
 }

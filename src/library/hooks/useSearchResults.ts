@@ -100,8 +100,20 @@ export function useSearchResults(tab: PickerTab, text: string): SearchResults {
 
   useEffect(() => {
     if (!isLoading) return;
-    let isObsolete = false;
     const { clock, music } = services;
+
+    /** Drops the answer to a request that the current search did not make. */
+    function updateSearch(
+      getChanges: (current: Search) => Partial<Search>,
+    ): void {
+      setSearch(current =>
+        current.tab === tab &&
+        current.query === query &&
+        current.serviceOffset === serviceOffset
+          ? { ...current, ...getChanges(current) }
+          : current,
+      );
+    }
 
     async function requestPage(): Promise<void> {
       const request: Promise<Page<PickerItem>> =
@@ -110,28 +122,22 @@ export function useSearchResults(tab: PickerTab, text: string): SearchResults {
           : music.searchPlaylists(query, serviceOffset, PAGE_SIZE);
       try {
         const page = await withTimeout(clock, request, REQUEST_TIMEOUT_MS);
-        if (isObsolete) return;
-        setSearch(current => ({
-          ...current,
+        updateSearch(current => ({
           serviceItems: [...current.serviceItems, ...page.items],
           serviceOffset: serviceOffset + PAGE_SIZE,
           serviceState: page.hasMore ? 'hasMore' : 'exhausted',
         }));
       } catch (error) {
-        if (isObsolete) return;
         diagnostics.logEvent('sync', 'Library search failed', {
           error: getErrorMessage(error),
         });
-        setSearch(current => ({ ...current, serviceState: 'failed' }));
+        updateSearch(() => ({ serviceState: 'failed' }));
       }
     }
 
     const delayMs = serviceOffset === 0 ? DEBOUNCE_MS : 0;
     const timerId = setTimeout(() => void requestPage(), delayMs);
-    return () => {
-      isObsolete = true;
-      clearTimeout(timerId);
-    };
+    return () => clearTimeout(timerId);
   }, [diagnostics, isLoading, query, serviceOffset, services, tab]);
 
   const hasFailed = isOnline && serviceState === 'failed';

@@ -7,7 +7,7 @@ import { createVocabulary, joinWords } from './vocabulary';
 
 const TRACK_BATCH_SIZE = 50;
 const DOCUMENT_BATCH_SIZE = 500;
-const TERM_BATCH_SIZE = 5_000;
+const TERM_BATCH_SIZE = 2_000;
 
 export interface SearchableTrack {
   id: string;
@@ -19,7 +19,7 @@ export interface SearchableTrack {
 /** The part of an index that is slow to compute, and is therefore saved. */
 export interface SearchIndexData {
   /** The indexes of the tracks, sorted by title. A position here is a document number. */
-  trackOrder: Int32Array;
+  trackOrder: readonly number[] | Int32Array;
   /** In ascending order, each with `WORD_END`. */
   terms: string[];
   titleTable: PostingTable;
@@ -96,7 +96,7 @@ export function* buildIndexData(
     terms.push(vocabulary.terms[termId] ?? ''),
   );
   return {
-    trackOrder: new Int32Array(trackOrder),
+    trackOrder,
     terms,
     titleTable: yield* buildPostingTable(trackOrder, termOrder, titleTermIds),
     textTable: yield* buildPostingTable(trackOrder, termOrder, textTermIds),

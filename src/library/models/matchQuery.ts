@@ -69,6 +69,10 @@ export function matchQuery(
 
   const exactMatch = matchExactly();
   if (exactMatch.documentCount > 0) return exactMatch;
+  if (query.wordPieces.length > query.words.length) {
+    const match = matchWords(query.wordPieces, term => [term]);
+    if (match.documentCount > 0) return match;
+  }
 
   const correctionsByTerm = new Map<string, Condition>();
   function getCorrections(term: string): Condition {

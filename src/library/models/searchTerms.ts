@@ -13,6 +13,8 @@ export interface TextAnalysis {
   words: string[];
   /** As `words`, but split only at spaces: `AC/DC` gives `acdc`. */
   joinedWords: string[];
+  /** As `words`, but also split at apostrophes: `Rock'n'Roll` gives three. */
+  wordPieces: string[];
   /** The tokens that have neither a letter nor a digit. */
   symbols: string[];
   /** Every term by whose beginning the text can be found. */
@@ -44,6 +46,7 @@ function addToken(analysis: TextAnalysis, token: string): void {
     if (pieces.length === 0) continue;
     const word = pieces.join('');
     words.push(word);
+    analysis.wordPieces.push(...pieces);
     searchableWords.add(word);
     // `l'amour` is also found by `amour`.
     pieces.slice(1).forEach(piece => searchableWords.add(piece));
@@ -67,9 +70,21 @@ function addToken(analysis: TextAnalysis, token: string): void {
 export function analyzeText(text: string): TextAnalysis {
   if (PLAIN_WORDS.test(text)) {
     const words = text.toLowerCase().split(' ');
-    return { words, joinedWords: words, symbols: [], terms: words };
+    return {
+      words,
+      joinedWords: words,
+      wordPieces: words,
+      symbols: [],
+      terms: words,
+    };
   }
-  const analysis = { words: [], joinedWords: [], symbols: [], terms: [] };
+  const analysis = {
+    words: [],
+    joinedWords: [],
+    wordPieces: [],
+    symbols: [],
+    terms: [],
+  };
   for (const token of normalizeText(text).split(/\s+/)) {
     if (token !== '') addToken(analysis, token);
   }

@@ -1,7 +1,7 @@
 import type { SlicedTask } from '../../services/timeSlices';
-import { processInBatches } from './batches';
+import { forEachInBatches, processInBatches } from './batches';
 
-const MERGE_BATCH_SIZE = 4_000;
+const MERGE_BATCH_SIZE = 2_000;
 
 /** Sorts after every character of a key, so `prefix + MAX_CHARACTER` ends a prefix range. */
 export const MAX_CHARACTER = '\uffff';
@@ -57,7 +57,10 @@ function* mergeRuns(
  * merge sort, because `Array.prototype.sort` cannot be interrupted.
  */
 export function* sortIndexes(keys: readonly string[]): SlicedTask<number[]> {
-  let order = keys.map((_, index) => index);
+  let order: number[] = [];
+  yield* forEachInBatches(keys, MERGE_BATCH_SIZE, (_, index) =>
+    order.push(index),
+  );
   for (let runLength = 1; runLength < keys.length; runLength *= 2) {
     order = yield* mergeRuns(keys, order, runLength);
     yield;

@@ -8,7 +8,7 @@ export const WORD_END = ' ';
 
 /** A prefix with this many postings gets a bitset, which bounds the work of a query. */
 const FREQUENT_POSTING_COUNT = 5_000;
-const POSTING_BATCH_SIZE = 10_000;
+const POSTING_BATCH_SIZE = 5_000;
 
 /** An inverted index over sorted terms, so the postings of one prefix are adjacent. */
 export interface PostingTable {

@@ -2,6 +2,7 @@ import type { Track } from '../../services/musicProvider';
 import type { SlicedTask } from '../../services/timeSlices';
 import { forEachInBatches } from './batches';
 import { getNameKey } from './searchText';
+import { createShardedMap } from './shardedMap';
 import type { CacheEntry, TrackChunk } from './trackChunk';
 
 const CHUNK_TRACK_COUNT = 1000;
@@ -19,6 +20,7 @@ export interface TrackCache {
   /** Adds a stored chunk. For an id in two chunks, the one added first wins. */
   addChunk(chunk: TrackChunk): void;
   getTrack(trackId: string): Track | undefined;
+  isMissing(trackId: string): boolean;
   /** Includes the missing tracks. */
   getEntryCount(): number;
   /** Differs whenever the content differs, also across launches. */
@@ -69,7 +71,7 @@ export function createTrackCache(
   getNowMs: () => number,
 ): TrackCache {
   const chunks = new Array<TrackChunk | null>(storedChunkCount).fill(null);
-  const entriesById = new Map<string, CacheEntry>();
+  const entriesById = createShardedMap<CacheEntry>();
   const changedChunks = new Set<TrackChunk>();
   let syncPass = 0;
 
@@ -127,7 +129,7 @@ export function createTrackCache(
 
     addChunk(chunk) {
       chunk.entries = chunk.entries.filter(entry => {
-        if (entriesById.has(entry.track.id)) return false;
+        if (entriesById.get(entry.track.id)) return false;
         entriesById.set(entry.track.id, entry);
         return true;
       });
@@ -140,7 +142,9 @@ export function createTrackCache(
       return (entriesById.get(entry.replacementId) ?? entry).track;
     },
 
-    getEntryCount: () => entriesById.size,
+    isMissing: trackId => entriesById.get(trackId)?.isMissing ?? true,
+    getEntryCount: () =>
+      chunks.reduce((count, chunk) => count + (chunk?.entries.length ?? 0), 0),
 
     getFingerprint: () =>
       chunks
@@ -159,7 +163,7 @@ export function createTrackCache(
 
     importTracks: tracks =>
       forEachInBatches(tracks, BATCH_SIZE, track => {
-        if (entriesById.has(track.id)) return;
+        if (entriesById.get(track.id)) return;
         appendEntry({ ...track, playable: false }, true);
       }),
 

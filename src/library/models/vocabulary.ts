@@ -1,4 +1,5 @@
 import { analyzeText } from './searchTerms';
+import { createShardedMap } from './shardedMap';
 import { WORD_END } from './termIndex';
 
 interface Phrase {
@@ -18,8 +19,8 @@ export interface Vocabulary {
 
 export function createVocabulary(): Vocabulary {
   const terms: string[] = [];
-  const termIdsByText = new Map<string, number>();
-  const phrasesByText = new Map<string, Phrase>();
+  const termIdsByText = createShardedMap<number>();
+  const phrasesByText = createShardedMap<Phrase>();
 
   function getTermId(text: string): number {
     let termId = termIdsByText.get(text);

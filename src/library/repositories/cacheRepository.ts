@@ -33,7 +33,7 @@ export interface LibraryCache {
   tracks: TrackCache;
   playlists: PlaylistCache;
   /** The errors of the unreadable records that no sync has made up for yet. */
-  readErrors: unknown[];
+  listReadErrors(): unknown[];
   getResumeOffset(): number | null;
   /** Records the progress of the first sync, or with null the completion of any sync. */
   saveResumeOffset(resumeOffset: number | null): Promise<void>;
@@ -117,15 +117,18 @@ export async function loadLibraryCache(
   return {
     tracks,
     playlists,
-    readErrors: [...errorsByKey]
-      .filter(([key]) => !syncState.supersededKeys.includes(key))
-      .map(([, error]) => error),
+    listReadErrors: () =>
+      [...errorsByKey]
+        .filter(([key]) => !syncState.supersededKeys.includes(key))
+        .map(([, error]) => error),
     getResumeOffset: () => syncState.resumeOffset,
 
     saveResumeOffset: resumeOffset =>
       enqueueWrite(async () => {
         const supersededKeys =
-          resumeOffset === null ? [...errorsByKey.keys()] : [];
+          resumeOffset === null
+            ? [...errorsByKey.keys()]
+            : syncState.supersededKeys;
         const nextState = { resumeOffset, supersededKeys };
         if (JSON.stringify(nextState) === JSON.stringify(syncState)) return;
         await storage.writeRecord(SYNC_STATE_KEY, nextState);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { EmptyState } from '../../../components/EmptyState';
 import { useIsOnline } from '../../../components/useIsOnline';
 import { colors } from '../../../constants/theme';
 import { useAppModules } from '../../../contexts/AppModulesContext';
 import type { SearchResults } from '../../hooks/useSearchResults';
 import type { PickerTab } from '../../models/pickerResults';
+import { EmptyList } from './EmptyList';
 import { RowSkeletons } from './RowSkeletons';
 
 export function ServiceError({
@@ -14,21 +14,18 @@ export function ServiceError({
 }: {
   onRetry: () => unknown;
 }): ReactElement {
-  return useIsOnline() ? (
-    <EmptyState
+  const isOnline = useIsOnline();
+  return (
+    <EmptyList
       action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
-      icon="cloud-alert-outline"
-      message="Apple Music didn’t answer. Try again in a moment."
+      icon={isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'}
+      message={
+        isOnline
+          ? 'Apple Music didn’t answer. Try again in a moment.'
+          : 'Connect to the internet once, and your music is listed offline too.'
+      }
       tint={colors.warning}
-      title="Couldn’t load your music"
-    />
-  ) : (
-    <EmptyState
-      action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
-      icon="cloud-off-outline"
-      message="Connect to the internet once, and it stays available offline."
-      tint={colors.warning}
-      title="Not loaded yet"
+      title={isOnline ? 'Couldn’t load your music' : 'Not loaded yet'}
     />
   );
 }
@@ -51,6 +48,7 @@ export function EmptyResults({
   const isOnline = useIsOnline();
   const syncStatus = useStore(library.store, state => state.syncStatus);
   const hasSynced = useStore(library.store, state => state.hasSynced);
+  const isIndexing = useStore(library.store, state => state.isIndexing);
   const isIndexPending = !results.isIndexReady && syncStatus !== 'failed';
 
   if (results.serviceStatus === 'loading' || isIndexPending) {
@@ -61,7 +59,7 @@ export function EmptyResults({
   }
   if (isSearching) {
     return (
-      <EmptyState
+      <EmptyList
         action={{ label: 'Clear Search', onPress: onClearSearch }}
         icon="magnify"
         message={
@@ -73,13 +71,13 @@ export function EmptyResults({
       />
     );
   }
-  if (syncStatus === 'syncing')
+  if (syncStatus === 'syncing' || isIndexing)
     return <RowSkeletons label={`Loading ${tab}`} />;
   if (syncStatus === 'failed' && !hasSynced) {
     return <ServiceError onRetry={library.syncLibrary} />;
   }
   return (
-    <EmptyState
+    <EmptyList
       action={{
         label: 'Refresh',
         icon: 'refresh',

@@ -6,6 +6,7 @@ import { Banner } from '../../../components/Banner';
 import { ListScreen } from '../../../components/ListScreen';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
+import { useIsKeyboardVisible } from '../../../components/useIsKeyboardVisible';
 import { formatCount } from '../../../formatting/formatCount';
 import type { Playlist } from '../../../services/musicProvider';
 import { useSearchResults } from '../../hooks/useSearchResults';
@@ -48,6 +49,7 @@ export function LibraryBrowser({
   const [tab, setTab] = useState<PickerTab>(selection ? 'songs' : 'playlists');
   const [query, setQuery] = useState('');
   const results = useSearchResults(tab, query);
+  const isKeyboardVisible = useIsKeyboardVisible();
   const hasResults = results.items.length > 0;
   const noun = tab === 'songs' ? 'song' : 'playlist';
 
@@ -59,7 +61,8 @@ export function LibraryBrowser({
 
   return (
     <ListScreen
-      footer={footer}
+      // On a small phone, the panel above the keyboard would leave room for one row.
+      footer={isKeyboardVisible ? null : footer}
       leading={<BackButton icon="close" label="Close" />}
       list={{
         data: results.items,

@@ -19,7 +19,7 @@ export function PlaylistPicker({
   request: Extract<PickerRequest, { kind: 'playlist' }>;
 }): ReactElement {
   const navigation = useNavigation();
-  const { library, reportError } = useAppModules();
+  const { library, reportError, toasts } = useAppModules();
   const lookup = useLibraryLookup();
   const [tappedPlaylist, setTappedPlaylist] = useState<Playlist | null>(null);
   const [openPlaylist, setOpenPlaylist] = useState<Playlist | null>(null);
@@ -31,6 +31,12 @@ export function PlaylistPicker({
       if (!lookup.getPlaylist(playlist.id)) await library.addPlaylist(playlist);
     } catch (error) {
       return reportError('Couldn’t load this playlist.', error, 'sync');
+    }
+    if (!library.store.getState().lookup.getPlaylist(playlist.id)) {
+      return toasts.showToast({
+        kind: 'error',
+        text: 'This playlist was deleted',
+      });
     }
     library.pickerRequests.closeRequest(request, [playlist.id]);
     if (navigation.isFocused()) navigation.goBack();

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ArtworkMosaic } from '../../../components/ArtworkMosaic';
-import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { ListScreen } from '../../../components/ListScreen';
 import { formatCount } from '../../../formatting/formatCount';
@@ -14,6 +13,7 @@ import type { SongSelection } from '../../hooks/useSongSelection';
 import { getPlaylistName, getTotalDurationSec } from '../../models/track';
 import { ROW_INSET } from '../MediaRow';
 import { TrackRow } from '../TrackRow';
+import { EmptyList } from './EmptyList';
 import { ServiceError } from './EmptyResults';
 import { ResultsBar } from './ResultsBar';
 import { RowSkeletons } from './RowSkeletons';
@@ -34,7 +34,7 @@ export function PlaylistSongs({
   playlist,
   selection,
 }: PlaylistSongsProps): ReactElement {
-  const { tracks, isLoading, retry } = usePlaylistTracks(playlist);
+  const { tracks, status, retry } = usePlaylistTracks(playlist);
   const shownTracks = tracks ?? [];
 
   const renderTrack = (track: Track): ReactElement =>
@@ -53,15 +53,22 @@ export function PlaylistSongs({
   function renderEmptyList(): ReactElement {
     if (tracks !== null) {
       return (
-        <EmptyState
+        <EmptyList
           icon="playlist-music"
           message="Add songs to it in the Music app, or pick another one."
           title="This playlist is empty"
         />
       );
     }
-    if (isLoading) return <RowSkeletons label="Loading songs" />;
-    return <ServiceError onRetry={retry} />;
+    if (status === 'loading') return <RowSkeletons label="Loading songs" />;
+    if (status === 'failed') return <ServiceError onRetry={retry} />;
+    return (
+      <EmptyList
+        icon="playlist-remove"
+        message="It’s no longer in your library. Pick another one."
+        title="This playlist was deleted"
+      />
+    );
   }
 
   return (

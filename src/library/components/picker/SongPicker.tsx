@@ -28,7 +28,10 @@ export function SongPicker({
   const selection = useSongSelection(request);
   const { tracks } = selection;
   const hasTracks = tracks.length > 0;
-  const leaveScreen = useDiscardGuard(hasTracks);
+  const leaveScreen = useDiscardGuard(
+    hasTracks,
+    'The songs you selected won’t be added.',
+  );
   const [openPlaylist, setOpenPlaylist] = useState<Playlist | null>(null);
   const [isReviewing, setIsReviewing] = useState(false);
   if (isReviewing && !hasTracks) setIsReviewing(false);

@@ -10,6 +10,16 @@ import { useIsOnline } from '../../../components/useIsOnline';
 import { colors } from '../../../constants/theme';
 import { useAppModules } from '../../../contexts/AppModulesContext';
 import { formatCount } from '../../../formatting/formatCount';
+import type { SyncProgress } from '../../librarySync';
+
+function describeProgress(progress: SyncProgress): string {
+  if (progress.phase === 'playlists') {
+    return `Playlist ${progress.playlistIndex + 1} of ${progress.playlistCount}`;
+  }
+  return progress.songCount === 0
+    ? 'You can search while it loads.'
+    : `${formatCount(progress.songCount, 'song')} so far`;
+}
 
 function FirstSyncProgress(): ReactElement {
   const { library } = useAppModules();
@@ -22,9 +32,7 @@ function FirstSyncProgress(): ReactElement {
           Reading your library
         </AppText>
         <AppText variant="secondary" color={colors.secondaryTextOnTint}>
-          {progress.phase === 'songs'
-            ? `${formatCount(progress.songCount, 'song')} so far. You can search already.`
-            : `Playlist ${progress.playlistIndex + 1} of ${progress.playlistCount}`}
+          {describeProgress(progress)}
         </AppText>
         {progress.phase === 'playlists' && (
           <ProgressBar

@@ -1,0 +1,21 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { sizes } from '../../../constants/theme';
+
+/** An `EmptyState` whose action stays above the panel on a small phone. */
+export function EmptyList(
+  props: ComponentProps<typeof EmptyState>,
+): ReactElement {
+  return (
+    <View style={styles.container}>
+      <EmptyState {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The blank results bar above it already provides this much space.
+  container: { marginTop: -sizes.touchTarget, pointerEvents: 'box-none' },
+});
