@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 
@@ -20,7 +20,7 @@ import {
   hasDraftChanges,
 } from '../sessions/models/blockDraft';
 import { validateName } from '../sessions/models/names';
-import type { Session } from '../sessions/models/session';
+import type { EndRule, Session } from '../sessions/models/session';
 import { upsertBlock } from '../sessions/models/sessionEdits';
 import { validateEnding } from '../sessions/models/validation';
 
@@ -40,6 +40,15 @@ function BlockEditor({ blockId, session }: BlockEditorProps): ReactElement {
   const block = convertDraftToBlock(draft);
   const nameError = validateName(block.name);
   const endingError = validateEnding(block);
+
+  const selectEndRule = useCallback(
+    (endRule: EndRule) => {
+      setDraft(current => ({ ...current, endRule }));
+      // On a small phone the ending's value is below the fold.
+      scrollRef.current?.scrollToEnd();
+    },
+    [scrollRef],
+  );
 
   function saveBlock(): void {
     sessions.editSession(session.id, current => upsertBlock(current, block));
@@ -71,7 +80,7 @@ function BlockEditor({ blockId, session }: BlockEditorProps): ReactElement {
     >
       <MusicSettings block={block} draft={draft} onEdit={setDraft} />
       <SectionTitle title="Ends by" />
-      <EndingPicker onEdit={setDraft} selectedRule={draft.endRule} />
+      <EndingPicker onSelect={selectEndRule} selectedRule={draft.endRule} />
       <EndingSettings
         draft={draft}
         error={endingError}

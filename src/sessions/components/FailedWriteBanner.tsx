@@ -15,7 +15,7 @@ export function FailedWriteBanner(): ReactElement | null {
     <Banner
       action={{ label: 'Retry', onPress: sessions.retryWrites }}
       icon="content-save-alert-outline"
-      message="They’re kept while the app is open. Check that your iPhone has free space."
+      message="Free up storage and retry before you quit the app."
       title="Changes not saved"
       tone="error"
     />

@@ -21,8 +21,10 @@ export function SessionLoader({
 }: SessionLoaderProps): ReactElement {
   const { session, isLoading, reloadSession } = useSession(sessionId);
   if (session) return children(session);
+  // Without the key, a `Screen` of `children` would reuse this scroll view,
+  // and Reanimated does not attach a ref that arrives after the mount.
   return (
-    <Screen>
+    <Screen key="placeholder">
       {isLoading ? (
         <SkeletonGroup label="Loading session">
           <Skeleton height={44} radius={12} width="60%" />

@@ -7,7 +7,10 @@ import { useConfirmation } from '../../components/useConfirmation';
  * Asks before a button or a swipe leaves a screen that `hasChanges`. Returns
  * a function that leaves without asking, to call after a save.
  */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+export function useDiscardGuard(
+  hasChanges: boolean,
+  message = 'They haven’t been saved yet.',
+): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const [isSaved, setIsSaved] = useState(false);
@@ -15,7 +18,7 @@ export function useDiscardGuard(hasChanges: boolean): () => void {
   usePreventRemove(hasChanges && !isSaved, ({ data }) => {
     void requestConfirmation({
       title: 'Discard your changes?',
-      message: 'This block hasn’t been saved.',
+      message,
       confirmLabel: 'Discard Changes',
       cancelLabel: 'Keep Editing',
       isDestructive: true,

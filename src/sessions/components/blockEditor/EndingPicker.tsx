@@ -6,17 +6,16 @@ import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { endRules } from '../../../constants/endRules';
 import { colors } from '../../../constants/theme';
-import type { DraftEdit } from '../../models/blockDraft';
 import { endingDescriptions } from '../../models/blockLabels';
 import { endRuleSchema, type EndRule } from '../../models/session';
 
 interface EndingPickerProps {
-  onEdit: (edit: DraftEdit) => void;
+  onSelect: (endRule: EndRule) => void;
   selectedRule: EndRule;
 }
 
 export const EndingPicker = memo(function EndingPicker({
-  onEdit,
+  onSelect,
   selectedRule,
 }: EndingPickerProps): ReactElement {
   return (
@@ -31,7 +30,7 @@ export const EndingPicker = memo(function EndingPicker({
             aria-checked={isSelected}
             aria-label={label}
             accessibilityHint={endingDescriptions[endRule]}
-            onPress={() => onEdit(draft => ({ ...draft, endRule }))}
+            onPress={() => onSelect(endRule)}
             style={[
               styles.tile,
               { backgroundColor: isSelected ? color : card },

@@ -9,7 +9,7 @@ import {
   type PressHandler,
 } from '../../../components/PressableSurface';
 import { colors } from '../../../constants/theme';
-import type { CoverTrack } from '../../models/blockTracks';
+import type { CoverTrack } from '../../../services/coverTracks';
 
 const TILE_SIZE = 48;
 

@@ -55,7 +55,7 @@ export const BlockList = memo(function BlockList({
       <EmptyState
         action={addAction}
         icon="playlist-plus"
-        message="A block is one part of your workout, with its own music and its own ending."
+        message="A block is one part of your workout, with its own music and ending."
         title="Add your first block"
       />
     );

@@ -23,13 +23,14 @@ export function SessionFooter({ session }: { session: Session }): ReactElement {
   const summary = summarizeSession(session, useLibrarySnapshot());
   const { estimate, isEstimatePending } = summary;
   const problemText = formatInvalidBlockCount(summary);
+  const hasNoEstimate = isEstimatePending || summary.blockCount === 0;
   const isReady = summary.isValid && !isEstimatePending;
 
   return (
     <FloatingPanel>
       <View accessible style={styles.totals}>
         <AppText variant="title">
-          {isEstimatePending
+          {hasNoEstimate
             ? formatSessionSize(summary)
             : formatEstimate(estimate)}
         </AppText>
