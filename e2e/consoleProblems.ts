@@ -1,13 +1,7 @@
 import type { Page } from '@playwright/test';
 
-/** Messages that no change in this project can prevent. */
-const IGNORED_MESSAGES = [
-  // React Navigation passes these to react-native-web.
-  /^props\.pointerEvents is deprecated/,
-  /^"shadow\*" style props are deprecated/,
-  // Chromium logs each failed request, also one that the app handles.
-  /^Failed to load resource/,
-];
+/** Chromium logs each failed request, also one that the app handles. */
+const FAILED_REQUEST_PREFIX = 'Failed to load resource';
 
 /** Returns a list that receives each console warning, error and uncaught exception of `page`. */
 export function collectConsoleProblems(page: Page): string[] {
@@ -15,7 +9,7 @@ export function collectConsoleProblems(page: Page): string[] {
   page.on('console', message => {
     const text = message.text();
     const isProblem = ['warning', 'error'].includes(message.type());
-    if (isProblem && !IGNORED_MESSAGES.some(pattern => pattern.test(text)))
+    if (isProblem && !text.startsWith(FAILED_REQUEST_PREFIX))
       problems.push(text);
   });
   page.on('pageerror', error => problems.push(error.stack ?? error.message));

@@ -12,7 +12,8 @@ export function findChromium(): string {
       `CHROMIUM_PATH is "${configuredPath}", which does not exist.`,
     );
   }
-  const executablePath = (process.env.PATH ?? '')
+  const searchPath: string = process.env.PATH ?? '';
+  const executablePath = searchPath
     .split(path.delimiter)
     .flatMap(directory =>
       EXECUTABLE_NAMES.map(name => path.join(directory, name)),

@@ -63,12 +63,14 @@ class PreviewDriver {
     return this.evaluate(({ clock }, ms) => clock.advanceBy(ms), durationMs);
   }
 
-  relaunchApp(): Promise<void> {
-    return this.evaluate(preview => preview.relaunchApp());
+  async relaunchApp(): Promise<void> {
+    await this.waitForWrites();
+    await this.evaluate(preview => preview.relaunchApp());
   }
 
   /** Keeps the stored data, as a termination of the app does. */
   async reloadPage(): Promise<void> {
+    await this.waitForWrites();
     await this.page.reload();
     await this.waitForPreview();
   }
@@ -101,6 +103,13 @@ class PreviewDriver {
     await target.screenshot({
       path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`),
     });
+  }
+
+  /** A test acts faster than a user, so the writes of its last steps can still be queued. */
+  private async waitForWrites(): Promise<void> {
+    await this.evaluate(({ store }) =>
+      store.getState().appProcess?.waitForWrites(),
+    );
   }
 
   private waitForPreview(): Promise<JSHandle> {

@@ -8,6 +8,14 @@ export async function waitForStableLayout(): Promise<void> {
   const stableFrameCount = 5;
   const timeoutMs = 10_000;
 
+  // A lazy image on a covered screen, or outside the viewport, never loads.
+  const isLoading = (image: HTMLImageElement): boolean => {
+    if (image.complete || !image.checkVisibility({ visibilityProperty: true }))
+      return false;
+    const { top, bottom } = image.getBoundingClientRect();
+    return bottom > 0 && top < window.innerHeight;
+  };
+
   const startMs = performance.now();
   let changedAtMs = startMs;
   let frameCount = 0;
@@ -25,7 +33,7 @@ export async function waitForStableLayout(): Promise<void> {
   while (performance.now() - startMs < timeoutMs) {
     await new Promise(requestAnimationFrame);
     frameCount += 1;
-    if ([...document.images].some(image => !image.complete)) markChanged();
+    if ([...document.images].some(isLoading)) markChanged();
     const stableMs = performance.now() - changedAtMs;
     if (stableMs >= stableDurationMs && frameCount >= stableFrameCount) break;
   }

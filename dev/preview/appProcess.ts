@@ -8,6 +8,8 @@ import type { PreviewSettings } from './previewSettings';
 export interface AppProcess {
   id: string;
   services: Services;
+  /** Resolves once no write is pending, also none that waited for an earlier one. */
+  waitForWrites(): Promise<void>;
   /** Afterwards no timer of this launch fires and none of its writes lands. */
   terminate(): void;
 }
@@ -17,6 +19,7 @@ export function createAppProcess(
   services: Services,
   settingsStore: StoreApi<PreviewSettings>,
 ): AppProcess {
+  const pendingWrites = new Set<Promise<void>>();
   let isTerminated = false;
 
   /** Calls `callback` once `isAllowed` holds, unless the process was terminated. */
@@ -64,23 +67,33 @@ export function createAppProcess(
       throw new Error(`Read of "${key}" failed: it matches failingReadKey`);
   }
 
-  async function checkWrite(): Promise<void> {
+  async function runWrite(startWrite: () => Promise<void>): Promise<void> {
+    // The promise of a terminated process stays pending, so its caller never continues.
     await waitUntil(() => !isTerminated);
     if (settingsStore.getState().failsWrites)
       throw new Error('Write failed: failsWrites is true');
+    const write = startWrite();
+    pendingWrites.add(write);
+    await write.finally(() => pendingWrites.delete(write));
   }
 
   const store = services.keyValueStore;
   const keyValueStore: KeyValueStore = {
     getItem: key => checkRead(key).then(() => store.getItem(key)),
-    setItem: (key, value) => checkWrite().then(() => store.setItem(key, value)),
-    multiRemove: keys => checkWrite().then(() => store.multiRemove(keys)),
+    setItem: (key, value) => runWrite(() => store.setItem(key, value)),
+    multiRemove: keys => runWrite(() => store.multiRemove(keys)),
     getAllKeys: () => store.getAllKeys(),
   };
 
   return {
     id: services.random.createId(),
     services: { ...services, clock, keyValueStore },
+    async waitForWrites() {
+      do {
+        await Promise.allSettled(pendingWrites);
+        await new Promise(resolve => setTimeout(resolve, 0));
+      } while (pendingWrites.size > 0);
+    },
     terminate() {
       isTerminated = true;
     },

@@ -6,6 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
+    <link rel="icon" href="data:," />
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -17,6 +18,7 @@
         overflow: hidden;
         background: #000;
         color-scheme: dark;
+        user-select: none;
         -webkit-font-smoothing: antialiased;
       }
       #root {
@@ -34,9 +36,12 @@
       }
 
       /*
-       * A page cannot set env(safe-area-inset-*). This rule overrides the
+       * A page cannot set env(safe-area-inset-*). These rules override the
        * padding through which SafeAreaProvider measures those values.
        */
+      [style*='safe-area-inset-top'] {
+        padding-top: max(env(safe-area-inset-top), 12px) !important;
+      }
       .simulated-phone [style*='safe-area-inset-top'] {
         padding: 59px 0 34px !important;
       }
