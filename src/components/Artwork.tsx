@@ -4,15 +4,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { applyOpacity, colors, durationsMs } from '../constants/theme';
-import type { Track } from '../services/musicProvider';
+import type { CoverTrack } from '../services/coverTracks';
 import { Icon } from './Icon';
 import { useArtworkUri } from './useArtworkUri';
 
-export type ArtworkTrack = Pick<Track, 'id' | 'album'>;
-
 interface ArtworkProps {
   size: number;
-  track: ArtworkTrack;
+  track: CoverTrack;
   radius?: number;
 }
 

@@ -2,28 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../constants/theme';
-import { Artwork, type ArtworkTrack } from './Artwork';
+import { selectCoverTracks, type CoverTrack } from '../services/coverTracks';
+import { Artwork } from './Artwork';
 import { Icon } from './Icon';
 
-const TILE_COUNT = 4;
 /** By cover count, the cover of each tile. A repeated cover lies on a diagonal. */
 const coverIndexesByCount = [[], [0], [0, 1, 1, 0], [0, 1, 2, 0], [0, 1, 2, 3]];
 
 interface ArtworkMosaicProps {
   size: number;
   /** Any number of tracks. The first four albums are shown. */
-  tracks: readonly ArtworkTrack[];
+  tracks: readonly CoverTrack[];
   radius?: number;
-}
-
-function selectCovers(tracks: readonly ArtworkTrack[]): ArtworkTrack[] {
-  const coversByAlbum = new Map<string, ArtworkTrack>();
-  for (const track of tracks) {
-    if (coversByAlbum.size === TILE_COUNT) break;
-    const album = track.album || track.id;
-    if (!coversByAlbum.has(album)) coversByAlbum.set(album, track);
-  }
-  return [...coversByAlbum.values()];
 }
 
 export function ArtworkMosaic({
@@ -31,7 +21,7 @@ export function ArtworkMosaic({
   tracks,
   radius = Math.round(size * 0.26),
 }: ArtworkMosaicProps): ReactElement {
-  const covers = selectCovers(tracks);
+  const covers = selectCoverTracks(tracks);
   const tiles = (coverIndexesByCount[covers.length] ?? []).flatMap(
     coverIndex => covers[coverIndex] ?? [],
   );

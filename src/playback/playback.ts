@@ -5,8 +5,11 @@ import type { Library } from '../library/library';
 import type { MusicAccess } from '../library/musicAccess';
 import type { ModuleDependencies } from '../moduleDependencies';
 import { createTaskQueue } from '../services/taskQueue';
+import { runInSlices } from '../services/timeSlices';
+import { listPlaylistIds } from '../sessions/models/blockTracks';
 import { isSessionValid } from '../sessions/models/validation';
 import type { Sessions } from '../sessions/sessions';
+import { prepareBlocks } from './models/cursor';
 import {
   createReplayPlan,
   createSessionPlan,
@@ -95,11 +98,8 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
       library.waitForCache(),
     ]);
     if (!session) return null;
-    const playlistIds = session.blocks.flatMap(({ type, playlistId }) =>
-      type === 'playlist' && playlistId ? [playlistId] : [],
-    );
     await Promise.all(
-      [...new Set(playlistIds)].map(playlistId =>
+      listPlaylistIds(session.blocks).map(playlistId =>
         library.refreshPlaylist(playlistId),
       ),
     );
@@ -144,6 +144,7 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
         plan,
         services.clock.getNowMs(),
       );
+      await runInSlices(prepareBlocks(run));
       const { sessionId, sessionName, replayOfRunId, seed } = plan;
       logEvent('playback', 'Run started', {
         runId: run.id,

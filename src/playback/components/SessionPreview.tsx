@@ -15,7 +15,7 @@ import { usePlaylistRefresh } from '../hooks/usePlaylistRefresh';
 import { useSongOrder } from '../hooks/useSongOrder';
 import { useStartRun } from '../hooks/useStartRun';
 import { BlockEstimateCard, SessionEstimateCard } from './PreviewCards';
-import type { SongListItem } from './songListItems';
+import type { SongListItem } from '../models/songListItems';
 import { SongListRow } from './SongListRow';
 
 type PreviewItem =

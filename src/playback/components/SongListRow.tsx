@@ -7,7 +7,7 @@ import { endRules } from '../../constants/endRules';
 import { colors, spacing } from '../../constants/theme';
 import { formatClock } from '../../formatting/formatClock';
 import { TrackRow } from '../../library/components/TrackRow';
-import type { SongListItem } from './songListItems';
+import type { SongListItem } from '../models/songListItems';
 
 export const SongListRow = memo(function SongListRow({
   item,

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { EmptyState } from '../../components/EmptyState';
 import { useAppModules } from '../../contexts/AppModulesContext';
-import { createUpNextItems } from './songListItems';
+import { createUpNextItems } from '../models/songListItems';
 import { SongListRow } from './SongListRow';
 
 export function UpNextList(): ReactElement {

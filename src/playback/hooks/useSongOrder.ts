@@ -2,56 +2,14 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import type { LibraryLookup } from '../../library/models/track';
-import { runInSlices, type SlicedTask } from '../../services/timeSlices';
+import { runInSlices } from '../../services/timeSlices';
 import type { Session } from '../../sessions/models/session';
-import {
-  createBlockItems,
-  type SongListItem,
-} from '../components/songListItems';
-import { previewBlock } from '../models/queuePlan';
-import { createSessionPlan } from '../models/runPlan';
-
-interface SongOrder {
-  canReshuffle: boolean;
-  items: SongListItem[];
-  /** A run that starts with this seed plays `items`. */
-  seed: number;
-  unavailableCount: number;
-}
+import { createSongOrder, type SongOrder } from '../models/songOrder';
 
 interface SongOrderState {
   /** Null until the first order is ready. It then stays until the next one is. */
   order: SongOrder | null;
   reshuffleSongs: () => void;
-}
-
-function* createSongOrder(
-  session: Session,
-  lookup: LibraryLookup,
-  seed: number,
-): SlicedTask<SongOrder> {
-  // Resolving the tracks of all blocks at once can exceed a frame.
-  const plan = createSessionPlan({ ...session, blocks: [] }, lookup, seed);
-  const context = { plan, unavailableTrackIds: [] };
-  const items: SongListItem[] = [];
-  for (const [blockIndex, block] of session.blocks.entries()) {
-    plan.blocks.push(
-      ...createSessionPlan({ ...session, blocks: [block] }, lookup, seed)
-        .blocks,
-    );
-    items.push(
-      ...createBlockItems(context, blockIndex, previewBlock(plan, blockIndex)),
-    );
-    yield;
-  }
-  return {
-    canReshuffle: plan.blocks.some(({ drawMode }) => drawMode !== 'ordered'),
-    items,
-    seed,
-    unavailableCount: items.filter(
-      item => item.type === 'song' && !item.isAvailable,
-    ).length,
-  };
 }
 
 /** The songs that `session` will play. Pass null while it is not valid. */

@@ -1,5 +1,11 @@
 import type { Track } from '../../services/musicProvider';
-import { getEnding, getPlanBlock, type RunPlan } from './runPlan';
+import type { SlicedTask } from '../../services/timeSlices';
+import {
+  getEnding,
+  getPlanBlock,
+  type PlanBlock,
+  type RunPlan,
+} from './runPlan';
 import { createSeededRandom } from './seededRandom';
 import { fitTracksToDuration, shuffleTracks } from './trackOrder';
 
@@ -94,14 +100,35 @@ function appendCycle(context: PlanContext, cursor: Cursor): Cursor {
   };
 }
 
+// Each song change plans up to 50 blocks ahead, and shuffling all of them again exceeds a frame.
+const firstCursorsByBlock = new WeakMap<
+  PlanBlock,
+  { cursor: Cursor; unavailableTrackIds: readonly string[] }
+>();
+
 export function enterBlock(context: PlanContext, blockIndex: number): Cursor {
-  return appendCycle(context, {
+  const { plan, unavailableTrackIds } = context;
+  const block = getPlanBlock(plan, blockIndex);
+  const cached = firstCursorsByBlock.get(block);
+  if (cached?.unavailableTrackIds === unavailableTrackIds) return cached.cursor;
+
+  const cursor = appendCycle(context, {
     blockIndex,
     order: [],
     cycleStartIndex: 0,
     songIndex: 0,
     elapsedSec: 0,
   });
+  firstCursorsByBlock.set(block, { cursor, unavailableTrackIds });
+  return cursor;
+}
+
+/** Draws each block's first cycle ahead of time, so that `enterBlock` returns at once. */
+export function* prepareBlocks(context: PlanContext): SlicedTask<void> {
+  for (const blockIndex of context.plan.blocks.keys()) {
+    enterBlock(context, blockIndex);
+    yield;
+  }
 }
 
 /** Null after the last block. */

@@ -1,13 +1,13 @@
 import type { LibraryLookup } from '../../library/models/track';
+import { selectCoverTracks, type CoverTrack } from '../../services/coverTracks';
 import type { Track } from '../../services/musicProvider';
 import type { Block } from './session';
 
-const COVER_COUNT = 4;
 const NO_TRACK_IDS: readonly string[] = [];
 
-export type CoverTrack = Pick<Track, 'id' | 'album'>;
-
 interface TrackTotals {
+  /** In order, without the ids that the library cannot resolve. */
+  tracks: Track[];
   trackCount: number;
   durationSec: number;
   coverTracks: CoverTrack[];
@@ -28,25 +28,12 @@ function getTrackIds(block: Block, lookup: LibraryLookup): readonly string[] {
   return lookup.getPlaylist(block.playlistId)?.trackIds ?? NO_TRACK_IDS;
 }
 
-/** The block's tracks in order, without ids that `lookup` cannot resolve. */
-export function getBlockTracks(block: Block, lookup: LibraryLookup): Track[] {
+function resolveTracks(block: Block, lookup: LibraryLookup): Track[] {
   const tracks = getTrackIds(block, lookup)
     .map(trackId => lookup.getTrack(trackId))
     .filter(track => track !== undefined);
   if (block.type !== 'pool') return tracks;
   return [...new Map(tracks.map(track => [track.id, track])).values()];
-}
-
-/** The first track of each of the first four albums. */
-export function selectCoverTracks(tracks: readonly CoverTrack[]): CoverTrack[] {
-  const coverTracks: CoverTrack[] = [];
-  for (const { id, album } of tracks) {
-    if (coverTracks.length === COVER_COUNT) break;
-    if (coverTracks.every(cover => cover.album !== album)) {
-      coverTracks.push({ id, album });
-    }
-  }
-  return coverTracks;
 }
 
 /**
@@ -66,12 +53,24 @@ export function getTrackTotals(
   const cachedTotals = totalsByTrackIds.get(trackIds);
   if (cachedTotals) return cachedTotals;
 
-  const tracks = getBlockTracks(block, lookup);
+  const tracks = resolveTracks(block, lookup);
   const totals = {
+    tracks,
     trackCount: tracks.length,
     durationSec: tracks.reduce((sum, track) => sum + track.durationSec, 0),
     coverTracks: selectCoverTracks(tracks),
   };
   totalsByTrackIds.set(trackIds, totals);
   return totals;
+}
+
+export function listPlaylistIds(blocks: readonly Block[]): string[] {
+  const playlistIds = blocks.flatMap(({ playlistId, type }) =>
+    type === 'playlist' && playlistId !== null ? [playlistId] : [],
+  );
+  return [...new Set(playlistIds)];
+}
+
+export function getBlockTracks(block: Block, lookup: LibraryLookup): Track[] {
+  return getTrackTotals(block, lookup).tracks;
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 import { formatCount } from '../../formatting/formatCount';
+import { selectCoverTracks } from '../../services/coverTracks';
 import { getBlockStatus, type LibrarySnapshot } from './blockStatus';
-import { getTrackTotals, selectCoverTracks } from './blockTracks';
+import { getTrackTotals } from './blockTracks';
 import {
   estimateBlock,
   estimateSchema,

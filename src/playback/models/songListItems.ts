@@ -1,8 +1,8 @@
 import { formatEnding } from '../../sessions/models/blockLabels';
-import { isTrackAvailable, type PlanContext } from '../models/cursor';
-import { planQueue, type PreviewSong } from '../models/queuePlan';
-import { getEnding, getPlanBlock, type PlanBlock } from '../models/runPlan';
-import type { RunState } from '../models/runState';
+import { isTrackAvailable, type PlanContext } from './cursor';
+import { planQueue, type PreviewSong } from './queuePlan';
+import { getEnding, getPlanBlock, type PlanBlock } from './runPlan';
+import type { RunState } from './runState';
 
 /** A row of a list of songs that is grouped by block. */
 export type SongListItem =

@@ -1,0 +1,17 @@
+import type { Track } from './musicProvider';
+
+const COVER_COUNT = 4;
+
+/** What it takes to show a track's artwork. */
+export type CoverTrack = Pick<Track, 'id' | 'album'>;
+
+/** The first track of each of the first four albums. A track without an album counts as one. */
+export function selectCoverTracks(tracks: readonly CoverTrack[]): CoverTrack[] {
+  const coversByAlbum = new Map<string, CoverTrack>();
+  for (const { id, album } of tracks) {
+    if (coversByAlbum.size === COVER_COUNT) break;
+    if (!coversByAlbum.has(album || id))
+      coversByAlbum.set(album || id, { id, album });
+  }
+  return [...coversByAlbum.values()];
+}
