@@ -17,14 +17,14 @@ interface ApplyOptions {
 
 /** Replaces the user's data and the secret. If it rejects, both are unchanged. */
 export async function applySnapshot(
-  { library, services, storage }: BackupDependencies,
+  { library, logEvent, services, storage }: BackupDependencies,
   { snapshot, secret, assertCanSwitch }: ApplyOptions,
 ): Promise<void> {
   const previousSecret = await readSecret(services.secretStore);
   let isSecretReplaced = false;
 
   // The import only adds to a cache, so a failed restore need not undo it.
-  await library
+  const importCounts = await library
     .importEntries({ tracks: snapshot.tracks, playlists: snapshot.playlists })
     .catch(rethrowAs('unwritableData'));
 
@@ -45,4 +45,6 @@ export async function applySnapshot(
     }
     rethrowAs('unwritableData')(error);
   }
+  // The switch replaces the timeline, so the event has to follow it.
+  logEvent('sync', 'Restored songs matched', importCounts);
 }

@@ -39,7 +39,7 @@ export interface Library {
   importEntries(entries: {
     tracks: readonly Track[];
     playlists: readonly CachedPlaylist[];
-  }): Promise<void>;
+  }): Promise<{ importedCount: number; missingIdCount: number }>;
   /** Deletes the cache and the search index, and starts a new sync. */
   clearCache(): Promise<void>;
 }
@@ -138,11 +138,11 @@ export function createLibrary(
       playlists.forEach(cache.playlists.importPlaylist);
       publishChanges(cache);
       await cache.saveChanges();
-      logEvent('sync', 'Restored songs matched', {
+      return {
         importedCount: tracks.length,
         missingIdCount: tracks.filter(({ id }) => cache.tracks.isMissing(id))
           .length,
-      });
+      };
     },
 
     async clearCache() {

@@ -337,6 +337,15 @@ describe('importEntries', () => {
     expect(getLookup().getTrack('A')).toEqual(createTestTrack('A'));
   });
 
+  test('counts the ids that this library lacks', async () => {
+    const { library } = await startLibrary();
+    const tracks = [importedTrack, createTestTrack('B')];
+
+    const counts = await library.importEntries({ tracks, playlists: [] });
+
+    expect(counts).toEqual({ importedCount: 2, missingIdCount: 1 });
+  });
+
   test('rejects if the write fails', async () => {
     const { library, services } = await startLibrary();
     services.keyValueStore.failWrites(key => key.startsWith('library/'));
