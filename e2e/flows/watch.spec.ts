@@ -2,10 +2,16 @@ import { createSampleData } from '../../dev/samples/sampleData';
 import { expect, test } from '../preview';
 import { findButton, findHeading } from './locators';
 
+// The watch treats two block advances in quick succession as one double tap.
+const BLOCK_PLAY_TIME_MS = 2000;
+
 test('the watch starts a run and controls it to its Summary', async ({
   preview,
 }) => {
-  await preview.openWorkbench(createSampleData(Date.now()));
+  await preview.openWorkbench({
+    ...createSampleData(Date.now()),
+    settings: { clockSpeed: 0 },
+  });
   const { phone, watch } = preview;
 
   await findButton(watch, /^Start Tuesday Tempo/).click();
@@ -20,10 +26,12 @@ test('the watch starts a run and controls it to its Summary', async ({
   for (const blockName of ['Tempo', 'Hill finish']) {
     await findButton(watch, 'Next block').click();
     await expect(watch.getByText(blockName, { exact: true })).toBeVisible();
+    await preview.advanceClock(BLOCK_PLAY_TIME_MS);
   }
 
   await findButton(watch, 'Finish').click();
   await expect(findHeading(phone, 'Cool-down')).toBeVisible();
+  await preview.advanceClock(BLOCK_PLAY_TIME_MS);
 
   await findButton(watch, 'Next block').click();
   await expect(findButton(phone, 'Replay')).toBeVisible();
