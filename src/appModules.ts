@@ -33,6 +33,7 @@ export interface AppModules {
   start(): Promise<void>;
   /** Removes every listener and timer, as the termination of the app would. */
   stop(): void;
+  /** Rejects if any of the data remains. */
   deleteAllData(): Promise<void>;
 }
 
@@ -134,6 +135,11 @@ export function createAppModules(services: Services): AppModules {
       await Promise.all([musicAccess.load(), loadUserData()]);
       await playback.load();
       listeningModules.forEach(listeningModule => listeningModule.start());
+      userStorage
+        .removeUnusedGenerations()
+        .catch((error: unknown) =>
+          diagnostics.logError('Replaced data couldn’t be removed', error),
+        );
     },
 
     stop() {
@@ -142,8 +148,10 @@ export function createAppModules(services: Services): AppModules {
 
     async deleteAllData() {
       await playback.discardRun();
-      await userStorage.replaceAllRecords(() => Promise.resolve());
+      await userStorage.deleteAllRecords();
       await Promise.all([
+        // The watch can have started another run meanwhile.
+        playback.discardRun(),
         backups.deleteSecret(),
         library.clearCache(),
         deleteFiles(),

@@ -20,28 +20,28 @@ export async function applySnapshot(
   { library, logEvent, services, storage }: BackupDependencies,
   { snapshot, secret, assertCanSwitch }: ApplyOptions,
 ): Promise<void> {
-  const previousSecret = await readSecret(services.secretStore);
-  let isSecretReplaced = false;
-
   // The import only adds to a cache, so a failed restore need not undo it.
   const importCounts = await library
     .importEntries({ tracks: snapshot.tracks, playlists: snapshot.playlists })
     .catch(rethrowAs('unwritableData'));
 
+  let replacedSecret: Uint8Array | null | undefined;
   try {
     await storage.replaceAllRecords(async staging => {
       await writeAllSessions(staging, snapshot.sessions);
       await writeAllRuns(staging, snapshot.runs);
       await writeAllEvents(staging, snapshot.diagnosticEvents);
       await writeSettings(staging, snapshot.settings);
+      assertCanSwitch();
       // The keychain write precedes the switch, because only it can be undone.
+      const previousSecret = await readSecret(services.secretStore);
       await writeSecret(services.secretStore, secret);
-      isSecretReplaced = true;
+      replacedSecret = previousSecret;
       assertCanSwitch();
     });
   } catch (error) {
-    if (isSecretReplaced) {
-      await writeSecret(services.secretStore, previousSecret);
+    if (replacedSecret !== undefined) {
+      await writeSecret(services.secretStore, replacedSecret);
     }
     rethrowAs('unwritableData')(error);
   }

@@ -2,17 +2,25 @@ import { z } from 'zod';
 
 import type { KeyValueStore, RandomSource } from '../services/services';
 import { createTaskQueue } from '../services/taskQueue';
-import { createRecordStorage, type RecordStorage } from './recordStorage';
+import {
+  createRecordStorage,
+  removeAllRecords,
+  type RecordStorage,
+} from './recordStorage';
 
 const NAMESPACE = 'user';
 const POINTER_KEY = 'generation';
 const FIRST_GENERATION_ID = 'initial';
 
-// AsyncStorage keeps values of up to 1,024 characters in one manifest, and
-// replaces a corrupt manifest with an empty one. A longer value gets its own
-// file, so the pointer cannot be lost together with the manifest.
+// AsyncStorage keeps a value of up to 1,024 characters in its manifest even if
+// the write fails, and stores it with the next write. A longer value has its
+// own file, which a failed write leaves unchanged.
 const POINTER_PADDING = ' '.repeat(1024);
 const pointerSchema = z.object({ generationId: z.string() });
+
+interface Generation extends RecordStorage {
+  id: string;
+}
 
 export interface GenerationStorage extends RecordStorage {
   /**
@@ -23,6 +31,10 @@ export interface GenerationStorage extends RecordStorage {
   replaceAllRecords(
     writeRecords: (staging: RecordStorage) => Promise<void>,
   ): Promise<void>;
+  /** Switches to an empty generation. Rejects if any old record remains. */
+  deleteAllRecords(): Promise<void>;
+  /** Removes the records that an interrupted replacement or deletion left. */
+  removeUnusedGenerations(): Promise<void>;
 }
 
 /**
@@ -36,28 +48,41 @@ export function createGenerationStorage(
   onReplaced: () => Promise<void>,
 ): GenerationStorage {
   const root = createRecordStorage(keyValueStore, NAMESPACE);
-  const enqueueReplacement = createTaskQueue();
-  let generation: Promise<RecordStorage> | null = null;
+  const enqueueTask = createTaskQueue();
+  let currentGeneration: Promise<Generation> | null = null;
 
-  const openGeneration = (generationId: string): RecordStorage =>
-    createRecordStorage(keyValueStore, `${NAMESPACE}/${generationId}`);
+  const openGeneration = (id: string): Generation => ({
+    id,
+    ...createRecordStorage(keyValueStore, `${NAMESPACE}/${id}`),
+  });
 
-  function getGeneration(): Promise<RecordStorage> {
-    generation ??= root.readRecord(POINTER_KEY, pointerSchema).then(
+  function getGeneration(): Promise<Generation> {
+    currentGeneration ??= root.readRecord(POINTER_KEY, pointerSchema).then(
       pointer => openGeneration(pointer?.generationId ?? FIRST_GENERATION_ID),
       (error: unknown) => {
-        generation = null;
+        currentGeneration = null;
         throw error;
       },
     );
-    return generation;
+    return currentGeneration;
   }
 
-  async function removeOtherGenerations(generationId: string): Promise<void> {
-    const keys = await root.listKeys('');
+  async function switchGeneration(generation: Generation): Promise<void> {
+    await root.writeRecord(POINTER_KEY, {
+      generationId: generation.id,
+      padding: POINTER_PADDING,
+    });
+    currentGeneration = Promise.resolve(generation);
+    await onReplaced();
+  }
+
+  async function removeUnusedGenerations(): Promise<void> {
+    const { id } = await getGeneration();
+    // Without a pointer, another generation can be the only copy of the data.
+    if (id === FIRST_GENERATION_ID) return;
     await root.removeRecords(
-      keys.filter(
-        key => key !== POINTER_KEY && !key.startsWith(`${generationId}/`),
+      (await root.listKeys('')).filter(
+        key => key !== POINTER_KEY && !key.startsWith(`${id}/`),
       ),
     );
   }
@@ -71,19 +96,25 @@ export function createGenerationStorage(
     listKeys: async keyPrefix => (await getGeneration()).listKeys(keyPrefix),
 
     replaceAllRecords: writeRecords =>
-      enqueueReplacement(async () => {
-        const generationId = random.createId();
-        const staging = openGeneration(generationId);
-        await writeRecords(staging);
-        await root.writeRecord(POINTER_KEY, {
-          generationId,
-          padding: POINTER_PADDING,
-        });
-        generation = Promise.resolve(staging);
-        await onReplaced();
-        // The replacement has taken effect. Keys that cannot be removed now
-        // are unreachable, and the next replacement removes them.
-        await removeOtherGenerations(generationId).catch(() => undefined);
+      enqueueTask(async () => {
+        const staging = openGeneration(random.createId());
+        // A failed removal does not change the outcome, and is repeated later.
+        try {
+          await writeRecords(staging);
+        } catch (error) {
+          await removeAllRecords(staging).catch(() => undefined);
+          throw error;
+        }
+        await switchGeneration(staging);
+        await removeUnusedGenerations().catch(() => undefined);
       }),
+
+    deleteAllRecords: () =>
+      enqueueTask(async () => {
+        await switchGeneration(openGeneration(random.createId()));
+        await removeUnusedGenerations();
+      }),
+
+    removeUnusedGenerations: () => enqueueTask(removeUnusedGenerations),
   };
 }

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { getErrorMessage } from '../services/getErrorMessage';
 import type { KeyValueStore } from '../services/services';
-import { createTaskQueue, type EnqueueTask } from '../services/taskQueue';
 
 /** The version of every stored record. Raising it requires a migration. */
 const SCHEMA_VERSION = 1;
@@ -28,18 +27,31 @@ export function createRecordStorage(
   keyValueStore: KeyValueStore,
   namespace: string,
 ): RecordStorage {
-  const queuesByKey = new Map<string, EnqueueTask>();
+  const lastOperationsByKey = new Map<string, Promise<unknown>>();
   const getStoreKey = (key: string): string => `${namespace}/${key}`;
 
-  function getQueue(key: string): EnqueueTask {
-    const queue = queuesByKey.get(key) ?? createTaskQueue();
-    queuesByKey.set(key, queue);
-    return queue;
+  /** Runs `operation` after the earlier operations on any of `keys` have settled. */
+  function enqueueOperation<Result>(
+    keys: readonly string[],
+    operation: () => Promise<Result>,
+  ): Promise<Result> {
+    const earlierOperations = keys.flatMap(
+      key => lastOperationsByKey.get(key) ?? [],
+    );
+    const result = Promise.all(earlierOperations).then(operation);
+    const settled = result.catch(() => undefined);
+    keys.forEach(key => lastOperationsByKey.set(key, settled));
+    void settled.then(() =>
+      keys
+        .filter(key => lastOperationsByKey.get(key) === settled)
+        .forEach(key => lastOperationsByKey.delete(key)),
+    );
+    return result;
   }
 
   return {
     readRecord: (key, schema) =>
-      getQueue(key)(async () => {
+      enqueueOperation([key], async () => {
         try {
           const json = await keyValueStore.getItem(getStoreKey(key));
           if (json === null) return null;
@@ -53,26 +65,17 @@ export function createRecordStorage(
       }),
 
     writeRecord: (key, data) =>
-      getQueue(key)(() =>
+      enqueueOperation([key], () =>
         keyValueStore.setItem(
           getStoreKey(key),
           JSON.stringify({ schemaVersion: SCHEMA_VERSION, data }),
         ),
       ),
 
-    async removeRecords(keys) {
-      // One batch removal occupies the queue of every key that it covers.
-      const earlierOperations = keys.map(key =>
-        getQueue(key)(() => Promise.resolve()),
-      );
-      const removal = Promise.all(earlierOperations).then(() =>
+    removeRecords: keys =>
+      enqueueOperation(keys, () =>
         keyValueStore.multiRemove(keys.map(getStoreKey)),
-      );
-      await Promise.all([
-        removal,
-        ...keys.map(key => getQueue(key)(() => removal)),
-      ]);
-    },
+      ),
 
     async listKeys(keyPrefix) {
       const storeKeyPrefix = getStoreKey(keyPrefix);
@@ -82,4 +85,8 @@ export function createRecordStorage(
         .map(storeKey => storeKey.slice(namespace.length + 1));
     },
   };
+}
+
+export async function removeAllRecords(storage: RecordStorage): Promise<void> {
+  await storage.removeRecords(await storage.listKeys(''));
 }

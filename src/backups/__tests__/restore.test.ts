@@ -83,6 +83,29 @@ describe('a successful restore', () => {
     );
   });
 
+  test('logs how many songs this library lacks', async () => {
+    const phone = await startTargetPhone();
+
+    await phone.backups.restoreBackup(secret, backupId);
+
+    expect(await phone.diagnostics.readAllEvents()).toContainEqual(
+      expect.objectContaining({
+        message: 'Restored songs matched',
+        context: { importedCount: 4, missingIdCount: 0 },
+      }),
+    );
+  });
+
+  test('D1: recovers from an invalid generation pointer', async () => {
+    const services = service.createPhoneServices({ seed: 2 });
+    services.keyValueStore.items.set('user/generation', '{');
+    const phone = await startTestModules(services);
+
+    await phone.backups.restoreBackup(secret, backupId);
+
+    expect(await readUserData(phone)).toEqual(backedUpData);
+  });
+
   test('adopts the recovery code', async () => {
     const phone = await startTargetPhone();
 
@@ -198,6 +221,23 @@ describe('a refused restore changes neither the data nor the secret', () => {
 
     await expectRefusal('End your run');
   });
+});
+
+test('Delete all data during a restore leaves no secret and no record', async () => {
+  const phone = await startTargetPhone();
+  const { importEntries } = phone.library;
+  phone.library.importEntries = async entries => {
+    const counts = await importEntries(entries);
+    await phone.deleteAllData();
+    return counts;
+  };
+
+  await phone.backups.restoreBackup(secret, backupId);
+
+  expect(await phone.backups.getSecret()).toBeNull();
+  expect([...phone.services.keyValueStore.items.values()].join()).not.toContain(
+    'Tuesday Tempo',
+  );
 });
 
 test('D2: a restore in which any one write fails keeps the old data', async () => {

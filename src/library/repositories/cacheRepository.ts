@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import type { Clock } from '../../services/clock';
 import { createTaskQueue } from '../../services/taskQueue';
-import type { RecordStorage } from '../../storage/recordStorage';
+import {
+  removeAllRecords,
+  type RecordStorage,
+} from '../../storage/recordStorage';
 import {
   createPlaylistCache,
   playlistRecordSchema,
@@ -151,9 +154,7 @@ export async function loadLibraryCache(
 
     deleteAllRecords() {
       isDeleted = true;
-      return enqueueTask(async () =>
-        storage.removeRecords(await storage.listKeys('')),
-      );
+      return enqueueTask(() => removeAllRecords(storage));
     },
   };
 }

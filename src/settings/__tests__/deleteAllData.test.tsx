@@ -110,6 +110,60 @@ it('shows an error and keeps the data when storage refuses the write', async () 
   expect(getStoredText(services.keyValueStore)).toContain(SESSION_NAME);
 });
 
+describe('when the old records cannot be removed', () => {
+  async function startModulesWithFailingRemoval() {
+    const services = createTestServices();
+    const modules = await startTestModules(services, initialData);
+    services.keyValueStore.failWrites(key => key.includes('/runs/'));
+    return { ...modules, services };
+  }
+
+  it('rejects', async () => {
+    const modules = await startModulesWithFailingRemoval();
+
+    await expect(modules.deleteAllData()).rejects.toThrow();
+  });
+
+  it('removes them at the next launch', async () => {
+    const { services, ...modules } = await startModulesWithFailingRemoval();
+    await modules.deleteAllData().catch(() => undefined);
+    modules.stop();
+    services.keyValueStore.failWrites(() => false);
+
+    await startTestModules(services);
+    await services.clock.advanceBy(0);
+
+    expect(getStoredText(services.keyValueStore)).not.toContain(SESSION_NAME);
+  });
+});
+
+it('ends a run that starts during the deletion', async () => {
+  const services = createTestServices();
+  const modules = await startTestModules(services, initialData);
+  const { setItem } = services.keyValueStore;
+  services.keyValueStore.setItem = async (key, value) => {
+    if (key === 'user/generation')
+      await modules.playback.startSession('session');
+    return setItem(key, value);
+  };
+
+  await modules.deleteAllData();
+  await services.clock.advanceBy(10_000);
+
+  expect(services.music.getStatus()).toBe('stopped');
+  expect(getStoredText(services.keyValueStore)).not.toContain(SESSION_NAME);
+});
+
+it('D1: makes the storage usable again after an invalid generation pointer', async () => {
+  const services = createTestServices();
+  services.keyValueStore.items.set('user/generation', '{');
+  const modules = await startTestModules(services);
+
+  await modules.deleteAllData();
+
+  expect(modules.sessions.store.getState().status).toBe('loaded');
+});
+
 it('shows no recovery code without backups', async () => {
   await renderApp(initialData);
 

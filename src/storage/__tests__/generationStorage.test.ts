@@ -54,3 +54,37 @@ test('D1: rejects while the pointer is unreadable, and recovers afterwards', asy
   keyValueStore.failReads(() => false);
   expect(await reopenedStorage.readRecord('new', z.string())).toBe('new value');
 });
+
+test('removes the records of a replacement that failed', async () => {
+  const { keyValueStore, storage } = await createStorageWithOldRecord();
+
+  const replacement = storage.replaceAllRecords(async staging => {
+    await writeNewRecord(staging);
+    throw new Error('The disk is full');
+  });
+
+  await expect(replacement).rejects.toThrow('The disk is full');
+  expect([...keyValueStore.items.keys()]).toEqual(['user/initial/old']);
+});
+
+test('D1: removes no generation while the pointer is invalid', async () => {
+  const { keyValueStore, storage, openStorage } =
+    await createStorageWithOldRecord();
+  await storage.replaceAllRecords(writeNewRecord);
+  keyValueStore.items.set('user/generation', '{');
+
+  await expect(openStorage().removeUnusedGenerations()).rejects.toThrow();
+
+  expect([...keyValueStore.items.values()].join()).toContain('new value');
+});
+
+test('removes no generation while the pointer is missing', async () => {
+  const { keyValueStore, storage, openStorage } =
+    await createStorageWithOldRecord();
+  await storage.replaceAllRecords(writeNewRecord);
+  keyValueStore.items.delete('user/generation');
+
+  await openStorage().removeUnusedGenerations();
+
+  expect([...keyValueStore.items.values()].join()).toContain('new value');
+});
