@@ -117,6 +117,15 @@ describe('matching', () => {
     expect(findTitles(["Rock 'n' Roll"], "rock'n'roll")).toHaveLength(1);
   });
 
+  test.each([
+    'running lights by the low tides',
+    'rerun the paper kites',
+    'rerun feat. paper kites',
+    'rerun by paper ktes',
+  ])('ignores the connecting words of %s when nothing else matches', query => {
+    expect(findTitles(tracks, query)).toHaveLength(1);
+  });
+
   test('finds a track with an empty title by its artist', () => {
     expect(findTitles([['', 'Halden'], 'Other'], 'halden')).toEqual(['']);
   });
@@ -163,6 +172,7 @@ describe('typing errors', () => {
     ['a wrong first letter', 'vohemian'],
     ['two swapped letters', 'bohemain'],
     ['an error in an incomplete word', 'bhoem'],
+    ['a missing space', 'queen bohemianrhap'],
     ['an error in each word', 'rapsody qeuen'],
   ])('tolerates %s', (_description, query) => {
     expect(findTitles(tracks, query)).toEqual(['Bohemian Rhapsody']);

@@ -1,7 +1,18 @@
 import { addBitset, countDocuments, isEmpty, type Bitset } from './bitset';
 import { splitUnspacedText, type TextAnalysis } from './searchTerms';
-import { listCorrections } from './spelling';
+import { insertMissingSpace, isIndexed, listCorrections } from './spelling';
 import type { TermIndex } from './termIndex';
+
+/** People type these between and before names that lack them: `halo by beyonce`. */
+const CONNECTING_WORDS = new Set([
+  'and',
+  'by',
+  'feat',
+  'featuring',
+  'ft',
+  'of',
+  'the',
+]);
 
 /** One word of a query: the prefixes of which a document needs at least one. */
 export type Condition = readonly string[];
@@ -39,7 +50,7 @@ export function matchQuery(
 
   function matchWords(
     words: string[],
-    getCondition: (term: string) => Condition,
+    getCondition: (term: string) => Condition = term => [term],
   ): QueryMatch {
     const conditionsByWord = words.map(word =>
       splitUnspacedText(word).map(getCondition),
@@ -59,19 +70,12 @@ export function matchQuery(
 
   /** `ac/dc` is read both as two words and as `acdc`. */
   function matchExactly(): QueryMatch {
-    const match = matchWords(queryWords, term => [term]);
+    const match = matchWords(queryWords);
     if (query.joinedWords.length === query.words.length) return match;
-    const joinedMatch = matchWords(query.joinedWords, term => [term]);
+    const joinedMatch = matchWords(query.joinedWords);
     if (match.documentCount === 0) return joinedMatch;
     addBitset(match.documents, allDocuments, joinedMatch.documents);
     return { ...match, documentCount: countDocuments(match.documents) };
-  }
-
-  const exactMatch = matchExactly();
-  if (exactMatch.documentCount > 0) return exactMatch;
-  if (query.wordPieces.length > query.words.length) {
-    const match = matchWords(query.wordPieces, term => [term]);
-    if (match.documentCount > 0) return match;
   }
 
   const correctionsByTerm = new Map<string, Condition>();
@@ -82,14 +86,42 @@ export function matchQuery(
     return corrections;
   }
 
-  // A word that no document has is the likeliest error, so it is corrected alone first.
-  const isKnown = (term: string): boolean =>
-    index.countPostings(index.findRange(term)) > 0;
-  if (!queryWords.flatMap(splitUnspacedText).every(isKnown)) {
-    const match = matchWords(queryWords, term =>
-      isKnown(term) ? [term] : getCorrections(term),
-    );
+  const isKnown = (term: string): boolean => isIndexed(index, term);
+  const isKnownWord = (word: string): boolean =>
+    splitUnspacedText(word).every(isKnown);
+
+  function* correctWords(words: string[]): Generator<QueryMatch> {
+    // A word that no document has is the likeliest error, so it is corrected alone first.
+    if (!words.every(isKnownWord)) {
+      yield matchWords(words, term =>
+        isKnown(term) ? [term] : getCorrections(term),
+      );
+      yield matchWords(
+        words.flatMap(word =>
+          isKnownWord(word) ? [word] : insertMissingSpace(index, word),
+        ),
+      );
+    }
+    yield matchWords(words, getCorrections);
+  }
+
+  /** The other readings of the query, likeliest first. Each is computed only if needed. */
+  function* listFallbackMatches(): Generator<QueryMatch> {
+    const nameWords = queryWords.filter(word => !CONNECTING_WORDS.has(word));
+    const hasConnectingWords =
+      nameWords.length > 0 && nameWords.length < queryWords.length;
+    if (query.wordPieces.length > query.words.length) {
+      yield matchWords(query.wordPieces);
+    }
+    if (hasConnectingWords) yield matchWords(nameWords);
+    yield* correctWords(queryWords);
+    if (hasConnectingWords) yield* correctWords(nameWords);
+  }
+
+  const exactMatch = matchExactly();
+  if (exactMatch.documentCount > 0) return exactMatch;
+  for (const match of listFallbackMatches()) {
     if (match.documentCount > 0) return match;
   }
-  return matchWords(queryWords, getCorrections);
+  return exactMatch;
 }

@@ -10,6 +10,10 @@ export function toWholeWord(prefix: string): string {
   return prefix.endsWith(WORD_END) ? prefix : prefix + WORD_END;
 }
 
+export function isIndexed(index: TermIndex, prefix: string): boolean {
+  return index.countPostings(index.findRange(prefix)) > 0;
+}
+
 /** The terms in the alphabet of `word`, which leaves out the thousands of Chinese initials. */
 function narrowToAlphabet(index: TermIndex, word: string): TermRange {
   const firstCode = word.charCodeAt(0) - (word.charCodeAt(0) % ALPHABET_SIZE);
@@ -60,4 +64,15 @@ export function listCorrections(index: TermIndex, word: string): string[] {
   return [...wordCountsByPrefix]
     .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
     .map(([prefix]) => prefix);
+}
+
+/** Splits `word` into a whole word and a prefix of `index`, or else returns it alone. */
+export function insertMissingSpace(index: TermIndex, word: string): string[] {
+  for (let length = word.length - 1; length > 0; length -= 1) {
+    const [head, tail] = [word.slice(0, length), word.slice(length)];
+    if (isIndexed(index, toWholeWord(head)) && isIndexed(index, tail)) {
+      return [head, tail];
+    }
+  }
+  return [word];
 }
