@@ -53,19 +53,24 @@ async function readPages<Item extends { id: string }>(
   }
 }
 
-function syncSongs(options: SyncOptions): Promise<boolean> {
+/** Resolves to whether the service has listed every song. */
+async function syncSongs(options: SyncOptions): Promise<boolean> {
   const { cache, music, onProgress } = options;
   const resumeOffset = cache.getResumeOffset();
-  return readPages(
+  let songCount = 0;
+  const isComplete = await readPages(
     resumeOffset ?? 0,
     offset => awaitResponse(options, music.searchSongs('', offset, PAGE_SIZE)),
     async (tracks, endOffset) => {
       await runInSlices(cache.tracks.putTracks(tracks));
-      onProgress({ phase: 'songs', songCount: endOffset });
+      songCount = endOffset;
+      onProgress({ phase: 'songs', songCount });
       await cache.saveChanges();
       if (resumeOffset !== null) await cache.saveResumeOffset(endOffset);
     },
   );
+  // The service also lists no songs while its user is signed out.
+  return isComplete && songCount > 0;
 }
 
 /** Puts the service's current version of `playlist` into the cache, without saving. */
@@ -81,9 +86,11 @@ export async function fetchPlaylist(
   playlists.putPlaylist({ id, name, trackIds });
 }
 
-async function syncPlaylists(options: SyncOptions): Promise<boolean> {
+/** Resolves to the ids of the service's playlists, or to null if the list is incomplete. */
+async function syncPlaylists(
+  options: SyncOptions,
+): Promise<Set<string> | null> {
   const { cache, music, isCancelled, onProgress } = options;
-  const cachedPlaylists = cache.playlists.listPlaylists();
   const playlistsById = new Map<string, Playlist>();
   const isComplete = await readPages(
     0,
@@ -107,25 +114,25 @@ async function syncPlaylists(options: SyncOptions): Promise<boolean> {
     await cache.saveChanges();
   }
   if (errors.length > 0) throw errors[0];
-
-  if (isComplete) {
-    cachedPlaylists
-      .filter(({ id }) => !playlistsById.has(id))
-      .forEach(({ id }) => cache.playlists.removePlaylist(id));
-  }
-  return isComplete;
+  return isComplete ? new Set(playlistsById.keys()) : null;
 }
 
 /**
  * Reads the service's library into the cache, and saves after each page. Only
- * a sync that has seen every song and playlist marks songs as missing.
+ * a sync that has seen every song and playlist removes anything.
  */
 export async function syncCache(options: SyncOptions): Promise<void> {
   const { cache } = options;
+  const cachedPlaylists = cache.playlists.listPlaylists();
   cache.tracks.beginSyncPass();
   const hasAllSongs = await syncSongs(options);
-  const hasAllPlaylists = await syncPlaylists(options);
-  if (hasAllSongs && hasAllPlaylists) {
+  // Restored songs need not wait for the playlists, which can be slow or fail.
+  await runInSlices(cache.tracks.matchMissingTracks());
+  const playlistIds = await syncPlaylists(options);
+  if (hasAllSongs && playlistIds) {
+    cachedPlaylists
+      .filter(({ id }) => !playlistIds.has(id))
+      .forEach(({ id }) => cache.playlists.removePlaylist(id));
     await runInSlices(cache.tracks.markUnseenTracksMissing());
   }
   await runInSlices(cache.tracks.matchMissingTracks());

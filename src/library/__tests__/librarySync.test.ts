@@ -200,6 +200,30 @@ describe('later sync', () => {
     expect(getLookup().getPlaylist('climb')).toBeUndefined();
   });
 
+  test('keeps the songs and playlists when the service lists nothing', async () => {
+    const { getLookup, syncCatalog } = await startLibrary({
+      playlists: [climb],
+    });
+
+    await syncCatalog({ tracks: [], playlists: [] });
+
+    expect(getLookup().getTrack('Z')?.playable).toBe(true);
+    expect(getLookup().getPlaylist('climb')).toEqual(climb);
+  });
+
+  test('keeps the songs and playlists when access is withdrawn', async () => {
+    const { getLookup, library, services } = await startLibrary({
+      playlists: [climb],
+    });
+    services.music.configure({ authorizationStatus: 'denied' });
+
+    await library.syncLibrary();
+    await library.refreshPlaylist('climb');
+
+    expect(getLookup().getTrack('Z')?.playable).toBe(true);
+    expect(getLookup().getPlaylist('climb')).toEqual(climb);
+  });
+
   test('marks no song as removed when it fails', async () => {
     const { getLookup, library, services } = await startLibrary({
       tracks: manyTracks,
