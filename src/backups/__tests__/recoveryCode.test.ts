@@ -29,6 +29,10 @@ test.each([
   ['typographic dashes', code.replaceAll('-', '—')],
   ['O for 0 and l for 1', code.replaceAll('0', 'O').replaceAll('1', 'l')],
   ['full-width digits', code.replaceAll('0', '０')],
+  ['periods and commas', `${code.replaceAll('-', ', ')}.`],
+  ['quotation marks', `“${code}”`],
+  ['invisible direction marks', `\u202a${code}\u202c\u200e`],
+  ['a time before the label', `[06:42] Splitbeat recovery code: ${code}`],
   ['the label of the shared text', `Splitbeat recovery code: ${code}`],
 ])('accepts a code with %s', (_description, input) => {
   expect(parseRecoveryCode(input)).toEqual({ isValid: true, secret });

@@ -22,15 +22,15 @@ export function formatRecoveryCode(secret: Uint8Array): string {
 }
 
 /**
- * Ignores letter case, spaces, dashes and a label that ends in a colon, as the
- * shared text has. Reads O as 0, and I and L as 1.
+ * Ignores letter case, everything but letters and digits, and a label that ends
+ * in a colon, as the shared text has. Reads O as 0, and I and L as 1.
  */
 export function parseRecoveryCode(input: string): ParsedRecoveryCode {
-  // NFKC maps full-width characters to ASCII. Smart punctuation turns "--" into an em dash.
+  // NFKD maps full-width characters to ASCII, and splits off accents.
   const characters = input
-    .normalize('NFKC')
-    .replace(/^[^:]*:/, '')
-    .replace(/[\s\u200b\u2010-\u2015\u2212-]/g, '')
+    .slice(input.lastIndexOf(':') + 1)
+    .normalize('NFKD')
+    .replace(/[^\p{L}\p{N}]/gu, '')
     .toUpperCase();
 
   const invalidCharacter = /[^0-9A-TV-Z]/u.exec(characters)?.[0];
