@@ -92,7 +92,8 @@ export function createSessionPersistence(
     if (unindexedIds.length === 0 && changedIds.size === 0) {
       indexedSummaries = store.getState().summaries;
     }
-    await Promise.all(unindexedIds.map(getSession));
+    // One read at a time, so that touches are handled between two sessions.
+    for (const sessionId of unindexedIds) await getSession(sessionId);
   }
 
   async function writeSession(sessionId: string): Promise<boolean> {

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
+import { collapseWhitespace } from '../../formatting/collapseWhitespace';
 import type { Playlist, Track } from '../../services/musicProvider';
+import { stringListSchema } from './listSchemas';
 
 export const trackSchema = z.object({
   id: z.string(),
@@ -11,9 +13,13 @@ export const trackSchema = z.object({
   playable: z.boolean(),
 }) satisfies z.ZodType<Track>;
 
-export interface CachedPlaylist extends Playlist {
-  trackIds: string[];
-}
+export const cachedPlaylistSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  trackIds: stringListSchema,
+}) satisfies z.ZodType<Playlist>;
+
+export type CachedPlaylist = z.infer<typeof cachedPlaylistSchema>;
 
 /** Synchronous access to the library cache. */
 export interface LibraryLookup {
@@ -28,15 +34,15 @@ export interface LibraryLookup {
 }
 
 export function getTrackTitle(track: Pick<Track, 'title'>): string {
-  return track.title.trim() || 'Untitled song';
+  return collapseWhitespace(track.title) || 'Untitled song';
 }
 
 export function getTrackArtist(track: Pick<Track, 'artist'>): string {
-  return track.artist.trim() || 'Unknown artist';
+  return collapseWhitespace(track.artist) || 'Unknown artist';
 }
 
 export function getPlaylistName(playlist: Playlist): string {
-  return playlist.name.trim() || 'Untitled playlist';
+  return collapseWhitespace(playlist.name) || 'Untitled playlist';
 }
 
 export function getTotalDurationSec(tracks: readonly Track[]): number {

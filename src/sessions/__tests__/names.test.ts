@@ -16,6 +16,14 @@ test('a blank name is invalid', () => {
   expect(validateName('  ')).toBe('Enter a name');
 });
 
+test('a name of only invisible characters is invalid', () => {
+  expect(validateName('\u200b\u200e')).toBe('Enter a name');
+});
+
+test('a letter and its combining accent count once', () => {
+  expect(validateName('e\u0301'.repeat(60))).toBeNull();
+});
+
 test('the length of a name is counted in code points after trimming', () => {
   expect(validateName(` ${'🏃'.repeat(60)} `)).toBeNull();
 });
@@ -48,7 +56,7 @@ test('repeated copies of any valid name are valid, normalized and distinct', () 
   const validNames = fc
     .string({ unit: 'binary', minLength: 1, maxLength: 60, size: 'max' })
     .map(normalizeName)
-    .filter(name => name !== '');
+    .filter(name => validateName(name) === null);
   const property = fc.property(validNames, name => {
     const names = [name];
     while (names.length < 12) names.push(createCopyName(name, names));

@@ -1,4 +1,7 @@
-import type { LibraryLookup } from '../../library/models/track';
+import {
+  getTotalDurationSec,
+  type LibraryLookup,
+} from '../../library/models/track';
 import { selectCoverTracks, type CoverTrack } from '../../services/coverTracks';
 import type { Track } from '../../services/musicProvider';
 import type { Block } from './session';
@@ -57,7 +60,7 @@ export function getTrackTotals(
   const totals = {
     tracks,
     trackCount: tracks.length,
-    durationSec: tracks.reduce((sum, track) => sum + track.durationSec, 0),
+    durationSec: getTotalDurationSec(tracks),
     coverTracks: selectCoverTracks(tracks),
   };
   totalsByTrackIds.set(trackIds, totals);

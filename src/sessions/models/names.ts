@@ -1,16 +1,18 @@
+import { collapseWhitespace } from '../../formatting/collapseWhitespace';
 import { MAX_NAME_LENGTH } from './limits';
 
 const COPY_SUFFIX_PATTERN = / copy( \d+)?$/;
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Cf}]/u;
 
-/** Trims `text` and collapses its whitespace, such as pasted line breaks. */
+/** The form in which a name is stored. NFC counts `é` once, however it was typed. */
 export function normalizeName(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(text).normalize('NFC');
 }
 
 /** Returns the reason, in the user's words, why `text` cannot be a name. */
 export function validateName(text: string): string | null {
+  if (!VISIBLE_CHARACTER_PATTERN.test(text)) return 'Enter a name';
   const codePointCount = [...normalizeName(text)].length;
-  if (codePointCount === 0) return 'Enter a name';
   return codePointCount > MAX_NAME_LENGTH
     ? `Use ${MAX_NAME_LENGTH} characters or fewer (now ${codePointCount})`
     : null;
