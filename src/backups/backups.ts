@@ -68,7 +68,7 @@ export interface Backups {
 
 export function createBackups(dependencies: BackupDependencies): Backups {
   const { history, playback, services, sessions, storage } = dependencies;
-  const { logEvent, reportError, toasts } = dependencies;
+  const { diagnostics, logEvent, reportError, toasts } = dependencies;
   const { clock, random, secretStore } = services;
   const store = createStore<BackupsState>(() => ({
     settings: defaultBackupSettings,
@@ -115,10 +115,12 @@ export function createBackups(dependencies: BackupDependencies): Backups {
     await enqueueWrite(() =>
       updateSettings({ lastBackupAt, lastBackupChecksum }),
     );
-    // Written last, so that a phone without free space still uploads its data.
+    // The service has the backup, so a missing local copy is no failure.
     await services.files
       .writeTextFile(BACKUP_FILE_NAME, fileText)
-      .catch(rethrowAs('unwritableData'));
+      .catch((error: unknown) =>
+        diagnostics.logError('The backup file wasn’t written', error),
+      );
     logEvent('backup', 'Backup stored', { sizeBytes: record.sizeBytes });
     return true;
   }

@@ -9,14 +9,14 @@ export async function readSnapshot(
   dependencies: BackupDependencies,
 ): Promise<Snapshot> {
   const { diagnostics, history, library, services } = dependencies;
-  const [sessions, runs, diagnosticEvents] = await Promise.all([
+  const [sessions, runs, diagnosticEvents, lookup] = await Promise.all([
     dependencies.sessions.readAllSessions(),
     history.readAllRuns(),
     diagnostics.readAllEvents(),
-    library.waitForCache(),
+    library.getBackupLookup(),
   ]).catch(rethrowAs('unreadableData'));
   const libraryEntries = await runInSlices(
-    collectLibraryEntries(sessions, runs, library.store.getState().lookup),
+    collectLibraryEntries(sessions, runs, lookup),
   );
   return {
     // The settings as they are once this snapshot is stored.

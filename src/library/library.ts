@@ -6,7 +6,7 @@ import { withTimeout } from '../services/withTimeout';
 import { createCacheController } from './cacheController';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
 import { fetchPlaylist } from './librarySync';
-import type { CachedPlaylist } from './models/track';
+import type { CachedPlaylist, LibraryLookup } from './models/track';
 import type { MusicAccess } from './musicAccess';
 import { createPickerRequests, type PickerRequests } from './pickerRequests';
 import type { LibraryCache } from './repositories/cacheRepository';
@@ -40,6 +40,8 @@ export interface Library {
     tracks: readonly Track[];
     playlists: readonly CachedPlaylist[];
   }): Promise<{ importedCount: number; missingIdCount: number }>;
+  /** As `lookup`, but it also has the imported playlists that match none of the library. */
+  getBackupLookup(): Promise<LibraryLookup>;
   /** Deletes the cache and the search index, and starts a new sync. */
   clearCache(): Promise<void>;
 }
@@ -108,9 +110,7 @@ export function createLibrary(
     async refreshPlaylist(playlistId) {
       try {
         const { playlists } = await getCache();
-        const playlist =
-          playlists.getPlaylist(playlistId) ??
-          playlists.getRecord(playlistId)?.playlist;
+        const playlist = playlists.getLastKnownPlaylist(playlistId);
         if (playlist) await updatePlaylist(playlist, REFRESH_TIMEOUT_MS);
       } catch (error) {
         logEvent('sync', 'Playlist refresh failed', {
@@ -142,6 +142,16 @@ export function createLibrary(
         importedCount: tracks.length,
         missingIdCount: tracks.filter(({ id }) => cache.tracks.isMissing(id))
           .length,
+      };
+    },
+
+    async getBackupLookup() {
+      const { tracks, playlists, listReadErrors } = await getCache();
+      // A sync reads the songs of an unreadable record again.
+      if (listReadErrors().length > 0) await syncScheduler.syncLibrary();
+      return {
+        getTrack: tracks.getTrack,
+        getPlaylist: playlists.getLastKnownPlaylist,
       };
     },
 

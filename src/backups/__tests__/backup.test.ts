@@ -84,6 +84,15 @@ describe('a manual backup', () => {
     ]);
   });
 
+  test('succeeds although the file cannot be written on the phone', async () => {
+    phone.services.files.writeTextFile = () =>
+      Promise.reject(new Error('The disk is full'));
+
+    await phone.backups.backUpNow();
+
+    expect(getToast(phone)?.text).toBe('Backup complete');
+  });
+
   test('uploads once for a double tap', async () => {
     await Promise.all([phone.backups.backUpNow(), phone.backups.backUpNow()]);
 

@@ -26,16 +26,28 @@ const createSnapshot = (overrides: Partial<Snapshot>): Snapshot => ({
   ...overrides,
 });
 
-const serializeToJson = async (snapshot: Snapshot) =>
-  JSON.parse(
-    new TextDecoder().decode(await runInSlices(serializeSnapshot(snapshot))),
-  );
+const serializeToText = async (snapshot: Snapshot) =>
+  new TextDecoder().decode(await runInSlices(serializeSnapshot(snapshot)));
 
-const parseJson = (stored: unknown) =>
-  runInSlices(parseSnapshot(new TextEncoder().encode(JSON.stringify(stored))));
+const parseText = (text: string) =>
+  runInSlices(parseSnapshot(new TextEncoder().encode(text)));
+
+async function serializeList(snapshot: Snapshot, listName: string) {
+  const entries: [string, unknown][] = JSON.parse(
+    await serializeToText(snapshot),
+  );
+  return entries
+    .filter(([name]) => name === listName)
+    .map(([, record]) => record);
+}
 
 describe('the backup file', () => {
-  const names = fc.string({ unit: 'binary' });
+  const names = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string({
+      unit: fc.constantFrom('\n', '\u2028', '\ud83d', '\u0301', '🏃‍♀️', '"'),
+    }),
+  );
   const plays = fc.record({
     track: names.map(title => createTestTrack('A', { title })),
     playedSec: fc.double({ min: 0, max: 9999, noNaN: true }),
@@ -80,24 +92,32 @@ describe('the serialized snapshot', () => {
   const runs = [createTestRun([{ plays: ['A', 'B', 'A', 'B'] }])];
 
   test('stores each distinct track once', async () => {
-    const stored = await serializeToJson(createSnapshot({ runs }));
+    const tracks = await serializeList(createSnapshot({ runs }), 'tracks');
 
-    expect(stored.tracks).toEqual([createTestTrack('A'), createTestTrack('B')]);
+    expect(tracks).toEqual([createTestTrack('A'), createTestTrack('B')]);
+  });
+
+  test('stores the equal blocks of two runs once', async () => {
+    const snapshot = createSnapshot({ runs: [...runs, ...runs] });
+
+    expect(await serializeList(snapshot, 'blockLists')).toEqual([
+      runs[0]?.blocks,
+    ]);
   });
 
   test('is refused if a play event refers to a missing track', async () => {
-    const stored = await serializeToJson(createSnapshot({ runs }));
+    const text = await serializeToText(createSnapshot({ runs }));
 
-    await expect(parseJson({ ...stored, tracks: [] })).rejects.toThrow(
-      'trackIndex',
-    );
+    await expect(
+      parseText(text.replace(/,\["tracks".*\n/, '')),
+    ).rejects.toThrow('index must be below 1, received 1');
   });
 
   test('is refused if one record is invalid', async () => {
-    const stored = await serializeToJson(createSnapshot({ runs }));
+    const text = await serializeToText(createSnapshot({ runs }));
 
     await expect(
-      parseJson({ ...stored, sessions: [{ id: 'session' }] }),
+      parseText(text.replace(/\]$/, ',["sessions",{"id":"session"}]\n]')),
     ).rejects.toThrow('blocks');
   });
 });

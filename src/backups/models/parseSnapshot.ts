@@ -2,35 +2,28 @@ import { z } from 'zod';
 
 import { diagnosticEventSchema } from '../../diagnostics/models/diagnosticEvent';
 import {
+  runBlockSchema,
   runRecordSchema,
-  type PlayEvent,
+  type RunBlock,
+  type RunRecord,
 } from '../../history/models/runRecord';
-import { trackSchema } from '../../library/models/track';
+import { cachedPlaylistSchema, trackSchema } from '../../library/models/track';
 import type { Track } from '../../services/musicProvider';
 import type { SlicedTask } from '../../services/timeSlices';
 import { sessionSchema } from '../../sessions/models/session';
 import { backupSettingsSchema } from './backupSettings';
-import { decodeUtf8 } from './slicedEncoding';
-import { playEventFlags, type Snapshot } from './snapshot';
+import {
+  playEventFlags,
+  snapshotListNames,
+  type Snapshot,
+  type SnapshotLists,
+} from './snapshot';
 
-const recordListSchema = z.array(z.unknown());
+const LINE_FEED = 0x0a;
 
-const documentSchema = z.object({
-  settings: backupSettingsSchema,
-  tracks: recordListSchema,
-  playlists: recordListSchema,
-  sessions: recordListSchema,
-  runs: recordListSchema,
-  diagnosticEvents: recordListSchema,
-});
+const entrySchema = z.tuple([z.enum(snapshotListNames), z.unknown()]);
 
-const playlistSchema = z.object({
-  id: z.string(),
-  name: z.string(),
-  trackIds: z.array(z.string()),
-});
-
-/** `[trackIndex, blockIndex, startedAt, playedSec, flags]` */
+/** `[trackIndex, blockIndex, startOffsetMs, playedSec, flags]` */
 const packedPlayEventSchema = z.tuple([
   z.number(),
   z.number().int(),
@@ -40,28 +33,37 @@ const packedPlayEventSchema = z.tuple([
 ]);
 
 const packedRunSchema = runRecordSchema.extend({
+  blocks: z.number(),
   playEvents: z.array(packedPlayEventSchema),
 });
 
-function unpackPlayEvent(
-  packedEvent: z.infer<typeof packedPlayEventSchema>,
-  trackTable: Track[],
-): PlayEvent {
-  const [trackIndex, blockIndex, startedAt, playedSec, flags] = packedEvent;
-  const track = trackTable[trackIndex];
-  if (track === undefined) {
-    throw new Error(
-      `trackIndex must be an index of ${trackTable.length} tracks, received ${trackIndex}`,
-    );
+function getTableValue<Value>(table: Value[], index: number): Value {
+  const value = table[index];
+  if (value === undefined) {
+    throw new Error(`index must be below ${table.length}, received ${index}`);
   }
+  return value;
+}
+
+function unpackRun(
+  run: z.infer<typeof packedRunSchema>,
+  trackTable: Track[],
+  blockListTable: RunBlock[][],
+): RunRecord {
   return {
-    blockIndex,
-    track,
-    startedAt,
-    playedSec,
-    skipped: (flags & playEventFlags.skipped) !== 0,
-    unavailable: (flags & playEventFlags.unavailable) !== 0,
-    estimated: (flags & playEventFlags.estimated) !== 0,
+    ...run,
+    blocks: getTableValue(blockListTable, run.blocks),
+    playEvents: run.playEvents.map(
+      ([trackIndex, blockIndex, startOffsetMs, playedSec, flags]) => ({
+        blockIndex,
+        track: getTableValue(trackTable, trackIndex),
+        startedAt: run.startedAt + startOffsetMs,
+        playedSec,
+        skipped: (flags & playEventFlags.skipped) !== 0,
+        unavailable: (flags & playEventFlags.unavailable) !== 0,
+        estimated: (flags & playEventFlags.estimated) !== 0,
+      }),
+    ),
   };
 }
 
@@ -86,24 +88,49 @@ function* parseRecords<Data>(
   return parsedRecords;
 }
 
+/** One `JSON.parse` of the whole array would block the UI, so each line is parsed alone. */
+function* parseLists(bytes: Uint8Array): SlicedTask<SnapshotLists> {
+  const lists: SnapshotLists = {
+    settings: [],
+    tracks: [],
+    playlists: [],
+    sessions: [],
+    blockLists: [],
+    runs: [],
+    diagnosticEvents: [],
+  };
+  const decoder = new TextDecoder();
+  let lineStart = 0;
+  for (;;) {
+    const lineEnd = bytes.indexOf(LINE_FEED, lineStart);
+    if (lineEnd === -1) return lists;
+    const entryJson = decoder.decode(bytes.subarray(lineStart + 1, lineEnd));
+    const [listName, record] = entrySchema.parse(JSON.parse(entryJson));
+    lists[listName].push(record);
+    lineStart = lineEnd + 1;
+    yield;
+  }
+}
+
 /** The inverse of `serializeSnapshot`. Throws at the first invalid record. */
 export function* parseSnapshot(bytes: Uint8Array): SlicedTask<Snapshot> {
-  const json = yield* decodeUtf8(bytes);
-  yield;
-  const stored = documentSchema.parse(JSON.parse(json));
-  const trackTable = yield* parseRecords(stored.tracks, trackSchema);
-  const runSchema = packedRunSchema.transform(run => ({
-    ...run,
-    playEvents: run.playEvents.map(event => unpackPlayEvent(event, trackTable)),
-  }));
+  const lists = yield* parseLists(bytes);
+  const trackTable = yield* parseRecords(lists.tracks, trackSchema);
+  const blockListTable = yield* parseRecords(
+    lists.blockLists,
+    z.array(runBlockSchema),
+  );
+  const runSchema = packedRunSchema.transform(run =>
+    unpackRun(run, trackTable, blockListTable),
+  );
   return {
-    settings: stored.settings,
+    settings: backupSettingsSchema.parse(lists.settings[0]),
     tracks: getLibraryTracks(trackTable),
-    playlists: yield* parseRecords(stored.playlists, playlistSchema),
-    sessions: yield* parseRecords(stored.sessions, sessionSchema),
-    runs: yield* parseRecords(stored.runs, runSchema),
+    playlists: yield* parseRecords(lists.playlists, cachedPlaylistSchema),
+    sessions: yield* parseRecords(lists.sessions, sessionSchema),
+    runs: yield* parseRecords(lists.runs, runSchema),
     diagnosticEvents: yield* parseRecords(
-      stored.diagnosticEvents,
+      lists.diagnosticEvents,
       diagnosticEventSchema,
     ),
   };

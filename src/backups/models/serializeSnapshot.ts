@@ -1,85 +1,84 @@
-import type { PlayEvent, RunRecord } from '../../history/models/runRecord';
+import type { PlayEvent, RunBlock } from '../../history/models/runRecord';
 import type { Track } from '../../services/musicProvider';
 import type { SlicedTask } from '../../services/timeSlices';
 import { joinBytes } from './slicedEncoding';
-import { playEventFlags, type Snapshot } from './snapshot';
+import { playEventFlags, type Snapshot, type SnapshotLists } from './snapshot';
 
-interface TrackTable {
-  tracks: Track[];
-  /** Returns the index of the track that equals `track`, which is appended if none does. */
-  addTrack(track: Track): number;
+/** Holds each distinct value once. */
+interface ValueTable<Value> {
+  values: Value[];
+  /** Returns the index of the value that equals `value`, which is appended if none does. */
+  addValue(value: Value): number;
 }
 
-function createTrackTable(): TrackTable {
-  const tracks: Track[] = [];
+function createValueTable<Value>(): ValueTable<Value> {
+  const values: Value[] = [];
   const indexesByJson = new Map<string, number>();
   return {
-    tracks,
-    addTrack(track) {
-      const json = JSON.stringify(track);
-      const index = indexesByJson.get(json) ?? tracks.push(track) - 1;
+    values,
+    addValue(value) {
+      const json = JSON.stringify(value);
+      const index = indexesByJson.get(json) ?? values.push(value) - 1;
       indexesByJson.set(json, index);
       return index;
     },
   };
 }
 
-function packPlayEvent(event: PlayEvent, trackTable: TrackTable): number[] {
-  const flags =
-    (event.skipped ? playEventFlags.skipped : 0) |
-    (event.unavailable ? playEventFlags.unavailable : 0) |
-    (event.estimated ? playEventFlags.estimated : 0);
-  const trackIndex = trackTable.addTrack(event.track);
-  return [
-    trackIndex,
-    event.blockIndex,
-    event.startedAt,
-    event.playedSec,
-    flags,
-  ];
+function packFlags({ skipped, unavailable, estimated }: PlayEvent): number {
+  return (
+    (skipped ? playEventFlags.skipped : 0) |
+    (unavailable ? playEventFlags.unavailable : 0) |
+    (estimated ? playEventFlags.estimated : 0)
+  );
 }
 
-function packRun(run: RunRecord, trackTable: TrackTable): object {
-  return {
-    ...run,
-    playEvents: run.playEvents.map(event => packPlayEvent(event, trackTable)),
-  };
-}
-
-/** Writes one UTF-8 JSON document, a record at a time. `parseSnapshot` declares its schema. */
-export function* serializeSnapshot(snapshot: Snapshot): SlicedTask<Uint8Array> {
-  const trackTable = createTrackTable();
+function* packSnapshot(snapshot: Snapshot): SlicedTask<SnapshotLists> {
+  const trackTable = createValueTable<Track>();
+  const blockListTable = createValueTable<RunBlock[]>();
   for (const track of snapshot.tracks) {
-    trackTable.addTrack(track);
+    trackTable.addValue(track);
     yield;
   }
   const packedRuns: object[] = [];
   for (const run of snapshot.runs) {
-    packedRuns.push(packRun(run, trackTable));
+    packedRuns.push({
+      ...run,
+      blocks: blockListTable.addValue(run.blocks),
+      playEvents: run.playEvents.map(event => [
+        trackTable.addValue(event.track),
+        event.blockIndex,
+        event.startedAt - run.startedAt,
+        event.playedSec,
+        packFlags(event),
+      ]),
+    });
     yield;
   }
-
-  const recordLists = {
-    tracks: trackTable.tracks,
-    playlists: snapshot.playlists,
-    sessions: snapshot.sessions,
+  return {
+    ...snapshot,
+    settings: [snapshot.settings],
+    tracks: trackTable.values,
+    blockLists: blockListTable.values,
     runs: packedRuns,
-    diagnosticEvents: snapshot.diagnosticEvents,
   };
-  const encoder = new TextEncoder();
-  const chunks: Uint8Array[] = [];
-  const writeText = (text: string): void =>
-    void chunks.push(encoder.encode(text));
+}
 
-  writeText(`{"settings":${JSON.stringify(snapshot.settings)}`);
-  for (const [listName, records] of Object.entries(recordLists)) {
-    writeText(`,"${listName}":[`);
-    for (const [index, record] of records.entries()) {
-      writeText(`${index === 0 ? '' : ','}${JSON.stringify(record)}`);
+/**
+ * Writes a UTF-8 JSON array of `[listName, record]` entries. Each entry has its
+ * own line, which starts with `[` or `,`, so that `parseSnapshot` can read it alone.
+ */
+export function* serializeSnapshot(snapshot: Snapshot): SlicedTask<Uint8Array> {
+  const lists = yield* packSnapshot(snapshot);
+  const encoder = new TextEncoder();
+  const lines: Uint8Array[] = [];
+  for (const [listName, records] of Object.entries(lists)) {
+    for (const record of records) {
+      const separator = lines.length === 0 ? '[' : ',';
+      const entryJson = JSON.stringify([listName, record]);
+      lines.push(encoder.encode(`${separator}${entryJson}\n`));
       yield;
     }
-    writeText(']');
   }
-  writeText('}');
-  return yield* joinBytes(chunks);
+  return yield* joinBytes([...lines, encoder.encode(']')]);
 }

@@ -43,11 +43,3 @@ export function* decodeBase64(text: string): SlicedTask<Uint8Array> {
   );
   return yield* joinBytes(chunks);
 }
-
-export function* decodeUtf8(bytes: Uint8Array): SlicedTask<string> {
-  const decoder = new TextDecoder();
-  const chunks = yield* mapChunks(bytes.length, (start, end) =>
-    decoder.decode(bytes.subarray(start, end), { stream: end < bytes.length }),
-  );
-  return chunks.join('');
-}

@@ -11,6 +11,22 @@ export const SNAPSHOT_SCHEMA_VERSION = 1;
 /** The bits of a serialized play event's `flags`. */
 export const playEventFlags = { skipped: 1, unavailable: 2, estimated: 4 };
 
+/** The lists of a serialized snapshot. Runs refer to `tracks` and `blockLists` by index. */
+export const snapshotListNames = [
+  'settings',
+  'tracks',
+  'playlists',
+  'sessions',
+  'blockLists',
+  'runs',
+  'diagnosticEvents',
+] as const;
+
+export type SnapshotLists = Record<
+  (typeof snapshotListNames)[number],
+  unknown[]
+>;
+
 interface LibraryEntries {
   tracks: Track[];
   playlists: CachedPlaylist[];

@@ -1,15 +1,10 @@
 import { z } from 'zod';
 
-import { stringListSchema } from './listSchemas';
 import { getNameKey } from './searchText';
-import type { CachedPlaylist } from './track';
+import { cachedPlaylistSchema, type CachedPlaylist } from './track';
 
 export const playlistRecordSchema = z.object({
-  playlist: z.object({
-    id: z.string(),
-    name: z.string(),
-    trackIds: stringListSchema,
-  }),
+  playlist: cachedPlaylistSchema,
   /** The playlist came from a backup, and the service has not listed its id. */
   isImported: z.boolean(),
   cachedAt: z.number(),
@@ -24,6 +19,8 @@ export interface PlaylistCache {
   getRecord(playlistId: string): PlaylistRecord | undefined;
   /** An imported id resolves to the library's playlist of the same name, if any. */
   getPlaylist(playlistId: string): CachedPlaylist | undefined;
+  /** As `getPlaylist`, but an imported id without a match resolves to the imported playlist. */
+  getLastKnownPlaylist(playlistId: string): CachedPlaylist | undefined;
   /** The playlists that are in the library. */
   listPlaylists(): CachedPlaylist[];
   putPlaylist(playlist: CachedPlaylist): void;
@@ -88,20 +85,23 @@ export function createPlaylistCache(
       .sort((first, second) => getDistance(first) - getDistance(second))[0];
   }
 
+  function getPlaylist(playlistId: string): CachedPlaylist | undefined {
+    const record = recordsById.get(playlistId);
+    if (!record?.isImported) return record?.playlist;
+    if (!replacementsById.has(playlistId)) {
+      replacementsById.set(playlistId, findReplacement(record.playlist));
+    }
+    return replacementsById.get(playlistId);
+  }
+
   return {
     changedIds,
+    getPlaylist,
     listPlaylists,
     getRevision: () => revision,
     getRecord: playlistId => recordsById.get(playlistId),
-
-    getPlaylist(playlistId) {
-      const record = recordsById.get(playlistId);
-      if (!record?.isImported) return record?.playlist;
-      if (!replacementsById.has(playlistId)) {
-        replacementsById.set(playlistId, findReplacement(record.playlist));
-      }
-      return replacementsById.get(playlistId);
-    },
+    getLastKnownPlaylist: playlistId =>
+      getPlaylist(playlistId) ?? recordsById.get(playlistId)?.playlist,
 
     putPlaylist(playlist) {
       const record = recordsById.get(playlist.id);
