@@ -18,6 +18,7 @@ const SCREENSHOT_DIRECTORY = path.join(__dirname, '../screenshots');
 const PHONE_SIZE = { width: 393, height: 852 };
 const SMALL_PHONE_SIZE = { width: 375, height: 667 };
 const WORKBENCH_SIZE = { width: 1440, height: 920 };
+const LARGE_FONT_SCALE = 2;
 const PAGE_LOAD_TIMEOUT_MS = 120_000;
 
 /** Drives the preview in one page. */
@@ -83,7 +84,10 @@ class PreviewDriver {
     });
   }
 
-  /** Writes `screenshots/<name>-<width>x<height>.png` for both phone sizes, after `open`. */
+  /**
+   * After `open`, writes `screenshots/<name>-<width>x<height>.png` for both phone
+   * sizes, and `<name>-large-text.png` for the small one with text at 200%.
+   */
   async capture(name: string): Promise<void> {
     for (const size of [PHONE_SIZE, SMALL_PHONE_SIZE]) {
       await this.page.setViewportSize(size);
@@ -92,6 +96,9 @@ class PreviewDriver {
         this.page,
       );
     }
+    await this.configure({ fontScale: LARGE_FONT_SCALE });
+    await this.captureElement(`${name}-large-text`, this.page);
+    await this.configure({ fontScale: 1 });
     await this.page.setViewportSize(PHONE_SIZE);
   }
 

@@ -22,7 +22,11 @@ export function SystemBars({ preview }: { preview: Preview }): ReactElement {
     <View aria-hidden style={styles.overlay}>
       <View style={[styles.statusBar, { height: top }]}>
         <View style={styles.side}>
-          <AppText variant="headline" style={{ fontSize }}>
+          <AppText
+            variant="headline"
+            maxFontSizeMultiplier={1}
+            style={{ fontSize }}
+          >
             {time}
           </AppText>
         </View>

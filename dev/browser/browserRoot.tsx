@@ -3,7 +3,9 @@ import type { ComponentType } from 'react';
 import { ControlsDrawer } from '../preview/components/ControlsDrawer';
 import { PhoneScreen } from '../preview/components/PhoneScreen';
 import { createPreview } from '../preview/preview';
+import { emulateFontScale } from './emulateFontScale';
 import { createIndexedDbStore } from './indexedDbStore';
+import { installScreenReaderStandIns } from './installScreenReaderStandIns';
 import { loadFonts } from './loadFonts';
 import { pickBrowserFile } from './pickBrowserFile';
 import { PHONE_PAGE_QUERY, PREVIEW_READY_EVENT } from './previewWindow';
@@ -19,6 +21,7 @@ const WIDE_WINDOW_QUERY = '(min-width: 800px)';
 export function createBrowserRoot(): ComponentType {
   const isPhonePage = window.location.search === PHONE_PAGE_QUERY;
   const fontsLoaded = loadFonts();
+  installScreenReaderStandIns();
 
   if (isPhonePage) {
     document.body.classList.add('simulated-phone');
@@ -32,6 +35,8 @@ export function createBrowserRoot(): ComponentType {
   }
 
   const preview = createPreview(createIndexedDbStore());
+  const setFontScale = emulateFontScale();
+  preview.settingsStore.subscribe(({ fontScale }) => setFontScale(fontScale));
   void fontsLoaded.then(preview.start).then(() => {
     window.parent.splitbeatPreview = preview;
     window.parent.dispatchEvent(new Event(PREVIEW_READY_EVENT));

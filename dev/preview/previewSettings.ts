@@ -3,6 +3,8 @@ import { z } from 'zod';
 /** The conditions of the simulated phone. The defaults are those without a fault. */
 export const previewSettingsSchema = z.object({
   clockSpeed: z.number().nonnegative().default(1),
+  /** The Text Size setting of iOS. Only the browser emulates it. */
+  fontScale: z.number().min(1).default(1),
 
   authorizationStatus: z
     .enum(['notDetermined', 'authorized', 'denied'])

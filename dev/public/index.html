@@ -30,6 +30,11 @@
         outline: none;
         scrollbar-width: none;
       }
+      /* As on iOS, a text in a row shrinks only if its style says so. */
+      :where([dir='auto']) {
+        flex-shrink: 0;
+        max-width: 100%;
+      }
       /* The control panel is a desktop page, so it keeps its keyboard focus. */
       .workbench :focus-visible {
         outline: 2px solid #fff;

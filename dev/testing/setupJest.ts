@@ -1,5 +1,10 @@
 import { configure } from '@testing-library/react-native';
-import { Platform, ReactNativeVersion, ScrollView } from 'react-native';
+import {
+  Dimensions,
+  Platform,
+  ReactNativeVersion,
+  ScrollView,
+} from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // Rendering the whole app on a slow machine exceeds the default of 1 s.
@@ -10,6 +15,9 @@ setUpTests();
 // The preset reports version 1000, for which the stack navigator calls a deprecated API.
 const { major, minor, patch } = ReactNativeVersion;
 Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
+// The preset reports text at 200%, for which rows have another layout.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 // Reanimated needs a view tag to follow the scroll offset of a sortable list.
 jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
