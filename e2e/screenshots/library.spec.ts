@@ -42,7 +42,7 @@ test('picking songs', async ({ page, preview }) => {
 
   await clickButton(page, /^Review selection/);
   await preview.capture('library-review');
-  await clickButton(page, 'Keep Picking');
+  await clickButton(page, 'Keep picking');
 
   await clickButton(page, 'Clear search');
   await page.getByRole('tab', { name: 'Playlists' }).click();

@@ -2,11 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { selectTrackIds } from '../../dev/samples/defaultCatalog';
 import { createSampleData } from '../../dev/samples/sampleData';
+import { tuesdayTempo } from '../../dev/samples/sampleSessions';
 import { createTestSession } from '../../dev/testing/testData';
 import { endRuleSchema } from '../../src/sessions/models/session';
 import { expect, test } from '../preview';
 
-const { sessions } = createSampleData(Date.now());
+const { runs, sessions } = createSampleData(Date.now());
 const frozenClock = { clockSpeed: 0 };
 const LONG_NAME =
   'Wednesday evening marathon preparation with hill repetitions';
@@ -58,9 +59,33 @@ test('Preview', async ({ page, preview }) => {
   await page.mouse.wheel(0, 760);
   await preview.capture('session-preview-songs');
 
+  await preview.open({
+    sessions,
+    settings: {
+      unavailableTrackIds: tuesdayTempo.blocks[0]?.trackIds.slice(1, 2),
+    },
+  });
+  await openPreview(page, 'Tuesday Tempo');
+  await expect(page.getByText('1 song unavailable')).toBeVisible();
+  await preview.capture('session-preview-unavailable');
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 760);
+  await preview.capture('session-preview-unavailable-songs');
+
   await preview.open({ sessions: [longSession] });
   await openPreview(page, LONG_NAME);
   await preview.capture('session-preview-50-blocks');
+});
+
+test('Preview before the first sync', async ({ page, preview }) => {
+  await preview.open({
+    sessions,
+    settings: { ...frozenClock, responseDelayMs: 10_000 },
+  });
+  await pressButton(page, 'Options for Tuesday Tempo');
+  await pressButton(page, 'Preview');
+  await expect(page.getByLabel('Loading your songs')).toBeVisible();
+  await preview.capture('session-preview-loading');
 });
 
 test('Now Playing through each ending', async ({ page, preview }) => {
@@ -122,6 +147,11 @@ test('Now Playing interruptions', async ({ page, preview }) => {
   await preview.capture('now-playing-external-track');
   await pressButton(page, 'Play');
 
+  await preview.evaluate(({ music }) => music.stopPlayback());
+  await expect(page.getByText('The player isn’t responding')).toBeVisible();
+  await preview.capture('now-playing-player-error');
+  await pressButton(page, 'Play');
+
   await preview.configure({ isOnline: false });
   await pressButton(page, 'Skip song');
   await preview.capture('now-playing-offline');
@@ -138,6 +168,19 @@ test('Now Playing interruptions', async ({ page, preview }) => {
     page.getByRole('button', { name: 'View summary' }),
   ).toBeVisible();
   await preview.capture('now-playing-failed');
+});
+
+test('Now Playing during a replay', async ({ page, preview }) => {
+  await preview.open({ runs, sessions, settings: frozenClock });
+  await pressButton(page, 'History');
+  await page
+    .getByRole('button', { name: /^Tuesday Tempo, \w+day/ })
+    .first()
+    .click();
+  await pressButton(page, 'Replay');
+  await expect(page.getByText('Tuesday Tempo · Replay')).toBeVisible();
+  await preview.advanceClock(100_000);
+  await preview.capture('now-playing-replay');
 });
 
 test('Now Playing with 50 blocks and long names', async ({ page, preview }) => {

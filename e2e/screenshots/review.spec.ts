@@ -183,7 +183,7 @@ test('recovery from a render error', async ({ page, preview }) => {
   // React prints each error that a boundary catches.
   await page.evaluate(() => void (console.error = () => undefined));
   await pressButton(page, 'History');
-  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await preview.capture('recovery');
 });
 

@@ -65,6 +65,11 @@ async function captureWatch(
   await preview.captureElement(`watch-${name}`, preview.watch);
 }
 
+test('before the first sync', async ({ preview }) => {
+  await openWatch(preview, { settings: { isPhoneReachable: false } });
+  await captureWatch(preview, 'not-synced', 'Your sessions appear here.');
+});
+
 test('session list', async ({ preview }) => {
   await openWatch(preview);
   await captureWatch(preview, 'sessions', 'Tuesday Tempo');
@@ -94,6 +99,11 @@ test('start', async ({ preview }) => {
   await pressButton(preview, 'Done');
   await pressButton(preview, 'Start Tuesday');
   await captureWatch(preview, 'start-no-subscription', 'No subscription');
+
+  await preview.configure({ authorizationStatus: 'denied' });
+  await pressButton(preview, 'Done');
+  await pressButton(preview, 'Start Tuesday');
+  await captureWatch(preview, 'start-no-access', 'No library access');
 });
 
 test('remote', async ({ preview }) => {

@@ -11,9 +11,10 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
 }
 
-/** Body text grows to 200%. Large text grows less, as in the system's apps. */
+/** Body text grows to 200%. Larger text grows to the same size, and by at least 40%. */
 export function getMaxFontScale(variant: keyof typeof typography): number {
-  return typography[variant].fontSize >= typography.title.fontSize ? 1.4 : 2;
+  const scale = (2 * typography.body.fontSize) / typography[variant].fontSize;
+  return Math.min(2, Math.max(1.4, scale));
 }
 
 export function AppText({

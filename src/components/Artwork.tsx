@@ -8,6 +8,9 @@ import type { CoverTrack } from '../services/coverTracks';
 import { Icon } from './Icon';
 import { useArtworkUri } from './useArtworkUri';
 
+/** The golden angle, so that names that differ in one character get distant hues. */
+const HUE_STEP = 137;
+
 interface ArtworkProps {
   size: number;
   track: CoverTrack;
@@ -16,7 +19,7 @@ interface ArtworkProps {
 
 function getPlaceholderColors(album: string): [string, string] {
   const hue = [...album].reduce(
-    (hash, character) => (hash * 31 + character.charCodeAt(0)) % 360,
+    (hash, character) => ((hash + character.charCodeAt(0)) * HUE_STEP) % 360,
     0,
   );
   return [`hsl(${hue}, 48%, 38%)`, `hsl(${(hue + 50) % 360}, 55%, 16%)`];

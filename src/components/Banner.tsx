@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import type { PressHandler } from './PressableSurface';
+import { useIsLargeText } from './useIsLargeText';
 
 const tones = {
   warning: { color: colors.warning, card: colors.warningCard },
@@ -30,11 +31,16 @@ export function Banner({
   message,
   tone = 'warning',
 }: BannerProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { color, card } = tones[tone];
   return (
-    <Card color={card} style={styles.banner}>
-      <Icon name={icon} color={color} />
-      <View accessible role="alert" style={styles.text}>
+    <Card color={card} style={[styles.banner, !isLargeText && styles.row]}>
+      {!isLargeText && <Icon name={icon} color={color} />}
+      <View
+        accessible
+        role="alert"
+        style={[styles.text, !isLargeText && styles.rowText]}
+      >
         <AppText variant="label" color={color}>
           {title}
         </AppText>
@@ -45,20 +51,21 @@ export function Banner({
         )}
       </View>
       {action && (
-        <Button {...action} isCompact variant="glass" style={styles.action} />
+        <Button
+          {...action}
+          isCompact
+          variant="glass"
+          style={!isLargeText && styles.rowAction}
+        />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingVertical: 13,
-  },
-  text: { flex: 1, gap: 2 },
-  action: { maxWidth: '40%', paddingHorizontal: 14 },
+  banner: { gap: 12, paddingHorizontal: 16, paddingVertical: 13 },
+  text: { gap: 2 },
+  row: { alignItems: 'center', flexDirection: 'row' },
+  rowText: { flex: 1 },
+  rowAction: { maxWidth: '40%', paddingHorizontal: 14 },
 });

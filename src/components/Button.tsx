@@ -11,6 +11,7 @@ import { AppText } from './AppText';
 import { getControlColors, type ControlVariant } from './controlColors';
 import { Icon, type IconName } from './Icon';
 import { PressableSurface, type PressHandler } from './PressableSurface';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ButtonProps {
   label: string;
@@ -40,6 +41,7 @@ export function Button({
   tint,
   variant = 'primary',
 }: ButtonProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { fill, content } = getControlColors(variant, isDisabled, tint);
   return (
     <PressableSurface
@@ -60,7 +62,10 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={content} />
       ) : (
-        icon && <Icon name={icon} size={isCompact ? 18 : 21} color={content} />
+        icon &&
+        !isLargeText && (
+          <Icon name={icon} size={isCompact ? 18 : 21} color={content} />
+        )
       )}
       <AppText
         variant={isCompact ? 'label' : 'headline'}

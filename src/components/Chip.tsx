@@ -50,7 +50,11 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  target: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: 4,
+  },
   chip: {
     alignItems: 'center',
     backgroundColor: colors.card,

@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import type { PressHandler } from './PressableSurface';
+import { useIsLargeText } from './useIsLargeText';
 
 const TILE_SIZE = 96;
 
@@ -35,6 +36,32 @@ function SideTile({ direction }: { direction: -1 | 1 }): ReactElement {
   );
 }
 
+function Illustration({
+  icon,
+  tint,
+}: {
+  icon: IconName;
+  tint: string;
+}): ReactElement {
+  return (
+    <View aria-hidden style={styles.illustration}>
+      <SideTile direction={-1} />
+      <SideTile direction={1} />
+      <View
+        style={[
+          styles.tile,
+          {
+            backgroundColor: tint,
+            boxShadow: `0 8px 48px ${applyOpacity(tint, 0.3)}`,
+          },
+        ]}
+      >
+        <Icon name={icon} size={48} color={colors.textOnAccent} />
+      </View>
+    </View>
+  );
+}
+
 export function EmptyState({
   icon,
   message,
@@ -42,23 +69,10 @@ export function EmptyState({
   action,
   tint = colors.accent,
 }: EmptyStateProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
-        <SideTile direction={-1} />
-        <SideTile direction={1} />
-        <View
-          style={[
-            styles.tile,
-            {
-              backgroundColor: tint,
-              boxShadow: `0 8px 48px ${applyOpacity(tint, 0.3)}`,
-            },
-          ]}
-        >
-          <Icon name={icon} size={48} color={colors.textOnAccent} />
-        </View>
-      </View>
+      {!isLargeText && <Illustration icon={icon} tint={tint} />}
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>

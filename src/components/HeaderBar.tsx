@@ -6,6 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, sizes } from '../constants/theme';
 import { AppText } from './AppText';
 
+const TOP_PADDING = 4;
+const BOTTOM_PADDING = 6;
+/** Without the safe-area inset. */
+export const HEADER_BAR_HEIGHT =
+  TOP_PADDING + sizes.iconButton + BOTTOM_PADDING;
+
 interface HeaderBarProps {
   leading?: ReactNode;
   title?: string;
@@ -19,7 +25,7 @@ export function HeaderBar({
 }: HeaderBarProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingTop: top + 4 }]}>
+    <View style={[styles.bar, { paddingTop: top + TOP_PADDING }]}>
       <View style={styles.side}>{leading}</View>
       {title !== undefined && (
         <Animated.View
@@ -47,7 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: 10,
-    paddingBottom: 6,
+    paddingBottom: BOTTOM_PADDING,
     paddingHorizontal: 16,
   },
   side: {

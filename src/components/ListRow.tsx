@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { PressableSurface, type PressHandler } from './PressableSurface';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ListRowProps {
   label: string;
@@ -32,24 +33,27 @@ export function ListRow({
   trailing,
   value,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const valueElement = value !== undefined && (
+    <AppText
+      variant="callout"
+      color={colors.secondaryText}
+      style={!isLargeText && styles.value}
+    >
+      {value}
+    </AppText>
+  );
   const content = (
     <View style={styles.row}>
-      {leading}
+      {!isLargeText && leading}
       <View style={styles.text}>
         <AppText>{label}</AppText>
         {detail !== undefined && (
           <AppText variant="secondary">{detail}</AppText>
         )}
+        {isLargeText && valueElement}
       </View>
-      {value !== undefined && (
-        <AppText
-          variant="callout"
-          color={colors.secondaryText}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueElement}
       {trailing}
       {onPress && (
         <Icon name="chevron-right" size={22} color={colors.disabledText} />
@@ -89,7 +93,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 12,
     minHeight: 56,
-    paddingVertical: 11,
+    paddingVertical: 14,
   },
   text: { flex: 1, gap: 2 },
   value: { maxWidth: '45%', textAlign: 'right' },

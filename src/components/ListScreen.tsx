@@ -40,7 +40,11 @@ export function ListScreen<Item>({
       renderScrollView={({ scrollProps, contentInsets, titleElement }) => (
         <FlashList
           ref={listRef}
-          contentContainerStyle={contentInsets}
+          // Growing lets an empty state center itself, as it does in a `Screen`.
+          contentContainerStyle={{
+            ...contentInsets,
+            flexGrow: list.data?.length ? 0 : 1,
+          }}
           maintainVisibleContentPosition={fixedScrollOffset}
           ListHeaderComponent={
             titleElement || header ? (

@@ -44,12 +44,14 @@ export function SegmentedControl<Value extends string>({
       >
         <View style={styles.indicatorFill} />
       </Animated.View>
-      {options.map(option => (
+      {options.map((option, index) => (
         <PressableSurface
           key={option.value}
           role="tab"
           aria-label={option.label}
           aria-selected={option.value === value}
+          // iOS has no trait for the role `tab`, so VoiceOver would read only the label.
+          aria-valuetext={`tab, ${index + 1} of ${options.length}`}
           onPress={() => onChange(option.value)}
           style={styles.segment}
         >

@@ -1,5 +1,6 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import {
+  AccessibilityInfo,
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
@@ -22,9 +23,11 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colors, durationsMs, radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { FloatingPanel, usePanelBottomInset } from './FloatingPanel';
+import { useIsLargeText } from './useIsLargeText';
 
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 800;
+const LIST_HEIGHT_SHARE = 0.72;
 const timing = {
   duration: durationsMs.transition,
   easing: Easing.out(Easing.cubic),
@@ -52,14 +55,26 @@ export function SheetView({
   title,
 }: SheetContent & { isOpen: boolean }): ReactElement {
   const frameHeight = useSafeAreaFrame().height;
+  const listHeight = frameHeight * (useIsLargeText() ? 1 : LIST_HEIGHT_SHARE);
   const marginTop = useSafeAreaInsets().top + spacing.cardInset;
   const marginBottom = usePanelBottomInset();
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const headerRef = useRef<View>(null);
 
   useEffect(() => {
     openProgress.set(withTiming(isOpen ? 1 : 0, timing));
   }, [isOpen, openProgress]);
+
+  // VoiceOver cannot focus the title until the sheet has slid onto the screen.
+  useEffect(() => {
+    if (!isOpen) return;
+    const timerId = setTimeout(() => {
+      if (headerRef.current === null) return;
+      AccessibilityInfo.sendAccessibilityEvent(headerRef.current, 'focus');
+    }, durationsMs.transition);
+    return () => clearTimeout(timerId);
+  }, [isOpen]);
 
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: openProgress.get(),
@@ -82,6 +97,8 @@ export function SheetView({
     <AppText
       variant="callout"
       color={colors.secondaryTextOnTint}
+      // Above a list the message does not scroll, so it must leave room for the rows.
+      maxFontSizeMultiplier={hasList ? 1.3 : 2}
       style={styles.text}
     >
       {message}
@@ -111,13 +128,17 @@ export function SheetView({
           style={[styles.position, { marginBottom, marginTop }, slideStyle]}
         >
           <FloatingPanel
-            style={[styles.panel, hasList && { height: frameHeight * 0.72 }]}
+            style={[styles.panel, hasList && { height: listHeight }]}
           >
             <GestureDetector gesture={dragGesture}>
-              <View style={styles.header}>
+              <View
+                ref={headerRef}
+                accessible
+                role="heading"
+                style={styles.header}
+              >
                 <View style={styles.handle} />
                 <AppText
-                  role="heading"
                   variant="section"
                   numberOfLines={4}
                   style={styles.text}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, sizes } from '../constants/theme';
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 
@@ -18,7 +19,12 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   return (
     <View style={styles.field}>
-      <AppText aria-hidden variant="secondary" style={styles.note}>
+      <AppText
+        aria-hidden
+        variant="secondary"
+        maxFontSizeMultiplier={1.5}
+        style={styles.note}
+      >
         {label}
       </AppText>
       <AppTextInput
@@ -26,16 +32,7 @@ export function TextField({
         style={[styles.input, Boolean(error) && styles.invalid, style]}
         {...inputProps}
       />
-      {Boolean(error) && (
-        <AppText
-          role="alert"
-          variant="secondary"
-          color={colors.destructive}
-          style={styles.note}
-        >
-          {error}
-        </AppText>
-      )}
+      {error ? <AlertText style={styles.note} text={error} /> : null}
     </View>
   );
 }

@@ -1,12 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { colors, durationsMs, radii, sizes } from '../constants/theme';
 import { useServices } from '../contexts/ServicesContext';
+import { announceText } from './announceText';
 import { AppText } from './AppText';
+import { HEADER_BAR_HEIGHT } from './HeaderBar';
 import { Icon } from './Icon';
 import type { Toasts } from './toastStore';
 
@@ -31,7 +33,7 @@ const toastKinds = {
   },
 } as const;
 
-/** Shows the current toast below the status bar until a timeout or a tap. */
+/** Shows the current toast below the header's buttons until a timeout or a tap. */
 export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement {
   const { haptics } = useServices();
   const { top } = useSafeAreaInsets();
@@ -41,13 +43,13 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement {
     if (toast === null) return;
     const { haptic, visibleMs } = toastKinds[toast.kind];
     haptics.triggerHaptic(haptic);
-    AccessibilityInfo.announceForAccessibility(toast.text);
+    announceText(toast.text);
     const timerId = setTimeout(toasts.dismissToast, visibleMs);
     return () => clearTimeout(timerId);
   }, [haptics, toast, toasts]);
 
   return (
-    <View style={[styles.host, { top: top + 4 }]}>
+    <View style={[styles.host, { top: top + HEADER_BAR_HEIGHT }]}>
       {toast && (
         <Animated.View
           entering={FadeInUp.duration(durationsMs.transition)}
@@ -63,7 +65,11 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement {
               size={22}
               color={toastKinds[toast.kind].color}
             />
-            <AppText variant="callout" style={styles.text}>
+            <AppText
+              variant="callout"
+              maxFontSizeMultiplier={1.5}
+              style={styles.text}
+            >
               {toast.text}
             </AppText>
           </Pressable>

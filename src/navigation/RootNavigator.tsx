@@ -9,6 +9,7 @@ import {
   type StackNavigationOptions,
 } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -16,6 +17,7 @@ import { OverlayHost } from '../components/OverlayHost';
 import { colors } from '../constants/theme';
 import { useAppModules } from '../contexts/AppModulesContext';
 import { ResumeSheet } from '../playback/components/ResumeSheet';
+import { useBlockAnnouncements } from '../playback/hooks/useBlockAnnouncements';
 import { BackupsScreen } from '../screens/BackupsScreen';
 import { BlockEditorScreen } from '../screens/BlockEditorScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
@@ -67,44 +69,63 @@ export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   useRunNavigation(navigationRef);
+  useBlockAnnouncements();
+
+  function closeTopScreen(): void {
+    if (navigationRef.canGoBack()) navigationRef.goBack();
+  }
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <OverlayHost>
-        <Stack.Navigator
-          screenOptions={isMotionReduced ? reducedMotionOptions : commonOptions}
+        {/* This navigator does not handle VoiceOver's escape gesture itself. */}
+        <View
+          collapsable={false}
+          onAccessibilityEscape={closeTopScreen}
+          style={styles.fill}
         >
-          {/* The first screen is the initial route, and replaces a removed one. */}
-          {!isAuthorized && (
-            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-          )}
-          <Stack.Screen name="Sessions" component={SessionsScreen} />
-          <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
-          <Stack.Screen name="Preview" component={PreviewScreen} />
-          <Stack.Screen
-            name="Summary"
-            component={SummaryScreen}
-            layout={renderGuarded}
-          />
-          <Stack.Screen name="History" component={HistoryScreen} />
-          <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
-          <Stack.Screen name="Backups" component={BackupsScreen} />
-          <Stack.Group screenOptions={isMotionReduced ? {} : slideUpOptions}>
-            <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
+          <Stack.Navigator
+            screenOptions={
+              isMotionReduced ? reducedMotionOptions : commonOptions
+            }
+          >
+            {/* The first screen is the initial route, and replaces a removed one. */}
+            {!isAuthorized && (
+              <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+            )}
+            <Stack.Screen name="Sessions" component={SessionsScreen} />
             <Stack.Screen
-              name="LibraryPicker"
-              component={LibraryPickerScreen}
+              name="SessionEditor"
+              component={SessionEditorScreen}
             />
+            <Stack.Screen name="Preview" component={PreviewScreen} />
             <Stack.Screen
-              name="NowPlaying"
-              component={NowPlayingScreen}
+              name="Summary"
+              component={SummaryScreen}
               layout={renderGuarded}
             />
-          </Stack.Group>
-        </Stack.Navigator>
+            <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+            <Stack.Screen name="Backups" component={BackupsScreen} />
+            <Stack.Group screenOptions={isMotionReduced ? {} : slideUpOptions}>
+              <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
+              <Stack.Screen
+                name="LibraryPicker"
+                component={LibraryPickerScreen}
+              />
+              <Stack.Screen
+                name="NowPlaying"
+                component={NowPlayingScreen}
+                layout={renderGuarded}
+              />
+            </Stack.Group>
+          </Stack.Navigator>
+        </View>
         <ResumeSheet />
       </OverlayHost>
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

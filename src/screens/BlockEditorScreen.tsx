@@ -1,4 +1,5 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 
@@ -41,13 +42,19 @@ function BlockEditor({ blockId, session }: BlockEditorProps): ReactElement {
   const nameError = validateName(block.name);
   const endingError = validateEnding(block);
 
+  // On a small phone the ending's value is below the fold, or behind the keyboard.
+  const endingOffsetRef = useRef(0);
+  const scrollToEnding = useCallback(
+    () => scrollRef.current?.scrollTo({ y: endingOffsetRef.current }),
+    [scrollRef],
+  );
+
   const selectEndRule = useCallback(
     (endRule: EndRule) => {
       setDraft(current => ({ ...current, endRule }));
-      // On a small phone the ending's value is below the fold.
-      scrollRef.current?.scrollToEnd();
+      scrollToEnding();
     },
-    [scrollRef],
+    [scrollToEnding],
   );
 
   function saveBlock(): void {
@@ -73,7 +80,7 @@ function BlockEditor({ blockId, session }: BlockEditorProps): ReactElement {
       footer={
         <BlockFooter
           block={block}
-          canSave={nameError === null && endingError === null}
+          error={nameError === null ? endingError : 'The name is too long'}
           onSave={saveBlock}
         />
       }
@@ -81,12 +88,18 @@ function BlockEditor({ blockId, session }: BlockEditorProps): ReactElement {
       <MusicSettings block={block} draft={draft} onEdit={setDraft} />
       <SectionTitle title="Ends by" />
       <EndingPicker onSelect={selectEndRule} selectedRule={draft.endRule} />
-      <EndingSettings
-        draft={draft}
-        error={endingError}
-        onEdit={setDraft}
-        onKeyboardShown={() => scrollRef.current?.scrollToEnd()}
-      />
+      <View
+        onLayout={({ nativeEvent }) => {
+          endingOffsetRef.current = nativeEvent.layout.y;
+        }}
+      >
+        <EndingSettings
+          draft={draft}
+          error={endingError}
+          onEdit={setDraft}
+          onKeyboardShown={scrollToEnding}
+        />
+      </View>
     </Screen>
   );
 }

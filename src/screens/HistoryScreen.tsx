@@ -29,7 +29,7 @@ export function HistoryScreen({
           tint={colors.warning}
           title="History couldn’t be loaded"
           message="Your runs are still on this iPhone."
-          action={{ label: 'Try again', onPress: history.retryLoad }}
+          action={{ label: 'Retry', onPress: history.retryLoad }}
         />
       )}
       {status === 'loaded' && (

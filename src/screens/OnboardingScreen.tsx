@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
+import { useIsLargeText } from '../components/useIsLargeText';
 import { colors } from '../constants/theme';
 import { useAppModules } from '../contexts/AppModulesContext';
 import { AccessSteps } from '../library/access/AccessSteps';
@@ -17,6 +18,7 @@ export function OnboardingScreen({
   navigation,
 }: ScreenProps<'Onboarding'>): ReactElement {
   const { musicAccess } = useAppModules();
+  const isLargeText = useIsLargeText();
   const isDenied = useStore(
     musicAccess.store,
     state => state.authorization === 'denied',
@@ -47,7 +49,7 @@ export function OnboardingScreen({
         />
       }
     >
-      <SampleBlocks />
+      {!isLargeText && <SampleBlocks />}
       <Introduction />
     </Screen>
   );

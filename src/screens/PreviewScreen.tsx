@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '../components/Screen';
 import { Skeleton, SkeletonGroup } from '../components/Skeleton';
+import { MusicAccessBanner } from '../library/access/MusicAccessBanner';
 import type { ScreenProps } from '../navigation/routes';
 import { SessionPreview } from '../playback/components/SessionPreview';
 import { SessionLoader } from '../sessions/components/SessionLoader';
@@ -19,11 +20,12 @@ export function PreviewScreen({ route }: ScreenProps<'Preview'>): ReactElement {
       {session =>
         session.blocks.some(isPending) ? (
           <Screen title="Preview" largeTitle={session.name}>
+            <MusicAccessBanner />
             <SkeletonGroup label="Loading your songs">
               <Skeleton height={114} />
               <Skeleton height={24} width={90} />
-              <Skeleton height={92} />
-              <Skeleton height={92} />
+              <Skeleton height={74} />
+              <Skeleton height={74} />
             </SkeletonGroup>
           </Screen>
         ) : (

@@ -52,7 +52,7 @@ export function SessionsScreen({
         <SessionCard
           canRun={canRun}
           onOpen={actions.openSession}
-          onShowMenu={actions.showSessionMenu}
+          onShowMenu={actions.showCardMenu}
           onStart={startSession}
           summary={item.summary}
         />

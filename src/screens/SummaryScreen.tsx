@@ -70,7 +70,7 @@ export function SummaryScreen({
           tint={colors.warning}
           title="This run couldn’t be read"
           message="Your other runs aren’t affected. If it keeps happening, delete this run."
-          action={{ label: 'Try again', onPress: retryRead }}
+          action={{ label: 'Retry', onPress: retryRead }}
         />
       )}
     </Screen>

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { ListGroup, ListRow } from '../../components/ListRow';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { formatDayAndTime } from '../../formatting/formatDate';
@@ -17,6 +19,7 @@ export function BackupRows({
   records,
   onRestore,
 }: BackupRowsProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const nowMs = useServices().clock.getNowMs();
   return (
     <ListGroup>
@@ -24,6 +27,7 @@ export function BackupRows({
         const date = formatDayAndTime(record.createdAt, nowMs);
         const size = formatBackupSize(record.sizeBytes);
         const isNewest = index === 0;
+        const restoreLabel = `Restore backup from ${date}`;
         return (
           <ListRow
             key={record.id}
@@ -32,13 +36,21 @@ export function BackupRows({
             label={date}
             detail={isNewest ? `${size} · Latest` : size}
             trailing={
-              <Button
-                isCompact
-                aria-label={`Restore backup from ${date}`}
-                label="Restore"
-                onPress={() => onRestore(record)}
-                variant="glass"
-              />
+              isLargeText ? (
+                <IconButton
+                  icon="backup-restore"
+                  label={restoreLabel}
+                  onPress={() => onRestore(record)}
+                />
+              ) : (
+                <Button
+                  isCompact
+                  aria-label={restoreLabel}
+                  label="Restore"
+                  onPress={() => onRestore(record)}
+                  variant="glass"
+                />
+              )
             }
           />
         );

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors } from '../../constants/theme';
 import { useAppModules } from '../../contexts/AppModulesContext';
-
-const MAX_FOUR_COLUMN_FONT_SCALE = 1.15;
 
 /** Shows `code` in its groups, with a button that opens the share sheet to save it. */
 export function RecoveryCode({ code }: { code: string }): ReactElement {
   const { reportError, services } = useAppModules();
-  const { fontScale } = useWindowDimensions();
-  const groupWidth = fontScale > MAX_FOUR_COLUMN_FONT_SCALE ? '50%' : '25%';
+  const groupWidth = useIsLargeText() ? '50%' : '25%';
   const groups = code.split('-');
   // Without the spaces, VoiceOver pronounces a group as a word.
   const spokenCode = groups.map(group => [...group].join(' ')).join(', ');

@@ -84,6 +84,8 @@ export function RestoreFromCode({
             error={result.status === 'failed' ? result.userMessage : null}
             keyboardType="ascii-capable"
             label="That phone’s recovery code"
+            // The whole code has to fit above the keyboard.
+            maxFontSizeMultiplier={1.2}
             multiline
             onChangeText={setInput}
             onSubmitEditing={() => void findBackups()}

@@ -48,11 +48,11 @@ it('exports the logged render error from the recovery screen', async () => {
   });
 });
 
-it('renders the content again on Try again', async () => {
+it('renders the content again on Retry', async () => {
   const { fault } = await renderFailingContent();
   fault.isActive = false;
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(screen.getByText('Content')).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ export function RecoveryScreen({
       leading={null}
       footer={
         <FloatingPanel>
-          <Button icon="refresh" label="Try again" onPress={onRetry} />
+          <Button icon="refresh" label="Retry" onPress={onRetry} />
           <Button
             icon="export-variant"
             label="Export diagnostics"

@@ -97,7 +97,7 @@ it('D1: lists an unreadable run again after a successful retry', async () => {
   services.keyValueStore.failReads(() => false);
 
   await pressButton('Options');
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: /^Leg Day/ })).toBeEnabled();
 });
@@ -124,7 +124,7 @@ it('D1: offers a retry when storage cannot be listed', async () => {
   await pressButton('History');
   getAllKeys.mockRestore();
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: /^Leg Day/ })).toBeEnabled();
 });

@@ -243,7 +243,7 @@ describe('missing and unreadable runs', () => {
     expect(screen.getByText('This run couldn’t be read')).toBeOnTheScreen();
 
     services.keyValueStore.failReads(() => false);
-    await pressButton('Try again');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Song A')).toBeOnTheScreen();
   });

@@ -7,6 +7,7 @@ import { ArtworkMosaic } from '../../components/ArtworkMosaic';
 import { BlockTimeline } from '../../components/BlockTimeline';
 import { Card } from '../../components/Card';
 import { PressableSurface } from '../../components/PressableSurface';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors } from '../../constants/theme';
 import { formatClock } from '../../formatting/formatClock';
 import type { HistoryEntry } from '../models/historyEntry';
@@ -39,6 +40,7 @@ export const HistoryCard = memo(function HistoryCard({
   onDelete,
   onOpen,
 }: HistoryCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <PressableSurface
       aria-label={describeEntry(entry)}
@@ -48,10 +50,14 @@ export const HistoryCard = memo(function HistoryCard({
       onPress={() => onOpen(entry.id)}
     >
       <Card style={styles.card}>
-        <ArtworkMosaic size={56} tracks={entry.coverTracks} />
+        {!isLargeText && <ArtworkMosaic size={56} tracks={entry.coverTracks} />}
         <View style={styles.details}>
-          <View style={styles.line}>
-            <AppText variant="label" numberOfLines={2} style={styles.name}>
+          <View style={!isLargeText && styles.line}>
+            <AppText
+              variant="label"
+              numberOfLines={2}
+              style={!isLargeText && styles.name}
+            >
               {entry.sessionName}
             </AppText>
             <AppText variant="secondary">

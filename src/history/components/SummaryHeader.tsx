@@ -7,6 +7,7 @@ import { Banner } from '../../components/Banner';
 import { BlockTimeline } from '../../components/BlockTimeline';
 import { Card } from '../../components/Card';
 import { Stat } from '../../components/Stat';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors } from '../../constants/theme';
 import { formatClock } from '../../formatting/formatClock';
 import { formatTimeOfDay } from '../../formatting/formatDate';
@@ -28,11 +29,14 @@ export function SummaryHeader({
   playedTrackCount,
   run,
 }: SummaryHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const failure = run.failureReason && describeFailure(run.failureReason);
   return (
     <>
       <View style={styles.heading}>
-        <ArtworkMosaic size={COVER_SIZE} tracks={entry.coverTracks} />
+        {!isLargeText && (
+          <ArtworkMosaic size={COVER_SIZE} tracks={entry.coverTracks} />
+        )}
         <View style={styles.headingText}>
           <AppText role="heading" variant="title">
             {run.sessionName}
@@ -85,5 +89,5 @@ const styles = StyleSheet.create({
     rowGap: 4,
   },
   totals: { gap: 10, paddingTop: 15 },
-  stats: { flexDirection: 'row', gap: 12 },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
 });

@@ -34,6 +34,7 @@ function BlockHeading({ block }: { block: BlockSummary }): ReactElement {
       <AppText
         variant={block.isReached ? 'headline' : 'secondary'}
         color={block.isReached ? color : colors.secondaryText}
+        maxFontSizeMultiplier={1.4}
       >
         {result}
       </AppText>
@@ -50,6 +51,7 @@ function PlayedTime({ event }: { event: PlayEvent }): ReactElement {
     <AppText
       variant="secondary"
       isTabular
+      maxFontSizeMultiplier={1.4}
       aria-label={event.estimated ? `Estimated ${time}` : time}
     >
       {event.estimated ? `≈ ${time}` : time}
@@ -78,12 +80,14 @@ export const SummaryListRow = memo(function SummaryListRow({
       {row.type === 'block' ? (
         <BlockHeading block={row.block} />
       ) : (
-        <TrackRow
-          track={row.event.track}
-          detail={getPlayEventMark(row.event)}
-          isDimmed={row.event.unavailable}
-          trailing={<PlayedTime event={row.event} />}
-        />
+        <View accessible>
+          <TrackRow
+            track={row.event.track}
+            detail={getPlayEventMark(row.event)}
+            isDimmed={row.event.unavailable}
+            trailing={<PlayedTime event={row.event} />}
+          />
+        </View>
       )}
     </View>
   );

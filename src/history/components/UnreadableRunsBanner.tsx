@@ -20,7 +20,7 @@ export function UnreadableRunsBanner(): ReactElement | null {
     showMenu({
       title,
       items: [
-        { icon: 'refresh', label: 'Try again', onPress: history.retryLoad },
+        { icon: 'refresh', label: 'Retry', onPress: history.retryLoad },
         {
           icon: 'trash-can-outline',
           label: `Delete ${formatCount(runIds.length, 'run')}`,

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { FloatingPanel } from '../../components/FloatingPanel';
 import { colors } from '../../constants/theme';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { useOpenAppSettings } from './useOpenAppSettings';
@@ -20,7 +21,7 @@ export function DeniedAccessActions({
   }
 
   return (
-    <>
+    <FloatingPanel style={styles.panel}>
       <View style={styles.row}>
         <Button
           label="Retry"
@@ -41,11 +42,12 @@ export function DeniedAccessActions({
         tint={colors.secondaryTextOnTint}
         variant="plain"
       />
-    </>
+    </FloatingPanel>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { gap: 4, paddingBottom: 6 },
   row: { flexDirection: 'row', gap: 8 },
   button: { flex: 1 },
 });

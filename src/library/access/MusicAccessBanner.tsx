@@ -20,7 +20,7 @@ export function MusicAccessBanner(): ReactElement | null {
       <Banner
         action={
           authorization === 'denied'
-            ? { label: 'Turn On', onPress: openAppSettings }
+            ? { label: 'Turn on', onPress: openAppSettings }
             : { label: 'Allow', onPress: musicAccess.requestAuthorization }
         }
         icon="music-note-off"

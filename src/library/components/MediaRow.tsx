@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors } from '../../constants/theme';
 
 export const ROW_ARTWORK_SIZE = 48;
@@ -27,18 +28,21 @@ export function MediaRow({
   isDimmed = false,
   trailing,
 }: MediaRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <View style={isDimmed && styles.dimmedArtwork}>{artwork}</View>
+      {!isLargeText && (
+        <View style={isDimmed && styles.dimmedArtwork}>{artwork}</View>
+      )}
       <View style={styles.text}>
         <AppText
           variant="label"
           color={isDimmed ? colors.secondaryText : colors.text}
-          numberOfLines={1}
+          numberOfLines={isLargeText ? 2 : 1}
         >
           {title}
         </AppText>
-        <View style={styles.subtitleLine}>
+        <View style={!isLargeText && styles.subtitleLine}>
           <AppText
             variant="secondary"
             numberOfLines={1}
@@ -50,9 +54,9 @@ export function MediaRow({
             <AppText
               variant="secondary"
               numberOfLines={1}
-              style={styles.detail}
+              style={!isLargeText && styles.detail}
             >
-              {`· ${detail}`}
+              {isLargeText ? detail : `· ${detail}`}
             </AppText>
           )}
         </View>

@@ -133,6 +133,35 @@ describe('progress', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('0:59');
   });
 
+  test('the timers do not tick in the background', async () => {
+    const { services, advanceClock } = await startRun([{}]);
+    await act(async () => services.lifecycle.setForeground(false));
+
+    await advanceClock(2000);
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:00');
+  });
+
+  test('the timers catch up on the return to the foreground', async () => {
+    const { services, advanceClock } = await startRun([{}]);
+    await act(async () => services.lifecycle.setForeground(false));
+    await advanceClock(2000);
+
+    await act(async () => services.lifecycle.setForeground(true));
+
+    expect(screen.getByRole('timer')).toHaveTextContent('0:02');
+  });
+
+  test('the mini player does not tick under Now Playing', async () => {
+    const { advanceClock } = await startRun([{}]);
+
+    await advanceClock(2000);
+
+    expect(
+      screen.getByText('· 0:00', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   test('passing time renders only the timers and progress again', async () => {
     const { advanceClock } = await startRun([twoMinuteBlock]);
     // A host element gets a new props object whenever its component renders.
@@ -224,6 +253,16 @@ describe('states', () => {
     await act(async () => services.music.playExternalTrack('Podcast'));
 
     expect(await screen.findByText('Another song took over')).toBeOnTheScreen();
+  });
+
+  test('explains a player that stopped by itself', async () => {
+    const { services } = await startRun([twoSongBlock]);
+
+    await act(() => services.music.stopPlayback());
+
+    expect(
+      await screen.findByText('The player isn’t responding'),
+    ).toBeOnTheScreen();
   });
 
   test('names the cause of a failed run', async () => {

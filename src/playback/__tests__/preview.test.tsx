@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/pressButton';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { createTestSession } from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
 import { findButton, openPreview } from './playbackScreens';
 
@@ -97,4 +99,25 @@ test('disables Start without a subscription', async () => {
   await openPreview([poolBlock], services);
 
   expect(await findButton('Start')).toBeDisabled();
+});
+
+test('a session card’s menu opens Preview', async () => {
+  await renderApp({ sessions: [createTestSession([poolBlock])] });
+  await pressButton('Options for Tuesday Tempo');
+
+  await pressButton('Preview');
+
+  expect(await findButton('Start')).toBeEnabled();
+});
+
+test('shows a skeleton until the first sync has read the songs', async () => {
+  const services = createTestServices();
+  services.music.configure({ authorizationStatus: 'denied' });
+  await renderApp({ services, sessions: [createTestSession([poolBlock])] });
+  await pressButton('Continue without music');
+  await pressButton('Options for Tuesday Tempo');
+
+  await pressButton('Preview');
+
+  expect(await screen.findByLabelText('Loading your songs')).toBeOnTheScreen();
 });

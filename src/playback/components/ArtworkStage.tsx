@@ -6,15 +6,18 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Artwork } from '../../components/Artwork';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors, durationsMs } from '../../constants/theme';
 import type { RunView } from '../hooks/useRunView';
 
 const RESTING_SCALE = 0.92;
 const RADIUS = 24;
+const MIN_SIZE = 96;
 
 /** The cover, as large as the remaining space allows. It shrinks while silent. */
 export function ArtworkStage({ run }: { run: RunView }): ReactElement {
   const [size, setSize] = useState(0);
+  const isLargeText = useIsLargeText();
   const scale = run.status === 'playing' ? 1 : RESTING_SCALE;
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [
@@ -25,18 +28,21 @@ export function ArtworkStage({ run }: { run: RunView }): ReactElement {
   return (
     <View
       onLayout={({ nativeEvent: { layout } }) =>
-        setSize(Math.floor(Math.min(layout.width, layout.height)))
+        setSize(Math.round(Math.min(layout.width, layout.height)))
       }
-      style={styles.stage}
+      // With large text the song's title needs the space more than its cover does.
+      style={[styles.stage, !isLargeText && { minHeight: MIN_SIZE }]}
     >
-      <Animated.View style={[styles.cover, scaleStyle]}>
-        {size > 0 && <Artwork radius={RADIUS} size={size} track={run.track} />}
-        {run.status === 'preparing' && (
-          <View style={styles.spinner}>
-            <ActivityIndicator aria-hidden color={colors.text} size="large" />
-          </View>
-        )}
-      </Animated.View>
+      {size >= MIN_SIZE && (
+        <Animated.View style={[styles.cover, scaleStyle]}>
+          <Artwork radius={RADIUS} size={size} track={run.track} />
+          {run.status === 'preparing' && (
+            <View style={styles.spinner}>
+              <ActivityIndicator aria-hidden color={colors.text} size="large" />
+            </View>
+          )}
+        </Animated.View>
+      )}
     </View>
   );
 }
@@ -46,7 +52,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexGrow: 1,
     justifyContent: 'center',
-    minHeight: 96,
   },
   // Out of the flow, so that the cover's size never feeds back into the stage's.
   cover: {

@@ -43,7 +43,11 @@ function BlockCounter({ run }: { run: RunView }): ReactElement | null {
       >
         {value}
       </AppText>
-      <AppText variant="secondary" color={colors.secondaryTextOnTint}>
+      <AppText
+        variant="secondary"
+        color={colors.secondaryTextOnTint}
+        maxFontSizeMultiplier={1.3}
+      >
         {caption}
       </AppText>
     </View>
@@ -61,13 +65,18 @@ export function BlockStatus({ run }: { run: RunView }): ReactElement {
         <View style={styles.block}>
           <View style={styles.index}>
             <Icon name={icon} size={15} color={color} />
-            <AppText variant="secondary" color={colors.secondaryTextOnTint}>
+            <AppText
+              variant="secondary"
+              color={colors.secondaryTextOnTint}
+              maxFontSizeMultiplier={1.3}
+            >
               {`Block ${run.blockIndex + 1} of ${run.plan.blocks.length}`}
             </AppText>
           </View>
           <AppText
             role="heading"
             variant={isLongName ? 'cardTitle' : 'title'}
+            maxFontSizeMultiplier={1.2}
             numberOfLines={isLongName ? 3 : 2}
             style={!isLongName && styles.shortName}
           >

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -8,6 +7,7 @@ import {
   FloatingPanel,
   usePanelBottomInset,
 } from '../../components/FloatingPanel';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { endRules } from '../../constants/endRules';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useAppModules } from '../../contexts/AppModulesContext';
@@ -18,8 +18,7 @@ import type { RunStatus } from '../models/runState';
 import { ProgressRing } from './ProgressRing';
 import { PlayPauseButton, SongButton } from './TransportButtons';
 
-/** On a shorter screen the transport buttons shrink to leave room for the cover. */
-const MIN_FULL_SIZE_HEIGHT = 740;
+/** On a short screen the transport buttons shrink to leave room for the cover. */
 const COMPACT_SCALE = 0.82;
 
 const statusLabels: Record<RunStatus, string> = {
@@ -38,7 +37,7 @@ function ElapsedTime({ status }: { status: RunStatus }): ReactElement | null {
     <View style={styles.elapsedRow}>
       <AppText
         variant="secondary"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.1}
         style={styles.side}
       >
         {statusLabels[status]}
@@ -49,6 +48,7 @@ function ElapsedTime({ status }: { status: RunStatus }): ReactElement | null {
         variant="number"
         color={status === 'playing' ? colors.elapsedTime : colors.secondaryText}
         isTabular
+        maxFontSizeMultiplier={1.2}
         style={styles.elapsed}
       >
         {elapsed}
@@ -66,8 +66,7 @@ function ElapsedTime({ status }: { status: RunStatus }): ReactElement | null {
 export function ControlPanel({ run }: { run: RunView }): ReactElement {
   const { playback } = useAppModules();
   const marginBottom = usePanelBottomInset();
-  const scale =
-    useSafeAreaFrame().height < MIN_FULL_SIZE_HEIGHT ? COMPACT_SCALE : 1;
+  const scale = useIsShortScreen() ? COMPACT_SCALE : 1;
   const songButtonSize = Math.round(sizes.transportButton * scale);
   const { blockIndex } = run;
   const canLeaveBlock = run.isActive && run.status !== 'preparing';
@@ -91,7 +90,7 @@ export function ControlPanel({ run }: { run: RunView }): ReactElement {
           onPress={() =>
             playback.sendCommand({ action: 'nextBlock', blockIndex })
           }
-          style={styles.side}
+          style={styles.blockButton}
           variant="secondary"
         />
         <Button
@@ -99,7 +98,7 @@ export function ControlPanel({ run }: { run: RunView }): ReactElement {
           isDisabled={!canLeaveBlock || !run.canFinish}
           label="Finish"
           onPress={() => playback.sendCommand({ action: 'finish', blockIndex })}
-          style={styles.side}
+          style={styles.blockButton}
           tint={endRules.finishSignal.color}
         />
       </View>
@@ -128,5 +127,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: 18,
   },
+  blockButton: { flex: 1, paddingHorizontal: 6 },
   blockRow: { flexDirection: 'row', gap: 8, paddingTop: 2 },
 });

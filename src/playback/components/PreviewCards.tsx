@@ -5,12 +5,16 @@ import { AppText } from '../../components/AppText';
 import { BlockTimeline } from '../../components/BlockTimeline';
 import { Card } from '../../components/Card';
 import { Stat } from '../../components/Stat';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { endRules } from '../../constants/endRules';
 import { colors, spacing } from '../../constants/theme';
 import { formatCount, formatInteger } from '../../formatting/formatCount';
 import type { LibraryLookup } from '../../library/models/track';
 import { BlockCard } from '../../sessions/components/BlockCard';
-import { formatBlockSource } from '../../sessions/models/blockLabels';
+import {
+  blockTypeLabels,
+  formatEnding,
+} from '../../sessions/models/blockLabels';
 import {
   estimateBlock,
   estimateSession,
@@ -63,30 +67,31 @@ export function BlockEstimateCard({
   block,
   lookup,
 }: BlockEstimateCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const estimate = estimateBlock(block, lookup);
   const invalidReason = validateBlock(block, lookup);
+  const ending = estimate.isOpenEnded ? 'open-ended' : formatEnding(block);
+  const estimateElement = invalidReason === null && (
+    <View style={!isLargeText && styles.estimate}>
+      <AppText variant="cardTitle" color={endRules[block.endRule].color}>
+        {formatEstimate(estimate)}
+      </AppText>
+      <AppText variant="secondary" color={colors.secondaryTextOnTint}>
+        {formatCount(estimate.trackCount, 'track')}
+      </AppText>
+    </View>
+  );
   return (
     <View accessible style={styles.block}>
       <BlockCard
         block={block}
-        detail={formatBlockSource(block, lookup)}
+        detail={`${blockTypeLabels[block.type]} · ${ending}`}
         invalidReason={invalidReason}
-        trailing={
-          invalidReason === null && (
-            <View style={styles.estimate}>
-              <AppText
-                variant="cardTitle"
-                color={endRules[block.endRule].color}
-              >
-                {formatEstimate(estimate)}
-              </AppText>
-              <AppText variant="secondary" color={colors.secondaryTextOnTint}>
-                {formatCount(estimate.trackCount, 'track')}
-              </AppText>
-            </View>
-          )
-        }
-      />
+        showsEnding={false}
+        trailing={estimateElement}
+      >
+        {isLargeText && estimateElement}
+      </BlockCard>
     </View>
   );
 }

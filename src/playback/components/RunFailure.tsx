@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '../../components/announceText';
 import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -23,6 +24,7 @@ export function RunFailure({
   title,
 }: RunFailureProps): ReactElement {
   const failure = describeFailure(reason);
+  useAnnouncement(failure.title);
   return (
     <Screen
       background={<BlockBackdrop color={colors.destructive} />}

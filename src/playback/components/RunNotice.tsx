@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../components/announceText';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors } from '../../constants/theme';
 import type { PauseReason } from '../models/runState';
 
@@ -39,16 +41,23 @@ const pauseNotices: Record<PauseReason, Notice> = {
 
 /** Replaces the cover while the run is paused for `reason`. */
 export function RunNotice({ reason }: { reason: PauseReason }): ReactElement {
+  const isLargeText = useIsLargeText();
   const { icon, message, title } = pauseNotices[reason];
+  useAnnouncement(`${title}. ${message}`);
   return (
     <Card accessible role="alert" color={colors.glass} style={styles.card}>
-      <Icon name={icon} size={34} color={colors.warning} />
+      {!isLargeText && <Icon name={icon} size={34} color={colors.warning} />}
       <View style={styles.lines}>
-        <AppText variant="cardTitle" style={styles.text}>
+        <AppText
+          variant="cardTitle"
+          maxFontSizeMultiplier={1.4}
+          style={styles.text}
+        >
           {title}
         </AppText>
         <AppText
           variant="callout"
+          maxFontSizeMultiplier={1.4}
           color={colors.secondaryTextOnTint}
           style={styles.text}
         >

@@ -22,7 +22,12 @@ export const SongListRow = memo(function SongListRow({
         <AppText variant="headline" numberOfLines={2} style={styles.name}>
           {item.block.name}
         </AppText>
-        <AppText variant="callout" color={color} style={styles.ending}>
+        <AppText
+          variant="callout"
+          color={color}
+          maxFontSizeMultiplier={1.3}
+          style={styles.ending}
+        >
           {item.ending}
         </AppText>
       </View>
@@ -42,7 +47,11 @@ export const SongListRow = memo(function SongListRow({
               {formatClock(endTimeSec ?? track.durationSec)}
             </AppText>
           ) : (
-            <AppText variant="secondary" color={colors.warning}>
+            <AppText
+              variant="secondary"
+              color={colors.warning}
+              maxFontSizeMultiplier={1.3}
+            >
               Unavailable
             </AppText>
           )

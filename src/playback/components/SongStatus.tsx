@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet } from '../../components/Sheet';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors, sizes } from '../../constants/theme';
 import { formatClock } from '../../formatting/formatClock';
 import { getTrackArtist, getTrackTitle } from '../../library/models/track';
@@ -42,6 +44,8 @@ function SongProgress(): ReactElement | null {
 
 export function SongStatus({ run }: { run: RunView }): ReactElement {
   const [isUpNextOpen, setIsUpNextOpen] = useState(false);
+  const isLargeText = useIsLargeText();
+  const closeUpNext = (): void => setIsUpNextOpen(false);
   return (
     <View style={styles.status}>
       <View style={styles.row}>
@@ -62,9 +66,11 @@ export function SongStatus({ run }: { run: RunView }): ReactElement {
       </View>
       <SongProgress />
       <Sheet
+        // With large text the sheet fills the screen, and leaves no backdrop to tap.
+        footer={isLargeText && <Button label="Done" onPress={closeUpNext} />}
         hasList
         isOpen={isUpNextOpen && run.isActive}
-        onClose={() => setIsUpNextOpen(false)}
+        onClose={closeUpNext}
         title="Up Next"
       >
         <UpNextList />

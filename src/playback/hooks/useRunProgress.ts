@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useReducer, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppModules } from '../../contexts/AppModulesContext';
@@ -7,15 +8,23 @@ import { getRunProgress, type RunProgress } from '../models/runProgress';
 
 const TICK_MS = 1000;
 
-/** Renders the caller again each second of playback, so call it in leaf components only. */
+/**
+ * Renders the caller again each second of playback, so call it in leaf components
+ * only. It does not tick in the background or under another screen.
+ */
 export function useRunProgress(): RunProgress | null {
   const { playback, services } = useAppModules();
-  const { clock } = services;
+  const { clock, lifecycle } = services;
   const run = useStore(playback.store, state => state.run);
-  const [nowMs, setNowMs] = useState(() => clock.getNowMs());
+  const isForeground = useSyncExternalStore(
+    lifecycle.subscribe,
+    lifecycle.isForeground,
+  );
+  const isVisible = useIsFocused() && isForeground;
+  const [, renderAgain] = useReducer((tickCount: number) => tickCount + 1, 0);
 
   useEffect(() => {
-    if (run?.status !== 'playing') return;
+    if (!isVisible || run?.status !== 'playing') return;
     // Ticks fall on whole seconds of playing time, so that no digit is skipped.
     const { observedAtMs } = run.song;
     const originMs = Math.ceil(
@@ -25,13 +34,13 @@ export function useRunProgress(): RunProgress | null {
     function scheduleTick(): void {
       const delayMs = TICK_MS - ((clock.getNowMs() - originMs) % TICK_MS);
       cancelTick = clock.setTimeout(() => {
-        setNowMs(clock.getNowMs());
+        renderAgain();
         scheduleTick();
       }, delayMs);
     }
     scheduleTick();
     return () => cancelTick();
-  }, [clock, run]);
+  }, [clock, isVisible, run]);
 
-  return run && getRunProgress(run, nowMs);
+  return run && getRunProgress(run, clock.getNowMs());
 }

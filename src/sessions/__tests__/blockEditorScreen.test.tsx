@@ -130,10 +130,10 @@ describe('the song list', () => {
     expect(getButtonTitles(SONG_LABEL).length).toBeLessThan(30);
   });
 
-  test('at 500 songs, Add Songs is disabled and the limit is explained', async () => {
+  test('at 500 songs, Add songs is disabled and the limit is explained', async () => {
     await openSongList(Array(500).fill('A'));
 
-    expect(getButton('Add Songs')).toBeDisabled();
+    expect(getButton('Add songs')).toBeDisabled();
     expect(screen.getByText(/A block holds up to 500 songs/)).toBeOnTheScreen();
   });
 });
@@ -175,7 +175,9 @@ describe('the ending', () => {
 
     fireEvent.changeText(screen.getByLabelText('Number of minutes'), '241');
 
-    expect(screen.getByText('Enter 1 to 240 minutes')).toBeOnTheScreen();
+    expect(
+      screen.getByRole('alert', { name: 'Enter 1 to 240 minutes' }),
+    ).toBeOnTheScreen();
     expect(getButton('Save')).toBeDisabled();
   });
 });
@@ -189,22 +191,22 @@ describe('leaving', () => {
     expect(getButton('Add Block')).toBeOnTheScreen();
   });
 
-  test('with changes asks first, and Keep Editing keeps them', async () => {
+  test('with changes asks first, and Keep editing keeps them', async () => {
     await openBlockEditor({});
     await typeName('Block name', 'Sprint');
 
     await pressButton('Close');
-    await pressButton('Keep Editing');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Block name')).toHaveDisplayValue('Sprint');
   });
 
-  test('after Discard Changes leaves the block as it was', async () => {
+  test('after Discard changes leaves the block as it was', async () => {
     await openBlockEditor({});
     await typeName('Block name', 'Sprint');
 
     await pressButton('Close');
-    await pressButton('Discard Changes');
+    await pressButton('Discard changes');
 
     expect(getButton(/^Block 1,/)).toBeOnTheScreen();
   });
@@ -216,5 +218,23 @@ describe('leaving', () => {
     await doubleTapButton('Save');
 
     expect(getButtonTitles(/^Block \d.*,/)).toEqual(['Block 1']);
+  });
+});
+
+describe('footer', () => {
+  test('says that a new block has no songs', async () => {
+    await openSessionEditor([]);
+
+    await pressButton('Add Block');
+
+    expect(screen.getByText('No songs yet')).toBeOnTheScreen();
+  });
+
+  test('says why Save is disabled', async () => {
+    await openBlockEditor({});
+
+    await typeName('Block name', 'x'.repeat(61));
+
+    expect(screen.getByText('The name is too long')).toBeOnTheScreen();
   });
 });

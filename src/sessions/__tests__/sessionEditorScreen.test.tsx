@@ -90,7 +90,7 @@ test('a confirmed deletion removes the block', async () => {
   await pressButton('Options for Block 1');
   await pressButton('Delete');
 
-  await pressButton('Delete Block');
+  await pressButton('Delete block');
 
   expect(getButtonTitles(BLOCK_LABEL)).toEqual(['Block 2']);
 });
@@ -175,7 +175,7 @@ test('deleting the session returns to Sessions', async () => {
   await pressButton('Session options');
   await pressButton('Delete');
 
-  await pressButton('Delete Session');
+  await pressButton('Delete session');
 
   expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
 });

@@ -84,7 +84,7 @@ test('a confirmed deletion removes the session', async () => {
   await pressButton('Options for Tuesday Tempo');
   await pressButton('Delete');
 
-  await pressButton('Delete Session');
+  await pressButton('Delete session');
 
   expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { endRules } from '../../constants/endRules';
 import { colors } from '../../constants/theme';
 import { formatEnding } from '../models/blockLabels';
@@ -13,11 +14,14 @@ interface BlockCardProps {
   block: Pick<Block, 'name' | 'endRule' | 'endValue'>;
   /** Drawn below the heading, inside the card. */
   children?: ReactNode;
-  /** A gray third line. */
+  /** A gray last line. */
   detail?: string;
   /** Replaces `detail`, and outlines the card. */
   invalidReason?: string | null;
+  /** False when `detail` names the ending. */
+  showsEnding?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Left out with large text. */
   trailing?: ReactNode;
 }
 
@@ -27,9 +31,11 @@ export function BlockCard({
   children,
   detail,
   invalidReason = null,
+  showsEnding = true,
   style,
   trailing,
 }: BlockCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { card, color, icon } = endRules[block.endRule];
   const isInvalid = invalidReason !== null;
   const note = invalidReason ?? detail;
@@ -43,14 +49,16 @@ export function BlockCard({
       ]}
     >
       <View style={styles.heading}>
-        <Icon name={icon} size={30} color={color} />
+        {!isLargeText && <Icon name={icon} size={30} color={color} />}
         <View style={styles.text}>
           <AppText variant="cardTitle" numberOfLines={2}>
             {block.name}
           </AppText>
-          <AppText variant="label" color={color}>
-            {formatEnding(block)}
-          </AppText>
+          {showsEnding && (
+            <AppText variant="label" color={color}>
+              {formatEnding(block)}
+            </AppText>
+          )}
           {note !== undefined && (
             <AppText
               variant="secondary"
@@ -63,7 +71,7 @@ export function BlockCard({
             </AppText>
           )}
         </View>
-        {trailing}
+        {!isLargeText && trailing}
       </View>
       {children}
     </Card>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from '../../components/AlertText';
 import { AppText } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
 import { Icon } from '../../components/Icon';
@@ -72,11 +73,7 @@ export function EditableTitle({
         value={text}
         variant={variant}
       />
-      {error !== null && (
-        <AppText role="alert" variant="secondary" color={colors.destructive}>
-          {error}
-        </AppText>
-      )}
+      {error !== null && <AlertText text={error} />}
     </View>
   );
 }

@@ -2,14 +2,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { radii } from '../../constants/theme';
 import { BlockCard } from './BlockCard';
 
 const ENTRANCE_STAGGER_MS = 110;
-/** On a shorter screen, two cards leave room for the text below them. */
-const MIN_FRAME_HEIGHT_FOR_ALL = 740;
 
 const samples = [
   {
@@ -34,8 +32,8 @@ const samples = [
 
 /** An illustration. Its covers are drawn, since the library is not accessible yet. */
 export function SampleBlocks(): ReactElement {
-  const hasRoomForAll = useSafeAreaFrame().height >= MIN_FRAME_HEIGHT_FOR_ALL;
-  const visibleSamples = hasRoomForAll ? samples : samples.slice(0, 2);
+  // On a short screen, two cards leave room for the text below them.
+  const visibleSamples = useIsShortScreen() ? samples.slice(0, 2) : samples;
   return (
     <View aria-hidden style={styles.stack}>
       {visibleSamples.map(

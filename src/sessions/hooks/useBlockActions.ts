@@ -44,7 +44,7 @@ export function useBlockActions(sessionId: string): BlockActions {
       const isConfirmed = await requestConfirmation({
         title: `Delete “${block.name}”?`,
         message: 'This removes the block from the session.',
-        confirmLabel: 'Delete Block',
+        confirmLabel: 'Delete block',
         isDestructive: true,
       });
       if (!isConfirmed) return;

@@ -19,8 +19,8 @@ export function useDiscardGuard(
     void requestConfirmation({
       title: 'Discard your changes?',
       message,
-      confirmLabel: 'Discard Changes',
-      cancelLabel: 'Keep Editing',
+      confirmLabel: 'Discard changes',
+      cancelLabel: 'Keep editing',
       isDestructive: true,
     }).then(isConfirmed => isConfirmed && navigation.dispatch(data.action));
   });

@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { useConfirmation } from '../../components/useConfirmation';
-import { useMenu } from '../../components/useMenu';
+import { useMenu, type MenuItem } from '../../components/useMenu';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import type { Session } from '../models/session';
+import type { SessionSummary } from '../models/sessionSummary';
 
 type NamedSession = Pick<Session, 'id' | 'name'>;
 
-interface SessionMenuListeners {
+interface SessionMenuOptions {
+  /** Listed before Duplicate and Delete. */
+  leadingItems?: MenuItem[];
   onDeleted?: () => void;
   onDuplicated?: (copyId: string) => void;
 }
@@ -18,10 +21,9 @@ interface SessionActions {
   openSession(sessionId: string): void;
   /** Asks first. Resolves to whether the session was deleted. */
   deleteSession(session: NamedSession): Promise<boolean>;
-  showSessionMenu(
-    session: NamedSession,
-    listeners?: SessionMenuListeners,
-  ): void;
+  showSessionMenu(session: NamedSession, options: SessionMenuOptions): void;
+  /** Also offers Preview, for which the editor has a button. */
+  showCardMenu(summary: SessionSummary): void;
 }
 
 export function useSessionActions(): SessionActions {
@@ -51,10 +53,38 @@ export function useSessionActions(): SessionActions {
       const isConfirmed = await requestConfirmation({
         title: `Delete “${name}”?`,
         message: 'This can’t be undone. Its past runs stay in History.',
-        confirmLabel: 'Delete Session',
+        confirmLabel: 'Delete session',
         isDestructive: true,
       });
       return isConfirmed && sessions.deleteSession(id);
+    }
+
+    function showSessionMenu(
+      session: NamedSession,
+      { leadingItems = [], onDeleted, onDuplicated }: SessionMenuOptions,
+    ): void {
+      showMenu({
+        title: session.name,
+        items: [
+          ...leadingItems,
+          {
+            icon: 'content-copy',
+            label: 'Duplicate',
+            async onPress() {
+              const copy = await duplicateSession(session.id);
+              if (copy) onDuplicated?.(copy.id);
+            },
+          },
+          {
+            icon: 'trash-can-outline',
+            label: 'Delete',
+            isDestructive: true,
+            async onPress() {
+              if (await deleteSession(session)) onDeleted?.();
+            },
+          },
+        ],
+      });
     }
 
     return {
@@ -62,28 +92,17 @@ export function useSessionActions(): SessionActions {
       createSession: () => openEditor(sessions.createDraft),
       openSession: sessionId => openEditor(() => sessionId),
 
-      showSessionMenu: (session, { onDeleted, onDuplicated } = {}) =>
-        showMenu({
-          title: session.name,
-          items: [
-            {
-              icon: 'content-copy',
-              label: 'Duplicate',
-              async onPress() {
-                const copy = await duplicateSession(session.id);
-                if (copy) onDuplicated?.(copy.id);
-              },
-            },
-            {
-              icon: 'trash-can-outline',
-              label: 'Delete',
-              isDestructive: true,
-              async onPress() {
-                if (await deleteSession(session)) onDeleted?.();
-              },
-            },
-          ],
-        }),
+      showSessionMenu,
+      showCardMenu(summary) {
+        const previewItem: MenuItem = {
+          icon: 'eye-outline',
+          label: 'Preview',
+          isDisabled: !summary.isValid,
+          onPress: () =>
+            navigation.navigate('Preview', { sessionId: summary.id }),
+        };
+        showSessionMenu(summary, { leadingItems: [previewItem] });
+      },
     };
   }, [navigation, requestConfirmation, sessions, showMenu, toasts]);
 }

@@ -60,7 +60,7 @@ export function EmptyResults({
   if (isSearching) {
     return (
       <EmptyList
-        action={{ label: 'Clear Search', onPress: onClearSearch }}
+        action={{ label: `Show all ${tab}`, onPress: onClearSearch }}
         icon="magnify"
         message={
           isOnline

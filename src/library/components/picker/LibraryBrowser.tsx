@@ -7,6 +7,8 @@ import { ListScreen } from '../../../components/ListScreen';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useIsKeyboardVisible } from '../../../components/useIsKeyboardVisible';
+import { useIsLargeText } from '../../../components/useIsLargeText';
+import { spacing } from '../../../constants/theme';
 import { formatCount } from '../../../formatting/formatCount';
 import type { Playlist } from '../../../services/musicProvider';
 import { useSearchResults } from '../../hooks/useSearchResults';
@@ -50,8 +52,10 @@ export function LibraryBrowser({
   const [query, setQuery] = useState('');
   const results = useSearchResults(tab, query);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
   const hasResults = results.items.length > 0;
   const noun = tab === 'songs' ? 'song' : 'playlist';
+  const syncStatus = query === '' && <SyncStatus hasResults={hasResults} />;
 
   function changeSearch(nextTab: PickerTab, nextQuery: string): void {
     setTab(nextTab);
@@ -63,6 +67,8 @@ export function LibraryBrowser({
     <ListScreen
       // On a small phone, the panel above the keyboard would leave room for one row.
       footer={isKeyboardVisible ? null : footer}
+      // With large text, a pinned status would leave no room for the rows.
+      header={isLargeText && syncStatus}
       leading={<BackButton icon="close" label="Close" />}
       list={{
         data: results.items,
@@ -85,6 +91,7 @@ export function LibraryBrowser({
               title="Apple Music didn’t answer"
             />
           ) : null,
+        ListFooterComponentStyle: { paddingTop: spacing.cardGap },
         onEndReached: results.showNextPage,
         onEndReachedThreshold: 2,
         renderItem: ({ item }) =>
@@ -108,7 +115,7 @@ export function LibraryBrowser({
             onChangeText={nextQuery => changeSearch(tab, nextQuery)}
             value={query}
           />
-          {query === '' && <SyncStatus hasResults={hasResults} />}
+          {!isLargeText && syncStatus}
           <ResultsBar
             action={
               selection && (

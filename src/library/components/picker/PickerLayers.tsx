@@ -6,22 +6,29 @@ import { durationsMs } from '../../../constants/theme';
 
 interface PickerLayersProps {
   browser: ReactNode;
+  onClosePlaylist: () => void;
   /** Covers `browser`, which keeps its query and scroll position. */
   playlistSongs: ReactElement | null;
 }
 
 export function PickerLayers({
   browser,
+  onClosePlaylist,
   playlistSongs,
 }: PickerLayersProps): ReactElement {
   return (
     <View style={styles.fill}>
-      <View aria-hidden={playlistSongs !== null} style={styles.fill}>
+      <View
+        aria-hidden={playlistSongs !== null}
+        collapsable={false}
+        style={styles.fill}
+      >
         {browser}
       </View>
       {playlistSongs && (
         <Animated.View
           entering={FadeIn.duration(durationsMs.transition)}
+          onAccessibilityEscape={onClosePlaylist}
           style={StyleSheet.absoluteFill}
         >
           {playlistSongs}

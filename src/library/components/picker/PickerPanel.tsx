@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from '../../../components/AlertText';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FloatingPanel } from '../../../components/FloatingPanel';
 import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { colors, sizes } from '../../../constants/theme';
 
 interface PickerPanelProps {
@@ -25,6 +27,7 @@ export function PickerPanel({
   notice,
   onReview,
 }: PickerPanelProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const summary = (
     <>
       <View style={styles.titleLine}>
@@ -51,15 +54,12 @@ export function PickerPanel({
   return (
     <FloatingPanel>
       {notice !== undefined && (
-        <AppText
-          role="alert"
-          variant="secondary"
+        <AlertText
           color={colors.warning}
           maxFontSizeMultiplier={1.3}
           style={styles.notice}
-        >
-          {notice}
-        </AppText>
+          text={notice}
+        />
       )}
       <View style={styles.row}>
         {onReview ? (
@@ -79,7 +79,7 @@ export function PickerPanel({
           isDisabled={onDone === null}
           label="Done"
           onPress={() => onDone?.()}
-          style={styles.done}
+          style={!isLargeText && styles.done}
         />
       </View>
     </FloatingPanel>

@@ -23,6 +23,7 @@ export function PlaylistPicker({
   const lookup = useLibraryLookup();
   const [tappedPlaylist, setTappedPlaylist] = useState<Playlist | null>(null);
   const [openPlaylist, setOpenPlaylist] = useState<Playlist | null>(null);
+  const closePlaylist = (): void => setOpenPlaylist(null);
   const selectedPlaylist =
     tappedPlaylist ?? lookup.getPlaylist(request.selectedPlaylistId ?? '');
 
@@ -81,11 +82,12 @@ export function PlaylistPicker({
           title="Playlists"
         />
       }
+      onClosePlaylist={closePlaylist}
       playlistSongs={
         openPlaylist && (
           <PlaylistSongs
             footer={renderPanel(openPlaylist)}
-            onBack={() => setOpenPlaylist(null)}
+            onBack={closePlaylist}
             playlist={openPlaylist}
             selection={null}
           />

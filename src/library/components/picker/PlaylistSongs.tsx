@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { ArtworkMosaic } from '../../../components/ArtworkMosaic';
 import { IconButton } from '../../../components/IconButton';
 import { ListScreen } from '../../../components/ListScreen';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { formatCount } from '../../../formatting/formatCount';
 import { formatDuration } from '../../../formatting/formatDuration';
 import type { Playlist, Track } from '../../../services/musicProvider';
@@ -35,6 +36,7 @@ export function PlaylistSongs({
   selection,
 }: PlaylistSongsProps): ReactElement {
   const { tracks, status, retry } = usePlaylistTracks(playlist);
+  const isLargeText = useIsLargeText();
   const shownTracks = tracks ?? [];
 
   const renderTrack = (track: Track): ReactElement =>
@@ -77,7 +79,7 @@ export function PlaylistSongs({
       header={
         <>
           <View style={styles.heading}>
-            <ArtworkMosaic size={84} tracks={shownTracks} />
+            {!isLargeText && <ArtworkMosaic size={84} tracks={shownTracks} />}
             <AppText role="heading" variant="title" style={styles.name}>
               {getPlaylistName(playlist)}
             </AppText>

@@ -32,13 +32,13 @@ export function SelectionSheet({
       footer={
         <View style={styles.buttons}>
           <Button
-            label="Remove All"
+            label="Remove all"
             onPress={() => deselectTracks(tracks)}
             style={styles.fill}
             variant="destructive"
           />
           <Button
-            label="Keep Picking"
+            label="Keep picking"
             onPress={onClose}
             style={styles.fill}
             variant="secondary"
@@ -60,6 +60,7 @@ export function SelectionSheet({
             <AppText
               variant="secondary"
               isTabular
+              maxFontSizeMultiplier={1.2}
               style={{ minWidth: positionWidth }}
             >
               {index + 1}
@@ -72,7 +73,7 @@ export function SelectionSheet({
               />
             </View>
             <IconButton
-              icon="minus-circle"
+              icon="minus-circle-outline"
               label={`Remove ${getTrackTitle(item)}`}
               onPress={() => deselectTracks([item])}
               tint={colors.destructive}

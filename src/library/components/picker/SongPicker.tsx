@@ -33,6 +33,7 @@ export function SongPicker({
     'The songs you selected won’t be added.',
   );
   const [openPlaylist, setOpenPlaylist] = useState<Playlist | null>(null);
+  const closePlaylist = (): void => setOpenPlaylist(null);
   const [isReviewing, setIsReviewing] = useState(false);
   if (isReviewing && !hasTracks) setIsReviewing(false);
 
@@ -80,11 +81,12 @@ export function SongPicker({
             title="Library"
           />
         }
+        onClosePlaylist={closePlaylist}
         playlistSongs={
           openPlaylist && (
             <PlaylistSongs
               footer={footer}
-              onBack={() => setOpenPlaylist(null)}
+              onBack={closePlaylist}
               playlist={openPlaylist}
               selection={selection}
             />

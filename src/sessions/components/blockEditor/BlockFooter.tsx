@@ -5,35 +5,66 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FloatingPanel } from '../../../components/FloatingPanel';
 import { endRules } from '../../../constants/endRules';
+import { colors } from '../../../constants/theme';
 import { formatCount } from '../../../formatting/formatCount';
 import { useLibraryLookup } from '../../../library/hooks/useLibraryLookup';
 import { estimateBlock, formatEstimate } from '../../models/estimate';
 import type { Block } from '../../models/session';
 
+function BlockEstimate({ block }: { block: Block }): ReactElement {
+  const estimate = estimateBlock(block, useLibraryLookup());
+  if (estimate.trackCount === 0) {
+    return (
+      <AppText
+        variant="label"
+        color={colors.secondaryText}
+        maxFontSizeMultiplier={1.2}
+      >
+        No songs yet
+      </AppText>
+    );
+  }
+  return (
+    <>
+      <AppText variant="title" maxFontSizeMultiplier={1.2}>
+        {formatEstimate(estimate)}
+      </AppText>
+      <AppText variant="secondary" maxFontSizeMultiplier={1.4}>
+        {formatCount(estimate.trackCount, 'track')}
+      </AppText>
+    </>
+  );
+}
+
 interface BlockFooterProps {
   block: Block;
-  canSave: boolean;
+  /** Why the block cannot be saved. Its field can be out of view. */
+  error: string | null;
   onSave: () => void;
 }
 
 export function BlockFooter({
   block,
-  canSave,
+  error,
   onSave,
 }: BlockFooterProps): ReactElement {
-  const estimate = estimateBlock(block, useLibraryLookup());
   return (
     <FloatingPanel style={styles.panel}>
       <View accessible style={styles.estimate}>
-        <AppText variant="title" maxFontSizeMultiplier={1.2}>
-          {formatEstimate(estimate)}
-        </AppText>
-        <AppText variant="secondary" maxFontSizeMultiplier={1.4}>
-          {formatCount(estimate.trackCount, 'track')}
-        </AppText>
+        {error === null ? (
+          <BlockEstimate block={block} />
+        ) : (
+          <AppText
+            variant="label"
+            color={colors.destructive}
+            maxFontSizeMultiplier={1.2}
+          >
+            {error}
+          </AppText>
+        )}
       </View>
       <Button
-        isDisabled={!canSave}
+        isDisabled={error !== null}
         label="Save"
         onPress={onSave}
         style={styles.button}

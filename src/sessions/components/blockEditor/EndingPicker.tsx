@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { endRules } from '../../../constants/endRules';
-import { colors } from '../../../constants/theme';
+import { colors, sizes } from '../../../constants/theme';
 import { endingDescriptions } from '../../models/blockLabels';
 import { endRuleSchema, type EndRule } from '../../models/session';
+
+const TILE_HEIGHT = 60;
 
 interface EndingPickerProps {
   onSelect: (endRule: EndRule) => void;
@@ -18,6 +21,7 @@ export const EndingPicker = memo(function EndingPicker({
   onSelect,
   selectedRule,
 }: EndingPickerProps): ReactElement {
+  const minHeight = useIsShortScreen() ? sizes.touchTarget : TILE_HEIGHT;
   return (
     <View role="radiogroup" aria-label="Ends by" style={styles.grid}>
       {endRuleSchema.options.map(endRule => {
@@ -33,7 +37,7 @@ export const EndingPicker = memo(function EndingPicker({
             onPress={() => onSelect(endRule)}
             style={[
               styles.tile,
-              { backgroundColor: isSelected ? color : card },
+              { backgroundColor: isSelected ? color : card, minHeight },
             ]}
           >
             <Icon
@@ -65,7 +69,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     gap: 9,
-    minHeight: 60,
+
     paddingHorizontal: 15,
     paddingVertical: 8,
   },

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from '../../../components/AlertText';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { endRules } from '../../../constants/endRules';
-import { colors } from '../../../constants/theme';
 import {
   getSongCountText,
   type BlockDraft,
@@ -75,14 +75,13 @@ export function EndingSettings(props: EndingSettingsProps): ReactElement {
   return (
     <Card style={styles.card}>
       <EndingValue {...props} />
-      <AppText
-        role={error === null ? undefined : 'alert'}
-        variant="secondary"
-        color={error === null ? colors.secondaryText : colors.destructive}
-        style={styles.centered}
-      >
-        {error ?? endingDescriptions[draft.endRule]}
-      </AppText>
+      {error === null ? (
+        <AppText variant="secondary" style={styles.centered}>
+          {endingDescriptions[draft.endRule]}
+        </AppText>
+      ) : (
+        <AlertText style={styles.centered} text={error} />
+      )}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
+import { AlertText } from '../../../components/AlertText';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { colors, spacing } from '../../../constants/theme';
 import {
@@ -47,14 +47,11 @@ export function MusicSettings({
         <SongSource block={block} draft={draft} onEdit={onEdit} />
       )}
       {unusedPicksText !== null && (
-        <AppText
-          role="alert"
-          variant="secondary"
+        <AlertText
           color={colors.warning}
           style={styles.note}
-        >
-          {unusedPicksText}
-        </AppText>
+          text={unusedPicksText}
+        />
       )}
     </>
   );

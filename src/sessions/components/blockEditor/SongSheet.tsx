@@ -49,7 +49,7 @@ export function SongSheet({
           <Button
             icon="plus"
             isDisabled={isFull}
-            label="Add Songs"
+            label="Add songs"
             onPress={onAddSongs}
             style={styles.button}
             variant="secondary"

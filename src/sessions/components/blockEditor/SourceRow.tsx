@@ -8,6 +8,7 @@ import {
   PressableSurface,
   type PressHandler,
 } from '../../../components/PressableSurface';
+import { useIsLargeText } from '../../../components/useIsLargeText';
 import { colors } from '../../../constants/theme';
 import type { CoverTrack } from '../../../services/coverTracks';
 
@@ -31,6 +32,7 @@ export function SourceRow({
   selection,
   invalidReason = null,
 }: SourceRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const note = invalidReason ?? detail;
   return (
     <PressableSurface
@@ -40,9 +42,10 @@ export function SourceRow({
       onPress={onPress}
       style={styles.row}
     >
-      {selection ? (
+      {selection && !isLargeText && (
         <ArtworkMosaic size={TILE_SIZE} tracks={selection.coverTracks} />
-      ) : (
+      )}
+      {!selection && (
         <View style={styles.addTile}>
           <Icon name="plus" size={28} color={colors.textOnAccent} />
         </View>

@@ -3,6 +3,9 @@ import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { AppTextInput } from '../../../components/AppTextInput';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
+import { sizes } from '../../../constants/theme';
+import { formatCount } from '../../../formatting/formatCount';
 import { parseCount } from '../../models/blockDraft';
 import { clampToRange, type IntegerRange } from '../../models/limits';
 import { StepButton } from './StepButton';
@@ -28,6 +31,7 @@ export function Stepper({
   unit,
 }: StepperProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
+  const isShortScreen = useIsShortScreen();
   const count = parseCount(text) ?? 0;
   const stepBy = (offset: number): void =>
     onChangeText(String(clampToRange(count + offset, range)));
@@ -59,16 +63,22 @@ export function Stepper({
           selectionColor={tint}
           style={styles.input}
           value={text}
-          variant="display"
+          variant={isShortScreen ? 'largeTitle' : 'display'}
         />
-        <AppText
-          aria-hidden
-          variant="secondary"
-          color={tint}
-          style={styles.unit}
+        <View
+          accessible
+          // On iOS the role `slider` does not set the adjustable trait.
+          accessibilityRole="adjustable"
+          aria-label="Block length"
+          aria-valuetext={formatCount(count, unit)}
+          onAccessibilityAction={({ nativeEvent }) =>
+            stepBy(nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
         >
-          {count === 1 ? unit : `${unit}s`}
-        </AppText>
+          <AppText variant="secondary" color={tint} style={styles.unit}>
+            {count === 1 ? unit : `${unit}s`}
+          </AppText>
+        </View>
       </View>
       <StepButton
         icon="plus"
@@ -84,7 +94,11 @@ export function Stepper({
 const styles = StyleSheet.create({
   stepper: { alignItems: 'center', flexDirection: 'row', gap: 12 },
   value: { flex: 1 },
-  input: { fontVariant: ['tabular-nums'], textAlign: 'center' },
+  input: {
+    fontVariant: ['tabular-nums'],
+    minHeight: sizes.touchTarget,
+    textAlign: 'center',
+  },
   unit: {
     fontWeight: '700',
     marginTop: -4,
