@@ -2,10 +2,12 @@ import {
   createContext,
   use,
   useEffect,
+  useImperativeHandle,
   useMemo,
   useState,
   type ReactElement,
   type ReactNode,
+  type Ref,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +27,11 @@ interface Overlay {
   hideSheet(id: string): void;
 }
 
+export interface OverlayHostRef {
+  /** Closes each open sheet as a tap outside does. */
+  dismissSheets(): void;
+}
+
 const OverlayContext = createContext<Overlay | null>(null);
 
 export function useOverlay(): Overlay {
@@ -41,8 +48,10 @@ export function useOverlay(): Overlay {
  */
 export function OverlayHost({
   children,
+  ref,
 }: {
   children: ReactNode;
+  ref?: Ref<OverlayHostRef>;
 }): ReactElement {
   const [entries, setEntries] = useState<SheetEntry[]>([]);
   const overlay = useMemo<Overlay>(
@@ -66,6 +75,13 @@ export function OverlayHost({
     }),
     [],
   );
+
+  useImperativeHandle(ref, () => ({
+    dismissSheets: () =>
+      entries
+        .filter(entry => entry.isOpen)
+        .forEach(entry => entry.content.onClose()),
+  }));
 
   const topSheetId = entries.findLast(entry => entry.isOpen)?.id;
   const closingCount = entries.filter(entry => !entry.isOpen).length;

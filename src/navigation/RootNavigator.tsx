@@ -8,12 +8,12 @@ import {
   TransitionPresets,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { OverlayHost } from '../components/OverlayHost';
+import { OverlayHost, type OverlayHostRef } from '../components/OverlayHost';
 import { colors } from '../constants/theme';
 import { useAppModules } from '../contexts/AppModulesContext';
 import { ResumeSheet } from '../playback/components/ResumeSheet';
@@ -68,7 +68,8 @@ export function RootNavigator(): ReactElement {
   );
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
-  useRunNavigation(navigationRef);
+  const overlayRef = useRef<OverlayHostRef>(null);
+  useRunNavigation(navigationRef, overlayRef);
   useBlockAnnouncements();
 
   function closeTopScreen(): void {
@@ -77,7 +78,7 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
-      <OverlayHost>
+      <OverlayHost ref={overlayRef}>
         {/* This navigator does not handle VoiceOver's escape gesture itself. */}
         <View
           collapsable={false}

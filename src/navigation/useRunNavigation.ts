@@ -1,6 +1,7 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, type RefObject } from 'react';
 
+import type { OverlayHostRef } from '../components/OverlayHost';
 import { useAppModules } from '../contexts/AppModulesContext';
 import { isRunActive } from '../playback/models/runState';
 import type { RootStackParamList } from './routes';
@@ -13,23 +14,27 @@ import {
 /** Opens Now Playing for each new run, also one from the watch, and Summary at its end. */
 export function useRunNavigation(
   navigationRef: NavigationContainerRefWithCurrent<RootStackParamList>,
+  overlayRef: RefObject<OverlayHostRef | null>,
 ): void {
   const { playback } = useAppModules();
 
-  useEffect(
-    () =>
-      playback.store.subscribe(({ run }, { run: previousRun }) => {
-        if (run === null) return;
-        if (run.id !== previousRun?.id) {
-          navigationRef.dispatch(createNowPlayingAction());
-        } else if (isRunActive(previousRun) && !isRunActive(run)) {
-          const showsFailure =
-            run.status === 'failed' &&
-            isNowPlayingOpen(navigationRef.getRootState());
-          if (!showsFailure)
-            navigationRef.dispatch(createSummaryAction(run.id));
-        }
-      }),
-    [navigationRef, playback],
-  );
+  useEffect(() => {
+    // A sheet is drawn above every screen, so it would cover the new one.
+    const openScreen: typeof navigationRef.dispatch = action => {
+      overlayRef.current?.dismissSheets();
+      navigationRef.dispatch(action);
+    };
+
+    return playback.store.subscribe(({ run }, { run: previousRun }) => {
+      if (run === null) return;
+      if (run.id !== previousRun?.id) {
+        openScreen(createNowPlayingAction());
+      } else if (isRunActive(previousRun) && !isRunActive(run)) {
+        const showsFailure =
+          run.status === 'failed' &&
+          isNowPlayingOpen(navigationRef.getRootState());
+        if (!showsFailure) openScreen(createSummaryAction(run.id));
+      }
+    });
+  }, [navigationRef, overlayRef, playback]);
 }

@@ -217,3 +217,15 @@ describe('after termination', () => {
     expect(await findButton('Now Playing: Song D, Block 2')).toBeOnTheScreen();
   });
 });
+
+test('the end of a run closes a sheet that would cover its Summary', async () => {
+  const { advanceClock } = await startRun([
+    { endRule: 'songCount', endValue: 1 },
+  ]);
+  await pressButton('Minimize');
+  await pressButton('Options for Tuesday Tempo');
+
+  await advanceClock(241_000);
+
+  expect(await findButton('Replay')).toBeOnTheScreen();
+});
