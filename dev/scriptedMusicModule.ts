@@ -29,6 +29,8 @@ export interface ScriptedSettings extends ScriptedPlayerSettings {
   subscriptionStatus: 'active' | 'inactive';
   /** Songs that the library lists as playable, and that fail in the player. */
   unplayableTrackIds: readonly string[];
+  /** Songs that the library lists with a duration of 0, and that play for their real one. */
+  unknownDurationTrackIds: readonly string[];
   /** Unplayable songs vanish when the queue loads, not when the player reaches them. */
   dropsOnLoad: boolean;
   ignoresSkip: boolean;
@@ -54,11 +56,6 @@ function createError(code: NativeMusicErrorCode): Error {
   });
 }
 
-const toSong = (track: CatalogTrack): NativeSong => ({
-  ...track,
-  playable: true,
-});
-
 const containsText = (text: string, query: string): boolean =>
   text.toLowerCase().includes(query.toLowerCase());
 
@@ -74,6 +71,7 @@ export function createScriptedMusicModule({
     authorizationStatus: 'authorized',
     subscriptionStatus: 'active',
     unplayableTrackIds: [],
+    unknownDurationTrackIds: [],
     dropsOnLoad: false,
     ignoresSkip: false,
     playNeverFinishes: false,
@@ -82,6 +80,14 @@ export function createScriptedMusicModule({
     hasEntryGap: false,
     changesEntryIds: false,
   };
+
+  const toSong = (track: CatalogTrack): NativeSong => ({
+    ...track,
+    durationSec: settings.unknownDurationTrackIds.includes(track.id)
+      ? 0
+      : track.durationSec,
+    playable: true,
+  });
 
   const waitFor = (delayMs: number): Promise<void> =>
     new Promise(resolve => clock.setTimeout(resolve, delayMs));

@@ -2,11 +2,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { History } from '../history/history';
 import type { Library } from '../library/library';
+import type { LibraryLookup } from '../library/models/track';
 import type { MusicAccess } from '../library/musicAccess';
 import type { ModuleDependencies } from '../moduleDependencies';
 import { createTaskQueue } from '../services/taskQueue';
 import { runInSlices } from '../services/timeSlices';
-import { listPlaylistIds } from '../sessions/models/blockTracks';
+import {
+  getBlockTracks,
+  listPlaylistIds,
+} from '../sessions/models/blockTracks';
 import { isSessionValid } from '../sessions/models/validation';
 import type { Sessions } from '../sessions/sessions';
 import { prepareBlocks } from './models/cursor';
@@ -24,12 +28,10 @@ import {
 import { createRunArchive } from './runArchive';
 import { createRunController, type RunController } from './runController';
 
-export type StartResult =
-  | 'started'
-  | 'runActive'
-  | 'noLibraryAccess'
-  | 'noSubscription'
-  | 'invalidSession';
+type StartRefusal =
+  'runActive' | 'noLibraryAccess' | 'noSubscription' | 'invalidSession';
+
+export type StartResult = 'started' | StartRefusal;
 
 export interface Playback {
   /** The active run, or the one that finished last. */
@@ -39,6 +41,11 @@ export interface Playback {
   stop(): void;
   /** Resolves once the run is preparing. The `seed` of a preview plays the order that it showed. */
   startSession(sessionId: string, seed?: number): Promise<StartResult>;
+  /** Like `startSession`, but starts nothing if the preparation lasts until `deadlineMs`. */
+  startSessionBefore(
+    sessionId: string,
+    deadlineMs: number,
+  ): Promise<StartResult | 'expired'>;
   startReplay(runId: string): Promise<StartResult>;
   sendCommand(command: RunCommand): Promise<void>;
   /** Brings the store up to date with the player. */
@@ -89,6 +96,14 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
     controller = null;
   }
 
+  /** Before the first sync is over, the cache can lack songs, and lists restored ones as unplayable. */
+  async function waitForFirstSyncUnless(
+    isCacheSufficient: (lookup: LibraryLookup) => boolean,
+  ): Promise<void> {
+    const { hasSynced, lookup } = library.store.getState();
+    if (!hasSynced && !isCacheSufficient(lookup)) await library.syncLibrary();
+  }
+
   async function prepareSessionPlan(
     sessionId: string,
     seed: number,
@@ -103,10 +118,13 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
         library.refreshPlaylist(playlistId),
       ),
     );
-    // Before the first sync is over, the cache can still lack the session's songs.
-    const { hasSynced, lookup: cachedLookup } = library.store.getState();
-    if (!hasSynced && !isSessionValid(session, cachedLookup))
-      await library.syncLibrary();
+    await waitForFirstSyncUnless(
+      lookup =>
+        isSessionValid(session, lookup) &&
+        session.blocks.every(block =>
+          getBlockTracks(block, lookup).every(({ playable }) => playable),
+        ),
+    );
     const { lookup } = library.store.getState();
     return isSessionValid(session, lookup)
       ? createSessionPlan(session, lookup, seed)
@@ -118,45 +136,60 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
       history.getRun(runId),
       library.waitForCache(),
     ]);
-    return source?.playEvents.length
-      ? createReplayPlan(source, library.store.getState().lookup)
-      : null;
+    if (!source?.playEvents.length) return null;
+    await waitForFirstSyncUnless(lookup =>
+      source.playEvents.every(
+        ({ track }) => lookup.getTrack(track.id)?.playable !== false,
+      ),
+    );
+    return createReplayPlan(source, library.store.getState().lookup);
+  }
+
+  async function prepareRun(
+    preparePlan: () => Promise<RunPlan | null>,
+  ): Promise<RunState | StartRefusal> {
+    // This also waits until the previous run has stopped the player.
+    await controller?.reconcile();
+    if (isRunActive(store.getState().run)) return 'runActive';
+    const { authorization, subscription } = musicAccess.store.getState();
+    if (authorization !== 'authorized') return 'noLibraryAccess';
+    if (subscription === 'inactive') return 'noSubscription';
+
+    const plan = await preparePlan().catch((error: unknown) =>
+      reportError('Couldn’t open this workout.', error),
+    );
+    if (!plan) return 'invalidSession';
+
+    const run = createRunState(
+      services.random.createId(),
+      plan,
+      services.clock.getNowMs(),
+    );
+    await runInSlices(prepareBlocks(run));
+    return run;
+  }
+
+  function launchRun(run: RunState): 'started' {
+    const { sessionId, sessionName, replayOfRunId, seed } = run.plan;
+    logEvent('playback', 'Run started', {
+      runId: run.id,
+      sessionName,
+      replayOfRunId,
+      seed,
+    });
+    void attachController(run).sendCommand({ action: 'play' });
+    publishRun(run);
+    if (sessionId !== null && replayOfRunId === null)
+      void sessions.markRun(sessionId, run.startedAt);
+    return 'started';
   }
 
   function startRun(
     preparePlan: () => Promise<RunPlan | null>,
   ): Promise<StartResult> {
     return enqueueStart(async () => {
-      // This also waits until the previous run has stopped the player.
-      await controller?.reconcile();
-      if (isRunActive(store.getState().run)) return 'runActive';
-      const { authorization, subscription } = musicAccess.store.getState();
-      if (authorization !== 'authorized') return 'noLibraryAccess';
-      if (subscription === 'inactive') return 'noSubscription';
-
-      const plan = await preparePlan().catch((error: unknown) =>
-        reportError('Couldn’t open this workout.', error),
-      );
-      if (!plan) return 'invalidSession';
-
-      const run = createRunState(
-        services.random.createId(),
-        plan,
-        services.clock.getNowMs(),
-      );
-      await runInSlices(prepareBlocks(run));
-      const { sessionId, sessionName, replayOfRunId, seed } = plan;
-      logEvent('playback', 'Run started', {
-        runId: run.id,
-        sessionName,
-        replayOfRunId,
-        seed,
-      });
-      void attachController(run).sendCommand({ action: 'play' });
-      publishRun(run);
-      if (sessionId !== null && replayOfRunId === null)
-        void sessions.markRun(sessionId, run.startedAt);
-      return 'started';
+      const run = await prepareRun(preparePlan);
+      return typeof run === 'string' ? run : launchRun(run);
     });
   }
 
@@ -171,6 +204,16 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
     stop: detachController,
     startSession: (sessionId, seed = services.random.createSeed()) =>
       startRun(() => prepareSessionPlan(sessionId, seed)),
+    startSessionBefore: (sessionId, deadlineMs) =>
+      enqueueStart(async () => {
+        const run = await prepareRun(() =>
+          prepareSessionPlan(sessionId, services.random.createSeed()),
+        );
+        if (typeof run === 'string') return run;
+        return services.clock.getNowMs() < deadlineMs
+          ? launchRun(run)
+          : 'expired';
+      }),
     startReplay: runId => startRun(() => prepareReplayPlan(runId)),
     sendCommand: async command => controller?.sendCommand(command),
     reconcileRun: async () => controller?.reconcile(),

@@ -64,7 +64,9 @@ export function createRunArchive({
     const runs: RunState[] = [];
     for (const runId of await repository.listRunIds().catch(reportFailure)) {
       try {
-        runs.push(await repository.readRun(runId));
+        // A crash can follow the write to History and precede the last write of the progress.
+        if (await history.getRun(runId)) await repository.removeRun(runId);
+        else runs.push(await repository.readRun(runId));
       } catch (error) {
         reportFailure(error);
         unreadableRunIds.push(runId);

@@ -76,6 +76,18 @@ describe('an unplayable track', () => {
     expect(driver.music.getStatus()).toBe('stopped');
   });
 
+  test('fails the run on wake when it is the third in a row and fails again', async () => {
+    const driver = await startTestRun(
+      [createSongCountBlock('ABCD', 4)],
+      markUnplayable('BCD'),
+    );
+    await driver.suspendFor(300);
+    expect([
+      driver.getRun().failureReason,
+      driver.getRecordedTrackIds(),
+    ]).toEqual(['unplayableTracks', ['A', 'B', 'C', 'D']]);
+  });
+
   test('does not fail the run when a song played in between', async () => {
     const driver = await startTestRun(
       [createSongCountBlock('ABCDEF', 6)],
@@ -115,6 +127,33 @@ describe('offline', () => {
       driver.getRun().status,
       driver.music.getCurrentTrack()?.id,
     ]).toEqual(['playing', 'B']);
+  });
+
+  test('retries the song on wake when the connection was lost and restored during a suspension', async () => {
+    const driver = await startTestRun([createSongCountBlock('ABCDE', 5)]);
+    await driver.suspendDuring(() => {
+      driver.services.network.setOnline(false);
+      driver.services.clock.jumpBy(300_000);
+      // The fake player applies the elapsed time when it is read.
+      driver.music.getStatus();
+      driver.services.network.setOnline(true);
+    });
+    expect([
+      driver.getRecordedTrackIds(),
+      driver.music.getCurrentTrack()?.id,
+    ]).toEqual([['A'], 'B']);
+  });
+
+  test('passes over a song that the library lists as unavailable', async () => {
+    const driver = await startTestRun([createSongCountBlock('ABC', 3)], {
+      musicSettings: { unavailableTrackIds: ['B'] },
+    });
+    driver.services.network.setOnline(false);
+    await driver.advanceClock(300);
+    expect([driver.getRun().pauseReason, driver.getTrackId()]).toEqual([
+      'offline',
+      'C',
+    ]);
   });
 
   test('allows three skips without failing the run', async () => {

@@ -1,8 +1,11 @@
+import { createTestTrack } from '../../../dev/testing/testData';
 import {
   createDurationBlock,
   createFinishSignalBlock,
   createManualBlock,
+  createSongCountBlock,
   startTestRun,
+  type RunDriver,
 } from './startTestRun';
 
 /** Replays a run of A (skipped), B (cut), then Y and Z (ended early). */
@@ -65,4 +68,63 @@ test('resumes after the app is terminated', async () => {
   await driver.sendCommand('play');
   await driver.advanceClock(4 * 240);
   expect(driver.getRecordedTrackIds()).toEqual(['A', 'B', 'Y', 'Z']);
+});
+
+test('waits for the first library sync when the cache lists a song as missing', async () => {
+  const driver = await startTestRun([createSongCountBlock('A', 1)]);
+  await driver.advanceClock(240);
+  const { library, playback } = driver.modules;
+  driver.music.configure({ responseDelayMs: 1000 });
+  await library.clearCache();
+  await library.importEntries({
+    tracks: [createTestTrack('A')],
+    playlists: [],
+  });
+  void playback.startReplay(driver.getRun().id);
+  await driver.advanceClock(10);
+  expect(driver.getRun()).toMatchObject({
+    status: 'playing',
+    plan: { blocks: [{ tracks: [{ id: 'A', playable: true }] }] },
+  });
+});
+
+describe('with three unplayable songs in a row', () => {
+  const unplayableTrackIds = ['B', 'C', 'D'];
+  const startSourceRun = () =>
+    startTestRun([createSongCountBlock('ABCDE', 5)], {
+      musicSettings: { unplayableTrackIds },
+    });
+
+  async function replayToEnd(driver: RunDriver) {
+    await driver.modules.playback.startReplay(driver.getRun().id);
+    await driver.advanceClock(5 * 240);
+  }
+
+  test('passes over them if the source run did', async () => {
+    const driver = await startSourceRun();
+    await driver.suspendFor(2 * 240);
+    await replayToEnd(driver);
+    expect([driver.getRun().status, driver.getRecordedTrackIds()]).toEqual([
+      'ended',
+      [...'ABCDE'],
+    ]);
+  });
+
+  test('plays those of a failed run once they are playable', async () => {
+    const driver = await startSourceRun();
+    await driver.advanceClock(240);
+    driver.music.configure({ unplayableTrackIds: [] });
+    await replayToEnd(driver);
+    expect(driver.getRun().playEvents).toMatchObject(
+      [...'ABCD'].map(id => ({ track: { id }, playedSec: 240 })),
+    );
+  });
+
+  test('fails if they played in the source run', async () => {
+    const driver = await startTestRun([createSongCountBlock('ABCDE', 5)]);
+    await driver.advanceClock(5 * 240);
+    driver.music.configure({ unplayableTrackIds });
+    await replayToEnd(driver);
+    expect(driver.getRun().failureReason).toBe('unplayableTracks');
+  });
 });

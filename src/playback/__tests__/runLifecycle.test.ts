@@ -123,6 +123,27 @@ describe('a playlist block', () => {
     expect(driver.getRecordedTrackIds()).toEqual(['A', 'B', 'A']);
   });
 
+  async function playFourCycles(shuffle: boolean) {
+    const driver = await startTestRun(
+      [{ ...playlistBlock, endValue: 12, shuffle }],
+      {
+        catalog: createPlaylistCatalog('ABC'),
+        seed: 1,
+      },
+    );
+    await driver.suspendFor(12 * 240);
+    const trackIds = driver.getRecordedTrackIds();
+    return [0, 3, 6, 9].map(index => trackIds.slice(index, index + 3).join(''));
+  }
+
+  test('starts again from the top when it runs out', async () => {
+    expect(await playFourCycles(false)).toEqual(['ABC', 'ABC', 'ABC', 'ABC']);
+  });
+
+  test('reshuffles when it runs out with shuffle on', async () => {
+    expect(new Set(await playFourCycles(true)).size).toBeGreaterThan(1);
+  });
+
   test('is refused when the playlist has been emptied', async () => {
     const driver = await prepareTestRun([playlistBlock], {
       catalog: createPlaylistCatalog('AB'),
@@ -188,6 +209,16 @@ describe('storage failures', () => {
     driver.services.keyValueStore.failWrites(() => false);
     await driver.relaunch();
     expect(await driver.modules.history.readAllRuns()).toHaveLength(1);
+  });
+
+  test('a run that reached History just before a crash is not offered again', async () => {
+    const driver = await startTestRun([createManualBlock('A')]);
+    await driver.advanceClock(10);
+    driver.services.keyValueStore.failWrites(key => key.includes('activeRun'));
+    await driver.sendCommand('end');
+    driver.services.keyValueStore.failWrites(() => false);
+    await driver.relaunch();
+    expect(driver.getRun()).toBeNull();
   });
 
   test('D1: an unreadable active run is reported, and offered once it can be read', async () => {

@@ -46,6 +46,7 @@ function planTrackIds(
     sessionName: 'Session',
     replayOfRunId: null,
     seed,
+    toleratedTrackIds: [],
     blocks: [block],
   };
   return previewBlock(plan, 0).map(({ track }) => track.id);

@@ -1,5 +1,5 @@
 import { getEndTimeSec } from './cursor';
-import type { Observation } from './observation';
+import { getSecondsUntilOutcome, type Observation } from './observation';
 import { passEntries } from './passEntries';
 import { getEntryKey } from './queuePlan';
 import { getUnobservedSec } from './runProgress';
@@ -47,12 +47,8 @@ function followSystemPrevious(
   observation: Observation,
 ): RunState {
   const outcome = observation.outcomesByKey.get(getEntryKey(run, run.cursor));
-  const addedSec =
-    outcome?.type === 'trackEnded'
-      ? run.song.carriedSec + outcome.playedSec - run.song.playedSec
-      : 0;
   return moveToPreviousSong(
-    addPlayedTime(run, Math.max(0, addedSec)),
+    addPlayedTime(run, getSecondsUntilOutcome(run.song, outcome)),
     queue.currentIndex - entryIndex,
   );
 }
@@ -67,6 +63,7 @@ function handleEmptyPlayer(
   if (snapshot.isQueueExhausted)
     return { ...passEntries(run, remainingKeys, observation), queue: null };
 
+  // The player stopped early or left the queue, so only entries with an outcome count as passed.
   const reportedCount =
     remainingKeys.map(key => outcomesByKey.has(key)).lastIndexOf(true) + 1;
   const passed = passEntries(run, remainingKeys.slice(0, reportedCount), {
@@ -119,6 +116,7 @@ export function applyObservation(
     keys.slice(queue.currentIndex, entryIndex),
     observation,
   );
+  // Otherwise the rules chose another song than the player, and `syncPlayer` corrects the player.
   const isOnCurrentSong =
     isRunActive(passed) && getEntryKey(passed, passed.cursor) === entryKey;
   return isOnCurrentSong ? followCurrentSong(passed, observation) : passed;

@@ -1,5 +1,6 @@
 import type { Track } from '../../services/musicProvider';
 import type { SlicedTask } from '../../services/timeSlices';
+import { getTrackLengthSec } from '../../services/trackLength';
 import {
   getEnding,
   getPlanBlock,
@@ -59,12 +60,14 @@ export function getRemainingSec(
 export function getEndTimeSec(plan: RunPlan, cursor: Cursor): number | null {
   const remainingSec = getRemainingSec(plan, cursor);
   if (remainingSec === null) return null;
-  const overrunSec = getCursorTrack(cursor).durationSec - remainingSec;
+  const overrunSec = getTrackLengthSec(getCursorTrack(cursor)) - remainingSec;
   return overrunSec > MAX_OVERRUN_SEC ? remainingSec + FADE_SEC : null;
 }
 
 export function getSongLengthSec(plan: RunPlan, cursor: Cursor): number {
-  return getEndTimeSec(plan, cursor) ?? getCursorTrack(cursor).durationSec;
+  return (
+    getEndTimeSec(plan, cursor) ?? getTrackLengthSec(getCursorTrack(cursor))
+  );
 }
 
 function drawCycle(context: PlanContext, cursor: Cursor): Track[] {

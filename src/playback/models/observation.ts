@@ -1,4 +1,5 @@
 import type { MusicEvent, PlayerSnapshot } from '../../services/musicProvider';
+import type { SongState } from './runState';
 
 export type EntryOutcome = Extract<
   MusicEvent,
@@ -11,4 +12,14 @@ export interface Observation {
   outcomesByKey: ReadonlyMap<string, EntryOutcome>;
   isOnline: boolean;
   nowMs: number;
+}
+
+/** The time that `song` played between its last observation and `outcome`. */
+export function getSecondsUntilOutcome(
+  song: SongState,
+  outcome: EntryOutcome | undefined,
+): number {
+  return outcome?.type === 'trackEnded'
+    ? Math.max(0, song.carriedSec + outcome.playedSec - song.playedSec)
+    : 0;
 }

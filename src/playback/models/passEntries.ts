@@ -4,10 +4,14 @@ import {
   projectNextCursor,
   type Cursor,
 } from './cursor';
-import type { EntryOutcome, Observation } from './observation';
+import {
+  getSecondsUntilOutcome,
+  type EntryOutcome,
+  type Observation,
+} from './observation';
 import { getEntryKey } from './queuePlan';
 import { dropUnavailableDraws } from './replan';
-import { isRunActive, type RunState } from './runState';
+import { createSongState, isRunActive, type RunState } from './runState';
 import {
   addPlayedTime,
   failRun,
@@ -36,12 +40,9 @@ function getEstimateScale(
   let cursor: Cursor | null = run.cursor;
   for (const [index, outcome] of outcomes.entries()) {
     if (!cursor) break;
-    const { positionSec, playedSec, carriedSec } =
-      index === 0 ? run.song : { positionSec: 0, playedSec: 0, carriedSec: 0 };
-    if (!outcome)
-      assumedSec += getSongLengthSec(run.plan, cursor) - positionSec;
-    else if (outcome.type === 'trackEnded')
-      availableSec -= carriedSec + outcome.playedSec - playedSec;
+    const song = index === 0 ? run.song : createSongState(nowMs);
+    if (outcome) availableSec -= getSecondsUntilOutcome(song, outcome);
+    else assumedSec += getSongLengthSec(run.plan, cursor) - song.positionSec;
     cursor = projectNextCursor(run, cursor);
   }
   return assumedSec <= availableSec + 1
@@ -66,10 +67,7 @@ function recordOutcome(
     });
   }
   if (outcome.type === 'trackEnded') {
-    const addedSec = Math.max(
-      0,
-      song.carriedSec + outcome.playedSec - song.playedSec,
-    );
+    const addedSec = getSecondsUntilOutcome(song, outcome);
     return recordSong(addPlayedTime(run, addedSec), {
       skipped: outcome.skipped,
     });
@@ -90,12 +88,14 @@ function recordOutcome(
     : recorded;
 }
 
-function hasTooManyUnplayableSongs({ playEvents }: RunState): boolean {
-  const lastEvents = playEvents.slice(-MAX_UNPLAYABLE_COUNT);
-  return (
-    lastEvents.filter(({ unavailable }) => unavailable).length ===
-    MAX_UNPLAYABLE_COUNT
-  );
+function hasTooManyUnplayableSongs({ plan, playEvents }: RunState): boolean {
+  const unplayableEvents = playEvents
+    .slice(-MAX_UNPLAYABLE_COUNT)
+    .filter(
+      ({ track, unavailable }) =>
+        unavailable && !plan.toleratedTrackIds.includes(track.id),
+    );
+  return unplayableEvents.length === MAX_UNPLAYABLE_COUNT;
 }
 
 /**
@@ -110,9 +110,12 @@ export function passEntries(
 ): RunState {
   const { snapshot, outcomesByKey, isOnline } = observation;
   const outcomes = passedKeys.map(key => outcomesByKey.get(key));
-  const estimateScale = outcomes.includes(undefined)
+  // The player reports an outcome for each entry, unless the app is suspended.
+  const wasSuspended = outcomes.includes(undefined);
+  const estimateScale = wasSuspended
     ? getEstimateScale(initialRun, outcomes, observation)
     : 1;
+  // Every entry after this index was unplayable. A current song past its opening counts as heard.
   const lastHeardIndex =
     snapshot.playedSec > SONG_OPENING_SEC
       ? passedKeys.length
@@ -122,17 +125,25 @@ export function passEntries(
 
   let run = initialRun;
   for (const [index, outcome] of outcomes.entries()) {
+    // A key mismatch means that the rules left the queue, so its later entries do not count.
     if (!isRunActive(run) || getEntryKey(run, run.cursor) !== passedKeys[index])
       break;
-    if (index > lastHeardIndex && !isOnline) return pauseRun(run, 'offline');
+    // The library's own `playable` flag does not depend on the connection.
+    if (index > lastHeardIndex && getCursorTrack(run.cursor).playable) {
+      if (!isOnline) return pauseRun(run, 'offline');
+      // The phone may have been offline when the player stopped here, so the song is loaded again.
+      if (wasSuspended && snapshot.isQueueExhausted) break;
+    }
 
     run = recordOutcome(run, outcome, estimateScale, isOnline);
-    if (index < lastHeardIndex)
+    if (index < lastHeardIndex) {
+      // The queue was planned from the `unavailableTrackIds` of `initialRun`.
       run = moveTo(run, projectNextCursor(initialRun, run.cursor));
-    else if (hasTooManyUnplayableSongs(run))
+    } else if (hasTooManyUnplayableSongs(run)) {
       return failRun(run, 'unplayableTracks');
-    else
+    } else {
       run = moveToNextSong(moveTo(run, dropUnavailableDraws(run, run.cursor)));
+    }
   }
   return run.unavailableTrackIds === initialRun.unavailableTrackIds
     ? run

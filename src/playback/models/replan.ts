@@ -1,3 +1,4 @@
+import { getTrackLengthSec } from '../../services/trackLength';
 import {
   advanceInBlock,
   enterNextBlock,
@@ -44,7 +45,7 @@ function refitSongs(
   );
   const keptSec = keptTracks
     .slice(cursor.songIndex)
-    .reduce((sum, track) => sum + track.durationSec, 0);
+    .reduce((sum, track) => sum + getTrackLengthSec(track), 0);
   const fittedTracks = fitTracksToDuration(
     cursor.order.slice(keptTracks.length),
     remainingSec - keptSec,

@@ -1,4 +1,8 @@
-import type { RunBlock, RunRecord } from '../../history/models/runRecord';
+import type {
+  PlayEvent,
+  RunBlock,
+  RunRecord,
+} from '../../history/models/runRecord';
 import type { LibraryLookup } from '../../library/models/track';
 import type { Track } from '../../services/musicProvider';
 import { getBlockTracks } from '../../sessions/models/blockTracks';
@@ -21,6 +25,8 @@ export interface RunPlan {
   sessionName: string;
   replayOfRunId: string | null;
   seed: number;
+  /** Unplayable tracks that a replay's source run got past. They do not fail the replay. */
+  toleratedTrackIds: string[];
   blocks: PlanBlock[];
 }
 
@@ -43,6 +49,7 @@ export function createSessionPlan(
     sessionName: session.name,
     replayOfRunId: null,
     seed,
+    toleratedTrackIds: [],
     blocks: session.blocks.map(block => ({
       id: block.id,
       name: block.name,
@@ -60,11 +67,16 @@ export function createReplayPlan(
   source: RunRecord,
   lookup: LibraryLookup,
 ): RunPlan {
+  // After a restore on another phone, the library knows the song by another id.
+  const resolveTrack = ({ track }: PlayEvent): Track =>
+    lookup.getTrack(track.id) ?? track;
+  const lastPlayedIndex = source.playEvents
+    .map(({ unavailable }) => unavailable)
+    .lastIndexOf(false);
   const blocks = source.blocks.map((block, blockIndex): PlanBlock => {
     const tracks = source.playEvents
       .filter(playEvent => playEvent.blockIndex === blockIndex)
-      // After a restore on another phone, the library knows the song by another id.
-      .map(({ track }) => lookup.getTrack(track.id) ?? track);
+      .map(resolveTrack);
     const estimatedSec = tracks.reduce(
       (sum, track) => sum + track.durationSec,
       0,
@@ -76,6 +88,11 @@ export function createReplayPlan(
     sessionName: source.sessionName,
     replayOfRunId: source.id,
     seed: 0,
+    toleratedTrackIds: source.playEvents
+      .filter(
+        ({ unavailable }, index) => unavailable && index < lastPlayedIndex,
+      )
+      .map(playEvent => resolveTrack(playEvent).id),
     blocks: blocks.filter(block => block.tracks.length > 0),
   };
 }

@@ -85,6 +85,7 @@ export function syncPlayer(
   nowMs: number,
 ): RunUpdate {
   const { queue } = run;
+  // Each `pauseReason` leaves the queue unusable, so continuing loads a new one.
   if (!isRunActive(run) || run.pauseReason !== null) {
     return {
       run: { ...run, queue: null },
@@ -94,6 +95,7 @@ export function syncPlayer(
   const isPlaying = run.status !== 'paused';
   if (!queue) return isPlaying ? loadQueue(run, nowMs) : { run, effects: [] };
 
+  // A new queue causes an audible gap, so it is loaded only if the song is neither current nor next.
   const currentIndex = queue.keys.indexOf(getEntryKey(run, run.cursor));
   const skipCount = currentIndex - queue.currentIndex;
   if (skipCount !== 0 && skipCount !== 1) return loadQueue(run, nowMs);

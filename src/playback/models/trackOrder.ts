@@ -1,3 +1,4 @@
+import { getTrackLengthSec } from '../../services/trackLength';
 import type { Random } from './seededRandom';
 
 const MAX_SHUFFLE_COUNT = 64;
@@ -63,7 +64,7 @@ export function getOverrunSec(
 ): number {
   let totalSec = 0;
   for (const track of tracks) {
-    totalSec += track.durationSec;
+    totalSec += getTrackLengthSec(track);
     if (totalSec >= durationSec) return totalSec - durationSec;
   }
   return 0;
@@ -87,14 +88,16 @@ export function fitTracksToDuration<Item extends TimedTrack>(
     shuffleCount += 1
   ) {
     // Only the tracks before `durationSec` decide the overrun, so each shuffle stops there.
-    let totalSec = drawFirstTrack(order, random, previousTrackId).durationSec;
+    let totalSec = getTrackLengthSec(
+      drawFirstTrack(order, random, previousTrackId),
+    );
     let drawnCount = 1;
     for (
       ;
       totalSec < durationSec && drawnCount < order.length;
       drawnCount += 1
     ) {
-      totalSec += drawTrack(order, drawnCount, random).durationSec;
+      totalSec += getTrackLengthSec(drawTrack(order, drawnCount, random));
     }
     const overrunSec = totalSec - durationSec;
     if (overrunSec < best.overrunSec)

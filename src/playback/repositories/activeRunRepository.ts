@@ -28,6 +28,7 @@ const progressSchema = z.object({
     sessionName: z.string(),
     replayOfRunId: z.string().nullable(),
     seed: z.number(),
+    toleratedTrackIds: z.array(z.string()),
     blocks: z.array(
       runBlockSchema.extend({
         drawMode: z.enum(drawModes),

@@ -47,7 +47,11 @@ function createEndEvent(
   const unobservedSec = isPlaying
     ? Math.max(0, getElapsedSec(queue, atMs) - successorSec)
     : 0;
-  const remainingSec = Math.max(0, getLengthSec(currentEntry) - positionSec);
+  // Without a duration, a skip cannot be told from the song's end.
+  const remainingSec =
+    currentEntry.track.durationSec > 0
+      ? Math.max(0, getLengthSec(currentEntry) - positionSec)
+      : unobservedSec;
   return isPlaying && remainingSec - unobservedSec <= NATURAL_END_TOLERANCE_SEC
     ? {
         type: 'trackEnded',
@@ -160,7 +164,8 @@ function inferProgress(
 
   // A suspension can hide a pause, so the clock is only an upper bound.
   const maxPlayingSec =
-    positionSec + getLengthSec(queue.currentEntry) - queue.positionSec;
+    positionSec +
+    Math.max(0, getLengthSec(queue.currentEntry) - queue.positionSec);
   const playingSec = queue.isPlaying ? Math.min(elapsedSec, maxPlayingSec) : 0;
   return {
     state: updateQueue(

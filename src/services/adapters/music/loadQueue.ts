@@ -28,6 +28,12 @@ interface QueueRequest extends Pick<
   startPositionSec: number;
 }
 
+export interface StartedQueue {
+  queue: LoadedQueue;
+  /** The unplayable entries before the current one. */
+  droppedEntries: QueueEntry[];
+}
+
 function isUnplayableError(error: unknown): boolean {
   return (
     error instanceof Error &&
@@ -43,7 +49,7 @@ function isPlayingQueue({ status, alignedCurrentEntry }: Observation): boolean {
 async function startQueue(
   { nativeModule, reader }: QueueLoaderDependencies,
   { entries, submittedEntries, startPositionSec }: QueueRequest,
-): Promise<LoadedQueue> {
+): Promise<StartedQueue> {
   await nativeModule.setQueue(createQueueItems(submittedEntries));
   await nativeModule.disableShuffleAndRepeat();
   const queue = { submittedEntries, currentEntry: null };
@@ -74,15 +80,21 @@ async function startQueue(
         Math.abs(positionSec - startPositionSec) < POSITION_TOLERANCE_SEC,
     );
   }
-  const { status, positionSec, atMs } = observation;
+  const { alignedEntries, status, positionSec, atMs } = observation;
   return {
-    entries,
-    submittedEntries,
-    currentEntry,
-    isPlaying: status === 'playing',
-    positionSec,
-    playedSec: positionSec,
-    observedAtMs: atMs,
+    queue: {
+      entries,
+      submittedEntries,
+      currentEntry,
+      isPlaying: status === 'playing',
+      positionSec,
+      playedSec: positionSec,
+      observedAtMs: atMs,
+    },
+    // If the app was suspended during the load, the other earlier entries have played.
+    droppedEntries: entries
+      .slice(0, entries.indexOf(currentEntry))
+      .filter(entry => !alignedEntries.includes(entry)),
   };
 }
 
@@ -91,7 +103,7 @@ export async function loadQueue(
   dependencies: QueueLoaderDependencies,
   entries: QueueEntry[],
   startPositionSec: number,
-): Promise<LoadedQueue | null> {
+): Promise<StartedQueue | null> {
   const { nativeModule, network, getSubscriptionStatus } = dependencies;
   let submittedEntries = await filterPlayableEntries(nativeModule, entries);
 

@@ -1,4 +1,5 @@
 import type { QueueEntry } from '../../musicProvider';
+import { getTrackLengthSec } from '../../trackLength';
 
 /** Observations are a second apart while the app runs, so a longer gap is a suspension. */
 const SUSPENSION_GAP_SEC = 5;
@@ -19,8 +20,12 @@ export interface LoadedQueue {
   observedAtMs: number;
 }
 
+/** A `LoadedQueue`, or a queue that has not started yet. */
+export type ObservedQueue =
+  LoadedQueue | { submittedEntries: QueueEntry[]; currentEntry: null };
+
 export function getLengthSec({ endTimeSec, track }: QueueEntry): number {
-  return endTimeSec ?? track.durationSec;
+  return endTimeSec ?? getTrackLengthSec(track);
 }
 
 export function getElapsedSec(queue: LoadedQueue, atMs: number): number {

@@ -56,7 +56,7 @@ export function createNativeMusicPlayer(
     entries: QueueEntry[],
     startPositionSec: number,
   ): Promise<void> {
-    const queue = await loadQueue(
+    const startedQueue = await loadQueue(
       { ...dependencies, reader },
       entries,
       startPositionSec,
@@ -65,13 +65,12 @@ export function createNativeMusicPlayer(
       await stopPlayer(false);
       throw error;
     });
-    if (!queue)
+    if (!startedQueue)
       return stopPlayer(entries.length > 0, entries.map(createUnplayableEvent));
 
+    const { queue, droppedEntries } = startedQueue;
     tracker.setState({ kind: 'loaded', queue }, [
-      ...entries
-        .slice(0, entries.indexOf(queue.currentEntry))
-        .map(createUnplayableEvent),
+      ...droppedEntries.map(createUnplayableEvent),
       { type: 'trackStarted', entryKey: queue.currentEntry.key },
     ]);
   }

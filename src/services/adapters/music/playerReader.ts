@@ -1,16 +1,10 @@
 import type { NativeMusicModule } from '../../../../modules/splitbeat-music';
 import type { Clock } from '../../clock';
-import type { QueueEntry } from '../../musicProvider';
+import type { ObservedQueue } from './loadedQueue';
 import { createObservation, type Observation } from './queueAlignment';
 
 const RETRY_INTERVAL_MS = 50;
 const COMMAND_TIMEOUT_MS = 2000;
-
-/** A `LoadedQueue`, or a queue that has not started yet. */
-interface ObservedQueue {
-  submittedEntries: QueueEntry[];
-  currentEntry: QueueEntry | null;
-}
 
 export interface PlayerReader {
   observePlayer(queue: ObservedQueue): Promise<Observation>;
@@ -33,17 +27,9 @@ export function createPlayerReader(
   nativeModule: NativeMusicModule,
   clock: Clock,
 ): PlayerReader {
-  async function observePlayer({
-    submittedEntries,
-    currentEntry,
-  }: ObservedQueue): Promise<Observation> {
+  async function observePlayer(queue: ObservedQueue): Promise<Observation> {
     const state = await nativeModule.getPlayerState();
-    return createObservation(
-      state,
-      submittedEntries,
-      currentEntry,
-      clock.getNowMs(),
-    );
+    return createObservation(state, queue, clock.getNowMs());
   }
 
   async function observeAfterDelay(

@@ -6,7 +6,11 @@ import type {
   PlayerStatus,
 } from '../../musicProvider';
 import type { EnqueueTask } from '../../taskQueue';
-import { inferTransition, type PlayerState } from './inferTransition';
+import {
+  inferTransition,
+  type PlayerState,
+  type Transition,
+} from './inferTransition';
 import type { LoadedQueue } from './loadedQueue';
 import type { PlayerReader } from './playerReader';
 
@@ -76,13 +80,21 @@ export function createPlayerTracker({
         ({ hasShuffleOrRepeat }) => !hasShuffleOrRepeat,
       );
     }
-    let transition = inferTransition(queue, observation);
-    if (transition.isProvisional) {
-      transition = inferTransition(
+    const inferAfterDelay = async (): Promise<Transition> =>
+      inferTransition(
         queue,
         await reader.observeAfterDelay(queue, CONFIRMATION_DELAY_MS),
       );
-    }
+    const firstTransition = inferTransition(queue, observation);
+    let transition = firstTransition.isProvisional
+      ? await inferAfterDelay()
+      : firstTransition;
+    // The confirmation of a seek can itself fall between two entries.
+    if (
+      firstTransition.state.kind === 'loaded' &&
+      transition.state.kind !== 'loaded'
+    )
+      transition = await inferAfterDelay();
     // A rewound queue would start again from the lock screen.
     if (transition.state.kind === 'stopped') await nativeModule.clearQueue();
     setState(transition.state, transition.events);

@@ -3,6 +3,8 @@ import type {
   NativePlayerState,
 } from '../../../../modules/splitbeat-music';
 import type { QueueEntry } from '../../musicProvider';
+import { findCurrentIndex } from './findCurrentIndex';
+import type { ObservedQueue } from './loadedQueue';
 
 /** The player's state in terms of the entries that the app queued. */
 export interface Observation extends NativePlayerState {
@@ -54,31 +56,14 @@ export function alignEntries(
   });
 }
 
-/** For a current entry whose id changed: the copy of its song nearest from `lastIndex` on, or else before it. */
-function findCurrentIndex(
-  { entries, currentEntry }: NativePlayerState,
-  lastIndex: number,
-): number | null {
-  const isCurrentSong = ({ title, artist }: NativeEntry): boolean =>
-    title === currentEntry?.title && artist === currentEntry.artist;
-  const laterIndex = entries.findIndex(
-    (entry, index) => index >= lastIndex && isCurrentSong(entry),
-  );
-  const index =
-    laterIndex >= 0 ? laterIndex : entries.map(isCurrentSong).lastIndexOf(true);
-  return index >= 0 ? index : null;
-}
-
 export function createObservation(
   state: NativePlayerState,
-  submittedEntries: QueueEntry[],
-  lastEntry: QueueEntry | null,
+  queue: ObservedQueue,
   atMs: number,
 ): Observation {
-  const alignedEntries = alignEntries(submittedEntries, state.entries);
+  const alignedEntries = alignEntries(queue.submittedEntries, state.entries);
   const currentIndex =
-    state.currentIndex ??
-    findCurrentIndex(state, alignedEntries.indexOf(lastEntry));
+    state.currentIndex ?? findCurrentIndex(state, queue, alignedEntries, atMs);
   return {
     ...state,
     currentIndex,

@@ -71,7 +71,7 @@ function createHelpers(music: MusicProvider, clock: ManualClock) {
   const events: MusicEvent[] = [];
   music.subscribe(event => events.push(event));
 
-  /** Advances the clock until `promise` settles. */
+  /** Advances the clock until `promise` settles. No real timer fires meanwhile, so `promise` must not need one. */
   async function runToCompletion<Result>(promise: Promise<Result>) {
     let isSettled = false;
     const markSettled = () => (isSettled = true);
