@@ -35,6 +35,7 @@ interface PendingStart {
   commandId: string;
   session: WatchSession;
   expiresAtMs: number;
+  timeoutAtMs: number;
 }
 
 export interface WatchState {

@@ -18,7 +18,9 @@ import {
 // rule. Both run the scenarios in `src/watch/__fixtures__/scenarios.json`.
 
 const START_EXPIRY_MS = 10_000;
+const START_REPLY_GRACE_MS = 2_000;
 const REPLY_TIMEOUT_MS = 5_000;
+const REFRESH_INTERVAL_MS = 5_000;
 const DISCONNECT_DEBOUNCE_MS = 1_000;
 const ADVANCE_DEBOUNCE_MS = 500;
 
@@ -40,6 +42,7 @@ export function createWatchStateMachine(launchId: string): WatchStateMachine {
   let isActive = false;
   let isReachable = false;
   let connectionDeadlineMs: number | null = null;
+  let lastMessageAtMs = 0;
   let lastAdvanceAtMs = -Infinity;
   let commandCount = 0;
   let effects: WatchEffect[] = [];
@@ -53,6 +56,14 @@ export function createWatchStateMachine(launchId: string): WatchStateMachine {
       expiresAtMs,
       knownRevision: state.snapshot?.revision ?? 0,
     }) as const;
+
+  const getRefreshDeadlineMs = (): number =>
+    isActive &&
+    isReachable &&
+    getActiveRun(state) &&
+    connectionDeadlineMs === null
+      ? lastMessageAtMs + REFRESH_INTERVAL_MS
+      : Infinity;
 
   function playHaptic(haptic: WatchHaptic): void {
     if (isActive) effects.push({ haptic });
@@ -70,6 +81,7 @@ export function createWatchStateMachine(launchId: string): WatchStateMachine {
     if (!state.pendingStart || !isReachable) return;
     const { commandId, expiresAtMs, session } = state.pendingStart;
     const header = createHeader(commandId, expiresAtMs);
+    state.pendingStart.timeoutAtMs = expiresAtMs + START_REPLY_GRACE_MS;
     effects.push({
       command: { ...header, action: 'startSession', sessionId: session.id },
     });
@@ -95,13 +107,14 @@ export function createWatchStateMachine(launchId: string): WatchStateMachine {
   }
 
   function applyDeadlines(nowMs: number): void {
-    if (state.pendingStart && nowMs >= state.pendingStart.expiresAtMs) {
+    if (state.pendingStart && nowMs >= state.pendingStart.timeoutAtMs) {
       failStart('phoneUnavailable');
     }
     if (connectionDeadlineMs !== null && nowMs >= connectionDeadlineMs) {
       state.isConnectionLost = true;
       contactPhone(nowMs);
     }
+    if (nowMs >= getRefreshDeadlineMs()) contactPhone(nowMs);
   }
 
   function applySnapshot(snapshot: WatchSnapshot): void {
@@ -149,6 +162,7 @@ export function createWatchStateMachine(launchId: string): WatchStateMachine {
     { snapshot, reply }: PhoneMessage,
     nowMs: number,
   ): void {
+    lastMessageAtMs = nowMs;
     if (isReachable) {
       state.isConnectionLost = false;
       connectionDeadlineMs = null;
@@ -164,10 +178,12 @@ export function createWatchStateMachine(launchId: string): WatchStateMachine {
   function startSession(sessionId: string, nowMs: number): void {
     const session = state.snapshot?.sessions.find(({ id }) => id === sessionId);
     if (!session || state.pendingStart || getActiveRun(state)) return;
+    const expiresAtMs = nowMs + START_EXPIRY_MS;
     state.pendingStart = {
       commandId: createCommandId(),
       session,
-      expiresAtMs: nowMs + START_EXPIRY_MS,
+      expiresAtMs,
+      timeoutAtMs: expiresAtMs,
     };
     playHaptic('press');
     sendPendingStart();
@@ -228,7 +244,8 @@ export function createWatchStateMachine(launchId: string): WatchStateMachine {
     getNextDeadlineMs() {
       const deadlineMs = Math.min(
         connectionDeadlineMs ?? Infinity,
-        state.pendingStart?.expiresAtMs ?? Infinity,
+        getRefreshDeadlineMs(),
+        state.pendingStart?.timeoutAtMs ?? Infinity,
       );
       return deadlineMs === Infinity ? null : deadlineMs;
     },

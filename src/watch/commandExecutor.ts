@@ -82,7 +82,10 @@ export function createCommandExecutor({
     if (!summaries.some(({ id }) => id === command.sessionId)) {
       return 'sessionNotFound';
     }
-    const result = await playback.startSession(command.sessionId);
+    const result = await playback.startSessionBefore(
+      command.sessionId,
+      command.expiresAtMs,
+    );
     return result === 'started' ? 'accepted' : result;
   }
 
