@@ -4,6 +4,8 @@ import { isRunActive } from '../playback/models/runState';
 import type { Unsubscribe } from '../services/emitter';
 import { createTaskQueue } from '../services/taskQueue';
 import { runInSlices } from '../services/timeSlices';
+import type { RecordStorage } from '../storage/recordStorage';
+import { createRevocableStorage } from '../storage/revocableStorage';
 import { applySnapshot } from './applySnapshot';
 import type { BackupDependencies } from './backupDependencies';
 import { subscribeToBackupTriggers } from './backupTriggers';
@@ -78,23 +80,28 @@ export function createBackups(dependencies: BackupDependencies): Backups {
   }));
   const enqueueTransfer = createTaskQueue();
   const enqueueWrite = createTaskQueue();
-  // Incremented by `load`, so that a transfer detects that the data was deleted meanwhile.
-  let dataRevision = 0;
+  // `load` revokes it, which tells work in progress that the data was replaced.
+  let currentStorage = createRevocableStorage(storage);
   let unsubscribeFromTriggers: Unsubscribe | undefined;
 
   function reportFailure(summary: string, error: unknown): void {
     reportError(`${summary} ${describeBackupError(error)}`, error, 'backup');
   }
 
-  async function updateSettings(patch: Partial<BackupSettings>): Promise<void> {
+  async function updateSettings(
+    settingsStorage: RecordStorage,
+    patch: Partial<BackupSettings>,
+  ): Promise<void> {
     const settings = { ...store.getState().settings, ...patch };
-    await writeSettings(storage, settings).catch(rethrowAs('unwritableData'));
+    await writeSettings(settingsStorage, settings).catch(
+      rethrowAs('unwritableData'),
+    );
     store.setState({ settings });
   }
 
   /** Resolves to false if backups were turned off or the data was deleted meanwhile. */
   async function uploadSnapshot(): Promise<boolean> {
-    const startRevision = dataRevision;
+    const startStorage = currentStorage;
     const secret = await enqueueWrite(() => readOrCreateSecret(services));
     const keys = deriveBackupKeys(secret);
     const snapshot = await readSnapshot(dependencies);
@@ -105,15 +112,15 @@ export function createBackups(dependencies: BackupDependencies): Backups {
       encodeBackupFile(snapshot, keys.encryptionKey, nonce),
     );
     const { backupsEnabled } = store.getState().settings;
-    if (!backupsEnabled || dataRevision !== startRevision) return false;
+    if (!backupsEnabled || startStorage.isRevoked()) return false;
 
     store.setState({ backupStep: 'uploading' });
     const record = await createBackupApi(services, keys).uploadBackup(fileText);
-    if (dataRevision !== startRevision) return false;
+    if (startStorage.isRevoked()) return false;
 
     const { lastBackupAt, lastBackupChecksum } = snapshot.settings;
     await enqueueWrite(() =>
-      updateSettings({ lastBackupAt, lastBackupChecksum }),
+      updateSettings(startStorage, { lastBackupAt, lastBackupChecksum }),
     );
     // The service has the backup, so a missing local copy is no failure.
     await services.files
@@ -160,12 +167,12 @@ export function createBackups(dependencies: BackupDependencies): Backups {
     secret: Uint8Array,
     backupId: string,
   ): Promise<void> {
-    const startRevision = dataRevision;
+    const startStorage = currentStorage;
     function assertCanSwitch(): void {
       if (isRunActive(playback.store.getState().run)) {
         throw new BackupError('runActive', 'a run is active');
       }
-      if (dataRevision !== startRevision) {
+      if (startStorage.isRevoked()) {
         throw new BackupError('unexpected', 'the data was deleted meanwhile');
       }
     }
@@ -189,7 +196,8 @@ export function createBackups(dependencies: BackupDependencies): Backups {
     store,
 
     async load() {
-      dataRevision += 1;
+      currentStorage.revoke();
+      currentStorage = createRevocableStorage(storage);
       const settings = await enqueueWrite(() => readSettings(storage)).catch(
         (error: unknown) => {
           reportError('Your backup settings can’t be read.', error, 'backup');
@@ -208,14 +216,16 @@ export function createBackups(dependencies: BackupDependencies): Backups {
 
     stop: () => unsubscribeFromTriggers?.(),
 
-    setBackupsEnabled: backupsEnabled =>
-      enqueueWrite(async () => {
+    setBackupsEnabled(backupsEnabled) {
+      const startStorage = currentStorage;
+      return enqueueWrite(async () => {
         if (backupsEnabled) await readOrCreateSecret(services);
-        await updateSettings({ backupsEnabled });
+        await updateSettings(startStorage, { backupsEnabled });
         logEvent('backup', `Backups turned ${backupsEnabled ? 'on' : 'off'}`);
       }).catch((error: unknown) =>
         reportFailure('The setting wasn’t changed.', error),
-      ),
+      );
+    },
 
     async backUpNow() {
       if (await runBackup()) {

@@ -50,6 +50,22 @@ test('nothing leaves the phone until backups are enabled', async () => {
   expect(service.fetch).not.toHaveBeenCalled();
 });
 
+test('backups stay off if all data is deleted while they are turned on', async () => {
+  const services = service.createPhoneServices();
+  const { backups, deleteAllData } = await startTestModules(services);
+  const { setSecret } = services.secretStore;
+  services.secretStore.setSecret = async (key, value) => {
+    await new Promise<void>(resolve => services.clock.setTimeout(resolve, 100));
+    return setSecret(key, value);
+  };
+
+  const changes = [backups.setBackupsEnabled(true), deleteAllData()];
+  await services.clock.advanceBy(100);
+  await Promise.all(changes);
+
+  expect(backups.store.getState().settings.backupsEnabled).toBe(false);
+});
+
 describe('a manual backup', () => {
   let phone: Phone;
 
