@@ -37,6 +37,9 @@ const localData = {
   runs: [createTestRun(undefined, { id: 'local-run' })],
 };
 
+// Written at times that vary, which would shift the indexes of a restore's writes.
+const BACKGROUND_KEY_PATTERN = /^(library\/index|device|user\/initial)\//;
+
 let service: TestBackupService;
 let secret: Uint8Array;
 let backupId: string;
@@ -255,6 +258,7 @@ test('D2: a restore in which any one write fails keeps the old data', async () =
     const localSecret = await phone.backups.getSecret();
     let writeIndex = 0;
     phone.services.keyValueStore.failWrites(key => {
+      if (BACKGROUND_KEY_PATTERN.test(key)) return false;
       const shouldFail = writeIndex++ === failingIndex;
       if (shouldFail) failedKeys.push(key);
       return shouldFail;

@@ -137,6 +137,19 @@ describe('when the old records cannot be removed', () => {
   });
 });
 
+it.each([
+  ['the secret', 'secretStore', 'deleteSecret'],
+  ['the files', 'files', 'deleteAllFiles'],
+] as const)('rejects if %s cannot be deleted', async (_, service, method) => {
+  const services = createTestServices();
+  const modules = await startTestModules(services, initialData);
+  Object.assign(services[service], {
+    [method]: () => Promise.reject(new Error('The deletion failed')),
+  });
+
+  await expect(modules.deleteAllData()).rejects.toThrow('The deletion failed');
+});
+
 it('ends a run that starts during the deletion', async () => {
   const services = createTestServices();
   const modules = await startTestModules(services, initialData);
