@@ -100,7 +100,10 @@ test('start', async ({ preview }) => {
   await pressButton(preview, 'Start Tuesday');
   await captureWatch(preview, 'start-no-subscription', 'No subscription');
 
-  await preview.configure({ authorizationStatus: 'denied' });
+  await preview.configure({
+    authorizationStatus: 'denied',
+    refusesAuthorization: true,
+  });
   await pressButton(preview, 'Done');
   await pressButton(preview, 'Start Tuesday');
   await captureWatch(preview, 'start-no-access', 'No library access');
