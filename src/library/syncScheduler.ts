@@ -9,7 +9,7 @@ import type { MusicAccess } from './musicAccess';
 /** A sync reads the whole library, so returning to the app does not always start one. */
 const MIN_SYNC_INTERVAL_MS = 5 * 60_000;
 
-export interface SyncScheduler {
+interface SyncScheduler {
   /** Resolves when the current sync, or else a new one, is over. Never rejects. */
   syncLibrary(): Promise<void>;
   cancelSync(): void;

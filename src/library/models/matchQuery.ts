@@ -15,7 +15,7 @@ const CONNECTING_WORDS = new Set([
 ]);
 
 /** One word of a query: the prefixes of which a document needs at least one. */
-export type Condition = readonly string[];
+type Condition = readonly string[];
 
 export interface QueryMatch {
   documents: Bitset;

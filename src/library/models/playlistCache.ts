@@ -10,7 +10,7 @@ export const playlistRecordSchema = z.object({
   cachedAt: z.number(),
 });
 
-export type PlaylistRecord = z.infer<typeof playlistRecordSchema>;
+type PlaylistRecord = z.infer<typeof playlistRecordSchema>;
 
 export interface PlaylistCache {
   /** The ids whose record changed or was removed. The repository empties it. */

@@ -21,7 +21,7 @@ import { joinWords } from './vocabulary';
 
 const COPY_BATCH_SIZE = 10_000;
 
-export interface SearchResult<Item> {
+interface SearchResult<Item> {
   tracks: Item[];
   totalCount: number;
 }

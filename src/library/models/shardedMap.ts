@@ -1,6 +1,6 @@
 const SHARD_COUNT = 16;
 
-export interface ShardedMap<Value> {
+interface ShardedMap<Value> {
   get(key: string): Value | undefined;
   set(key: string, value: Value): void;
 }

@@ -43,7 +43,7 @@ export const chunkRecordSchema = z
     'Each field list must have the length of ids',
   );
 
-export type ChunkRecord = z.infer<typeof chunkRecordSchema>;
+type ChunkRecord = z.infer<typeof chunkRecordSchema>;
 
 export function encodeChunk(chunk: TrackChunk): ChunkRecord {
   const tracks = chunk.entries.map(entry => entry.track);

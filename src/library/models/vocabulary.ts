@@ -9,7 +9,7 @@ interface Phrase {
 }
 
 /** Numbers the terms of a library. */
-export interface Vocabulary {
+interface Vocabulary {
   /** By term id, each with `WORD_END`. */
   terms: string[];
   analyzePhrase(text: string): Phrase;

@@ -15,7 +15,7 @@ export const estimateSchema = z.object({
   isOpenEnded: z.boolean(),
 });
 
-export type Estimate = z.infer<typeof estimateSchema>;
+type Estimate = z.infer<typeof estimateSchema>;
 
 /** An invalid block counts no time and no tracks. */
 export function estimateBlock(block: Block, lookup: LibraryLookup): Estimate {
