@@ -145,7 +145,7 @@ describe('stored index', () => {
   ])('is rebuilt if it holds %s', async (_description, corruptJson) => {
     const services = await createSyncedServices();
     const { items } = services.keyValueStore;
-    const key = 'library/index/textPostings/0';
+    const key = 'library/index/detailPostings/0';
     const validJson = items.get(key) ?? '';
     items.set(key, corruptJson(validJson));
 

@@ -23,8 +23,8 @@ export interface SearchIndexData {
   /** In ascending order, each with `WORD_END`. */
   terms: string[];
   titleTable: PostingTable;
-  /** Covers title, artist and album. */
-  textTable: PostingTable;
+  /** Covers artist and album. */
+  detailTable: PostingTable;
 }
 
 /** The key by which documents are sorted. A title without a word comes last. */
@@ -79,14 +79,14 @@ export function* buildIndexData(
   const vocabulary = createVocabulary();
   const titleKeys: string[] = [];
   const titleTermIds: number[][] = [];
-  const textTermIds: number[][] = [];
+  const detailTermIds: number[][] = [];
   yield* forEachInBatches(tracks, TRACK_BATCH_SIZE, track => {
     const title = vocabulary.analyzePhrase(track.title);
     const artist = vocabulary.getCachedPhrase(track.artist);
     const album = vocabulary.getCachedPhrase(track.album);
     titleKeys.push(title.key || MAX_CHARACTER);
     titleTermIds.push(title.termIds);
-    textTermIds.push(title.termIds.concat(artist.termIds, album.termIds));
+    detailTermIds.push(artist.termIds.concat(album.termIds));
   });
 
   const trackOrder = yield* sortIndexes(titleKeys);
@@ -99,6 +99,6 @@ export function* buildIndexData(
     trackOrder,
     terms,
     titleTable: yield* buildPostingTable(trackOrder, termOrder, titleTermIds),
-    textTable: yield* buildPostingTable(trackOrder, termOrder, textTermIds),
+    detailTable: yield* buildPostingTable(trackOrder, termOrder, detailTermIds),
   };
 }

@@ -49,12 +49,12 @@ export function* openSearchIndex<Item extends SearchableTrack>(
   const allDocuments = createBitset(tracks.length).fill(-1);
   const titleIndex = yield* openTermIndex(
     data.terms,
-    data.titleTable,
+    [data.titleTable],
     allDocuments,
   );
   const textIndex = yield* openTermIndex(
     data.terms,
-    data.textTable,
+    [data.titleTable, data.detailTable],
     allDocuments,
   );
 

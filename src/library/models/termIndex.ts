@@ -35,9 +35,10 @@ export interface TermIndex {
   filterDocuments(documents: Bitset, prefixes: readonly string[]): Bitset;
 }
 
+/** Searches `tables` as one. They share `terms`. */
 export function* openTermIndex(
   terms: readonly string[],
-  { offsets, postings }: PostingTable,
+  tables: readonly PostingTable[],
   allDocuments: Bitset,
 ): SlicedTask<TermIndex> {
   const getTerm = (termIndex: number): string => terms[termIndex] ?? '';
@@ -69,9 +70,12 @@ export function* openTermIndex(
     return children;
   }
 
-  const getOffset = (termIndex: number): number => offsets[termIndex] ?? 0;
   const countPostings = ({ start, end }: TermRange): number =>
-    getOffset(end) - getOffset(start);
+    tables.reduce(
+      (count, { offsets }) =>
+        count + (offsets[end] ?? 0) - (offsets[start] ?? 0),
+      0,
+    );
   const isFrequent = (range: TermRange): boolean =>
     countPostings(range) >= FREQUENT_POSTING_COUNT;
 
@@ -80,16 +84,19 @@ export function* openTermIndex(
   /** Reuses the bitsets of the frequent children, so that no posting is read twice. */
   function* buildBitset(range: TermRange): SlicedTask<Bitset> {
     const bitset = createEmptySet();
-    const addPostings = (
+    function* addPostings(
       startTerm: number,
       endTerm: number,
-    ): SlicedTask<void> =>
-      processInBatches(
-        getOffset(startTerm),
-        getOffset(endTerm),
-        POSTING_BATCH_SIZE,
-        (start, end) => addDocuments(bitset, null, postings, start, end),
-      );
+    ): SlicedTask<void> {
+      for (const { offsets, postings } of tables) {
+        yield* processInBatches(
+          offsets[startTerm] ?? 0,
+          offsets[endTerm] ?? 0,
+          POSTING_BATCH_SIZE,
+          (start, end) => addDocuments(bitset, null, postings, start, end),
+        );
+      }
+    }
     let nextTerm = range.start;
     for (const child of listChildren(range).filter(isFrequent)) {
       yield* addPostings(nextTerm, child.start);
@@ -118,13 +125,15 @@ export function* openTermIndex(
           addBitset(matches, documents, bitset);
         } else {
           const { start, end } = findRange(prefix);
-          addDocuments(
-            matches,
-            documents,
-            postings,
-            getOffset(start),
-            getOffset(end),
-          );
+          for (const { offsets, postings } of tables) {
+            addDocuments(
+              matches,
+              documents,
+              postings,
+              offsets[start] ?? 0,
+              offsets[end] ?? 0,
+            );
+          }
         }
       }
       return matches;

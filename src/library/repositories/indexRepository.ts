@@ -22,7 +22,7 @@ const getVersion = (fingerprint: string): string =>
 export async function saveIndexData(
   writeRecord: WriteRecord,
   fingerprint: string,
-  { trackOrder, terms, titleTable, textTable }: SearchIndexData,
+  { trackOrder, terms, titleTable, detailTable }: SearchIndexData,
 ): Promise<void> {
   async function writeList(
     name: string,
@@ -47,7 +47,7 @@ export async function saveIndexData(
 
   await writeList('terms', terms, TERMS_PER_PART);
   await writeTable('title', titleTable);
-  await writeTable('text', textTable);
+  await writeTable('detail', detailTable);
   // Written last and read first, so that an incomplete save is noticed at once.
   await writeList('trackOrder', trackOrder, NUMBERS_PER_PART);
 }
@@ -105,6 +105,6 @@ export async function loadIndexData(
     trackOrder,
     terms,
     titleTable: await readTable('title'),
-    textTable: await readTable('text'),
+    detailTable: await readTable('detail'),
   };
 }
