@@ -15,7 +15,7 @@ const createArtwork = (trackId: string) => (
 const getImageUris = () =>
   screen.UNSAFE_queryAllByType(Image).map(image => image.props.source.uri);
 
-/** Each request stays pending until the test calls `resolveRequest`. */
+/** Each request stays pending until the test calls `answerRequest`. */
 function createArtworkService() {
   const services = createTestServices();
   const resolversByTrackId = new Map<string, (uri: string) => void>();
@@ -25,15 +25,15 @@ function createArtworkService() {
       trackId =>
         new Promise(resolve => resolversByTrackId.set(trackId, resolve)),
     );
-  const resolveRequest = (trackId: string) =>
+  const answerRequest = (trackId: string) =>
     act(async () => resolversByTrackId.get(trackId)?.(`cover://${trackId}`));
-  return { services, resolveArtwork, resolveRequest };
+  return { services, resolveArtwork, answerRequest };
 }
 
 test('drops the previous cover when a row is recycled', async () => {
-  const { services, resolveRequest } = createArtworkService();
+  const { services, answerRequest } = createArtworkService();
   renderComponent(createArtwork('A'), services);
-  await resolveRequest('A');
+  await answerRequest('A');
 
   screen.rerender(createArtwork('B'));
 
@@ -41,20 +41,20 @@ test('drops the previous cover when a row is recycled', async () => {
 });
 
 test('ignores a late response for the previous track', async () => {
-  const { services, resolveRequest } = createArtworkService();
+  const { services, answerRequest } = createArtworkService();
   renderComponent(createArtwork('A'), services);
   screen.rerender(createArtwork('B'));
 
-  await resolveRequest('B');
-  await resolveRequest('A');
+  await answerRequest('B');
+  await answerRequest('A');
 
   expect(getImageUris()).toEqual(['cover://B']);
 });
 
 test('shows a cached cover at once after a remount', async () => {
-  const { services, resolveRequest } = createArtworkService();
+  const { services, answerRequest } = createArtworkService();
   renderComponent(createArtwork('A'), services);
-  await resolveRequest('A');
+  await answerRequest('A');
   screen.unmount();
 
   renderComponent(createArtwork('A'), services);
@@ -63,10 +63,10 @@ test('shows a cached cover at once after a remount', async () => {
 });
 
 test('requests a cover again after all data was deleted', async () => {
-  const { services, resolveArtwork, resolveRequest } = createArtworkService();
+  const { services, resolveArtwork, answerRequest } = createArtworkService();
   const { deleteAllData } = await startTestModules(services);
   renderComponent(createArtwork('A'), services);
-  await resolveRequest('A');
+  await answerRequest('A');
   screen.unmount();
 
   await deleteAllData();
