@@ -35,6 +35,11 @@
         flex-shrink: 0;
         max-width: 100%;
       }
+      /* As on iOS, a covered screen keeps its layout, which its list measures. */
+      #root [style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* The control panel is a desktop page, so it keeps its keyboard focus. */
       .workbench :focus-visible {
         outline: 2px solid #fff;

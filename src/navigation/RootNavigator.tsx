@@ -50,9 +50,11 @@ const commonOptions: StackNavigationOptions = {
   headerShown: false,
 };
 const slideUpOptions = TransitionPresets.ModalSlideFromBottomIOS;
+// With `none`, the stack collapses a covered screen to no size. FlashList then
+// measures every row as empty, and renders all of its rows or none.
 const reducedMotionOptions: StackNavigationOptions = {
   ...commonOptions,
-  animation: 'none',
+  animation: 'fade',
   gestureEnabled: true,
 };
 
