@@ -35,7 +35,7 @@ export interface FakePlayerControls {
   getStatus(): PlayerStatus;
 }
 
-export type FakeMusicPlayer = MusicPlayer & FakePlayerControls;
+type FakeMusicPlayer = MusicPlayer & FakePlayerControls;
 
 /** Plays a queue on `clock`, and crosses from entry to entry by itself. */
 export function createFakeMusicPlayer(

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../src/services/services';
 
-export interface MemoryKeyValueStore extends KeyValueStore {
+interface MemoryKeyValueStore extends KeyValueStore {
   items: Map<string, string>;
   /** Reads of the keys for which `shouldFail` returns true reject. */
   failReads(shouldFail: (key: string) => boolean): void;

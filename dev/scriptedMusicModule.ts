@@ -39,7 +39,7 @@ export interface ScriptedSettings extends ScriptedPlayerSettings {
   isSuspended: boolean;
 }
 
-export interface ScriptedMusicModule extends NativeMusicModule {
+interface ScriptedMusicModule extends NativeMusicModule {
   player: ScriptedPlayer;
   configure(settings: Partial<ScriptedSettings>): void;
 }

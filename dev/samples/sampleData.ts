@@ -18,7 +18,7 @@ import {
 
 const SESSION_AGE_DAYS = 45;
 
-export interface SampleData {
+interface SampleData {
   sessions: Session[];
   runs: RunRecord[];
 }

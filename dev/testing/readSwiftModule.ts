@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** The JavaScript-facing declarations of a local Expo module. */
-export interface SwiftModule {
+interface SwiftModule {
   name: string | undefined;
   /** The parameter names of each `Function` and `AsyncFunction`, in order. */
   functions: Record<string, string[]>;

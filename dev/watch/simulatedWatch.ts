@@ -14,7 +14,7 @@ import {
 } from './watchState';
 import { createWatchStateMachine } from './watchStateMachine';
 
-export interface SimulatedWatch {
+interface SimulatedWatch {
   store: StoreApi<{ screen: WatchScreen; playedHaptics: WatchHaptic[] }>;
   sendEvent(event: WatchEvent): void;
   /** Launches the watch app in the foreground and returns a function that terminates it. */

@@ -7,7 +7,7 @@ import type { StartFailure } from './watchState';
 
 // Port of `targets/watch/Core/WatchDisplay.swift`.
 
-export interface BlockProgress {
+interface BlockProgress {
   value: string;
   unit: string;
   fraction: number | null;

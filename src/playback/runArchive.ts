@@ -5,7 +5,7 @@ import { createRunRecord, isRunActive, type RunState } from './models/runState';
 import { createActiveRunRepository } from './repositories/activeRunRepository';
 
 /** Keeps a run in storage while it is active, and hands it to History when it is over. */
-export interface RunArchive {
+interface RunArchive {
   /** The run that the app's termination interrupted, if there is one. */
   loadInterruptedRun(): Promise<RunState | null>;
   storeRun(run: RunState): void;

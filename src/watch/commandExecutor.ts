@@ -11,7 +11,7 @@ import type { WatchDependencies } from './watchDependencies';
 
 type PlaybackCommand = StartCommand | ControlCommand;
 
-export interface CommandExecutor {
+interface CommandExecutor {
   /** Executes and logs `command` at most once for its `commandId`. Never rejects. */
   executeCommand(
     command: PlaybackCommand,

@@ -16,7 +16,7 @@ export const MAX_QUEUE_LENGTH = 100;
 const MAX_PREVIEW_SONG_COUNT = 200;
 const OPEN_ENDED_PREVIEW_SONG_COUNT = 20;
 
-export interface PlannedEntry extends QueueEntry {
+interface PlannedEntry extends QueueEntry {
   blockIndex: number;
 }
 

@@ -56,7 +56,7 @@ const progressSchema = z.object({
 const tracksSchema = z.array(trackSchema).min(1);
 
 /** Holds each run from its start until History has it. Operations run in call order. */
-export interface ActiveRunRepository {
+interface ActiveRunRepository {
   listRunIds(): Promise<string[]>;
   /** An unfinished run comes back paused, with `pauseReason` `terminated`. */
   readRun(runId: string): Promise<RunState>;

@@ -8,7 +8,7 @@ export interface LibrarySnapshot {
   isComplete: boolean;
 }
 
-export type BlockStatus =
+type BlockStatus =
   | { kind: 'valid' }
   /** The block's tracks have not loaded yet. */
   | { kind: 'pending' }

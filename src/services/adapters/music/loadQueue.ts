@@ -14,7 +14,7 @@ const MAX_ATTEMPT_COUNT = 5;
 const POSITION_TOLERANCE_SEC = 2;
 const UNPLAYABLE_ERROR_CODE: NativeMusicErrorCode = 'ERR_UNPLAYABLE';
 
-export interface QueueLoaderDependencies {
+interface QueueLoaderDependencies {
   nativeModule: NativeMusicModule;
   network: NetworkMonitor;
   reader: PlayerReader;
@@ -28,7 +28,7 @@ interface QueueRequest extends Pick<
   startPositionSec: number;
 }
 
-export interface StartedQueue {
+interface StartedQueue {
   queue: LoadedQueue;
   /** The unplayable entries before the current one. */
   droppedEntries: QueueEntry[];

@@ -20,7 +20,7 @@ const POLL_INTERVAL_MS = 1000;
 const CONFIRMATION_DELAY_MS = 400;
 
 /** Holds the last known state of the player. Call its methods only from `enqueueTask`. */
-export interface PlayerTracker {
+interface PlayerTracker {
   getSnapshot(): PlayerSnapshot;
   setState(state: PlayerState, events?: MusicEvent[]): void;
   /** Observes the player and emits what happened. Resolves to null without a loaded queue. */
