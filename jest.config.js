@@ -12,7 +12,8 @@ const untranspiledPackages = [
 ];
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first rendered test also compiles React Native.
+  testTimeout: 180_000,
   projects: [
     {
       displayName: 'app',

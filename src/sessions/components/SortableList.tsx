@@ -53,6 +53,8 @@ export function SortableList<Item>({
       activeItemScale={1.03}
       data={useMountedItems(items)}
       dragActivationDelay={0}
+      // A drag activates on the next frame, and by default a move of 5 pt before that cancels it.
+      dragActivationFailOffset={sizes.touchTarget}
       enableActiveItemSnap={false}
       inactiveItemOpacity={0.7}
       keyExtractor={keyExtractor}
