@@ -1,5 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { BackButton } from '../../../components/BackButton';
 import { Banner } from '../../../components/Banner';
@@ -49,7 +55,9 @@ export function LibraryBrowser({
 }: LibraryBrowserProps): ReactElement {
   const listRef = useRef<FlashListRef<PickerItem>>(null);
   const [tab, setTab] = useState<PickerTab>(selection ? 'songs' : 'playlists');
-  const [query, setQuery] = useState('');
+  const [typedQuery, setTypedQuery] = useState('');
+  // The field shows a keystroke at once, and the rows follow in a later render.
+  const query = useDeferredValue(typedQuery);
   const results = useSearchResults(tab, query);
   const isKeyboardVisible = useIsKeyboardVisible();
   const isLargeText = useIsLargeText();
@@ -59,7 +67,7 @@ export function LibraryBrowser({
 
   function changeSearch(nextTab: PickerTab, nextQuery: string): void {
     setTab(nextTab);
-    setQuery(nextQuery);
+    setTypedQuery(nextQuery);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
@@ -105,7 +113,7 @@ export function LibraryBrowser({
           {selection && (
             <SegmentedControl
               label="Library section"
-              onChange={nextTab => changeSearch(nextTab, query)}
+              onChange={nextTab => changeSearch(nextTab, typedQuery)}
               options={tabOptions}
               value={tab}
             />
@@ -113,7 +121,7 @@ export function LibraryBrowser({
           <SearchField
             label={`Search ${tab}`}
             onChangeText={nextQuery => changeSearch(tab, nextQuery)}
-            value={query}
+            value={typedQuery}
           />
           {!isLargeText && syncStatus}
           <ResultsBar

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -20,7 +20,7 @@ interface SongOptionProps {
   track: Track;
 }
 
-export function SongOption({
+export const SongOption = memo(function SongOption({
   selection,
   track,
 }: SongOptionProps): ReactElement {
@@ -55,6 +55,6 @@ export function SongOption({
       />
     </PressableSurface>
   );
-}
+});
 
 const styles = StyleSheet.create({ option: { paddingHorizontal: ROW_INSET } });
