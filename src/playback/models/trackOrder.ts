@@ -2,8 +2,8 @@ import { getTrackLengthSec } from '../../services/trackLength';
 import type { Random } from './seededRandom';
 
 const MAX_SHUFFLE_COUNT = 64;
-/** Nobody hears a smaller overrun, and searching for one makes runs more alike. */
-const NEGLIGIBLE_OVERRUN_SEC = 2;
+/** Searching for a smaller overrun than this makes runs more alike. */
+const NEGLIGIBLE_OVERRUN_SEC = 5;
 
 interface TimedTrack {
   id: string;
