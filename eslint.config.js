@@ -3,24 +3,39 @@ const { defineConfig } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
 
 const testFiles = ['**/__tests__/**', 'dev/testing/**', 'e2e/**'];
-const toSourcePaths = names => names.map(name => `./src/${name}`);
-const featurePaths = toSourcePaths([
-  'backups',
-  'diagnostics',
-  'history',
-  'library',
-  'playback',
-  'sessions',
+
+/**
+ * The entries of `src/`, from the top layer down. An entry imports only from
+ * those after it. `contexts/` is exempt: it types the modules and the routes.
+ */
+const layers = [
+  'App.tsx',
+  'navigation',
+  'screens',
   'settings',
+  'appModules.ts',
   'watch',
-]);
-const sharedPaths = toSourcePaths([
+  'cues',
+  'backups',
+  'playback',
+  'history',
+  'sessions',
+  'library',
+  'moduleDependencies.ts',
+  'diagnostics',
   'components',
-  'constants',
-  'formatting',
-  'services',
   'storage',
-]);
+  'formatting',
+  'constants',
+  'services',
+  'utils',
+].map(name => `./src/${name}`);
+
+const layerZones = layers.slice(1).map((layer, index) => ({
+  target: layer,
+  from: layers.slice(0, index + 1),
+  message: 'Imports must point down the layers that eslint.config.js lists.',
+}));
 
 module.exports = defineConfig([
   { ignores: ['ios', 'dev/ios', 'dist', '**/.expo', '**/.build'] },
@@ -49,16 +64,7 @@ module.exports = defineConfig([
               from: ['./dev', './bench', './e2e'],
               message: 'Production code must not import development code.',
             },
-            {
-              target: [...featurePaths, ...sharedPaths],
-              from: './src/screens',
-              message: 'Only the navigator imports screens.',
-            },
-            {
-              target: sharedPaths,
-              from: featurePaths,
-              message: 'Shared code must not import a feature module.',
-            },
+            ...layerZones,
           ],
         },
       ],
@@ -80,7 +86,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/*/models/**'],
+    files: ['src/**/models/**'],
     rules: {
       'no-restricted-imports': [
         'error',

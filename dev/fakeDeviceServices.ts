@@ -1,5 +1,5 @@
-import { createSeededRandom } from '../src/playback/models/seededRandom';
-import { createEmitter, type Emitter } from '../src/services/emitter';
+import { createSeededRandom } from '../src/utils/seededRandom';
+import { createEmitter, type Emitter } from '../src/utils/emitter';
 import type {
   AppLifecycle,
   AudioSession,

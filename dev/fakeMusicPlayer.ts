@@ -1,5 +1,5 @@
-import type { CancelTimeout, Clock } from '../src/services/clock';
-import { createEmitter } from '../src/services/emitter';
+import type { CancelTimeout, Clock } from '../src/utils/clock';
+import { createEmitter } from '../src/utils/emitter';
 import type {
   MusicEvent,
   MusicPlayer,

@@ -1,4 +1,4 @@
-import type { Clock } from '../src/services/clock';
+import type { Clock } from '../src/utils/clock';
 import type {
   AuthorizationStatus,
   MusicProvider,

@@ -1,5 +1,5 @@
-import type { Clock } from '../src/services/clock';
-import { createEmitter, type Unsubscribe } from '../src/services/emitter';
+import type { Clock } from '../src/utils/clock';
+import { createEmitter, type Unsubscribe } from '../src/utils/emitter';
 import type {
   WatchBridge,
   WatchRequest,

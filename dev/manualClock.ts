@@ -1,4 +1,4 @@
-import type { Clock } from '../src/services/clock';
+import type { Clock } from '../src/utils/clock';
 
 const MICROTASK_TURN_COUNT = 500;
 

@@ -6,8 +6,8 @@ import type {
   NativeQueueItem,
   NativeSong,
 } from '../modules/splitbeat-music';
-import type { Clock } from '../src/services/clock';
-import { createEmitter } from '../src/services/emitter';
+import type { Clock } from '../src/utils/clock';
+import { createEmitter } from '../src/utils/emitter';
 import type { NetworkMonitor } from '../src/services/services';
 import type { Catalog, CatalogTrack } from './catalog';
 import {

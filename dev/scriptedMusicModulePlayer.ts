@@ -3,7 +3,7 @@ import type {
   NativePlaybackStatus,
   NativePlayerState,
 } from '../modules/splitbeat-music';
-import type { CancelTimeout, Clock } from '../src/services/clock';
+import type { CancelTimeout, Clock } from '../src/utils/clock';
 import type { CatalogTrack } from './catalog';
 
 const RESTART_THRESHOLD_SEC = 3;

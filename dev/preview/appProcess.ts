@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Clock } from '../../src/services/clock';
+import type { Clock } from '../../src/utils/clock';
 import type { KeyValueStore, Services } from '../../src/services/services';
 import type { PreviewSettings } from './previewSettings';
 

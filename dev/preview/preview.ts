@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getErrorMessage } from '../../src/services/getErrorMessage';
+import { getErrorMessage } from '../../src/utils/getErrorMessage';
 import type { KeyValueStore } from '../../src/services/services';
-import { createTaskQueue } from '../../src/services/taskQueue';
+import { createTaskQueue } from '../../src/utils/taskQueue';
 import { createRecordStorage } from '../../src/storage/recordStorage';
 import { catalogSchema, type Catalog } from '../catalog';
 import { defaultCatalog } from '../samples/defaultCatalog';

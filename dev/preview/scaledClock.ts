@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/services/clock';
+import type { Clock } from '../../src/utils/clock';
 
 /** Bounds how late a timer fires during `advanceBy`, and the number of renders. */
 const ADVANCE_STEP_MS = 5000;

@@ -1,4 +1,4 @@
-import { createSeededRandom } from '../../src/playback/models/seededRandom';
+import { createSeededRandom } from '../../src/utils/seededRandom';
 import type { CatalogTrack } from '../catalog';
 import albums from './albums.json';
 import { coverMotifs, type Palette } from './coverMotifs';

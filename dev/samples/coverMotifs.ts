@@ -1,4 +1,4 @@
-import type { Random } from '../../src/playback/models/seededRandom';
+import type { Random } from '../../src/utils/seededRandom';
 
 /** Four colors, from the darkest to the lightest. */
 export type Palette = readonly [string, string, string, string];

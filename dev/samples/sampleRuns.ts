@@ -2,7 +2,7 @@ import type { PlayEvent, RunRecord } from '../../src/history/models/runRecord';
 import type { LibraryLookup } from '../../src/library/models/track';
 import { previewBlock } from '../../src/playback/models/queuePlan';
 import { createSessionPlan } from '../../src/playback/models/runPlan';
-import { createSeededRandom } from '../../src/playback/models/seededRandom';
+import { createSeededRandom } from '../../src/utils/seededRandom';
 import type { Session } from '../../src/sessions/models/session';
 import { defaultCatalog } from './defaultCatalog';
 import { hashText } from './hashText';

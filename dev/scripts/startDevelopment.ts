@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import path from 'node:path';
 
-import { getErrorMessage } from '../../src/services/getErrorMessage';
+import { getErrorMessage } from '../../src/utils/getErrorMessage';
 import { startBackupService } from '../backups/startBackupService';
 import { getDevelopmentPorts } from './developmentPorts';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../src/components/Icon';
 import { endRules } from '../../src/constants/endRules';
 import { colors } from '../../src/constants/theme';
-import type { Clock } from '../../src/services/clock';
+import type { Clock } from '../../src/utils/clock';
 import type {
   ControlAction,
   WatchRun,

@@ -5,7 +5,7 @@ import { AppText } from '../../src/components/AppText';
 import { Icon, type IconName } from '../../src/components/Icon';
 import { colors } from '../../src/constants/theme';
 import { formatClock } from '../../src/formatting/formatClock';
-import type { Clock } from '../../src/services/clock';
+import type { Clock } from '../../src/utils/clock';
 import { startFailureTexts } from './watchDisplay';
 import { WatchNotice } from './WatchNotice';
 import { WatchRemote } from './WatchRemote';

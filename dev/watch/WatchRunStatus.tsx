@@ -6,7 +6,7 @@ import { Icon } from '../../src/components/Icon';
 import { ProgressBar } from '../../src/components/ProgressBar';
 import { endRules } from '../../src/constants/endRules';
 import { colors } from '../../src/constants/theme';
-import type { Clock } from '../../src/services/clock';
+import type { Clock } from '../../src/utils/clock';
 import {
   extrapolateTimes,
   type WatchRun,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { colors } from '../../src/constants/theme';
-import type { Clock } from '../../src/services/clock';
+import type { Clock } from '../../src/utils/clock';
 import type { FakeWatchBridge } from '../fakeWatchBridge';
 import { createSimulatedWatch } from './simulatedWatch';
 import { WatchRoot } from './WatchRoot';

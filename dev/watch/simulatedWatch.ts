@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { CancelTimeout, Clock } from '../../src/services/clock';
+import type { CancelTimeout, Clock } from '../../src/utils/clock';
 import {
   phoneMessageSchema,
   type WatchCommand,

@@ -1,5 +1,5 @@
 import { isRunActive } from '../playback/models/runState';
-import type { Unsubscribe } from '../services/emitter';
+import type { Unsubscribe } from '../utils/emitter';
 import type { BackupDependencies } from './backupDependencies';
 
 /**

@@ -1,9 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isRunActive } from '../playback/models/runState';
-import type { Unsubscribe } from '../services/emitter';
-import { createTaskQueue } from '../services/taskQueue';
-import { runInSlices } from '../services/timeSlices';
+import type { Unsubscribe } from '../utils/emitter';
+import { createTaskQueue } from '../utils/taskQueue';
+import { runInSlices } from '../utils/timeSlices';
 import type { RecordStorage } from '../storage/recordStorage';
 import { createRevocableStorage } from '../storage/revocableStorage';
 import { applySnapshot } from './applySnapshot';

@@ -1,4 +1,4 @@
-import { runInSlices } from '../services/timeSlices';
+import { runInSlices } from '../utils/timeSlices';
 import type { BackupDependencies } from './backupDependencies';
 import { rethrowAs } from './models/backupError';
 import { computeDataChecksum } from './models/backupSchedule';

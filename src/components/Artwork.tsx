@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { applyOpacity, colors, durationsMs } from '../constants/theme';
-import type { CoverTrack } from '../services/coverTracks';
+import type { CoverTrack } from '../utils/coverTracks';
 import { Icon } from './Icon';
 import { useArtworkUri } from './useArtworkUri';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../constants/theme';
-import { selectCoverTracks, type CoverTrack } from '../services/coverTracks';
+import { selectCoverTracks, type CoverTrack } from '../utils/coverTracks';
 import { Artwork } from './Artwork';
 import { Icon } from './Icon';
 

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
-import { getArtworkUriCache } from '../services/artworkUriCache';
+import { getArtworkUriCache } from './artworkUriCache';
 
 const MAX_CACHED_URI_COUNT = 1000;
 /** Two request sizes, so that the rows and mosaics of a track share one image. */

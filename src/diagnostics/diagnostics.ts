@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Toasts } from '../components/toastStore';
-import type { Unsubscribe } from '../services/emitter';
-import { getErrorMessage } from '../services/getErrorMessage';
+import type { Unsubscribe } from '../utils/emitter';
+import { getErrorMessage } from '../utils/getErrorMessage';
 import type { Services } from '../services/services';
-import { runInSlices } from '../services/timeSlices';
+import { runInSlices } from '../utils/timeSlices';
 import type { RecordStorage } from '../storage/recordStorage';
 import { createRevocableStorage } from '../storage/revocableStorage';
 import type {

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ModuleDependencies } from '../moduleDependencies';
-import { getErrorMessage } from '../services/getErrorMessage';
-import { createTaskQueue } from '../services/taskQueue';
+import { getErrorMessage } from '../utils/getErrorMessage';
+import { createTaskQueue } from '../utils/taskQueue';
 import { createRevocableStorage } from '../storage/revocableStorage';
 import {
   createHistoryEntry,

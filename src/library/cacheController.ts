@@ -1,5 +1,5 @@
 import type { ModuleDependencies } from '../moduleDependencies';
-import type { Unsubscribe } from '../services/emitter';
+import type { Unsubscribe } from '../utils/emitter';
 import type { LibraryStore } from './libraryStore';
 import {
   loadLibraryCache,

@@ -1,8 +1,8 @@
 import type { ModuleDependencies } from '../moduleDependencies';
-import { getErrorMessage } from '../services/getErrorMessage';
+import { getErrorMessage } from '../utils/getErrorMessage';
 import type { Playlist, Track } from '../services/musicProvider';
-import { runInSlices } from '../services/timeSlices';
-import { withTimeout } from '../services/withTimeout';
+import { runInSlices } from '../utils/timeSlices';
+import { withTimeout } from '../utils/withTimeout';
 import { createCacheController } from './cacheController';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
 import { fetchPlaylist } from './librarySync';

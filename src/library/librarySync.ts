@@ -1,7 +1,7 @@
-import type { Clock } from '../services/clock';
+import type { Clock } from '../utils/clock';
 import type { MusicLibrary, Page, Playlist } from '../services/musicProvider';
-import { runInSlices } from '../services/timeSlices';
-import { withTimeout } from '../services/withTimeout';
+import { runInSlices } from '../utils/timeSlices';
+import { withTimeout } from '../utils/withTimeout';
 import type { LibraryCache } from './repositories/cacheRepository';
 
 const PAGE_SIZE = 500;

@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ModuleDependencies } from '../moduleDependencies';
-import type { Unsubscribe } from '../services/emitter';
-import { getErrorMessage } from '../services/getErrorMessage';
+import type { Unsubscribe } from '../utils/emitter';
+import { getErrorMessage } from '../utils/getErrorMessage';
 import type {
   AuthorizationStatus,
   SubscriptionStatus,

@@ -1,7 +1,7 @@
 import type { ModuleDependencies } from '../moduleDependencies';
-import type { Unsubscribe } from '../services/emitter';
-import { getErrorMessage } from '../services/getErrorMessage';
-import { runInSlices, type SlicedTask } from '../services/timeSlices';
+import type { Unsubscribe } from '../utils/emitter';
+import { getErrorMessage } from '../utils/getErrorMessage';
+import { runInSlices, type SlicedTask } from '../utils/timeSlices';
 import type { LibraryStore } from './libraryStore';
 import type { SyncProgress } from './librarySync';
 import { buildIndexData } from './models/indexData';

@@ -1,6 +1,6 @@
 import type { ModuleDependencies } from '../moduleDependencies';
-import type { Unsubscribe } from '../services/emitter';
-import { getErrorMessage } from '../services/getErrorMessage';
+import type { Unsubscribe } from '../utils/emitter';
+import { getErrorMessage } from '../utils/getErrorMessage';
 import type { CacheController } from './cacheController';
 import { initialSyncProgress, type LibraryStore } from './libraryStore';
 import { syncCache } from './librarySync';

@@ -31,7 +31,7 @@ import { SessionsScreen } from '../screens/SessionsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { DoubleTapGuard } from './DoubleTapGuard';
-import type { RootStackParamList } from './routes';
+import type { RootStackParamList } from '../contexts/routes';
 import { useRunNavigation } from './useRunNavigation';
 
 const Stack = createStackNavigator<RootStackParamList>();

@@ -4,12 +4,12 @@ import { useEffect, type RefObject } from 'react';
 import type { OverlayHostRef } from '../components/OverlayHost';
 import { useAppModules } from '../contexts/AppModulesContext';
 import { isRunActive } from '../playback/models/runState';
-import type { RootStackParamList } from './routes';
+import type { RootStackParamList } from '../contexts/routes';
 import {
   createNowPlayingAction,
   createSummaryAction,
   isNowPlayingOpen,
-} from './runActions';
+} from '../screens/runNavigationActions';
 
 /** Opens Now Playing for each new run, also one from the watch, and Summary at its end. */
 export function useRunNavigation(

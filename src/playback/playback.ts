@@ -5,8 +5,8 @@ import type { Library } from '../library/library';
 import type { LibraryLookup } from '../library/models/track';
 import type { MusicAccess } from '../library/musicAccess';
 import type { ModuleDependencies } from '../moduleDependencies';
-import { createTaskQueue } from '../services/taskQueue';
-import { runInSlices } from '../services/timeSlices';
+import { createTaskQueue } from '../utils/taskQueue';
+import { runInSlices } from '../utils/timeSlices';
 import {
   getBlockTracks,
   listPlaylistIds,

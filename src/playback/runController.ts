@@ -1,9 +1,9 @@
 import type { MusicAccess } from '../library/musicAccess';
 import type { ModuleDependencies } from '../moduleDependencies';
-import type { CancelTimeout } from '../services/clock';
-import { getErrorMessage } from '../services/getErrorMessage';
+import type { CancelTimeout } from '../utils/clock';
+import { getErrorMessage } from '../utils/getErrorMessage';
 import type { MusicEvent } from '../services/musicProvider';
-import { createTaskQueue } from '../services/taskQueue';
+import { createTaskQueue } from '../utils/taskQueue';
 import { END_TIME_GRACE_SEC } from './models/applyObservation';
 import { FADE_SEC } from './models/cursor';
 import type { EntryOutcome } from './models/observation';

@@ -7,14 +7,14 @@ import { BackButton } from '../components/BackButton';
 import { Screen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
 import { useAppModules } from '../contexts/AppModulesContext';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../contexts/routes';
 import { BlockFooter } from '../sessions/components/blockEditor/BlockFooter';
 import { EndingPicker } from '../sessions/components/blockEditor/EndingPicker';
 import { EndingSettings } from '../sessions/components/blockEditor/EndingSettings';
 import { MusicSettings } from '../sessions/components/blockEditor/MusicSettings';
 import { EditableTitle } from '../sessions/components/EditableTitle';
 import { SessionLoader } from '../sessions/components/SessionLoader';
-import { useDiscardGuard } from '../sessions/hooks/useDiscardGuard';
+import { useDiscardGuard } from '../components/useDiscardGuard';
 import {
   convertDraftToBlock,
   createBlockDraft,

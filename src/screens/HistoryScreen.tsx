@@ -8,7 +8,7 @@ import { useAppModules } from '../contexts/AppModulesContext';
 import { HistoryList } from '../history/components/HistoryList';
 import { HistorySkeleton } from '../history/components/HistorySkeleton';
 import { UnreadableRunsBanner } from '../history/components/UnreadableRunsBanner';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../contexts/routes';
 
 export function HistoryScreen({
   navigation,

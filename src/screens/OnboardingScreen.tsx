@@ -10,7 +10,7 @@ import { AccessSteps } from '../library/access/AccessSteps';
 import { DeniedAccessActions } from '../library/access/DeniedAccessActions';
 import { Introduction } from '../library/access/Introduction';
 import { OnboardingGlow } from '../library/access/OnboardingGlow';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../contexts/routes';
 import { SampleBlocks } from '../sessions/components/SampleBlocks';
 
 /** The navigator removes this screen as soon as access is allowed. */

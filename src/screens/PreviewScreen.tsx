@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../components/Screen';
 import { Skeleton, SkeletonGroup } from '../components/Skeleton';
 import { MusicAccessBanner } from '../library/access/MusicAccessBanner';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../contexts/routes';
 import { SessionPreview } from '../playback/components/SessionPreview';
 import { SessionLoader } from '../sessions/components/SessionLoader';
 import { useLibrarySnapshot } from '../sessions/hooks/useLibrarySnapshot';

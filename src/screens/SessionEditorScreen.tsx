@@ -5,7 +5,8 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import { Screen } from '../components/Screen';
 import { useAppModules } from '../contexts/AppModulesContext';
 import { MusicAccessBanner } from '../library/access/MusicAccessBanner';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../contexts/routes';
+import { useStartRun } from '../playback/hooks/useStartRun';
 import { BlockList } from '../sessions/components/editor/BlockList';
 import { SessionFooter } from '../sessions/components/editor/SessionFooter';
 import { SessionMenuButton } from '../sessions/components/editor/SessionMenuButton';
@@ -19,6 +20,7 @@ export function SessionEditorScreen({
 }: ScreenProps<'SessionEditor'>): ReactElement {
   const { sessionId } = route.params;
   const { sessions } = useAppModules();
+  const { canRun, startSession } = useStartRun();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
 
   useEffect(
@@ -37,7 +39,13 @@ export function SessionEditorScreen({
           trailing={<SessionMenuButton session={session} />}
           largeTitle={session.name}
           largeTitleContent={<SessionNameField session={session} />}
-          footer={<SessionFooter session={session} />}
+          footer={
+            <SessionFooter
+              canRun={canRun}
+              onRun={() => startSession(sessionId)}
+              session={session}
+            />
+          }
         >
           <FailedWriteBanner />
           <MusicAccessBanner />

@@ -12,7 +12,7 @@ import { IconButton } from '../components/IconButton';
 import { CardGap, ListScreen } from '../components/ListScreen';
 import { useAppModules } from '../contexts/AppModulesContext';
 import { MusicAccessBanner } from '../library/access/MusicAccessBanner';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../contexts/routes';
 import { MiniPlayer } from '../playback/components/MiniPlayer';
 import { useStartRun } from '../playback/hooks/useStartRun';
 import { FailedWriteBanner } from '../sessions/components/FailedWriteBanner';

@@ -7,7 +7,7 @@ import { ListGroup, ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
 import { endRules } from '../constants/endRules';
 import { useServices } from '../contexts/ServicesContext';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../contexts/routes';
 import { BackupsRow } from '../settings/components/BackupsRow';
 import { ConnectionStatuses } from '../settings/components/ConnectionStatuses';
 import { useDeleteAllData } from '../settings/hooks/useDeleteAllData';

@@ -10,7 +10,8 @@ import { RunSummaryList } from '../history/components/RunSummaryList';
 import { SummarySkeleton } from '../history/components/SummarySkeleton';
 import { useDeleteRuns } from '../history/hooks/useDeleteRuns';
 import { useRunRecord } from '../history/hooks/useRunRecord';
-import type { ScreenProps } from '../navigation/routes';
+import type { ScreenProps } from '../contexts/routes';
+import { useStartRun } from '../playback/hooks/useStartRun';
 
 export function SummaryScreen({
   navigation,
@@ -18,6 +19,7 @@ export function SummaryScreen({
 }: ScreenProps<'Summary'>): ReactElement {
   const { runId } = route.params;
   const { query, retryRead } = useRunRecord(runId);
+  const { canRun, startReplay } = useStartRun();
   const deleteRuns = useDeleteRuns();
   const isOpenedFromHistory = useNavigationState(state =>
     state.routes.some(({ name }) => name === 'History'),
@@ -51,7 +53,14 @@ export function SummaryScreen({
     : { leading: null, trailing: doneButton };
 
   if (query.status === 'loaded') {
-    return <RunSummaryList {...headerButtons} run={query.run} />;
+    return (
+      <RunSummaryList
+        {...headerButtons}
+        canRun={canRun}
+        onReplay={() => startReplay(runId)}
+        run={query.run}
+      />
+    );
   }
   return (
     <Screen {...headerButtons}>

@@ -1,5 +1,5 @@
-import type { Clock } from './clock';
-import type { Unsubscribe } from './emitter';
+import type { Clock } from '../utils/clock';
+import type { Unsubscribe } from '../utils/emitter';
 import type { MusicProvider } from './musicProvider';
 import type { WatchBridge } from './watchBridge';
 

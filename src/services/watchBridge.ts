@@ -1,4 +1,4 @@
-import type { Unsubscribe } from './emitter';
+import type { Unsubscribe } from '../utils/emitter';
 
 export type WatchStatus =
   'notPaired' | 'appNotInstalled' | 'notReachable' | 'connected';

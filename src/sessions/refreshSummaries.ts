@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { runInSlices, type SlicedTask } from '../services/timeSlices';
+import { runInSlices, type SlicedTask } from '../utils/timeSlices';
 import type { LibrarySnapshot } from './models/blockStatus';
 import { getTrackTotals } from './models/blockTracks';
 import type { Session } from './models/session';

@@ -1,8 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { ModuleDependencies } from '../moduleDependencies';
-import { getErrorMessage } from '../services/getErrorMessage';
-import { createTaskQueue } from '../services/taskQueue';
+import { getErrorMessage } from '../utils/getErrorMessage';
+import { createTaskQueue } from '../utils/taskQueue';
 import { createRevocableStorage } from '../storage/revocableStorage';
 import type { Session } from './models/session';
 import {

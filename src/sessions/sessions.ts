@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Library } from '../library/library';
 import type { ModuleDependencies } from '../moduleDependencies';
-import type { Unsubscribe } from '../services/emitter';
-import { createTaskQueue } from '../services/taskQueue';
+import type { Unsubscribe } from '../utils/emitter';
+import { createTaskQueue } from '../utils/taskQueue';
 import { selectLibrarySnapshot } from './librarySnapshot';
 import type { Session } from './models/session';
 import {

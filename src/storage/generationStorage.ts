@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { KeyValueStore, RandomSource } from '../services/services';
-import { createTaskQueue } from '../services/taskQueue';
+import { createTaskQueue } from '../utils/taskQueue';
 import {
   createRecordStorage,
   removeAllRecords,

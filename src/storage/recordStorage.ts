@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getErrorMessage } from '../services/getErrorMessage';
+import { getErrorMessage } from '../utils/getErrorMessage';
 import type { KeyValueStore } from '../services/services';
 
 /** The version of every stored record. Raising it requires a migration. */

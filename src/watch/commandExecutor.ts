@@ -1,6 +1,6 @@
 import { isRunActive } from '../playback/models/runState';
-import { getErrorMessage } from '../services/getErrorMessage';
-import { createTaskQueue } from '../services/taskQueue';
+import { getErrorMessage } from '../utils/getErrorMessage';
+import { createTaskQueue } from '../utils/taskQueue';
 import type {
   CommandResult,
   ControlCommand,

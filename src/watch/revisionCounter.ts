@@ -1,5 +1,5 @@
 import type { ModuleDependencies } from '../moduleDependencies';
-import { getErrorMessage } from '../services/getErrorMessage';
+import { getErrorMessage } from '../utils/getErrorMessage';
 import { readRevision, writeRevision } from './repositories/revisionRepository';
 
 /** Returns a revision above `minimumRevision` and above every earlier one. */

@@ -1,4 +1,4 @@
-import { getErrorMessage } from '../services/getErrorMessage';
+import { getErrorMessage } from '../utils/getErrorMessage';
 import { encodePhoneMessage, type WatchSnapshot } from './models/watchProtocol';
 import { hasRunChanged, toWatchRun } from './models/watchRun';
 import { createSessionList } from './models/watchSessionList';

@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../services/emitter';
-import { getErrorMessage } from '../services/getErrorMessage';
+import type { Unsubscribe } from '../utils/emitter';
+import { getErrorMessage } from '../utils/getErrorMessage';
 import type { WatchRequest } from '../services/watchBridge';
 import { createCommandExecutor } from './commandExecutor';
 import {

@@ -1,5 +1,5 @@
 import { createTestTrack } from '../../../dev/testing/testData';
-import { runInSlices } from '../../services/timeSlices';
+import { runInSlices } from '../../utils/timeSlices';
 // Installed apps have stored this format. A change needs a migration, not a new fixture.
 import fixture from '../__fixtures__/backup-v1.json';
 import { decodeBackupFile } from '../models/backupFile';

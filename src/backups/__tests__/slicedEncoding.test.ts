@@ -1,4 +1,4 @@
-import { runInSlices } from '../../services/timeSlices';
+import { runInSlices } from '../../utils/timeSlices';
 import { decodeBase64, encodeBase64 } from '../models/slicedEncoding';
 
 // Several chunks, the last of which needs padding.

@@ -2,7 +2,7 @@ import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { bytesToHex } from '@noble/ciphers/utils.js';
 import fc from 'fast-check';
 
-import { runInSlices } from '../../services/timeSlices';
+import { runInSlices } from '../../utils/timeSlices';
 import { decryptInSlices, encryptInSlices } from '../models/slicedEncryption';
 
 const createBytes = (length: number) =>

@@ -6,7 +6,7 @@ import {
 } from '../../../dev/testing/testData';
 import { createTestRun } from '../../../dev/testing/testRuns';
 import type { LibraryLookup } from '../../library/models/track';
-import { runInSlices } from '../../services/timeSlices';
+import { runInSlices } from '../../utils/timeSlices';
 import { decodeBackupFile, encodeBackupFile } from '../models/backupFile';
 import { defaultBackupSettings } from '../models/backupSettings';
 import { parseSnapshot } from '../models/parseSnapshot';

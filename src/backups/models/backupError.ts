@@ -1,4 +1,4 @@
-import { getErrorMessage } from '../../services/getErrorMessage';
+import { getErrorMessage } from '../../utils/getErrorMessage';
 
 export const userMessagesByReason = {
   notConfigured: 'This version of Splitbeat has no backup service.',

@@ -2,7 +2,7 @@ import { utf8ToBytes } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
 import { z } from 'zod';
 
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 import { BackupError } from './backupError';
 import { parseSnapshot } from './parseSnapshot';
 import { serializeSnapshot } from './serializeSnapshot';

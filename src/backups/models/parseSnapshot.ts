@@ -9,7 +9,7 @@ import {
 } from '../../history/models/runRecord';
 import { cachedPlaylistSchema, trackSchema } from '../../library/models/track';
 import type { Track } from '../../services/musicProvider';
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 import { sessionSchema } from '../../sessions/models/session';
 import { backupSettingsSchema } from './backupSettings';
 import {

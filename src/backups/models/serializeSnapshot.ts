@@ -1,6 +1,6 @@
 import type { PlayEvent, RunBlock } from '../../history/models/runRecord';
 import type { Track } from '../../services/musicProvider';
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 import { joinBytes } from './slicedEncoding';
 import { playEventFlags, type Snapshot, type SnapshotLists } from './snapshot';
 

@@ -1,6 +1,6 @@
 import { base64 } from '@scure/base';
 
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 
 // A multiple of 3 and of 4, so that only the last base64 chunk is padded.
 const CHUNK_LENGTH = 12 * 512;

@@ -6,7 +6,7 @@ import { poly1305 } from '@noble/ciphers/_poly1305.js';
 import { xchacha20 } from '@noble/ciphers/chacha.js';
 import { concatBytes, equalBytes } from '@noble/ciphers/utils.js';
 
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 
 const CHACHA_BLOCK_BYTE_COUNT = 64;
 const CHUNK_BYTE_COUNT = 128 * CHACHA_BLOCK_BYTE_COUNT;

@@ -2,7 +2,7 @@ import type { DiagnosticEvent } from '../../diagnostics/models/diagnosticEvent';
 import type { RunRecord } from '../../history/models/runRecord';
 import type { CachedPlaylist, LibraryLookup } from '../../library/models/track';
 import type { Track } from '../../services/musicProvider';
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 import type { Session } from '../../sessions/models/session';
 import type { BackupSettings } from './backupSettings';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Services } from '../../services/services';
-import { withTimeout } from '../../services/withTimeout';
+import { withTimeout } from '../../utils/withTimeout';
 import {
   BackupError,
   rethrowAs,

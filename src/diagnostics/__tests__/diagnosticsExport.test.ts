@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { startTestModules } from '../../../dev/testing/startTestModules';
 import { createTestServices } from '../../../dev/testing/testServices';
 import { deriveBackupKeys } from '../../backups/models/backupKeys';
-import { runInSlices } from '../../services/timeSlices';
+import { runInSlices } from '../../utils/timeSlices';
 import { diagnosticKinds } from '../models/diagnosticEvent';
 import { serializeExport } from '../models/diagnosticsExport';
 

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 import type { DiagnosticEvent } from './diagnosticEvent';
 
 interface ExportContent {

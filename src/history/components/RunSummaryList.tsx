@@ -7,7 +7,6 @@ import { ListScreen } from '../../components/ListScreen';
 import type { ScreenFrameProps } from '../../components/ScreenFrame';
 import { useServices } from '../../contexts/ServicesContext';
 import { MusicAccessBanner } from '../../library/access/MusicAccessBanner';
-import { useStartRun } from '../../playback/hooks/useStartRun';
 import { createHistoryEntry } from '../models/historyEntry';
 import { formatRunDate } from '../models/runDates';
 import type { RunRecord } from '../models/runRecord';
@@ -21,15 +20,18 @@ interface RunSummaryListProps extends Pick<
   ScreenFrameProps,
   'leading' | 'trailing'
 > {
+  canRun: boolean;
+  onReplay: () => void;
   run: RunRecord;
 }
 
 export function RunSummaryList({
+  canRun,
+  onReplay,
   run,
   ...headerButtons
 }: RunSummaryListProps): ReactElement {
   const { clock } = useServices();
-  const { canRun } = useStartRun();
   const entry = useMemo(() => createHistoryEntry(run), [run]);
   const summary = useMemo(() => summarizeRun(run), [run]);
   const rows = useMemo(() => createSummaryRows(summary.blocks), [summary]);
@@ -38,7 +40,7 @@ export function RunSummaryList({
     <ListScreen
       {...headerButtons}
       title={formatRunDate(run.startedAt, clock.getNowMs())}
-      footer={<SummaryActions run={run} />}
+      footer={<SummaryActions canRun={canRun} onReplay={onReplay} run={run} />}
       header={
         <>
           <SummaryHeader

@@ -4,13 +4,21 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { FloatingPanel } from '../../components/FloatingPanel';
 import { useAppModules } from '../../contexts/AppModulesContext';
-import { useStartRun } from '../../playback/hooks/useStartRun';
 import type { RunRecord } from '../models/runRecord';
 import { formatShareText } from '../models/shareText';
 
-export function SummaryActions({ run }: { run: RunRecord }): ReactElement {
+interface SummaryActionsProps {
+  canRun: boolean;
+  onReplay: () => void;
+  run: RunRecord;
+}
+
+export function SummaryActions({
+  canRun,
+  onReplay,
+  run,
+}: SummaryActionsProps): ReactElement {
   const { reportError, services } = useAppModules();
-  const { canRun, startReplay } = useStartRun();
 
   const shareRun = (): Promise<void> =>
     services.shareSheet
@@ -32,7 +40,7 @@ export function SummaryActions({ run }: { run: RunRecord }): ReactElement {
         icon="replay"
         isDisabled={!canRun || run.playEvents.length === 0}
         label="Replay"
-        onPress={() => startReplay(run.id)}
+        onPress={onReplay}
         style={styles.button}
       />
     </FloatingPanel>

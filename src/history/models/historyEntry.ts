@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { trackSchema } from '../../library/models/track';
-import { selectCoverTracks } from '../../services/coverTracks';
+import { selectCoverTracks } from '../../utils/coverTracks';
 import { endRuleSchema } from '../../sessions/models/session';
 import type { RunRecord } from './runRecord';
 import { summarizeRun } from './runSummary';

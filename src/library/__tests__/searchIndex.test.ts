@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createSeededRandom } from '../../playback/models/seededRandom';
+import { createSeededRandom } from '../../utils/seededRandom';
 import type { SearchableTrack } from '../models/indexData';
 import { createSearchIndex } from '../models/searchIndex';
 

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { useAppModules } from '../../contexts/AppModulesContext';
-import { getErrorMessage } from '../../services/getErrorMessage';
+import { getErrorMessage } from '../../utils/getErrorMessage';
 import type { Playlist, Track } from '../../services/musicProvider';
 import { useLibraryLookup } from './useLibraryLookup';
 

@@ -3,9 +3,9 @@ import { useStore } from 'zustand';
 
 import { useIsOnline } from '../../components/useIsOnline';
 import { useAppModules } from '../../contexts/AppModulesContext';
-import { getErrorMessage } from '../../services/getErrorMessage';
+import { getErrorMessage } from '../../utils/getErrorMessage';
 import type { Page } from '../../services/musicProvider';
-import { withTimeout } from '../../services/withTimeout';
+import { withTimeout } from '../../utils/withTimeout';
 import {
   appendNewItems,
   type PickerItem,

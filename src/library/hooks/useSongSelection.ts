@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { useAppModules } from '../../contexts/AppModulesContext';
 import type { Track } from '../../services/musicProvider';
-import { MAX_PICKED_TRACK_COUNT } from '../../sessions/models/limits';
+import { MAX_PICKED_TRACK_COUNT } from '../../constants/limits';
 import { appendNewItems } from '../models/pickerResults';
 import type { SongRequest } from '../pickerRequests';
 import { useLibraryLookup } from './useLibraryLookup';

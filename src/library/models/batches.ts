@@ -1,4 +1,4 @@
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 
 /**
  * Calls `processRange` for each `batchSize` indexes from `start` up to `end`,

@@ -1,4 +1,4 @@
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 import { forEachInBatches } from './batches';
 import { analyzeText } from './searchTerms';
 import { MAX_CHARACTER, sortIndexes } from './sorting';

@@ -1,4 +1,4 @@
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 import { forEachInBatches, processInBatches } from './batches';
 
 const MERGE_BATCH_SIZE = 2_000;

@@ -1,4 +1,4 @@
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 import { processInBatches } from './batches';
 import { addBitset, addDocuments, type Bitset } from './bitset';
 import { findLowerBound, MAX_CHARACTER } from './sorting';

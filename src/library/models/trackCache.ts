@@ -1,5 +1,5 @@
 import type { Track } from '../../services/musicProvider';
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 import { forEachInBatches } from './batches';
 import { getNameKey } from './searchText';
 import { createShardedMap } from './shardedMap';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Clock } from '../../services/clock';
-import { createTaskQueue } from '../../services/taskQueue';
+import type { Clock } from '../../utils/clock';
+import { createTaskQueue } from '../../utils/taskQueue';
 import {
   removeAllRecords,
   type RecordStorage,

@@ -4,7 +4,7 @@ import { createTestTrack } from '../../../dev/testing/testData';
 import type { Track } from '../../services/musicProvider';
 import { previewBlock } from '../models/queuePlan';
 import type { PlanBlock } from '../models/runPlan';
-import { createSeededRandom } from '../models/seededRandom';
+import { createSeededRandom } from '../../utils/seededRandom';
 import { fitTracksToDuration, getOverrunSec } from '../models/trackOrder';
 import {
   createDurationBlock,

@@ -3,7 +3,7 @@ import { useEffect, useReducer, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { useAppModules } from '../../contexts/AppModulesContext';
-import type { CancelTimeout } from '../../services/clock';
+import type { CancelTimeout } from '../../utils/clock';
 import { getRunProgress, type RunProgress } from '../models/runProgress';
 
 const TICK_MS = 1000;

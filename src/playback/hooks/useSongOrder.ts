@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../../contexts/ServicesContext';
 import type { LibraryLookup } from '../../library/models/track';
-import { runInSlices } from '../../services/timeSlices';
+import { runInSlices } from '../../utils/timeSlices';
 import type { Session } from '../../sessions/models/session';
 import { createSongOrder, type SongOrder } from '../models/songOrder';
 

@@ -1,5 +1,5 @@
 import type { Track } from '../../services/musicProvider';
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 import { getTrackLengthSec } from '../../services/trackLength';
 import {
   getEnding,
@@ -7,7 +7,7 @@ import {
   type PlanBlock,
   type RunPlan,
 } from './runPlan';
-import { createSeededRandom } from './seededRandom';
+import { createSeededRandom } from '../../utils/seededRandom';
 import { fitTracksToDuration, shuffleTracks } from './trackOrder';
 
 export const FADE_SEC = 3;

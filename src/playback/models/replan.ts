@@ -10,7 +10,7 @@ import {
   type PlanContext,
 } from './cursor';
 import { getPlanBlock } from './runPlan';
-import { createSeededRandom } from './seededRandom';
+import { createSeededRandom } from '../../utils/seededRandom';
 import { fitTracksToDuration, getOverrunSec } from './trackOrder';
 
 /** A smaller difference from the projected time is measurement noise. */

@@ -1,5 +1,5 @@
 import type { LibraryLookup } from '../../library/models/track';
-import type { SlicedTask } from '../../services/timeSlices';
+import type { SlicedTask } from '../../utils/timeSlices';
 import type { Session } from '../../sessions/models/session';
 import { previewBlock } from './queuePlan';
 import { createSessionPlan } from './runPlan';

@@ -1,5 +1,5 @@
 import { getTrackLengthSec } from '../../services/trackLength';
-import type { Random } from './seededRandom';
+import type { Random } from '../../utils/seededRandom';
 
 const MAX_SHUFFLE_COUNT = 64;
 /** Searching for a smaller overrun than this makes runs more alike. */

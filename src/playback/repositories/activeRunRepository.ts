@@ -7,7 +7,7 @@ import {
 } from '../../history/models/runRecord';
 import { trackSchema } from '../../library/models/track';
 import type { Track } from '../../services/musicProvider';
-import { createTaskQueue } from '../../services/taskQueue';
+import { createTaskQueue } from '../../utils/taskQueue';
 import type { RecordStorage } from '../../storage/recordStorage';
 import { drawModes, getPlanBlock, type PlanBlock } from '../models/runPlan';
 import {

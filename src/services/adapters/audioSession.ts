@@ -1,7 +1,7 @@
 import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 
 import type { AudioSession } from '../services';
-import { createTaskQueue } from '../taskQueue';
+import { createTaskQueue } from '../../utils/taskQueue';
 
 // Both modes are mixable. Activating a non-mixable session would interrupt
 // the music, which another process renders.

@@ -3,7 +3,7 @@ import {
   type NativeWatchEvents,
   type NativeWatchModule,
 } from '../../../modules/splitbeat-watch';
-import type { Unsubscribe } from '../emitter';
+import type { Unsubscribe } from '../../utils/emitter';
 import type { WatchBridge } from '../watchBridge';
 
 export function createNativeWatchBridge(

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 
-import { createEmitter } from '../emitter';
+import { createEmitter } from '../../utils/emitter';
 import type { NetworkMonitor } from '../services';
 
 export function createNetworkMonitor(): NetworkMonitor {

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 
 import { requireMusicModule } from '../../../modules/splitbeat-music';
-import { systemClock } from '../clock';
+import { systemClock } from '../../utils/clock';
 import type { Services } from '../services';
 import { appLifecycle } from './appLifecycle';
 import { parseAppConfig } from './appConfig';

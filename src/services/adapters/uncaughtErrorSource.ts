@@ -1,4 +1,4 @@
-import { createEmitter } from '../emitter';
+import { createEmitter } from '../../utils/emitter';
 import type { UncaughtErrorSource } from '../services';
 
 /** React Native's types declare `HermesInternal` without its members. */

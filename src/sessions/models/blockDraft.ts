@@ -1,9 +1,6 @@
 import { formatCount } from '../../formatting/formatCount';
-import {
-  clampToRange,
-  MAX_PICKED_TRACK_COUNT,
-  SONG_COUNT_RANGE,
-} from './limits';
+import { MAX_PICKED_TRACK_COUNT } from '../../constants/limits';
+import { clampToRange, SONG_COUNT_RANGE } from './limits';
 import { moveItem } from './moveItem';
 import { createBlockName, normalizeName } from './names';
 import type { Block, Session } from './session';

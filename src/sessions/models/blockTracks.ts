@@ -2,7 +2,7 @@ import {
   getTotalDurationSec,
   type LibraryLookup,
 } from '../../library/models/track';
-import { selectCoverTracks, type CoverTrack } from '../../services/coverTracks';
+import { selectCoverTracks, type CoverTrack } from '../../utils/coverTracks';
 import type { Track } from '../../services/musicProvider';
 import type { Block } from './session';
 

@@ -4,8 +4,6 @@ export interface IntegerRange {
 }
 
 export const MAX_BLOCK_COUNT = 50;
-/** Applies to picked songs. A playlist can have any length. */
-export const MAX_PICKED_TRACK_COUNT = 500;
 /** In code points. */
 export const MAX_NAME_LENGTH = 60;
 export const SONG_COUNT_RANGE: IntegerRange = { min: 1, max: 200 };

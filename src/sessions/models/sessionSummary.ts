@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { formatCount } from '../../formatting/formatCount';
-import { selectCoverTracks } from '../../services/coverTracks';
+import { selectCoverTracks } from '../../utils/coverTracks';
 import { getBlockStatus, type LibrarySnapshot } from './blockStatus';
 import { getTrackTotals } from './blockTracks';
 import {

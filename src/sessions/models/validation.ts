@@ -1,10 +1,10 @@
 import type { LibraryLookup } from '../../library/models/track';
 import { getTrackTotals } from './blockTracks';
+import { MAX_PICKED_TRACK_COUNT } from '../../constants/limits';
 import {
   DURATION_MINUTES_RANGE,
   isInRange,
   MAX_BLOCK_COUNT,
-  MAX_PICKED_TRACK_COUNT,
   SONG_COUNT_RANGE,
 } from './limits';
 import type { Block, Session } from './session';

@@ -1,6 +1,6 @@
 import type { NativeMusicModule } from '../../../../modules/splitbeat-music';
-import type { Clock } from '../../clock';
-import type { Emitter } from '../../emitter';
+import type { Clock } from '../../../utils/clock';
+import type { Emitter } from '../../../utils/emitter';
 import type {
   MusicEvent,
   MusicPlayer,
@@ -8,7 +8,7 @@ import type {
   SubscriptionStatus,
 } from '../../musicProvider';
 import type { NetworkMonitor } from '../../services';
-import { createTaskQueue } from '../../taskQueue';
+import { createTaskQueue } from '../../../utils/taskQueue';
 import {
   createSkipEvent,
   createUnplayableEvent,

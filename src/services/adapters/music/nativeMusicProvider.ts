@@ -2,8 +2,8 @@ import type {
   NativeAuthorizationStatus,
   NativeMusicModule,
 } from '../../../../modules/splitbeat-music';
-import type { Clock } from '../../clock';
-import { createEmitter } from '../../emitter';
+import type { Clock } from '../../../utils/clock';
+import { createEmitter } from '../../../utils/emitter';
 import type {
   AuthorizationStatus,
   MusicEvent,

@@ -1,5 +1,5 @@
 import type { NativeMusicModule } from '../../../../modules/splitbeat-music';
-import type { Clock } from '../../clock';
+import type { Clock } from '../../../utils/clock';
 import type { ObservedQueue } from './loadedQueue';
 import { createObservation, type Observation } from './queueAlignment';
 

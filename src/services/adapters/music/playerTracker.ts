@@ -1,11 +1,11 @@
 import type { NativeMusicModule } from '../../../../modules/splitbeat-music';
-import type { CancelTimeout, Clock } from '../../clock';
+import type { CancelTimeout, Clock } from '../../../utils/clock';
 import type {
   MusicEvent,
   PlayerSnapshot,
   PlayerStatus,
 } from '../../musicProvider';
-import type { EnqueueTask } from '../../taskQueue';
+import type { EnqueueTask } from '../../../utils/taskQueue';
 import {
   inferTransition,
   type PlayerState,

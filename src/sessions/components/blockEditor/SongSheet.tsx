@@ -11,7 +11,7 @@ import {
   type BlockDraft,
   type DraftEdit,
 } from '../../models/blockDraft';
-import { MAX_PICKED_TRACK_COUNT } from '../../models/limits';
+import { MAX_PICKED_TRACK_COUNT } from '../../../constants/limits';
 import { SongList } from './SongList';
 
 const LIMIT_TEXT = `A block holds up to ${MAX_PICKED_TRACK_COUNT} songs.`;

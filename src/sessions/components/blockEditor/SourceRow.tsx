@@ -10,7 +10,7 @@ import {
 } from '../../../components/PressableSurface';
 import { useIsLargeText } from '../../../components/useIsLargeText';
 import { colors } from '../../../constants/theme';
-import type { CoverTrack } from '../../../services/coverTracks';
+import type { CoverTrack } from '../../../utils/coverTracks';
 
 const TILE_SIZE = 48;
 

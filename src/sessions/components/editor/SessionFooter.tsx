@@ -7,7 +7,6 @@ import { Button } from '../../../components/Button';
 import { FloatingPanel } from '../../../components/FloatingPanel';
 import { colors } from '../../../constants/theme';
 import { formatCount } from '../../../formatting/formatCount';
-import { useStartRun } from '../../../playback/hooks/useStartRun';
 import { useLibrarySnapshot } from '../../hooks/useLibrarySnapshot';
 import { formatEstimate } from '../../models/estimate';
 import type { Session } from '../../models/session';
@@ -17,9 +16,18 @@ import {
   summarizeSession,
 } from '../../models/sessionSummary';
 
-export function SessionFooter({ session }: { session: Session }): ReactElement {
+interface SessionFooterProps {
+  canRun: boolean;
+  onRun: () => void;
+  session: Session;
+}
+
+export function SessionFooter({
+  canRun,
+  onRun,
+  session,
+}: SessionFooterProps): ReactElement {
   const navigation = useNavigation();
-  const { canRun, startSession } = useStartRun();
   const summary = summarizeSession(session, useLibrarySnapshot());
   const { estimate, isEstimatePending } = summary;
   const problemText = formatInvalidBlockCount(summary);
@@ -59,7 +67,7 @@ export function SessionFooter({ session }: { session: Session }): ReactElement {
           icon="play"
           isDisabled={!isReady || !canRun}
           label="Run"
-          onPress={() => startSession(session.id)}
+          onPress={onRun}
           style={styles.button}
         />
       </View>

@@ -14,7 +14,7 @@ import {
   createTestTrack,
   TEST_START_MS,
 } from '../../../../../dev/testing/testData';
-import type { Clock } from '../../../clock';
+import type { Clock } from '../../../../utils/clock';
 import type {
   MusicEvent,
   MusicProvider,

@@ -4,7 +4,7 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 
-import type { RootStackParamList } from './routes';
+import type { RootStackParamList } from '../contexts/routes';
 
 type RouteName = keyof RootStackParamList;
 type ActionCreator = (state: NavigationState) => NavigationAction;

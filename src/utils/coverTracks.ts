@@ -1,9 +1,10 @@
-import type { Track } from './musicProvider';
-
 const COVER_COUNT = 4;
 
 /** What it takes to show a track's artwork. */
-export type CoverTrack = Pick<Track, 'id' | 'album'>;
+export interface CoverTrack {
+  id: string;
+  album: string;
+}
 
 /** The first track of each of the first four albums. A track without an album counts as one. */
 export function selectCoverTracks(tracks: readonly CoverTrack[]): CoverTrack[] {

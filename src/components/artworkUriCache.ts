@@ -1,4 +1,4 @@
-import type { MusicLibrary } from './musicProvider';
+import type { MusicLibrary } from '../services/musicProvider';
 
 const cachesByLibrary = new WeakMap<MusicLibrary, Map<string, string>>();
 

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useConfirmation } from '../../components/useConfirmation';
+import { useConfirmation } from './useConfirmation';
 
 /**
  * Asks before a button or a swipe leaves a screen that `hasChanges`. Returns
