@@ -4,6 +4,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getErrorMessage } from '../../src/utils/getErrorMessage';
 import type { KeyValueStore } from '../../src/services/services';
 import { createTaskQueue } from '../../src/utils/taskQueue';
+import {
+  defineRecordFormat,
+  type RecordFormat,
+} from '../../src/storage/recordFormat';
 import { createRecordStorage } from '../../src/storage/recordStorage';
 import { catalogSchema, type Catalog } from '../catalog';
 import { defaultCatalog } from '../samples/defaultCatalog';
@@ -19,6 +23,10 @@ import { writeScenarioData, type Scenario } from './scenario';
 import { createSimulatedPhone, type SimulatedPhone } from './simulatedPhone';
 
 const CLOCK_SAVE_INTERVAL_MS = 1000;
+
+const catalogFormat = defineRecordFormat(catalogSchema.nullable());
+const clockOffsetFormat = defineRecordFormat(z.number());
+const settingsFormat = defineRecordFormat(previewSettingsSchema);
 
 export interface TextFile {
   name: string;
@@ -86,36 +94,41 @@ export function createPreview(keyValueStore: KeyValueStore): Preview {
   async function writeScenario(scenario: Scenario): Promise<void> {
     await keyValueStore.multiRemove(await keyValueStore.getAllKeys());
     await writeScenarioData(services, scenario);
-    await storage.writeRecord('catalog', scenario.catalog ?? null);
+    await storage.writeRecord(
+      'catalog',
+      catalogFormat,
+      scenario.catalog ?? null,
+    );
     setCatalog(scenario.catalog ?? defaultCatalog);
     clock.setNowMs(scenario.nowMs ?? Date.now());
     settingsStore.setState({ ...defaultSettings, ...scenario.settings });
   }
 
   async function readStoredState(): Promise<void> {
-    const settings = await storage.readRecord(
-      'settings',
-      previewSettingsSchema,
-    );
+    const settings = await storage.readRecord('settings', settingsFormat);
     if (!settings) {
       return writeScenario({
         ...createSampleData(Date.now()),
         settings: { authorizationStatus: 'notDetermined' },
       });
     }
-    const catalog = await storage.readRecord(
-      'catalog',
-      catalogSchema.nullable(),
+    const catalog = await storage.readRecord('catalog', catalogFormat);
+    const clockOffsetMs = await storage.readRecord(
+      'clockOffset',
+      clockOffsetFormat,
     );
-    const clockOffsetMs = await storage.readRecord('clockOffset', z.number());
     setCatalog(catalog ?? defaultCatalog);
     clock.setNowMs(Date.now() + (clockOffsetMs ?? 0));
     settingsStore.setState(settings);
   }
 
-  function saveRecord(key: string, data: unknown): void {
+  function saveRecord<Data>(
+    key: string,
+    format: RecordFormat<Data>,
+    data: Data,
+  ): void {
     storage
-      .writeRecord(key, data)
+      .writeRecord(key, format, data)
       .catch(reportFailure('The preview could not save its state.'));
   }
 
@@ -123,7 +136,7 @@ export function createPreview(keyValueStore: KeyValueStore): Preview {
   function saveClockOffset(): void {
     const clockOffsetMs = clock.getNowMs() - Date.now();
     if (Math.abs(clockOffsetMs) > CLOCK_SAVE_INTERVAL_MS)
-      saveRecord('clockOffset', clockOffsetMs);
+      saveRecord('clockOffset', clockOffsetFormat, clockOffsetMs);
   }
 
   function sendBackupFailureSwitch(isFailing: boolean): void {
@@ -140,7 +153,7 @@ export function createPreview(keyValueStore: KeyValueStore): Preview {
 
     async start() {
       settingsStore.subscribe((settings, previous) => {
-        saveRecord('settings', settings);
+        saveRecord('settings', settingsFormat, settings);
         if (settings.failsBackups !== previous.failsBackups)
           sendBackupFailureSwitch(settings.failsBackups);
       });
@@ -166,7 +179,7 @@ export function createPreview(keyValueStore: KeyValueStore): Preview {
     async loadCatalogFile({ name, content }) {
       try {
         const catalog = parseCatalog(content);
-        await storage.writeRecord('catalog', catalog);
+        await storage.writeRecord('catalog', catalogFormat, catalog);
         await restartApp(async () => setCatalog(catalog));
       } catch (error) {
         reportFailure(`${name} was not loaded.`)(error);

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { version } from '../../package.json';
 import type { KeyValueStore, Services } from '../../src/services/services';
+import { defineRecordFormat } from '../../src/storage/recordFormat';
 import { createRecordStorage } from '../../src/storage/recordStorage';
 import {
   createFakeDeviceServices,
@@ -17,6 +18,8 @@ import { createCoverUri } from '../samples/coverArt';
 import { defaultCatalog } from '../samples/defaultCatalog';
 import { defaultSettings, type PreviewSettings } from './previewSettings';
 import { createScaledClock, type ScaledClock } from './scaledClock';
+
+const secretFormat = defineRecordFormat(z.string());
 
 /** What iOS would show over the app: the share sheet or another app. */
 export interface SystemSheet {
@@ -106,8 +109,8 @@ export function createSimulatedPhone(
       },
     },
     secretStore: {
-      getSecret: key => keychain.readRecord(key, z.string()),
-      setSecret: keychain.writeRecord,
+      getSecret: key => keychain.readRecord(key, secretFormat),
+      setSecret: (key, value) => keychain.writeRecord(key, secretFormat, value),
       deleteSecret: key => keychain.removeRecords([key]),
     },
     shareSheet: {

@@ -1,4 +1,8 @@
-import type { PlayEvent, RunRecord } from '../../src/history/models/runRecord';
+import {
+  runBlockSchema,
+  type PlayEvent,
+  type RunRecord,
+} from '../../src/history/models/runRecord';
 import type { LibraryLookup } from '../../src/library/models/track';
 import { previewBlock } from '../../src/playback/models/queuePlan';
 import { createSessionPlan } from '../../src/playback/models/runPlan';
@@ -55,6 +59,8 @@ export function createSampleRun(
       const fullSec = endTimeSec ?? track.durationSec;
       return {
         blockIndex,
+        visitIndex: blockIndex,
+        startSec: 0,
         track,
         playedSec: skipped
           ? Math.round(fullSec * (0.1 + random() / 2))
@@ -72,12 +78,8 @@ export function createSampleRun(
     state: 'ended',
     failureReason: null,
     replayOfRunId: null,
-    blocks: session.blocks.map(({ id, name, endRule, endValue }) => ({
-      id,
-      name,
-      endRule,
-      endValue,
-    })),
+    blocks: plan.blocks.map(block => runBlockSchema.parse(block)),
+    isStarred: false,
     ...schedulePlays(plays, startedAt),
   };
 }

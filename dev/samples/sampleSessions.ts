@@ -1,9 +1,16 @@
-import type { Block, Session } from '../../src/sessions/models/session';
+import {
+  blockSchema,
+  type Block,
+  type Session,
+} from '../../src/sessions/models/session';
 import { selectTrackIds } from './defaultCatalog';
 
 type BlockFields = Pick<Block, 'name' | 'type' | 'endRule'> & Partial<Block>;
 
-export type SessionTemplate = Pick<Session, 'id' | 'name' | 'blocks'>;
+export type SessionTemplate = Omit<
+  Session,
+  'createdAt' | 'updatedAt' | 'lastRunAt'
+>;
 
 function createTemplate(
   id: string,
@@ -13,15 +20,26 @@ function createTemplate(
   return {
     id,
     name,
-    blocks: blocks.map((fields, index) => ({
-      id: `${id}-block-${index + 1}`,
-      endValue: null,
-      shuffle: false,
-      allowRepeats: false,
-      playlistId: null,
-      trackIds: [],
-      ...fields,
-    })),
+    repeatGroups: [],
+    cueMode: 'voice',
+    continuesAfterEnd: false,
+    isPinned: false,
+    blocks: blocks.map((fields, index) =>
+      blockSchema.parse({
+        effort: 'steady',
+        isExact: false,
+        intervalTimer: null,
+        skipsIntros: false,
+        startSecByTrackId: {},
+        id: `${id}-block-${index + 1}`,
+        endValue: null,
+        shuffle: false,
+        allowRepeats: false,
+        playlistId: null,
+        trackIds: [],
+        ...fields,
+      }),
+    ),
   };
 }
 

@@ -1,5 +1,9 @@
 import type { Track } from '../../src/services/musicProvider';
-import type { Block, Session } from '../../src/sessions/models/session';
+import {
+  blockSchema,
+  type Block,
+  type Session,
+} from '../../src/sessions/models/session';
 
 export const TEST_START_MS = new Date(2027, 0, 5, 6, 42).getTime();
 
@@ -24,25 +28,36 @@ export const testTracks = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'].map(id =>
   createTestTrack(id),
 );
 
-/** A Fixed, Manual block of track A. */
-export function createTestBlock(overrides: Partial<Block> = {}): Block {
-  return {
+/** The fields of any block. A Duration block is not exact unless it says so. */
+export type TestBlockFields = Partial<
+  Omit<Extract<Block, { endRule: 'duration' }>, 'endRule' | 'endValue'> &
+    Pick<Block, 'endRule' | 'endValue'>
+>;
+
+/** A Steady, Fixed, Manual block of track A. */
+export function createTestBlock(overrides: TestBlockFields = {}): Block {
+  return blockSchema.parse({
     id: 'block',
     name: 'Block',
     type: 'fixed',
+    effort: 'steady',
     endRule: 'manual',
     endValue: null,
+    isExact: false,
+    intervalTimer: null,
     shuffle: false,
     allowRepeats: false,
     playlistId: null,
     trackIds: ['A'],
+    skipsIntros: false,
+    startSecByTrackId: {},
     ...overrides,
-  };
+  });
 }
 
 /** Blocks default to the names `Block 1`, `Block 2` and so on. */
 export function createTestSession(
-  blocks: Partial<Block>[],
+  blocks: TestBlockFields[],
   overrides: Partial<Session> = {},
 ): Session {
   const id = overrides.id ?? 'session';
@@ -52,6 +67,10 @@ export function createTestSession(
     createdAt: TEST_START_MS,
     updatedAt: TEST_START_MS,
     lastRunAt: null,
+    repeatGroups: [],
+    cueMode: 'off',
+    continuesAfterEnd: false,
+    isPinned: false,
     blocks: blocks.map((block, index) =>
       createTestBlock({
         id: `${id}-block-${index + 1}`,

@@ -1,16 +1,15 @@
-import type {
-  PlayEvent,
-  RunBlock,
-  RunRecord,
+import {
+  runBlockSchema,
+  type PlayEvent,
+  type RunBlock,
+  type RunRecord,
 } from '../../src/history/models/runRecord';
 import { createTestTrack, TEST_START_MS } from './testData';
 
 /** A track id stands for that test track, played in full. */
 type TestPlay = string | (Partial<PlayEvent> & Pick<PlayEvent, 'track'>);
 
-interface TestRunBlock extends Partial<RunBlock> {
-  plays: TestPlay[];
-}
+type TestRunBlock = Partial<RunBlock> & { plays: TestPlay[] };
 
 /**
  * An ended run that reached every block. Blocks default to Manual and to the
@@ -31,6 +30,8 @@ export function createTestRun(
         typeof play === 'string' ? { track: createTestTrack(play) } : play;
       const event = {
         blockIndex,
+        visitIndex: blockIndex,
+        startSec: 0,
         startedAt: endedAt,
         playedSec: fields.track.durationSec,
         skipped: false,
@@ -52,14 +53,21 @@ export function createTestRun(
     failureReason: null,
     currentBlockIndex: blocks.length - 1,
     replayOfRunId: null,
-    blocks: blocks.map(({ plays: _plays, ...block }, blockIndex) => ({
-      id: `${id}-block-${blockIndex + 1}`,
-      name: `Block ${blockIndex + 1}`,
-      endRule: 'manual',
-      endValue: null,
-      ...block,
-    })),
+    blocks: blocks.map(({ plays: _plays, ...block }, blockIndex) =>
+      runBlockSchema.parse({
+        effort: 'steady',
+        round: null,
+        isExact: false,
+        intervalTimer: null,
+        id: `${id}-block-${blockIndex + 1}`,
+        name: `Block ${blockIndex + 1}`,
+        endRule: 'manual',
+        endValue: null,
+        ...block,
+      }),
+    ),
     playEvents,
+    isStarred: false,
     ...overrides,
   };
 }

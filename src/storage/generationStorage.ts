@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { KeyValueStore, RandomSource } from '../services/services';
 import { createTaskQueue } from '../utils/taskQueue';
+import { defineRecordFormat } from './recordFormat';
 import {
   createRecordStorage,
   removeAllRecords,
@@ -16,7 +17,9 @@ const FIRST_GENERATION_ID = 'initial';
 // the write fails, and stores it with the next write. A longer value has its
 // own file, which a failed write leaves unchanged.
 const POINTER_PADDING = ' '.repeat(1024);
-const pointerSchema = z.object({ generationId: z.string() });
+const pointerFormat = defineRecordFormat(
+  z.object({ generationId: z.string(), padding: z.string().optional() }),
+);
 
 interface Generation extends RecordStorage {
   id: string;
@@ -57,7 +60,7 @@ export function createGenerationStorage(
   });
 
   function getGeneration(): Promise<Generation> {
-    currentGeneration ??= root.readRecord(POINTER_KEY, pointerSchema).then(
+    currentGeneration ??= root.readRecord(POINTER_KEY, pointerFormat).then(
       pointer => openGeneration(pointer?.generationId ?? FIRST_GENERATION_ID),
       (error: unknown) => {
         currentGeneration = null;
@@ -68,7 +71,7 @@ export function createGenerationStorage(
   }
 
   async function switchGeneration(generation: Generation): Promise<void> {
-    await root.writeRecord(POINTER_KEY, {
+    await root.writeRecord(POINTER_KEY, pointerFormat, {
       generationId: generation.id,
       padding: POINTER_PADDING,
     });
@@ -88,10 +91,10 @@ export function createGenerationStorage(
   }
 
   return {
-    readRecord: async (key, schema) =>
-      (await getGeneration()).readRecord(key, schema),
-    writeRecord: async (key, data) =>
-      (await getGeneration()).writeRecord(key, data),
+    readRecord: async (key, format) =>
+      (await getGeneration()).readRecord(key, format),
+    writeRecord: async (key, format, data) =>
+      (await getGeneration()).writeRecord(key, format, data),
     removeRecords: async keys => (await getGeneration()).removeRecords(keys),
     listKeys: async keyPrefix => (await getGeneration()).listKeys(keyPrefix),
 

@@ -2,12 +2,10 @@ import { z } from 'zod';
 
 import { getErrorMessage } from '../utils/getErrorMessage';
 import type { KeyValueStore } from '../services/services';
-
-/** The version of every stored record. Raising it requires a migration. */
-const SCHEMA_VERSION = 1;
+import { NewerVersionError, type RecordFormat } from './recordFormat';
 
 const envelopeSchema = z.object({
-  schemaVersion: z.literal(SCHEMA_VERSION),
+  schemaVersion: z.int().positive(),
   data: z.unknown(),
 });
 
@@ -16,8 +14,16 @@ export interface RecordStorage {
    * Resolves to null only if `key` does not exist. Rejects if the read fails
    * or the record is invalid, so that no caller mistakes it for an empty one.
    */
-  readRecord<Data>(key: string, schema: z.ZodType<Data>): Promise<Data | null>;
-  writeRecord(key: string, data: unknown): Promise<void>;
+  readRecord<Data>(
+    key: string,
+    format: RecordFormat<Data>,
+  ): Promise<Data | null>;
+  /** Rejects if the last read of `key` found a record of a newer version. */
+  writeRecord<Data>(
+    key: string,
+    format: RecordFormat<Data>,
+    data: NoInfer<Data>,
+  ): Promise<void>;
   removeRecords(keys: readonly string[]): Promise<void>;
   listKeys(keyPrefix: string): Promise<string[]>;
 }
@@ -28,6 +34,7 @@ export function createRecordStorage(
   namespace: string,
 ): RecordStorage {
   const lastOperationsByKey = new Map<string, Promise<unknown>>();
+  const newerRecordKeys = new Set<string>();
   const getStoreKey = (key: string): string => `${namespace}/${key}`;
 
   /** Runs `operation` after the earlier operations on any of `keys` have settled. */
@@ -50,13 +57,17 @@ export function createRecordStorage(
   }
 
   return {
-    readRecord: (key, schema) =>
+    readRecord: (key, format) =>
       enqueueOperation([key], async () => {
         try {
           const json = await keyValueStore.getItem(getStoreKey(key));
           if (json === null) return null;
-          return schema.parse(envelopeSchema.parse(JSON.parse(json)).data);
+          const { schemaVersion, data } = envelopeSchema.parse(
+            JSON.parse(json),
+          );
+          return format.parseRecord(data, schemaVersion);
         } catch (cause) {
+          if (cause instanceof NewerVersionError) newerRecordKeys.add(key);
           throw new Error(
             `Cannot read record "${getStoreKey(key)}": ${getErrorMessage(cause)}`,
             { cause },
@@ -64,18 +75,24 @@ export function createRecordStorage(
         }
       }),
 
-    writeRecord: (key, data) =>
-      enqueueOperation([key], () =>
-        keyValueStore.setItem(
+    writeRecord: (key, format, data) =>
+      enqueueOperation([key], async () => {
+        if (newerRecordKeys.has(key)) {
+          throw new Error(
+            `Record "${getStoreKey(key)}" has a newer version than ${format.version}`,
+          );
+        }
+        await keyValueStore.setItem(
           getStoreKey(key),
-          JSON.stringify({ schemaVersion: SCHEMA_VERSION, data }),
-        ),
-      ),
+          JSON.stringify({ schemaVersion: format.version, data }),
+        );
+      }),
 
     removeRecords: keys =>
-      enqueueOperation(keys, () =>
-        keyValueStore.multiRemove(keys.map(getStoreKey)),
-      ),
+      enqueueOperation(keys, async () => {
+        await keyValueStore.multiRemove(keys.map(getStoreKey));
+        keys.forEach(key => newerRecordKeys.delete(key));
+      }),
 
     async listKeys(keyPrefix) {
       const storeKeyPrefix = getStoreKey(keyPrefix);

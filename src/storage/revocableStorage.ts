@@ -17,8 +17,8 @@ export function createRevocableStorage(
   return {
     readRecord: storage.readRecord,
     listKeys: storage.listKeys,
-    async writeRecord(key, data) {
-      if (!isRevoked) await storage.writeRecord(key, data);
+    async writeRecord(key, format, data) {
+      if (!isRevoked) await storage.writeRecord(key, format, data);
     },
     async removeRecords(keys) {
       if (!isRevoked) await storage.removeRecords(keys);

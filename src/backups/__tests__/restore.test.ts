@@ -179,7 +179,7 @@ describe('a refused restore changes neither the data nor the secret', () => {
   });
 
   test('D2: for a newer schemaVersion', async () => {
-    modifyDownload(file => ({ ...file, schemaVersion: 2 }));
+    modifyDownload(file => ({ ...file, schemaVersion: 99 }));
 
     await expectRefusal('Update Splitbeat');
   });

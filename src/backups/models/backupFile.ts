@@ -54,5 +54,5 @@ export function* decodeBackupFile(
     nonce: base64.decode(nonce),
     associatedData: getAssociatedData(schemaVersion),
   });
-  return yield* parseSnapshot(plaintext);
+  return yield* parseSnapshot(plaintext, schemaVersion);
 }

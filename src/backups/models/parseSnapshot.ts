@@ -1,16 +1,11 @@
 import { z } from 'zod';
 
 import { diagnosticEventSchema } from '../../diagnostics/models/diagnosticEvent';
-import {
-  runBlockSchema,
-  runRecordSchema,
-  type RunBlock,
-  type RunRecord,
-} from '../../history/models/runRecord';
+import { runRecordFormat } from '../../history/models/runRecord';
 import { cachedPlaylistSchema, trackSchema } from '../../library/models/track';
 import type { Track } from '../../services/musicProvider';
 import type { SlicedTask } from '../../utils/timeSlices';
-import { sessionSchema } from '../../sessions/models/session';
+import { sessionFormat } from '../../sessions/models/session';
 import { backupSettingsSchema } from './backupSettings';
 import {
   playEventFlags,
@@ -23,16 +18,19 @@ const LINE_FEED = 0x0a;
 
 const entrySchema = z.tuple([z.enum(snapshotListNames), z.unknown()]);
 
-/** `[trackIndex, blockIndex, startOffsetMs, playedSec, flags]` */
+/** `[trackIndex, blockIndex, startOffsetMs, playedSec, flags, visitIndex, startSec]`. Version 1 lacks the last two. */
 const packedPlayEventSchema = z.tuple([
   z.number(),
   z.number().int(),
   z.number(),
   z.number(),
   z.number(),
+  z.number().optional(),
+  z.number().optional(),
 ]);
 
-const packedRunSchema = runRecordSchema.extend({
+const packedRunSchema = z.looseObject({
+  startedAt: z.number(),
   blocks: z.number(),
   playEvents: z.array(packedPlayEventSchema),
 });
@@ -48,13 +46,23 @@ function getTableValue<Value>(table: Value[], index: number): Value {
 function unpackRun(
   run: z.infer<typeof packedRunSchema>,
   trackTable: Track[],
-  blockListTable: RunBlock[][],
-): RunRecord {
+  blockListTable: unknown[],
+): unknown {
   return {
     ...run,
     blocks: getTableValue(blockListTable, run.blocks),
     playEvents: run.playEvents.map(
-      ([trackIndex, blockIndex, startOffsetMs, playedSec, flags]) => ({
+      ([
+        trackIndex,
+        blockIndex,
+        startOffsetMs,
+        playedSec,
+        flags,
+        visitIndex,
+        startSec,
+      ]) => ({
+        visitIndex,
+        startSec,
         blockIndex,
         track: getTableValue(trackTable, trackIndex),
         startedAt: run.startedAt + startOffsetMs,
@@ -113,21 +121,28 @@ function* parseLists(bytes: Uint8Array): SlicedTask<SnapshotLists> {
 }
 
 /** The inverse of `serializeSnapshot`. Throws at the first invalid record. */
-export function* parseSnapshot(bytes: Uint8Array): SlicedTask<Snapshot> {
+export function* parseSnapshot(
+  bytes: Uint8Array,
+  version: number,
+): SlicedTask<Snapshot> {
   const lists = yield* parseLists(bytes);
   const trackTable = yield* parseRecords(lists.tracks, trackSchema);
-  const blockListTable = yield* parseRecords(
-    lists.blockLists,
-    z.array(runBlockSchema),
-  );
   const runSchema = packedRunSchema.transform(run =>
-    unpackRun(run, trackTable, blockListTable),
+    runRecordFormat.parseRecord(
+      unpackRun(run, trackTable, lists.blockLists),
+      version,
+    ),
   );
   return {
     settings: backupSettingsSchema.parse(lists.settings[0]),
     tracks: getLibraryTracks(trackTable),
     playlists: yield* parseRecords(lists.playlists, cachedPlaylistSchema),
-    sessions: yield* parseRecords(lists.sessions, sessionSchema),
+    sessions: yield* parseRecords(
+      lists.sessions,
+      z
+        .unknown()
+        .transform(session => sessionFormat.parseRecord(session, version)),
+    ),
     runs: yield* parseRecords(lists.runs, runSchema),
     diagnosticEvents: yield* parseRecords(
       lists.diagnosticEvents,

@@ -51,6 +51,8 @@ function* packSnapshot(snapshot: Snapshot): SlicedTask<SnapshotLists> {
         event.startedAt - run.startedAt,
         event.playedSec,
         packFlags(event),
+        event.visitIndex,
+        event.startSec,
       ]),
     });
     yield;

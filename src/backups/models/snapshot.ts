@@ -6,7 +6,7 @@ import type { SlicedTask } from '../../utils/timeSlices';
 import type { Session } from '../../sessions/models/session';
 import type { BackupSettings } from './backupSettings';
 
-export const SNAPSHOT_SCHEMA_VERSION = 1;
+export const SNAPSHOT_SCHEMA_VERSION = 2;
 
 /** The bits of a serialized play event's `flags`. */
 export const playEventFlags = { skipped: 1, unavailable: 2, estimated: 4 };

@@ -1,3 +1,4 @@
+import { defineRecordFormat } from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
 import {
   backupSettingsSchema,
@@ -6,11 +7,12 @@ import {
 } from '../models/backupSettings';
 
 const SETTINGS_KEY = 'settings';
+const settingsFormat = defineRecordFormat(backupSettingsSchema);
 
 export async function readSettings(
   storage: RecordStorage,
 ): Promise<BackupSettings> {
-  const settings = await storage.readRecord(SETTINGS_KEY, backupSettingsSchema);
+  const settings = await storage.readRecord(SETTINGS_KEY, settingsFormat);
   return settings ?? defaultBackupSettings;
 }
 
@@ -18,5 +20,5 @@ export function writeSettings(
   storage: RecordStorage,
   settings: BackupSettings,
 ): Promise<void> {
-  return storage.writeRecord(SETTINGS_KEY, settings);
+  return storage.writeRecord(SETTINGS_KEY, settingsFormat, settings);
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { defineRecordFormat } from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
 import {
   diagnosticEventSchema,
@@ -11,7 +12,7 @@ export const MAX_CHUNK_LENGTH = 50;
 
 const KEY_PREFIX = 'diagnostics/';
 const KEY_NUMBER_WIDTH = 14;
-const chunkSchema = z.array(diagnosticEventSchema);
+const chunkFormat = defineRecordFormat(z.array(diagnosticEventSchema));
 
 const padKeyNumber = (value: number): string =>
   Math.floor(value).toString().padStart(KEY_NUMBER_WIDTH, '0');
@@ -36,14 +37,14 @@ export async function readChunk(
   storage: RecordStorage,
   key: string,
 ): Promise<EventChunk> {
-  return { key, events: (await storage.readRecord(key, chunkSchema)) ?? [] };
+  return { key, events: (await storage.readRecord(key, chunkFormat)) ?? [] };
 }
 
 export function writeChunk(
   storage: RecordStorage,
   chunk: EventChunk,
 ): Promise<void> {
-  return storage.writeRecord(chunk.key, chunk.events);
+  return storage.writeRecord(chunk.key, chunkFormat, chunk.events);
 }
 
 /** Writes `events`, oldest first, into an empty `storage`. */

@@ -19,10 +19,11 @@ const TRACK_DURATION_MS = 240_000;
 const RUN_BUTTON_NAME = /^Tuesday Tempo,.* January/;
 
 const tempoRun = createTestRun([
-  { name: 'Warm-up', endRule: 'songCount', plays: ['A', 'B'] },
+  { name: 'Warm-up', endRule: 'songCount', endValue: 2, plays: ['A', 'B'] },
   {
     name: 'Tempo',
     endRule: 'duration',
+    endValue: 600,
     plays: [
       createSkippedPlay('C', 42),
       createUnavailablePlay('D'),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ArtworkMosaic } from '../../components/ArtworkMosaic';
-import { BlockTimeline } from '../../components/BlockTimeline';
+import { EffortProfile } from '../../components/EffortProfile';
 import { Card } from '../../components/Card';
 import { PressableSurface } from '../../components/PressableSurface';
 import { useIsLargeText } from '../../components/useIsLargeText';
@@ -74,7 +74,7 @@ export const HistoryCard = memo(function HistoryCard({
             <RunBadges isFailed={entry.isFailed} isReplay={entry.isReplay} />
           </View>
           {entry.segments.length > 0 && (
-            <BlockTimeline height={4} segments={entry.segments} />
+            <EffortProfile height={14} segments={entry.segments} />
           )}
         </View>
       </Card>

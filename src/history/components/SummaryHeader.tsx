@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ArtworkMosaic } from '../../components/ArtworkMosaic';
 import { Banner } from '../../components/Banner';
-import { BlockTimeline } from '../../components/BlockTimeline';
+import { EffortProfile } from '../../components/EffortProfile';
 import { Card } from '../../components/Card';
 import { Stat } from '../../components/Stat';
 import { useIsLargeText } from '../../components/useIsLargeText';
@@ -71,7 +71,7 @@ export function SummaryHeader({
           />
         </View>
         {entry.segments.length > 0 && (
-          <BlockTimeline height={10} segments={entry.segments} />
+          <EffortProfile segments={entry.segments} />
         )}
       </Card>
     </>

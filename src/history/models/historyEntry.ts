@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import { trackSchema } from '../../library/models/track';
 import { selectCoverTracks } from '../../utils/coverTracks';
-import { endRuleSchema } from '../../sessions/models/session';
+import {
+  createPlayedSegment,
+  profileSegmentSchema,
+} from '../../sessions/models/profile';
 import type { RunRecord } from './runRecord';
 import { summarizeRun } from './runSummary';
 
@@ -14,9 +17,7 @@ export const historyEntrySchema = z.object({
   durationSec: z.number(),
   isReplay: z.boolean(),
   isFailed: z.boolean(),
-  segments: z.array(
-    z.object({ endRule: endRuleSchema, durationSec: z.number() }),
-  ),
+  segments: z.array(profileSegmentSchema),
   coverTracks: z.array(trackSchema.pick({ id: true, album: true })),
 });
 
@@ -33,10 +34,7 @@ export function createHistoryEntry(run: RunRecord): HistoryEntry {
     isFailed: run.state === 'failed',
     segments: blocks
       .filter(block => block.durationSec > 0)
-      .map(block => ({
-        endRule: block.endRule,
-        durationSec: block.durationSec,
-      })),
+      .map(block => createPlayedSegment(block, block.durationSec)),
     coverTracks: selectCoverTracks(run.playEvents.map(event => event.track)),
   };
 }

@@ -1,10 +1,10 @@
 import type { PlayEvent, RunBlock, RunRecord } from './runRecord';
 
-export interface BlockSummary extends RunBlock {
+export type BlockSummary = RunBlock & {
   durationSec: number;
   playEvents: PlayEvent[];
   isReached: boolean;
-}
+};
 
 interface RunSummary {
   durationSec: number;

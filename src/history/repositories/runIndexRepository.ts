@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
+import { defineRecordFormat } from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
 import { historyEntrySchema, type HistoryEntry } from '../models/historyEntry';
 
 const KEY_PREFIX = 'runIndex/';
 /** 50 entries of 50 blocks each take about 130 KB. */
 const MAX_CHUNK_LENGTH = 50;
-const chunkSchema = z.array(historyEntrySchema);
+// The index is derived, so a chunk of an earlier version is emptied and rebuilt.
+const chunkFormat = defineRecordFormat(z.array(historyEntrySchema), [() => []]);
 
 /** The History entries in numbered chunks. A change rewrites only its own chunk. */
 export interface RunIndex {
@@ -44,7 +46,7 @@ export async function openRunIndex(
 
   for (const chunkNumber of storedChunkNumbers) {
     const storedEntries = await storage
-      .readRecord(getChunkKey(chunkNumber), chunkSchema)
+      .readRecord(getChunkKey(chunkNumber), chunkFormat)
       .catch((error: unknown) => {
         onUnreadableChunk(error);
         return null;
@@ -89,7 +91,8 @@ export async function openRunIndex(
       for (const chunkNumber of [...changedChunkNumbers]) {
         const key = getChunkKey(chunkNumber);
         const entries = getChunk(chunkNumber);
-        if (entries.length > 0) await storage.writeRecord(key, entries);
+        if (entries.length > 0)
+          await storage.writeRecord(key, chunkFormat, entries);
         else await storage.removeRecords([key]);
         changedChunkNumbers.delete(chunkNumber);
       }

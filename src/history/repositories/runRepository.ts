@@ -1,6 +1,6 @@
 import type { RecordStorage } from '../../storage/recordStorage';
 import { createHistoryEntry } from '../models/historyEntry';
-import { runRecordSchema, type RunRecord } from '../models/runRecord';
+import { runRecordFormat, type RunRecord } from '../models/runRecord';
 import { openRunIndex, type RunIndex } from './runIndexRepository';
 
 const KEY_PREFIX = 'runs/';
@@ -9,14 +9,14 @@ export function readRun(
   storage: RecordStorage,
   runId: string,
 ): Promise<RunRecord | null> {
-  return storage.readRecord(KEY_PREFIX + runId, runRecordSchema);
+  return storage.readRecord(KEY_PREFIX + runId, runRecordFormat);
 }
 
 export function writeRun(
   storage: RecordStorage,
   run: RunRecord,
 ): Promise<void> {
-  return storage.writeRecord(KEY_PREFIX + run.id, run);
+  return storage.writeRecord(KEY_PREFIX + run.id, runRecordFormat, run);
 }
 
 export function removeRun(

@@ -3,6 +3,10 @@ import { z } from 'zod';
 import type { Clock } from '../../utils/clock';
 import { createTaskQueue } from '../../utils/taskQueue';
 import {
+  defineRecordFormat,
+  type RecordFormat,
+} from '../../storage/recordFormat';
+import {
   removeAllRecords,
   type RecordStorage,
 } from '../../storage/recordStorage';
@@ -29,6 +33,10 @@ const syncStateSchema = z.object({
   supersededKeys: z.array(z.string()),
 });
 
+const syncStateFormat = defineRecordFormat(syncStateSchema);
+const chunkFormat = defineRecordFormat(chunkRecordSchema);
+const playlistFormat = defineRecordFormat(playlistRecordSchema);
+
 type SyncState = z.infer<typeof syncStateSchema>;
 
 /** The library cache in memory, with the means to store it. */
@@ -43,7 +51,7 @@ export interface LibraryCache {
   /** Writes the changed records. After a rejection, the next call writes the rest. */
   saveChanges(): Promise<void>;
   /** Writes a record that is derived from this cache, and is deleted with it. */
-  writeDerivedRecord(key: string, data: unknown): Promise<void>;
+  writeDerivedRecord: RecordStorage['writeRecord'];
   /** Deletes every record. Later writes through this object have no effect. */
   deleteAllRecords(): Promise<void>;
 }
@@ -57,9 +65,9 @@ export async function loadLibraryCache(
   const errorsByKey = new Map<string, unknown>();
   const readRecord = <Data>(
     key: string,
-    schema: z.ZodType<Data>,
+    format: RecordFormat<Data>,
   ): Promise<Data | null> =>
-    storage.readRecord(key, schema).catch((error: unknown) => {
+    storage.readRecord(key, format).catch((error: unknown) => {
       errorsByKey.set(key, error);
       return null;
     });
@@ -74,13 +82,13 @@ export async function loadLibraryCache(
   const tracks = createTrackCache((chunkIndexes[0] ?? -1) + 1, getNowMs);
   // One read at a time, so that touches are handled between two chunks.
   for (const index of chunkIndexes) {
-    const record = await readRecord(CHUNK_PREFIX + index, chunkRecordSchema);
+    const record = await readRecord(CHUNK_PREFIX + index, chunkFormat);
     if (record) tracks.addChunk(decodeChunk(index, record));
   }
   const playlistRecords = await Promise.all(
     keys
       .filter(key => key.startsWith(PLAYLIST_PREFIX))
-      .map(key => readRecord(key, playlistRecordSchema)),
+      .map(key => readRecord(key, playlistFormat)),
   );
   const playlists = createPlaylistCache(
     playlistRecords.filter(record => record !== null),
@@ -88,7 +96,7 @@ export async function loadLibraryCache(
   );
   let syncState: SyncState = (await readRecord(
     SYNC_STATE_KEY,
-    syncStateSchema,
+    syncStateFormat,
   )) ?? { resumeOffset: 0, supersededKeys: [] };
 
   const enqueueTask = createTaskQueue();
@@ -113,7 +121,11 @@ export async function loadLibraryCache(
   function writePlaylist(playlistId: string): Promise<void> {
     const record = playlists.getRecord(playlistId);
     return record
-      ? storage.writeRecord(PLAYLIST_PREFIX + playlistId, record)
+      ? storage.writeRecord(
+          PLAYLIST_PREFIX + playlistId,
+          playlistFormat,
+          record,
+        )
       : storage.removeRecords([PLAYLIST_PREFIX + playlistId]);
   }
 
@@ -134,7 +146,7 @@ export async function loadLibraryCache(
             : syncState.supersededKeys;
         const nextState = { resumeOffset, supersededKeys };
         if (JSON.stringify(nextState) === JSON.stringify(syncState)) return;
-        await storage.writeRecord(SYNC_STATE_KEY, nextState);
+        await storage.writeRecord(SYNC_STATE_KEY, syncStateFormat, nextState);
         syncState = nextState;
       }),
 
@@ -143,14 +155,15 @@ export async function loadLibraryCache(
         await writeChangedItems(tracks.changedChunks, chunk =>
           storage.writeRecord(
             CHUNK_PREFIX + chunk.chunkIndex,
+            chunkFormat,
             encodeChunk(chunk),
           ),
         );
         await writeChangedItems(playlists.changedIds, writePlaylist);
       }),
 
-    writeDerivedRecord: (key, data) =>
-      enqueueWrite(() => storage.writeRecord(key, data)),
+    writeDerivedRecord: (key, format, data) =>
+      enqueueWrite(() => storage.writeRecord(key, format, data)),
 
     deleteAllRecords() {
       isDeleted = true;

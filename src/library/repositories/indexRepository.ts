@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { defineRecordFormat } from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
 import { numberListSchema, stringListSchema } from '../models/listSchemas';
 import type { SearchIndexData } from '../models/indexData';
@@ -11,6 +12,9 @@ const KEY_PREFIX = 'index/';
 /** A part of this size is parsed well within a frame, and stays far below 500 KB. */
 const NUMBERS_PER_PART = 20_000;
 const TERMS_PER_PART = 5_000;
+
+// `loadIndexData` validates a part against the list that it belongs to.
+const partFormat = defineRecordFormat(z.unknown());
 
 type WriteRecord = RecordStorage['writeRecord'];
 
@@ -32,7 +36,7 @@ export async function saveIndexData(
     const partCount = Math.max(1, Math.ceil(list.length / partSize));
     for (let partIndex = 0; partIndex < partCount; partIndex += 1) {
       const start = partIndex * partSize;
-      await writeRecord(`${KEY_PREFIX}${name}/${partIndex}`, {
+      await writeRecord(`${KEY_PREFIX}${name}/${partIndex}`, partFormat, {
         version: getVersion(fingerprint),
         listLength: list.length,
         items: Array.from<number | string>(list.slice(start, start + partSize)),
@@ -69,7 +73,10 @@ export async function loadIndexData(
     });
     for (let partIndex = 0, offset = 0; ; partIndex += 1) {
       const key = `${KEY_PREFIX}${name}/${partIndex}`;
-      const part = await storage.readRecord(key, partSchema);
+      const part = await storage.readRecord(
+        key,
+        defineRecordFormat(partSchema),
+      );
       if (!part) throw new Error(`Record "${key}" does not exist`);
       addPart(part.items, offset, part.listLength);
       offset += part.items.length;

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { BlockTimeline } from '../../components/BlockTimeline';
+import { EffortProfile } from '../../components/EffortProfile';
 import { Icon } from '../../components/Icon';
 import { endRules } from '../../constants/endRules';
 import { colors } from '../../constants/theme';
+import { createPlannedSegment } from '../../sessions/models/profile';
 import { useRunProgress } from '../hooks/useRunProgress';
 import type { RunView } from '../hooks/useRunView';
 import { getEnding } from '../models/runPlan';
@@ -16,13 +17,12 @@ const MAX_SHORT_NAME_LENGTH = 20;
 function RunTimeline({ run }: { run: RunView }): ReactElement {
   const fraction = useRunProgress()?.blockFraction ?? 0;
   return (
-    <BlockTimeline
-      height={6}
+    <EffortProfile
+      height={24}
       progress={{ blockIndex: run.blockIndex, fraction }}
-      segments={run.plan.blocks.map(({ endRule, estimatedSec }) => ({
-        endRule,
-        durationSec: estimatedSec,
-      }))}
+      segments={run.plan.blocks.map(block =>
+        createPlannedSegment(block, block.estimatedSec),
+      )}
     />
   );
 }

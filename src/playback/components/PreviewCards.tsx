@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { BlockTimeline } from '../../components/BlockTimeline';
+import { EffortProfile } from '../../components/EffortProfile';
 import { Card } from '../../components/Card';
 import { Stat } from '../../components/Stat';
 import { useIsLargeText } from '../../components/useIsLargeText';
@@ -20,6 +20,7 @@ import {
   estimateSession,
   formatEstimate,
 } from '../../sessions/models/estimate';
+import { createPlannedSegment } from '../../sessions/models/profile';
 import type { Block, Session } from '../../sessions/models/session';
 import { validateBlock } from '../../sessions/models/validation';
 
@@ -47,12 +48,11 @@ export function SessionEstimateCard({
           value={formatInteger(estimate.trackCount)}
         />
       </View>
-      <BlockTimeline
-        height={12}
-        segments={session.blocks.map(block => ({
-          endRule: block.endRule,
-          durationSec: estimateBlock(block, lookup).durationSec,
-        }))}
+      <EffortProfile
+        height={24}
+        segments={session.blocks.map(block =>
+          createPlannedSegment(block, estimateBlock(block, lookup).durationSec),
+        )}
       />
     </Card>
   );

@@ -1,7 +1,8 @@
-import type {
-  PlayEvent,
-  RunBlock,
-  RunRecord,
+import {
+  runBlockSchema,
+  type PlayEvent,
+  type RunBlock,
+  type RunRecord,
 } from '../../history/models/runRecord';
 import type { LibraryLookup } from '../../library/models/track';
 import type { Track } from '../../services/musicProvider';
@@ -12,12 +13,12 @@ import type { Block, Session } from '../../sessions/models/session';
 /** `shuffled` plays each track once a cycle; `independent` draws with repeats. */
 export const drawModes = ['ordered', 'shuffled', 'independent'] as const;
 
-export interface PlanBlock extends RunBlock {
+export type PlanBlock = RunBlock & {
   drawMode: (typeof drawModes)[number];
   /** Never empty. */
   tracks: Track[];
   estimatedSec: number;
-}
+};
 
 /** A run's own copy of what it plays, so that later edits do not affect it. */
 export interface RunPlan {
@@ -51,10 +52,7 @@ export function createSessionPlan(
     seed,
     toleratedTrackIds: [],
     blocks: session.blocks.map(block => ({
-      id: block.id,
-      name: block.name,
-      endRule: block.endRule,
-      endValue: block.endValue,
+      ...runBlockSchema.parse({ ...block, round: null }),
       drawMode: getDrawMode(block),
       tracks: getBlockTracks(block, lookup),
       estimatedSec: estimateBlock(block, lookup).durationSec,

@@ -1,7 +1,8 @@
-import type {
-  FailureReason,
-  PlayEvent,
-  RunRecord,
+import {
+  runBlockSchema,
+  type FailureReason,
+  type PlayEvent,
+  type RunRecord,
 } from '../../history/models/runRecord';
 import { enterBlock, type Cursor, type PlanContext } from './cursor';
 import type { RunPlan } from './runPlan';
@@ -102,12 +103,8 @@ export function createRunRecord(run: RunState): RunRecord {
     failureReason: run.failureReason,
     currentBlockIndex: run.cursor.blockIndex,
     replayOfRunId: run.plan.replayOfRunId,
-    blocks: run.plan.blocks.map(({ id, name, endRule, endValue }) => ({
-      id,
-      name,
-      endRule,
-      endValue,
-    })),
+    blocks: run.plan.blocks.map(block => runBlockSchema.parse(block)),
+    isStarred: false,
     playEvents: run.playEvents,
   };
 }

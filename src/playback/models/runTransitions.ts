@@ -31,6 +31,8 @@ export function recordSong(run: RunState, flags: SongFlags = {}): RunState {
   const { cursor, song } = run;
   const playEvent: PlayEvent = {
     blockIndex: cursor.blockIndex,
+    visitIndex: cursor.blockIndex,
+    startSec: 0,
     track: getCursorTrack(cursor),
     startedAt: Math.round(song.startedAt ?? song.observedAtMs),
     playedSec: Math.round(song.playedSec * 10) / 10,

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
 import {
+  migratePlayEventToVersion2,
+  migrateRunBlockToVersion2,
+} from '../../history/models/migrations/runVersion2';
+import {
   failureReasonSchema,
   playEventSchema,
   runBlockSchema,
@@ -8,6 +12,10 @@ import {
 import { trackSchema } from '../../library/models/track';
 import type { Track } from '../../services/musicProvider';
 import { createTaskQueue } from '../../utils/taskQueue';
+import {
+  defineRecordFormat,
+  type RecordFormat,
+} from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
 import { drawModes, getPlanBlock, type PlanBlock } from '../models/runPlan';
 import {
@@ -30,10 +38,9 @@ const progressSchema = z.object({
     seed: z.number(),
     toleratedTrackIds: z.array(z.string()),
     blocks: z.array(
-      runBlockSchema.extend({
-        drawMode: z.enum(drawModes),
-        estimatedSec: z.number(),
-      }),
+      runBlockSchema.and(
+        z.object({ drawMode: z.enum(drawModes), estimatedSec: z.number() }),
+      ),
     ),
   }),
   cursor: z.object({
@@ -53,7 +60,25 @@ const progressSchema = z.object({
   unavailableTrackIds: z.array(z.string()),
   loadCount: z.number().int(),
 });
-const tracksSchema = z.array(trackSchema).min(1);
+const progressFormat = defineRecordFormat(progressSchema, [
+  data => {
+    const progress = z
+      .looseObject({
+        plan: z.looseObject({ blocks: z.array(z.unknown()) }),
+        playEvents: z.array(z.unknown()),
+      })
+      .parse(data);
+    return {
+      ...progress,
+      plan: {
+        ...progress.plan,
+        blocks: progress.plan.blocks.map(migrateRunBlockToVersion2),
+      },
+      playEvents: progress.playEvents.map(migratePlayEventToVersion2),
+    };
+  },
+]);
+const tracksFormat = defineRecordFormat(z.array(trackSchema).min(1));
 
 /** Holds each run from its start until History has it. Operations run in call order. */
 interface ActiveRunRepository {
@@ -108,9 +133,9 @@ export function createActiveRunRepository(
 
   async function readRequiredRecord<Data>(
     key: string,
-    schema: z.ZodType<Data>,
+    format: RecordFormat<Data>,
   ): Promise<Data> {
-    const data = await storage.readRecord(key, schema);
+    const data = await storage.readRecord(key, format);
     if (data === null) throw new Error(`Record "${key}" does not exist`);
     return data;
   }
@@ -118,7 +143,7 @@ export function createActiveRunRepository(
   async function readRun(runId: string): Promise<RunState> {
     const record = await readRequiredRecord(
       getProgressKey(runId),
-      progressSchema,
+      progressFormat,
     );
     const blocks: PlanBlock[] = [];
     for (const [blockIndex, block] of record.plan.blocks.entries()) {
@@ -126,7 +151,7 @@ export function createActiveRunRepository(
         ...block,
         tracks: await readRequiredRecord(
           getTracksKey(runId, blockIndex),
-          tracksSchema,
+          tracksFormat,
         ),
       });
     }
@@ -151,11 +176,19 @@ export function createActiveRunRepository(
   async function saveRun(run: RunState): Promise<void> {
     if (!runIdsWithStoredTracks.has(run.id)) {
       for (const [blockIndex, { tracks }] of run.plan.blocks.entries()) {
-        await storage.writeRecord(getTracksKey(run.id, blockIndex), tracks);
+        await storage.writeRecord(
+          getTracksKey(run.id, blockIndex),
+          tracksFormat,
+          tracks,
+        );
       }
       runIdsWithStoredTracks.add(run.id);
     }
-    await storage.writeRecord(getProgressKey(run.id), toProgressRecord(run));
+    await storage.writeRecord(
+      getProgressKey(run.id),
+      progressFormat,
+      toProgressRecord(run),
+    );
   }
 
   async function removeRun(runId: string): Promise<void> {

@@ -3,7 +3,7 @@ import { MAX_PICKED_TRACK_COUNT } from '../../constants/limits';
 import { clampToRange, SONG_COUNT_RANGE } from './limits';
 import { moveItem } from './moveItem';
 import { createBlockName, normalizeName } from './names';
-import type { Block, Session } from './session';
+import type { Block, Ending, Session } from './session';
 
 const DEFAULT_SONG_COUNT = 3;
 const DEFAULT_MINUTE_COUNT = 10;
@@ -38,6 +38,9 @@ function createNewDraft(id: string, name: string): BlockDraft {
     endRule: 'songCount',
     songCountText: null,
     minutesText: String(DEFAULT_MINUTE_COUNT),
+    effort: 'steady',
+    skipsIntros: false,
+    startSecByTrackId: {},
     shuffle: false,
     allowRepeats: false,
     playlistId: null,
@@ -99,22 +102,27 @@ export function parseCount(text: string): number | null {
   return /^\d+$/.test(text.trim()) ? Number(text) : null;
 }
 
-function getEndValue(draft: BlockDraft): number | null {
-  if (draft.endRule === 'songCount') return parseCount(getSongCountText(draft));
-  if (draft.endRule !== 'duration') return null;
-  const minuteCount = parseCount(draft.minutesText);
-  return minuteCount === null ? null : minuteCount * 60;
+/** A value that is not a whole number becomes 0, which validation refuses. */
+function getEnding(draft: BlockDraft): Ending {
+  const { endRule } = draft;
+  if (endRule === 'songCount')
+    return { endRule, endValue: parseCount(getSongCountText(draft)) ?? 0 };
+  if (endRule !== 'duration') return { endRule, endValue: null };
+  const endValue = (parseCount(draft.minutesText) ?? 0) * 60;
+  return { endRule, endValue, isExact: false, intervalTimer: null };
 }
 
 /** Drops the inputs that the chosen type and ending do not use. */
 export function convertDraftToBlock(draft: BlockDraft): Block {
-  const { id, type, endRule } = draft;
+  const { id, type, effort, skipsIntros, startSecByTrackId } = draft;
   return {
     id,
     name: normalizeName(draft.name) || draft.defaultName,
     type,
-    endRule,
-    endValue: getEndValue(draft),
+    effort,
+    skipsIntros,
+    startSecByTrackId,
+    ...getEnding(draft),
     shuffle: type === 'playlist' && draft.shuffle,
     allowRepeats: type === 'pool' && draft.allowRepeats,
     playlistId: type === 'playlist' ? draft.playlistId : null,

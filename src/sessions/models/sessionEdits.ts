@@ -20,6 +20,10 @@ export function createEmptySession(context: CreationContext): Session {
     updatedAt: context.nowMs,
     lastRunAt: null,
     blocks: [],
+    repeatGroups: [],
+    cueMode: 'voice',
+    continuesAfterEnd: false,
+    isPinned: false,
   };
 }
 

@@ -10,7 +10,9 @@ import {
   estimateSession,
   formatEstimate,
 } from './estimate';
-import { endRuleSchema, sessionSchema, type Session } from './session';
+import { createPlannedSegment, profileSegmentSchema } from './profile';
+import { expandBlocks } from './rounds';
+import { sessionSchema, type Session } from './session';
 import { hasValidBlockCount } from './validation';
 
 /** What a list shows of a session, so that the list needs no record and no library. */
@@ -29,9 +31,7 @@ export const sessionSummarySchema = sessionSchema
     estimate: estimateSchema,
     /** `estimate` lacks the blocks whose tracks have not loaded yet. */
     isEstimatePending: z.boolean(),
-    segments: z.array(
-      z.object({ endRule: endRuleSchema, durationSec: z.number() }),
-    ),
+    segments: z.array(profileSegmentSchema),
     coverTracks: z.array(z.object({ id: z.string(), album: z.string() })),
   });
 
@@ -62,10 +62,9 @@ export function summarizeSession(
     isValid: hasValidBlockCount(session) && invalidBlockCount === 0,
     estimate: estimateSession(session, lookup),
     isEstimatePending: statusKinds.includes('pending'),
-    segments: blocks.map(block => ({
-      endRule: block.endRule,
-      durationSec: Math.round(estimateBlock(block, lookup).durationSec),
-    })),
+    segments: expandBlocks(session).map(block =>
+      createPlannedSegment(block, estimateBlock(block, lookup).durationSec),
+    ),
     // Each block's first cover takes precedence, so the mosaic spans the session.
     coverTracks: selectCoverTracks([
       ...coversByBlock.flatMap(covers => covers.slice(0, 1)),

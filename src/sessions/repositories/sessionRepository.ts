@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { defineRecordFormat } from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
-import { sessionSchema, type Session } from '../models/session';
+import { sessionFormat, type Session } from '../models/session';
 import {
   sessionSummarySchema,
   type SessionSummary,
@@ -10,7 +11,10 @@ import {
 const SESSION_KEY_PREFIX = 'sessions/';
 const INDEX_KEY = 'sessionIndex';
 
-const indexSchema = z.array(sessionSummarySchema);
+// The index is derived, so one of an earlier version is emptied and rebuilt.
+const indexFormat = defineRecordFormat(z.array(sessionSummarySchema), [
+  () => [],
+]);
 const getSessionKey = (id: string): string => SESSION_KEY_PREFIX + id;
 
 /**
@@ -36,15 +40,20 @@ export function createSessionRepository(
       const keys = await storage.listKeys(SESSION_KEY_PREFIX);
       return keys.map(key => key.slice(SESSION_KEY_PREFIX.length));
     },
-    readSession: id => storage.readRecord(getSessionKey(id), sessionSchema),
+    readSession: id => storage.readRecord(getSessionKey(id), sessionFormat),
     async writeSession(session) {
       await storage.removeRecords([INDEX_KEY]);
-      await storage.writeRecord(getSessionKey(session.id), session);
+      await storage.writeRecord(
+        getSessionKey(session.id),
+        sessionFormat,
+        session,
+      );
     },
     removeSession: id => storage.removeRecords([getSessionKey(id)]),
     readIndex: async () =>
-      (await storage.readRecord(INDEX_KEY, indexSchema)) ?? [],
-    writeIndex: summaries => storage.writeRecord(INDEX_KEY, summaries),
+      (await storage.readRecord(INDEX_KEY, indexFormat)) ?? [],
+    writeIndex: summaries =>
+      storage.writeRecord(INDEX_KEY, indexFormat, summaries),
   };
 }
 
@@ -54,6 +63,10 @@ export async function writeAllSessions(
   sessions: readonly Session[],
 ): Promise<void> {
   for (const session of sessions) {
-    await storage.writeRecord(getSessionKey(session.id), session);
+    await storage.writeRecord(
+      getSessionKey(session.id),
+      sessionFormat,
+      session,
+    );
   }
 }

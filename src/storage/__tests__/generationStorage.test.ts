@@ -4,6 +4,9 @@ import { createFakeDeviceServices } from '../../../dev/fakeDeviceServices';
 import { createMemoryKeyValueStore } from '../../../dev/memoryKeyValueStore';
 import { createGenerationStorage } from '../generationStorage';
 import type { RecordStorage } from '../recordStorage';
+import { defineRecordFormat } from '../recordFormat';
+
+const textFormat = defineRecordFormat(z.string());
 
 async function createStorageWithOldRecord() {
   const keyValueStore = createMemoryKeyValueStore();
@@ -11,12 +14,12 @@ async function createStorageWithOldRecord() {
   const openStorage = () =>
     createGenerationStorage(keyValueStore, random, async () => undefined);
   const storage = openStorage();
-  await storage.writeRecord('old', 'old value');
+  await storage.writeRecord('old', textFormat, 'old value');
   return { keyValueStore, storage, openStorage };
 }
 
 const writeNewRecord = (staging: RecordStorage) =>
-  staging.writeRecord('new', 'new value');
+  staging.writeRecord('new', textFormat, 'new value');
 
 test('opens the replaced records after a relaunch', async () => {
   const { storage, openStorage } = await createStorageWithOldRecord();
@@ -50,9 +53,9 @@ test('D1: rejects while the pointer is unreadable, and recovers afterwards', asy
   await storage.replaceAllRecords(writeNewRecord);
   const reopenedStorage = openStorage();
   keyValueStore.failReads(key => key.endsWith('/generation'));
-  await expect(reopenedStorage.readRecord('new', z.string())).rejects.toThrow();
+  await expect(reopenedStorage.readRecord('new', textFormat)).rejects.toThrow();
   keyValueStore.failReads(() => false);
-  expect(await reopenedStorage.readRecord('new', z.string())).toBe('new value');
+  expect(await reopenedStorage.readRecord('new', textFormat)).toBe('new value');
 });
 
 test('removes the records of a replacement that failed', async () => {

@@ -10,11 +10,11 @@ import {
   type DraftEdit,
 } from '../../models/blockDraft';
 import { blockTypeLabels } from '../../models/blockLabels';
-import { blockSchema, type Block } from '../../models/session';
+import { blockTypeSchema, type Block } from '../../models/session';
 import { PlaylistSource } from './PlaylistSource';
 import { SongSource } from './SongSource';
 
-const typeOptions = blockSchema.shape.type.options.map(value => ({
+const typeOptions = blockTypeSchema.options.map(value => ({
   value,
   label: blockTypeLabels[value],
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ArtworkMosaic } from '../../../components/ArtworkMosaic';
-import { BlockTimeline } from '../../../components/BlockTimeline';
+import { EffortProfile } from '../../../components/EffortProfile';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { PressableSurface } from '../../../components/PressableSurface';
@@ -75,7 +75,7 @@ export const SessionCard = memo(function SessionCard({
               {statusText}
             </AppText>
           </View>
-          <BlockTimeline segments={summary.segments} />
+          <EffortProfile segments={summary.segments} />
         </Card>
       </PressableSurface>
       <View style={styles.actions}>

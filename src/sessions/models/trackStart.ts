@@ -1,0 +1,37 @@
+import type { LibraryLookup } from '../../library/models/track';
+import type { Track } from '../../services/musicProvider';
+import type { Block } from './session';
+
+export const INTRO_SEC = 30;
+/** A shorter track keeps its intro. */
+const MIN_DURATION_WITH_INTRO_SEC = 90;
+
+export type StartSettings = Pick<Block, 'skipsIntros' | 'startSecByTrackId'>;
+
+/** Keys the start positions by the ids that `lookup` answers with, which differ after a restore. */
+export function resolveStartSettings(
+  { skipsIntros, startSecByTrackId }: StartSettings,
+  lookup: LibraryLookup,
+): StartSettings {
+  return {
+    skipsIntros,
+    startSecByTrackId: Object.fromEntries(
+      Object.entries(startSecByTrackId).map(([trackId, startSec]) => [
+        lookup.getTrack(trackId)?.id ?? trackId,
+        startSec,
+      ]),
+    ),
+  };
+}
+
+/** The position at which `track` starts. A position past its end counts as none. */
+export function getTrackStartSec(
+  { skipsIntros, startSecByTrackId }: StartSettings,
+  { id, durationSec }: Pick<Track, 'id' | 'durationSec'>,
+): number {
+  const startSec = startSecByTrackId[id];
+  if (startSec !== undefined && startSec < durationSec) return startSec;
+  return skipsIntros && durationSec >= MIN_DURATION_WITH_INTRO_SEC
+    ? INTRO_SEC
+    : 0;
+}
