@@ -180,7 +180,7 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
     void attachController(run).sendCommand({ action: 'play' });
     publishRun(run);
     if (sessionId !== null && replayOfRunId === null)
-      void sessions.markRun(sessionId, run.startedAt);
+      void sessions.setLastRunAt(sessionId, run.startedAt);
     return 'started';
   }
 

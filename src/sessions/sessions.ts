@@ -2,10 +2,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Library } from '../library/library';
 import type { ModuleDependencies } from '../moduleDependencies';
+import { createCoalescedTask } from '../utils/coalescedTask';
 import type { Unsubscribe } from '../utils/emitter';
 import { createTaskQueue } from '../utils/taskQueue';
 import { selectLibrarySnapshot } from './librarySnapshot';
 import type { Session } from './models/session';
+import {
+  createSessionFromContent,
+  type SessionContent,
+} from './models/sessionContent';
 import {
   copySession,
   createEmptySession,
@@ -39,6 +44,8 @@ export interface Sessions {
   createDraft(): string;
   /** Forgets the session if it is a draft that was never edited. */
   discardDraft(sessionId: string): void;
+  /** Lists and saves a new session at once. A name that is in use gets a number. */
+  addSession(content: SessionContent): Session;
   /** The store has the session at once. Resolves after the write. */
   saveSession(session: Session): Promise<void>;
   /** Applies `edit` at once to a session that is in the store, and saves it. */
@@ -47,7 +54,8 @@ export interface Sessions {
   duplicateSession(sessionId: string): Promise<Session | null>;
   /** Resolves to false if the session was not deleted. */
   deleteSession(sessionId: string): Promise<boolean>;
-  markRun(sessionId: string, atMs: number): Promise<void>;
+  setLastRunAt(sessionId: string, lastRunAt: number): Promise<void>;
+  setPinned(sessionId: string, isPinned: boolean): Promise<void>;
   /** Repeats the writes that failed. */
   retryWrites(): Promise<void>;
 }
@@ -57,26 +65,18 @@ export function createSessions(
 ): Sessions {
   const { library, services } = dependencies;
   const store = createStore(() => initialSessionsState);
-  const enqueueRefresh = createTaskQueue();
-  let isRefreshQueued = false;
   let unsubscribers: Unsubscribe[] = [];
 
   const summarize = (session: Session): SessionSummary =>
     summarizeSession(session, selectLibrarySnapshot(library.store.getState()));
   let persistence = createSessionPersistence(dependencies, store, summarize);
 
-  function scheduleRefresh(): void {
-    if (isRefreshQueued) return;
-    isRefreshQueued = true;
-    void enqueueRefresh(async () => {
-      isRefreshQueued = false;
-      const libraryState = library.store.getState();
-      const isStarted = unsubscribers.length > 0;
-      if (!isStarted || !libraryState.isCacheLoaded) return;
-      const snapshot = selectLibrarySnapshot(libraryState);
-      await refreshSummaries(store, persistence, snapshot);
-    });
-  }
+  const requestRefresh = createCoalescedTask(createTaskQueue(), async () => {
+    const isStarted = unsubscribers.length > 0;
+    if (isStarted && library.store.getState().isCacheLoaded) {
+      await refreshSummaries(store, persistence, summarize);
+    }
+  });
 
   function saveSession(session: Session): Promise<void> {
     persistence.markChanged(session.id);
@@ -84,6 +84,16 @@ export function createSessions(
       putSummaries(putSession(state, session), [summarize(session)]),
     );
     return persistence.writeChanges();
+  }
+
+  async function updateFields(
+    sessionId: string,
+    fields: Partial<Session>,
+  ): Promise<void> {
+    await persistence.getSession(sessionId);
+    // Read after the wait, so that an edit made meanwhile is not reverted.
+    const session = store.getState().sessionsById[sessionId];
+    if (session) await saveSession({ ...session, ...fields });
   }
 
   const getCreationContext = (): CreationContext => ({
@@ -99,13 +109,20 @@ export function createSessions(
     readAllSessions: () => persistence.readAllSessions(),
     deleteSession: sessionId => persistence.removeSession(sessionId),
     retryWrites: () => persistence.writeChanges(),
+    setLastRunAt: (sessionId, lastRunAt) =>
+      updateFields(sessionId, { lastRunAt }),
+    setPinned: (sessionId, isPinned) =>
+      updateFields(sessionId, {
+        isPinned,
+        updatedAt: services.clock.getNowMs(),
+      }),
 
     async load() {
       persistence.revoke();
       persistence = createSessionPersistence(dependencies, store, summarize);
       store.setState(initialSessionsState);
       await persistence.loadSummaries();
-      scheduleRefresh();
+      void requestRefresh();
     },
 
     start() {
@@ -116,12 +133,12 @@ export function createSessions(
           const hasChanged =
             next.lookup !== previous.lookup ||
             next.isComplete !== previous.isComplete;
-          if (hasChanged) scheduleRefresh();
+          if (hasChanged) void requestRefresh();
         }),
         // Leaving the foreground is the last chance to repeat a failed write.
         services.lifecycle.subscribe(() => void persistence.writeChanges()),
       ];
-      scheduleRefresh();
+      void requestRefresh();
     },
 
     stop() {
@@ -141,6 +158,12 @@ export function createSessions(
       }
     },
 
+    addSession(content) {
+      const session = createSessionFromContent(content, getCreationContext());
+      void saveSession(session);
+      return session;
+    },
+
     editSession(sessionId, edit) {
       const session = store.getState().sessionsById[sessionId];
       if (!session) return;
@@ -156,13 +179,6 @@ export function createSessions(
       const copy = copySession(source, getCreationContext());
       void saveSession(copy);
       return copy;
-    },
-
-    async markRun(sessionId, atMs) {
-      await persistence.getSession(sessionId);
-      // Read after the wait, so that an edit made meanwhile is not reverted.
-      const session = store.getState().sessionsById[sessionId];
-      if (session) await saveSession({ ...session, lastRunAt: atMs });
     },
   };
 }

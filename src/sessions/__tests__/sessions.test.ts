@@ -90,7 +90,7 @@ describe('editing', () => {
     );
   });
 
-  test('E1: an edited copy survives the deletion of its source', async () => {
+  test('an edited copy survives the deletion of its source', async () => {
     const { sessions, services } = await setUp([tempo]);
     const copy = (await sessions.duplicateSession('tempo'))!;
 
@@ -105,7 +105,7 @@ describe('editing', () => {
     ]);
   });
 
-  test('E1: a copy shares no id with its source', async () => {
+  test('a copy shares no id with its source', async () => {
     const { sessions } = await setUp([tempo]);
 
     const copy = (await sessions.duplicateSession('tempo'))!;
@@ -125,11 +125,11 @@ describe('editing', () => {
     expect(await sessions.readAllSessions()).toEqual([]);
   });
 
-  test('markRun keeps an edit that is made while it waits', async () => {
+  test('setLastRunAt keeps an edit that is made while it waits', async () => {
     const { sessions } = await setUp();
 
     await Promise.all([
-      sessions.markRun('tempo', 99),
+      sessions.setLastRunAt('tempo', 99),
       renameTempo(sessions, 'Hills'),
     ]);
 
@@ -139,15 +139,44 @@ describe('editing', () => {
     });
   });
 
-  test('markRun does not bring back a session that is being deleted', async () => {
+  test('setLastRunAt does not bring back a session that is being deleted', async () => {
     const { sessions, services } = await setUp();
 
     await Promise.all([
       sessions.deleteSession('tempo'),
-      sessions.markRun('tempo', 99),
+      sessions.setLastRunAt('tempo', 99),
     ]);
 
     expect(getNames((await loadAgain(services)).sessions)).toEqual(['Spin']);
+  });
+});
+
+describe('addSession', () => {
+  test('stores the session', async () => {
+    const { sessions, services } = await setUp([]);
+
+    const session = sessions.addSession({ name: 'Hills', blocks: spin.blocks });
+    await sessions.retryWrites();
+
+    const relaunched = await loadAgain(services);
+    expect(await relaunched.sessions.readAllSessions()).toEqual([session]);
+  });
+
+  test('numbers a name that is in use', async () => {
+    const { sessions } = await setUp([spin]);
+
+    const names = [spin, spin].map(
+      content => sessions.addSession(content).name,
+    );
+
+    expect(names).toEqual(['Spin 2', 'Spin 3']);
+  });
+
+  test('keeps a numbered name within 60 characters', async () => {
+    const session = { ...spin, name: '🚴'.repeat(60) };
+    const { sessions } = await setUp([session]);
+
+    expect(sessions.addSession(session).name).toBe(`${'🚴'.repeat(58)} 2`);
   });
 });
 
@@ -302,7 +331,7 @@ describe('a storage failure', () => {
     return { ...(await loadAgain(services)), services, key };
   }
 
-  test('D1: invalid JSON is shown and logged', async () => {
+  test('invalid JSON is shown and logged', async () => {
     const modules = await corruptTempo();
     await modules.diagnostics.load();
 
@@ -317,16 +346,16 @@ describe('a storage failure', () => {
     );
   });
 
-  test('D1: no later write overwrites the invalid record', async () => {
+  test('no later write overwrites the invalid record', async () => {
     const { key, services, sessions } = await corruptTempo();
 
-    await sessions.markRun('tempo', 99);
-    await sessions.markRun('spin', 99);
+    await sessions.setLastRunAt('tempo', 99);
+    await sessions.setLastRunAt('spin', 99);
 
     expect(services.keyValueStore.items.get(key)).toBe('{"schemaVersion":');
   });
 
-  test('D1: the other records still load', async () => {
+  test('the other records still load', async () => {
     const { sessions } = await corruptTempo();
 
     expect(await sessions.getSession('spin')).toEqual(spin);

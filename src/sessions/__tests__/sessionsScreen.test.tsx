@@ -118,7 +118,7 @@ test('offline, a banner appears and Run stays enabled', async () => {
   expect(getButton('Run Tuesday Tempo')).toBeEnabled();
 });
 
-test('D1: an unreadable session keeps its name, and Retry brings it back', async () => {
+test('an unreadable session keeps its name, and Retry brings it back', async () => {
   const { relaunch, services } = await renderApp({ sessions: [session] });
   services.keyValueStore.failReads(key => key.includes('/sessions/'));
   await relaunch();
@@ -130,7 +130,7 @@ test('D1: an unreadable session keeps its name, and Retry brings it back', async
   expect(getButton('Run Tuesday Tempo')).toBeEnabled();
 });
 
-test('D1: a failed listing is shown as an error, and not as an empty list', async () => {
+test('a failed listing is shown as an error, and not as an empty list', async () => {
   const services = createTestServices();
   services.keyValueStore.getAllKeys = () =>
     Promise.reject(new Error('I/O error'));

@@ -23,6 +23,7 @@ export const sessionSummarySchema = sessionSchema
     createdAt: true,
     updatedAt: true,
     lastRunAt: true,
+    isPinned: true,
   })
   .extend({
     blockCount: z.number(),
@@ -57,6 +58,7 @@ export function summarizeSession(
     createdAt,
     updatedAt,
     lastRunAt,
+    isPinned: session.isPinned,
     blockCount: blocks.length,
     invalidBlockCount,
     isValid: hasValidBlockCount(session) && invalidBlockCount === 0,
@@ -89,17 +91,4 @@ export function formatInvalidBlockCount({
 }: SessionSummary): string | null {
   if (invalidBlockCount === 0) return null;
   return `${formatCount(invalidBlockCount, 'block')} to fix`;
-}
-
-/** Adds or replaces summaries by id. The newest session comes first. */
-export function mergeSummaries(
-  summaries: readonly SessionSummary[],
-  changedSummaries: readonly SessionSummary[],
-): SessionSummary[] {
-  const summariesById = new Map(
-    [...summaries, ...changedSummaries].map(summary => [summary.id, summary]),
-  );
-  return [...summariesById.values()].sort(
-    (first, second) => second.createdAt - first.createdAt,
-  );
 }

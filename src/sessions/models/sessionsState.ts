@@ -1,9 +1,10 @@
 import type { Session } from './session';
-import { mergeSummaries, type SessionSummary } from './sessionSummary';
+import { compareSessions } from './sessionOrder';
+import type { SessionSummary } from './sessionSummary';
 
 export interface SessionsState {
   status: 'loading' | 'loaded' | 'failed';
-  /** Newest first. */
+  /** In the order of `compareSessions`. */
   summaries: SessionSummary[];
   /** The records read so far, and new sessions that have no summary yet. */
   sessionsById: Readonly<Record<string, Session>>;
@@ -34,11 +35,18 @@ export function putSession(
   };
 }
 
+/** Adds or replaces summaries by id. */
 export function putSummaries(
   state: SessionsState,
   summaries: readonly SessionSummary[],
 ): SessionsState {
-  return { ...state, summaries: mergeSummaries(state.summaries, summaries) };
+  const summariesById = new Map(
+    [...state.summaries, ...summaries].map(summary => [summary.id, summary]),
+  );
+  return {
+    ...state,
+    summaries: [...summariesById.values()].sort(compareSessions),
+  };
 }
 
 export function markUnreadable(
