@@ -3,6 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ModuleDependencies } from '../moduleDependencies';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { createTaskQueue } from '../utils/taskQueue';
+import {
+  readRecords,
+  type UnreadableRecordHandler,
+} from '../storage/readRecords';
 import { createRevocableStorage } from '../storage/revocableStorage';
 import {
   createHistoryEntry,
@@ -45,8 +49,8 @@ export interface History {
   getRun(runId: string): Promise<RunRecord | null>;
   /** Resolves to false, after reporting the error, if the run was not deleted. */
   deleteRun(runId: string): Promise<boolean>;
-  /** Oldest first. Rejects if any record is unreadable. */
-  readAllRuns(): Promise<RunRecord[]>;
+  /** Oldest first. An unreadable record goes to `onUnreadable`, and otherwise rejects. */
+  readAllRuns(onUnreadable?: UnreadableRecordHandler): Promise<RunRecord[]>;
 }
 
 const initialState: HistoryState = {
@@ -189,16 +193,12 @@ export function createHistory({
       return true;
     },
 
-    async readAllRuns() {
+    async readAllRuns(onUnreadable) {
       const runIds = new Set([
         ...unsavedRuns.keys(),
         ...(await listRunIds(storage)),
       ]);
-      const runs: RunRecord[] = [];
-      for (const runId of runIds) {
-        const run = await getRun(runId);
-        if (run) runs.push(run);
-      }
+      const runs = await readRecords(runIds, getRun, onUnreadable);
       return runs.sort((first, second) => first.startedAt - second.startedAt);
     },
   };

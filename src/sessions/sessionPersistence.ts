@@ -3,6 +3,10 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ModuleDependencies } from '../moduleDependencies';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { createTaskQueue } from '../utils/taskQueue';
+import {
+  readRecords,
+  type UnreadableRecordHandler,
+} from '../storage/readRecords';
 import { createRevocableStorage } from '../storage/revocableStorage';
 import type { Session } from './models/session';
 import {
@@ -20,7 +24,7 @@ import { createSessionRepository } from './repositories/sessionRepository';
 export interface SessionPersistence {
   loadSummaries(): Promise<void>;
   getSession(sessionId: string): Promise<Session | null>;
-  readAllSessions(): Promise<Session[]>;
+  readAllSessions(onUnreadable?: UnreadableRecordHandler): Promise<Session[]>;
   markChanged(sessionId: string): void;
   /** Writes each changed session as it is by then, and the index. */
   writeChanges(): Promise<void>;
@@ -152,17 +156,14 @@ export function createSessionPersistence(
         }
       }),
 
-    async readAllSessions() {
-      const storedIds = await repository.listSessionIds();
-      const sessions: Session[] = [];
-      for (const sessionId of new Set([...storedIds, ...changedIds])) {
-        const session =
+    readAllSessions: async onUnreadable =>
+      readRecords(
+        new Set([...(await repository.listSessionIds()), ...changedIds]),
+        async sessionId =>
           store.getState().sessionsById[sessionId] ??
-          (await repository.readSession(sessionId));
-        if (session) sessions.push(session);
-      }
-      return sessions;
-    },
+          repository.readSession(sessionId),
+        onUnreadable,
+      ),
 
     removeSession: sessionId =>
       enqueueTask(async () => {

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Library } from '../library/library';
 import type { ModuleDependencies } from '../moduleDependencies';
 import { createCoalescedTask } from '../utils/coalescedTask';
+import type { UnreadableRecordHandler } from '../storage/readRecords';
 import type { Unsubscribe } from '../utils/emitter';
 import { createTaskQueue } from '../utils/taskQueue';
 import { selectLibrarySnapshot } from './librarySnapshot';
@@ -38,8 +39,8 @@ export interface Sessions {
   stop(): void;
   /** Resolves to null for an unknown id or an unreadable record. */
   getSession(sessionId: string): Promise<Session | null>;
-  /** Rejects if any record is unreadable. */
-  readAllSessions(): Promise<Session[]>;
+  /** An unreadable record goes to `onUnreadable`, and otherwise rejects. */
+  readAllSessions(onUnreadable?: UnreadableRecordHandler): Promise<Session[]>;
   /** Returns the id of an empty session that is listed and stored from its first edit. */
   createDraft(): string;
   /** Forgets the session if it is a draft that was never edited. */
@@ -106,7 +107,7 @@ export function createSessions(
     store,
     saveSession,
     getSession: sessionId => persistence.getSession(sessionId),
-    readAllSessions: () => persistence.readAllSessions(),
+    readAllSessions: onUnreadable => persistence.readAllSessions(onUnreadable),
     deleteSession: sessionId => persistence.removeSession(sessionId),
     retryWrites: () => persistence.writeChanges(),
     setLastRunAt: (sessionId, lastRunAt) =>
