@@ -113,6 +113,7 @@ export function createAppModules(services: Services): AppModules {
     musicAccess,
     library,
     sessions,
+    history,
     playback,
     watch,
     backups,

@@ -20,15 +20,14 @@ import {
   listRunIds,
   openRepairedIndex,
   readRun,
-  removeRun,
-  writeRun,
 } from './repositories/runRepository';
+import { createRunWriter } from './repositories/runWriter';
 
 interface HistoryState {
   status: 'loading' | 'loaded' | 'failed';
   /** Newest first. Until `status` is `loaded`, only the runs saved since `load`. */
   entries: HistoryEntry[];
-  /** Runs that have no entry because their record cannot be read. */
+  /** Runs whose last read failed. Such a run has an entry only if the index still has it. */
   unreadableRunIds: string[];
 }
 
@@ -36,19 +35,24 @@ export interface History {
   store: StoreApi<HistoryState>;
   /** Discards the state and starts reading the index, without waiting for it. */
   load(): Promise<void>;
+  start(): void;
+  stop(): void;
   /** Resolves once the index is read and every change so far is written. */
   waitForIndex(): Promise<void>;
   /** Reads the index again after a failure, and keeps the unsaved runs. */
   retryLoad(): void;
   /**
    * Idempotent by id. `getRun` and the store have the run at once. Resolves to
-   * false, after reporting the error, if the record could not be written.
+   * false, after reporting the error, if the record could not be written. The
+   * write is then repeated until it succeeds.
    */
   saveRun(run: RunRecord): Promise<boolean>;
   /** Resolves to null for an unknown id. Rejects if the record is unreadable. */
   getRun(runId: string): Promise<RunRecord | null>;
   /** Resolves to false, after reporting the error, if the run was not deleted. */
   deleteRun(runId: string): Promise<boolean>;
+  /** The newest `runCount` runs, newest first, without the unreadable ones. Never rejects. */
+  readRecentRuns(runCount: number): Promise<RunRecord[]>;
   /** Oldest first. An unreadable record goes to `onUnreadable`, and otherwise rejects. */
   readAllRuns(onUnreadable?: UnreadableRecordHandler): Promise<RunRecord[]>;
 }
@@ -60,13 +64,16 @@ const initialState: HistoryState = {
 };
 
 export function createHistory({
+  services,
   storage,
   logEvent,
   reportError,
 }: ModuleDependencies): History {
   const store = createStore(() => initialState);
-  /** Runs whose write is in progress or has failed. */
-  const unsavedRuns = new Map<string, RunRecord>();
+  const writer = createRunWriter({ services, storage }, run =>
+    updateIndex(runIndex => runIndex.putEntry(createHistoryEntry(run))),
+  );
+  const { unsavedRuns } = writer;
   const enqueueIndexTask = createTaskQueue();
   let currentStorage = createRevocableStorage(storage);
   let index: RunIndex | null = null;
@@ -130,19 +137,39 @@ export function createHistory({
   const waitForIndex = (): Promise<void> =>
     enqueueIndexTask(() => Promise.resolve());
 
-  const getRun = async (runId: string): Promise<RunRecord | null> =>
-    unsavedRuns.get(runId) ?? readRun(storage, runId);
+  function setIsUnreadable(runId: string, isUnreadable: boolean): void {
+    const { unreadableRunIds } = store.getState();
+    if (unreadableRunIds.includes(runId) === isUnreadable) return;
+    store.setState({
+      unreadableRunIds: isUnreadable
+        ? [...unreadableRunIds, runId]
+        : unreadableRunIds.filter(id => id !== runId),
+    });
+  }
+
+  async function getRun(runId: string): Promise<RunRecord | null> {
+    try {
+      const run = unsavedRuns.get(runId) ?? (await readRun(storage, runId));
+      if (index?.hasEntry(runId)) setIsUnreadable(runId, false);
+      return run;
+    } catch (error) {
+      setIsUnreadable(runId, true);
+      throw error;
+    }
+  }
 
   return {
     store,
     waitForIndex,
     getRun,
+    start: writer.start,
+    stop: writer.stop,
 
     async load() {
       currentStorage.revoke();
       currentStorage = createRevocableStorage(storage);
       index = null;
-      unsavedRuns.clear();
+      writer.discardUnsavedRuns();
       store.setState(initialState);
       void enqueueUnlessReplaced(loadIndex);
     },
@@ -160,17 +187,12 @@ export function createHistory({
 
     async saveRun(run) {
       const entry = createHistoryEntry(run);
-      unsavedRuns.set(run.id, run);
       store.setState(state => ({ entries: insertEntry(state.entries, entry) }));
       try {
-        await writeRun(storage, run);
+        await writer.saveRun(run);
       } catch (error) {
         reportError('This run couldn’t be saved to your history.', error);
         return false;
-      }
-      if (unsavedRuns.get(run.id) === run) {
-        unsavedRuns.delete(run.id);
-        updateIndex(runIndex => runIndex.putEntry(entry));
       }
       return true;
     },
@@ -179,18 +201,28 @@ export function createHistory({
       // An index that is still loading would bring the entry back.
       await waitForIndex();
       try {
-        await removeRun(storage, runId);
+        await writer.deleteRun(runId);
       } catch (error) {
         reportError('The run couldn’t be deleted. Try again.', error);
         return false;
       }
-      unsavedRuns.delete(runId);
       store.setState(state => ({
         entries: state.entries.filter(entry => entry.id !== runId),
         unreadableRunIds: state.unreadableRunIds.filter(id => id !== runId),
       }));
       updateIndex(runIndex => runIndex.removeEntry(runId));
       return true;
+    },
+
+    async readRecentRuns(runCount) {
+      if (store.getState().status === 'loading') await waitForIndex();
+      const runs = await Promise.all(
+        store
+          .getState()
+          .entries.slice(0, runCount)
+          .map(entry => getRun(entry.id).catch(() => null)),
+      );
+      return runs.filter(run => run !== null);
     },
 
     async readAllRuns(onUnreadable) {

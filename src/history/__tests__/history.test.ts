@@ -8,6 +8,7 @@ import { createTestRun } from '../../../dev/testing/testRuns';
 import { createRecordStorage } from '../../storage/recordStorage';
 import { createHistory, type History } from '../history';
 import { writeAllRuns } from '../repositories/runRepository';
+import { RETRY_DELAY_MS } from '../repositories/runWriter';
 
 const isIndexKey = (key: string) => key.includes('/runIndex/');
 const isRunKey = (key: string) => key.includes('/runs/');
@@ -38,12 +39,13 @@ function createTestHistory(services: TestServices) {
 async function launchHistory(services: TestServices) {
   const history = createTestHistory(services);
   await history.load();
+  history.start();
   await history.waitForIndex();
   return history;
 }
 
 describe('saving', () => {
-  it('offers a run before its write completes', async () => {
+  test('offers a run before its write completes', async () => {
     const history = await launchHistory(createTestServices());
 
     void history.saveRun(createRun(1));
@@ -52,7 +54,7 @@ describe('saving', () => {
     expect(await history.getRun('run-1')).toEqual(createRun(1));
   });
 
-  it('keeps one entry for a run that is saved twice', async () => {
+  test('keeps one entry for a run that is saved twice', async () => {
     const services = createTestServices();
     const history = await launchHistory(services);
 
@@ -65,7 +67,7 @@ describe('saving', () => {
     ]);
   });
 
-  it('writes only the record and one index chunk', async () => {
+  test('writes only the record and one index chunk', async () => {
     const services = await createServicesWithRuns(120);
     const history = await launchHistory(services);
     const setItem = jest.spyOn(services.keyValueStore, 'setItem');
@@ -79,7 +81,7 @@ describe('saving', () => {
     ]);
   });
 
-  it('keeps a run that is saved while the index loads', async () => {
+  test('keeps a run that is saved while the index loads', async () => {
     const history = createTestHistory(await createServicesWithRuns(2));
 
     await history.load();
@@ -89,7 +91,7 @@ describe('saving', () => {
     expect(getEntryIds(history)).toEqual(['run-3', 'run-2', 'run-1']);
   });
 
-  it('reports a failed write and keeps the run in memory', async () => {
+  test('reports a failed write and keeps the run in memory', async () => {
     const services = createTestServices();
     const history = await launchHistory(services);
     services.keyValueStore.failWrites(isRunKey);
@@ -101,8 +103,101 @@ describe('saving', () => {
   });
 });
 
+describe('a run whose write failed', () => {
+  async function failFirstWrite() {
+    const services = createTestServices();
+    const history = await launchHistory(services);
+    services.keyValueStore.failWrites(() => true);
+    await history.saveRun(createRun(1));
+    const restoreWrites = () => services.keyValueStore.failWrites(() => false);
+    return { history, restoreWrites, services };
+  }
+
+  test('is in History after writes recover and the app is launched again', async () => {
+    const { restoreWrites, services } = await failFirstWrite();
+    await services.clock.advanceBy(3 * RETRY_DELAY_MS);
+
+    restoreWrites();
+    await services.clock.advanceBy(RETRY_DELAY_MS);
+
+    expect(getEntryIds(await launchHistory(services))).toEqual(['run-1']);
+  });
+
+  test.each([false, true])(
+    'is written when isForeground becomes %s',
+    async isForeground => {
+      const { restoreWrites, services } = await failFirstWrite();
+      services.lifecycle.setForeground(!isForeground);
+      await services.clock.advanceBy(0);
+
+      restoreWrites();
+      services.lifecycle.setForeground(isForeground);
+      await services.clock.advanceBy(0);
+
+      expect(getEntryIds(await launchHistory(services))).toEqual(['run-1']);
+    },
+  );
+
+  test('is reported once while the retries fail', async () => {
+    const { history, services } = await failFirstWrite();
+
+    await services.clock.advanceBy(3 * RETRY_DELAY_MS);
+
+    expect(history.reportError).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['it is deleted', (history: History) => history.deleteRun('run-1')],
+    ['the data is replaced', (history: History) => history.load()],
+    ['the module stops', (history: History) => history.stop()],
+  ])('is not written after %s', async (_, cancelWrite) => {
+    const { history, restoreWrites, services } = await failFirstWrite();
+    restoreWrites();
+
+    await cancelWrite(history);
+    await services.clock.advanceBy(RETRY_DELAY_MS);
+
+    expect(services.keyValueStore.items.size).toBe(0);
+  });
+});
+
+describe('readRecentRuns', () => {
+  test('returns the newest runs first, also while the index loads', async () => {
+    const history = createTestHistory(await createServicesWithRuns(5));
+    await history.load();
+
+    expect(await history.readRecentRuns(3)).toEqual([5, 4, 3].map(createRun));
+  });
+
+  test('reads only runCount records', async () => {
+    const services = await createServicesWithRuns(120);
+    const history = await launchHistory(services);
+    const getItem = jest.spyOn(services.keyValueStore, 'getItem');
+
+    await history.readRecentRuns(3);
+
+    expect(getItem).toHaveBeenCalledTimes(3);
+  });
+
+  test('leaves out an unreadable run', async () => {
+    const services = await createServicesWithRuns(3);
+    services.keyValueStore.items.set('test/runs/run-2', '{');
+    const history = await launchHistory(services);
+
+    expect(await history.readRecentRuns(3)).toEqual([3, 1].map(createRun));
+  });
+
+  test('resolves to no runs when storage cannot be listed', async () => {
+    const services = await createServicesWithRuns(3);
+    services.keyValueStore.getAllKeys = () => Promise.reject(new Error('EIO'));
+    const history = await launchHistory(services);
+
+    expect(await history.readRecentRuns(3)).toEqual([]);
+  });
+});
+
 describe('deleting', () => {
-  it('removes the record and the entry', async () => {
+  test('removes the record and the entry', async () => {
     const services = await createServicesWithRuns(1);
     const history = await launchHistory(services);
 
@@ -113,7 +208,7 @@ describe('deleting', () => {
     expect(services.keyValueStore.items.size).toBe(0);
   });
 
-  it('reports a failed removal and keeps the entry', async () => {
+  test('reports a failed removal and keeps the entry', async () => {
     const services = await createServicesWithRuns(1);
     const history = await launchHistory(services);
     services.keyValueStore.failWrites(isRunKey);
@@ -126,7 +221,7 @@ describe('deleting', () => {
 });
 
 describe('loading', () => {
-  it('resolves before storage answers', async () => {
+  test('resolves before storage answers', async () => {
     const services = await createServicesWithRuns(1);
     services.keyValueStore.getAllKeys = () => new Promise(() => {});
     const history = createTestHistory(services);
@@ -136,7 +231,7 @@ describe('loading', () => {
     expect(history.store.getState().status).toBe('loading');
   });
 
-  it('lists the runs without reading their records', async () => {
+  test('lists the runs without reading their records', async () => {
     const services = await createServicesWithRuns(120);
     const getItem = jest.spyOn(services.keyValueStore, 'getItem');
 
@@ -146,7 +241,7 @@ describe('loading', () => {
     expect(getItem.mock.calls.filter(([key]) => isRunKey(key))).toEqual([]);
   });
 
-  it.each([
+  test.each([
     [
       'missing',
       (items: Map<string, string>) => items.delete('test/runIndex/0'),
@@ -166,7 +261,7 @@ describe('loading', () => {
     expect(getEntryIds(await launchHistory(services))).toEqual(expectedIds);
   });
 
-  it('writes no old entry after the data is replaced', async () => {
+  test('writes no old entry after the data is replaced', async () => {
     const services = await createServicesWithRuns(2);
     const history = await launchHistory(services);
     const saving = history.saveRun(createRun(3));
@@ -181,7 +276,7 @@ describe('loading', () => {
     expect([...services.keyValueStore.items.keys()]).toEqual([]);
   });
 
-  it('lists the stored runs after any sequence of changes and failed writes', async () => {
+  test('lists the stored runs after any sequence of changes and failed writes', async () => {
     const operations = fc.array(
       fc.record({
         action: fc.constantFrom('save', 'delete', 'relaunch'),
@@ -220,7 +315,7 @@ describe('unreadable data', () => {
     return services;
   }
 
-  it('D1: reports an invalid run and lists the others', async () => {
+  test('reports an invalid run and lists the others', async () => {
     const history = await launchHistory(await createServicesWithInvalidRun());
 
     expect(getEntryIds(history)).toEqual(['run-3', 'run-1']);
@@ -228,7 +323,17 @@ describe('unreadable data', () => {
     expect(history.reportError).toHaveBeenCalledTimes(1);
   });
 
-  it('D1: leaves an invalid run in storage unchanged', async () => {
+  test('marks an indexed run while its reads fail', async () => {
+    const services = await createServicesWithRuns(3);
+    const history = await launchHistory(services);
+    services.keyValueStore.failReads(isRunKey);
+
+    await expect(history.getRun('run-2')).rejects.toThrow('runs/run-2');
+
+    expect(history.store.getState().unreadableRunIds).toEqual(['run-2']);
+  });
+
+  test('leaves an invalid run in storage unchanged', async () => {
     const services = await createServicesWithInvalidRun();
     const history = await launchHistory(services);
 
@@ -238,13 +343,13 @@ describe('unreadable data', () => {
     expect(services.keyValueStore.items.get('test/runs/run-2')).toBe('{');
   });
 
-  it('D1: rejects readAllRuns instead of omitting an invalid run', async () => {
+  test('rejects readAllRuns instead of omitting an invalid run', async () => {
     const history = await launchHistory(await createServicesWithInvalidRun());
 
     await expect(history.readAllRuns()).rejects.toThrow('runs/run-2');
   });
 
-  it('D1: does not overwrite an index that could not be listed', async () => {
+  test('does not overwrite an index that could not be listed', async () => {
     const services = await createServicesWithRuns(2);
     const storedChunk = services.keyValueStore.items.get('test/runIndex/0');
     jest
