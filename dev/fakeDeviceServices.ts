@@ -12,6 +12,7 @@ import type {
   ShareSheet,
   SystemLinks,
 } from '../src/services/services';
+import { createFakeLocale, type FakeLocale } from './fakeLocale';
 
 type SharedItem =
   | { kind: 'text'; content: string }
@@ -23,6 +24,7 @@ export interface FakeDeviceServices {
   files: FileStore & { contentsByUri: Map<string, string> };
   haptics: Haptics & { triggeredKinds: HapticKind[] };
   lifecycle: AppLifecycle & { setForeground(isForeground: boolean): void };
+  locale: FakeLocale;
   network: NetworkMonitor & { setOnline(isOnline: boolean): void };
   random: RandomSource;
   secretStore: SecretStore & { secretsByKey: Map<string, string> };
@@ -91,6 +93,7 @@ export function createFakeDeviceServices(seed: number): FakeDeviceServices {
       setForeground: foreground.emit,
       subscribe: foreground.subscribe,
     },
+    locale: createFakeLocale(),
     network: {
       isOnline: online.getValue,
       setOnline: online.emit,

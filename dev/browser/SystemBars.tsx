@@ -14,7 +14,14 @@ import type { Preview } from '../preview/preview';
 export function SystemBars({ preview }: { preview: Preview }): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const isOnline = useStore(preview.settingsStore, state => state.isOnline);
-  const time = usePolledValue(() => format(preview.clock.getNowMs(), 'HH:mm'));
+  const time = usePolledValue(() =>
+    format(
+      preview.clock.getNowMs(),
+      preview.services.locale.getDateConventions().uses24HourClock
+        ? 'HH:mm'
+        : 'h:mm',
+    ),
+  );
   const hasHomeButton = bottom === 0;
   const fontSize = hasHomeButton ? 12 : 17;
 

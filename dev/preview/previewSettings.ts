@@ -5,6 +5,8 @@ export const previewSettingsSchema = z.object({
   clockSpeed: z.number().nonnegative().default(1),
   /** The Text Size setting of iOS. Only the browser emulates it. */
   fontScale: z.number().min(1).default(1),
+  /** Decides the clock style, the date order and the first day of the week. */
+  regionCode: z.enum(['GB', 'US']).default('GB'),
 
   authorizationStatus: z
     .enum(['notDetermined', 'authorized', 'denied'])

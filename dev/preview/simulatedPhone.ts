@@ -65,6 +65,7 @@ export function createSimulatedPhone(
     clock.setSpeed(settings.clockSpeed);
     music.configure(settings);
     music.setSuspended(settings.isSuspended);
+    device.locale.setRegion(settings.regionCode);
     device.network.setOnline(settings.isOnline);
     watchBridge.configure({
       isPhoneLocked: settings.isPhoneLocked,

@@ -1,5 +1,6 @@
 import type { Clock } from '../utils/clock';
 import type { Unsubscribe } from '../utils/emitter';
+import type { Locale } from './locale';
 import type { MusicProvider } from './musicProvider';
 import type { WatchBridge } from './watchBridge';
 
@@ -82,6 +83,7 @@ export interface Services {
   haptics: Haptics;
   keyValueStore: KeyValueStore;
   lifecycle: AppLifecycle;
+  locale: Locale;
   music: MusicProvider;
   network: NetworkMonitor;
   random: RandomSource;

@@ -162,6 +162,11 @@ export function PhoneSection({ preview }: SectionProps): ReactElement {
         onChange={isSuspended => configure({ isSuspended })}
       />
       <PanelSwitch
+        label="US dates and times"
+        value={settings.regionCode === 'US'}
+        onChange={isOn => configure({ regionCode: isOn ? 'US' : 'GB' })}
+      />
+      <PanelSwitch
         label="Storage writes fail"
         value={settings.failsWrites}
         onChange={failsWrites => configure({ failsWrites })}

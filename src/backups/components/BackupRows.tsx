@@ -7,6 +7,7 @@ import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { formatDayAndTime } from '../../formatting/formatDate';
+import { useDateConventions } from '../../formatting/useDateConventions';
 import { formatBackupSize, type BackupRecord } from '../models/backupRecord';
 
 interface BackupRowsProps {
@@ -20,11 +21,12 @@ export function BackupRows({
   onRestore,
 }: BackupRowsProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const conventions = useDateConventions();
   const nowMs = useServices().clock.getNowMs();
   return (
     <ListGroup>
       {records.map((record, index) => {
-        const date = formatDayAndTime(record.createdAt, nowMs);
+        const date = formatDayAndTime(record.createdAt, nowMs, conventions);
         const size = formatBackupSize(record.sizeBytes);
         const isNewest = index === 0;
         const restoreLabel = `Restore backup from ${date}`;

@@ -9,16 +9,18 @@ import { Icon } from '../../components/Icon';
 import { applyOpacity, colors, radii } from '../../constants/theme';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatDayAndTime } from '../../formatting/formatDate';
+import { useDateConventions } from '../../formatting/useDateConventions';
 import { TransferProgress } from './TransferProgress';
 
 export function BackupStatusCard(): ReactElement {
   const { backups, services } = useAppModules();
+  const conventions = useDateConventions();
   const { backupStep, settings } = useStore(backups.store);
   const { lastBackupAt } = settings;
   const lastBackup =
     lastBackupAt === null
       ? 'Not yet'
-      : formatDayAndTime(lastBackupAt, services.clock.getNowMs());
+      : formatDayAndTime(lastBackupAt, services.clock.getNowMs(), conventions);
 
   return (
     <Card color={colors.accentCard} style={styles.card}>

@@ -1,6 +1,7 @@
 import { useConfirmation } from '../../components/useConfirmation';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatDayAndTime } from '../../formatting/formatDate';
+import { useDateConventions } from '../../formatting/useDateConventions';
 import { isRunActive } from '../../playback/models/runState';
 import { RecoveryCode } from '../components/RecoveryCode';
 import { userMessagesByReason } from '../models/backupError';
@@ -15,6 +16,7 @@ export type ConfirmRestore = (
 /** Asks for confirmation, restores `record`, and resolves to whether the data was replaced. */
 export function useRestore(currentSecret: Uint8Array | null): ConfirmRestore {
   const { backups, playback, services, toasts } = useAppModules();
+  const conventions = useDateConventions();
   const requestConfirmation = useConfirmation();
 
   return async (secret, record) => {
@@ -25,7 +27,11 @@ export function useRestore(currentSecret: Uint8Array | null): ConfirmRestore {
     const currentCode = currentSecret && formatRecoveryCode(currentSecret);
     const isReplacingCode =
       currentCode !== null && currentCode !== formatRecoveryCode(secret);
-    const date = formatDayAndTime(record.createdAt, services.clock.getNowMs());
+    const date = formatDayAndTime(
+      record.createdAt,
+      services.clock.getNowMs(),
+      conventions,
+    );
     const sentences = [
       'It replaces the sessions and history on this phone.',
       !backups.store.getState().settings.backupsEnabled &&

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +6,8 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { PressableSurface } from '../../components/PressableSurface';
 import { applyOpacity, colors, radii } from '../../constants/theme';
+import { formatTimeWithSeconds } from '../../formatting/formatDate';
+import { useDateConventions } from '../../formatting/useDateConventions';
 import type { DiagnosticEvent } from '../models/diagnosticEvent';
 import { kindStyles } from './kindStyles';
 
@@ -27,7 +28,8 @@ export const EventRow = memo(function EventRow({
   onToggle,
 }: EventRowProps): ReactElement {
   const { color, icon, label } = kindStyles[event.kind];
-  const time = format(event.at, 'HH:mm:ss');
+  const conventions = useDateConventions();
+  const time = formatTimeWithSeconds(event.at, conventions);
   const description = `${event.message}, ${label}, ${time}`;
   const contextEntries = Object.entries(event.context);
   const text = (

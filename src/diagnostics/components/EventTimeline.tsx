@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import {
   useCallback,
@@ -12,6 +11,8 @@ import { ListScreen } from '../../components/ListScreen';
 import type { ScreenFrameProps } from '../../components/ScreenFrame';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useServices } from '../../contexts/ServicesContext';
+import { formatDate } from '../../formatting/formatDate';
+import { useDateConventions } from '../../formatting/useDateConventions';
 import type { DiagnosticEvent } from '../models/diagnosticEvent';
 import { EventRow } from './EventRow';
 
@@ -29,6 +30,7 @@ export function EventTimeline({
   ...frameProps
 }: EventTimelineProps): ReactElement {
   const { clock } = useServices();
+  const conventions = useDateConventions();
   const [expandedIds, setExpandedIds] = useState<readonly string[]>([]);
   const toggleEvent = useCallback(
     (eventId: string) =>
@@ -51,7 +53,7 @@ export function EventTimeline({
               title={
                 isSameDay(event.at, clock.getNowMs())
                   ? 'Today'
-                  : format(event.at, 'EEEE d MMMM')
+                  : formatDate(event.at, 'long', conventions)
               }
             />
           </View>

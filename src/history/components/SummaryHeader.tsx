@@ -11,6 +11,7 @@ import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors } from '../../constants/theme';
 import { formatClock } from '../../formatting/formatClock';
 import { formatTimeOfDay } from '../../formatting/formatDate';
+import { useDateConventions } from '../../formatting/useDateConventions';
 import type { HistoryEntry } from '../models/historyEntry';
 import { describeFailure } from '../models/runFailure';
 import type { RunRecord } from '../models/runRecord';
@@ -30,6 +31,7 @@ export function SummaryHeader({
   run,
 }: SummaryHeaderProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const conventions = useDateConventions();
   const failure = run.failureReason && describeFailure(run.failureReason);
   return (
     <>
@@ -43,7 +45,8 @@ export function SummaryHeader({
           </AppText>
           <View style={styles.timeLine}>
             <AppText color={colors.secondaryText}>
-              {formatTimeOfDay(run.startedAt)}–{formatTimeOfDay(run.endedAt)}
+              {formatTimeOfDay(run.startedAt, conventions)}–
+              {formatTimeOfDay(run.endedAt, conventions)}
             </AppText>
             <RunBadges isFailed={entry.isFailed} isReplay={entry.isReplay} />
           </View>

@@ -9,6 +9,7 @@ import { parseAppConfig } from './appConfig';
 import { createAudioSession } from './audioSession';
 import { fileStore } from './fileStore';
 import { haptics } from './haptics';
+import { createLocale } from './locale';
 import { createNativeMusicProvider } from './music/nativeMusicProvider';
 import { createNativeWatchBridge } from './nativeWatchBridge';
 import { createNetworkMonitor } from './networkMonitor';
@@ -32,6 +33,7 @@ export function createProductionServices(): Services {
     haptics,
     keyValueStore: AsyncStorage,
     lifecycle: appLifecycle,
+    locale: createLocale(appLifecycle),
     music: createNativeMusicProvider({
       nativeModule: requireMusicModule(),
       clock: systemClock,

@@ -5,9 +5,11 @@ import { ListRow } from '../../components/ListRow';
 import { colors } from '../../constants/theme';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatDayAndTime } from '../../formatting/formatDate';
+import { useDateConventions } from '../../formatting/useDateConventions';
 
 export function BackupsRow({ onPress }: { onPress: () => void }): ReactElement {
   const { backups, services } = useAppModules();
+  const conventions = useDateConventions();
   const { backupsEnabled, lastBackupAt } = useStore(
     backups.store,
     state => state.settings,
@@ -15,7 +17,7 @@ export function BackupsRow({ onPress }: { onPress: () => void }): ReactElement {
   const lastBackup =
     lastBackupAt === null
       ? 'None yet'
-      : formatDayAndTime(lastBackupAt, services.clock.getNowMs());
+      : formatDayAndTime(lastBackupAt, services.clock.getNowMs(), conventions);
 
   return (
     <ListRow

@@ -10,6 +10,8 @@ import { PressableSurface } from '../../../components/PressableSurface';
 import { colors, radii, sizes } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 import { formatRelativeDay } from '../../../formatting/formatDate';
+import { useDateConventions } from '../../../formatting/useDateConventions';
+import type { DateConventions } from '../../../services/locale';
 import {
   formatInvalidBlockCount,
   formatSessionSize,
@@ -27,9 +29,13 @@ interface SessionCardProps {
   summary: SessionSummary;
 }
 
-function formatLastRun(lastRunAt: number | null, nowMs: number): string {
+function formatLastRun(
+  lastRunAt: number | null,
+  nowMs: number,
+  conventions: DateConventions,
+): string {
   if (lastRunAt === null) return 'Not run yet';
-  const day = formatRelativeDay(lastRunAt, nowMs);
+  const day = formatRelativeDay(lastRunAt, nowMs, conventions);
   const isProperNoun = day !== 'Today' && day !== 'Yesterday';
   return `Last run ${isProperNoun ? day : day.toLowerCase()}`;
 }
@@ -42,11 +48,13 @@ export const SessionCard = memo(function SessionCard({
   summary,
 }: SessionCardProps): ReactElement {
   const { clock } = useServices();
+  const conventions = useDateConventions();
   const { id, name } = summary;
   const sizeText = formatSessionSize(summary);
   const problemText = formatInvalidBlockCount(summary);
   const statusText =
-    problemText ?? formatLastRun(summary.lastRunAt, clock.getNowMs());
+    problemText ??
+    formatLastRun(summary.lastRunAt, clock.getNowMs(), conventions);
 
   return (
     <View>
