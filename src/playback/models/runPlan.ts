@@ -8,7 +8,7 @@ import type { LibraryLookup } from '../../library/models/track';
 import type { Track } from '../../services/musicProvider';
 import { getBlockTracks } from '../../sessions/models/blockTracks';
 import { estimateBlock } from '../../sessions/models/estimate';
-import type { Block, Session } from '../../sessions/models/session';
+import type { Block, Ending, Session } from '../../sessions/models/session';
 
 /** `shuffled` plays each track once a cycle; `independent` draws with repeats. */
 export const drawModes = ['ordered', 'shuffled', 'independent'] as const;
@@ -31,7 +31,7 @@ export interface RunPlan {
   blocks: PlanBlock[];
 }
 
-export type Ending = Pick<RunBlock, 'endRule' | 'endValue'>;
+export type { Ending };
 
 function getDrawMode(block: Block): PlanBlock['drawMode'] {
   if (block.type === 'pool')

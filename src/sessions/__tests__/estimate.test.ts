@@ -13,6 +13,7 @@ import {
   formatEstimate,
 } from '../models/estimate';
 import type { Block } from '../models/session';
+import { createGroupedSession } from './testGroups';
 import { createTestLookup } from './testLookup';
 
 const lookup = createTestLookup();
@@ -105,7 +106,7 @@ test('the total is rounded once, and not per block', () => {
   expect(formatEstimate(estimate)).toBe('≈ 4 min');
 });
 
-test('E3: 50 blocks of 240 minutes are shown as ≈ 200 h', () => {
+test('50 blocks of 240 minutes are shown as ≈ 200 h', () => {
   const session = createTestSession(
     Array(50).fill({ endRule: 'duration', endValue: 240 * 60 }),
   );
@@ -137,15 +138,85 @@ test('an edit of one block resolves no track of the other blocks', () => {
     { trackIds: ['A', 'B'] },
     { trackIds: ['C'] },
   ]);
-  estimateSession({ blocks }, observedLookup);
+  estimateSession({ blocks, repeatGroups: [] }, observedLookup);
   getTrack.mockClear();
 
   estimateSession(
-    { blocks: [blocks[0], { ...blocks[1], trackIds: ['D'] }] },
+    {
+      blocks: [blocks[0], { ...blocks[1], trackIds: ['D'] }],
+      repeatGroups: [],
+    },
     observedLookup,
   );
 
   expect(getTrack.mock.calls).toEqual([['D']]);
+});
+
+describe('with rounds', () => {
+  const createTimedBlock = (endValue: number): Partial<Block> => ({
+    endRule: 'duration',
+    endValue,
+  });
+  const intervalBlocks = [600, 60, 90, 600].map(createTimedBlock);
+
+  test('a repeated block counts once per round', () => {
+    const session = createGroupedSession(intervalBlocks, [
+      { blockNumbers: [2, 3], roundCount: 8 },
+    ]);
+
+    expect(estimateSession(session, lookup)).toMatchObject({
+      durationSec: 40 * 60,
+      trackCount: 22,
+    });
+  });
+
+  test('a block that the last round leaves out counts once less', () => {
+    const session = createGroupedSession(intervalBlocks, [
+      { blockNumbers: [2, 3], roundCount: 8, skipsLastBlock: true },
+    ]);
+
+    expect(estimateSession(session, lookup).durationSec).toBe(38 * 60 + 30);
+  });
+
+  test('a repeated open-ended block counts once in all', () => {
+    const session = createGroupedSession(
+      [{ endRule: 'finishSignal' }, { endRule: 'manual' }],
+      [{ blockNumbers: [1, 2], roundCount: 5 }],
+    );
+
+    expect(formatEstimate(estimateSession(session, lookup))).toBe('≈ 8 min+');
+  });
+});
+
+describe('with start positions', () => {
+  const twoTracks: Partial<Block> = { trackIds: ['A', 'B'] };
+
+  test('a track counts from its start position', () => {
+    const block = createTestBlock({
+      ...twoTracks,
+      startSecByTrackId: { A: 48 },
+    });
+
+    expect(estimateBlock(block, lookup).durationSec).toBe(192 + 240);
+  });
+
+  test('Skip intros shortens only the tracks of at least 1:30', () => {
+    const block = createTestBlock({ ...twoTracks, skipsIntros: true });
+
+    expect(
+      estimateBlock(block, createLookupOfDurations([89, 90])).durationSec,
+    ).toBe(89 + 60);
+  });
+
+  test('a start position takes precedence over Skip intros', () => {
+    const block = createTestBlock({
+      ...twoTracks,
+      skipsIntros: true,
+      startSecByTrackId: { A: 0 },
+    });
+
+    expect(estimateBlock(block, lookup).durationSec).toBe(240 + 210);
+  });
 });
 
 describe('for any durations', () => {

@@ -2,9 +2,42 @@ import {
   createTestBlock,
   createTestSession,
 } from '../../../dev/testing/testData';
-import { duplicateBlock, moveBlock, upsertBlock } from '../models/sessionEdits';
+import {
+  copySession,
+  duplicateBlock,
+  moveBlock,
+  upsertBlock,
+} from '../models/sessionEdits';
+import { createGroupedSession, createIdSource } from './testGroups';
 
 const fullSession = createTestSession(Array(50).fill({}));
+
+describe('a copy of a session', () => {
+  const context = { existingNames: [], nowMs: 0, createId: createIdSource() };
+
+  test('groups its own blocks', () => {
+    const source = createGroupedSession(
+      [{}, {}],
+      [{ blockNumbers: [2], roundCount: 8 }],
+    );
+
+    const { blocks, repeatGroups } = copySession(source, context);
+
+    expect(repeatGroups).toMatchObject([
+      { blockIds: [blocks[1].id], roundCount: 8 },
+    ]);
+  });
+
+  test('keeps the options, and is not pinned', () => {
+    const options = { cueMode: 'tone', continuesAfterEnd: true } as const;
+    const source = createTestSession([{}], { ...options, isPinned: true });
+
+    expect(copySession(source, context)).toMatchObject({
+      ...options,
+      isPinned: false,
+    });
+  });
+});
 
 test('a 51st block is not added', () => {
   expect(upsertBlock(fullSession, createTestBlock())).toBe(fullSession);

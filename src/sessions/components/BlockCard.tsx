@@ -5,18 +5,21 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { useIsLargeText } from '../../components/useIsLargeText';
+import { efforts } from '../../constants/efforts';
 import { endRules } from '../../constants/endRules';
 import { colors } from '../../constants/theme';
 import { formatEnding } from '../models/blockLabels';
-import type { Block } from '../models/session';
+import type { Block, Ending } from '../models/session';
+
+const invalidColors = { card: colors.card, color: colors.secondaryText };
 
 interface BlockCardProps {
-  block: Pick<Block, 'name' | 'endRule' | 'endValue'>;
+  block: Ending & Pick<Block, 'name' | 'effort'>;
   /** Drawn below the heading, inside the card. */
   children?: ReactNode;
   /** A gray last line. */
   detail?: string;
-  /** Replaces `detail`, and outlines the card. */
+  /** Replaces `detail`. */
   invalidReason?: string | null;
   /** False when `detail` names the ending. */
   showsEnding?: boolean;
@@ -25,7 +28,7 @@ interface BlockCardProps {
   trailing?: ReactNode;
 }
 
-/** A block's name and ending, on a card in the ending's color. */
+/** A block's name and ending, on a card in its effort's color. An invalid block is neutral. */
 export function BlockCard({
   block,
   children,
@@ -36,20 +39,20 @@ export function BlockCard({
   trailing,
 }: BlockCardProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const { card, color, icon } = endRules[block.endRule];
   const isInvalid = invalidReason !== null;
+  const { card, color } = isInvalid ? invalidColors : efforts[block.effort];
+  const icon = isInvalid ? 'alert-outline' : endRules[block.endRule].icon;
   const note = invalidReason ?? detail;
   return (
-    <Card
-      color={card}
-      style={[
-        styles.card,
-        { borderColor: isInvalid ? colors.destructive : card },
-        style,
-      ]}
-    >
+    <Card color={card} style={[styles.card, style]}>
       <View style={styles.heading}>
-        {!isLargeText && <Icon name={icon} size={30} color={color} />}
+        {!isLargeText && (
+          <Icon
+            name={icon}
+            size={28}
+            color={isInvalid ? colors.warning : color}
+          />
+        )}
         <View style={styles.text}>
           <AppText variant="cardTitle" numberOfLines={2}>
             {block.name}
@@ -62,9 +65,7 @@ export function BlockCard({
           {note !== undefined && (
             <AppText
               variant="secondary"
-              color={
-                isInvalid ? colors.destructive : colors.secondaryTextOnTint
-              }
+              color={isInvalid ? colors.warning : colors.secondaryTextOnTint}
               numberOfLines={isInvalid ? undefined : 2}
             >
               {note}
@@ -79,7 +80,7 @@ export function BlockCard({
 }
 
 const styles = StyleSheet.create({
-  card: { borderWidth: 1.5, gap: 12, padding: 15 },
+  card: { gap: 12, paddingHorizontal: 15, paddingVertical: 13 },
   heading: { alignItems: 'center', flexDirection: 'row', gap: 13 },
   text: { flex: 1, gap: 1 },
 });

@@ -11,19 +11,36 @@ const ENTRANCE_STAGGER_MS = 110;
 
 const samples = [
   {
-    block: { name: 'Warm-up', endRule: 'songCount', endValue: 2 },
+    block: {
+      name: 'Warm-up',
+      effort: 'easy',
+      endRule: 'songCount',
+      endValue: 2,
+    },
     coverColors: ['#2B1055', '#FF5E62'],
     discColor: '#FFC371',
     offset: -14,
   },
   {
-    block: { name: 'Tempo', endRule: 'duration', endValue: 1200 },
+    block: {
+      name: 'Tempo',
+      effort: 'steady',
+      endRule: 'duration',
+      endValue: 1200,
+      isExact: false,
+      intervalTimer: null,
+    },
     coverColors: ['#053B36', '#0FA08F'],
     discColor: '#D4FC79',
     offset: 14,
   },
   {
-    block: { name: 'Hill finish', endRule: 'finishSignal', endValue: null },
+    block: {
+      name: 'Hill finish',
+      effort: 'max',
+      endRule: 'finishSignal',
+      endValue: null,
+    },
     coverColors: ['#7B2FF7', '#1B0B3B'],
     discColor: '#FF5FA2',
     offset: 0,

@@ -1,7 +1,9 @@
+import { formatClock } from '../../formatting/formatClock';
 import { formatCount } from '../../formatting/formatCount';
 import { formatDuration } from '../../formatting/formatDuration';
 import type { LibraryLookup } from '../../library/models/track';
-import type { Block, BlockType, EndRule } from './session';
+import { countIntervals } from './rounds';
+import type { Block, BlockType, Ending, EndRule } from './session';
 
 export const blockTypeLabels: Record<BlockType, string> = {
   fixed: 'Fixed',
@@ -9,15 +11,26 @@ export const blockTypeLabels: Record<BlockType, string> = {
   playlist: 'Playlist',
 };
 
-export function formatEnding({
-  endRule,
+function formatDurationEnding({
   endValue,
-}: Pick<Block, 'endRule' | 'endValue'>): string {
-  switch (endRule) {
+  intervalTimer,
+  isExact,
+}: Extract<Ending, { endRule: 'duration' }>): string {
+  if (intervalTimer) {
+    const { workSec, restSec } = intervalTimer;
+    return `${countIntervals(intervalTimer, endValue)} × ${formatClock(workSec)}/${formatClock(restSec)}`;
+  }
+  if (isExact) return `Exactly ${formatClock(endValue)}`;
+  return endValue % 60 === 0 ? formatDuration(endValue) : formatClock(endValue);
+}
+
+/** For example `3 songs`, `10 min`, `1:30`, `Exactly 1:00` or `8 × 0:20/0:10`. */
+export function formatEnding(ending: Ending): string {
+  switch (ending.endRule) {
     case 'songCount':
-      return formatCount(endValue ?? 0, 'song');
+      return formatCount(ending.endValue, 'song');
     case 'duration':
-      return formatDuration(endValue ?? 0);
+      return formatDurationEnding(ending);
     case 'manual':
       return 'Until you move on';
     case 'finishSignal':

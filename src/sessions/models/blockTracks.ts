@@ -5,6 +5,11 @@ import {
 import { selectCoverTracks, type CoverTrack } from '../../utils/coverTracks';
 import type { Track } from '../../services/musicProvider';
 import type { Block } from './session';
+import {
+  getTrackStartSec,
+  resolveStartSettings,
+  type StartSettings,
+} from './trackStart';
 
 const NO_TRACK_IDS: readonly string[] = [];
 
@@ -12,7 +17,11 @@ interface TrackTotals {
   /** In order, without the ids that the library cannot resolve. */
   tracks: Track[];
   trackCount: number;
+  hasPlayableTrack: boolean;
+  /** Of the whole tracks. */
   durationSec: number;
+  /** The time that "Skip intros" removes from `durationSec`. */
+  introsSec: number;
   coverTracks: CoverTrack[];
 }
 
@@ -39,6 +48,16 @@ function resolveTracks(block: Block, lookup: LibraryLookup): Track[] {
   return [...new Map(tracks.map(track => [track.id, track])).values()];
 }
 
+function sumStartSec(
+  tracks: readonly Track[],
+  settings: StartSettings,
+): number {
+  return tracks.reduce(
+    (sum, track) => sum + getTrackStartSec(settings, track),
+    0,
+  );
+}
+
 /**
  * Memoized by the identity of `lookup` and of the block's id list, so an edit
  * resolves only the tracks of a list that it replaced.
@@ -60,11 +79,28 @@ export function getTrackTotals(
   const totals = {
     tracks,
     trackCount: tracks.length,
+    hasPlayableTrack: tracks.some(({ playable }) => playable),
     durationSec: getTotalDurationSec(tracks),
+    introsSec: sumStartSec(tracks, {
+      skipsIntros: true,
+      startSecByTrackId: {},
+    }),
     coverTracks: selectCoverTracks(tracks),
   };
   totalsByTrackIds.set(trackIds, totals);
   return totals;
+}
+
+/** The total duration of the block's tracks, each from its start position. */
+export function getShortenedDurationSec(
+  block: Block,
+  lookup: LibraryLookup,
+): number {
+  const { durationSec, introsSec, tracks } = getTrackTotals(block, lookup);
+  if (Object.keys(block.startSecByTrackId).length === 0) {
+    return block.skipsIntros ? durationSec - introsSec : durationSec;
+  }
+  return durationSec - sumStartSec(tracks, resolveStartSettings(block, lookup));
 }
 
 export function listPlaylistIds(blocks: readonly Block[]): string[] {

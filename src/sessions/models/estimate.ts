@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { formatDuration } from '../../formatting/formatDuration';
 import type { LibraryLookup } from '../../library/models/track';
-import { getTrackTotals } from './blockTracks';
-import type { Block, Session } from './session';
+import { getShortenedDurationSec, getTrackTotals } from './blockTracks';
+import { getPlayCount, type SessionStructure } from './rounds';
+import type { Block } from './session';
 import { validateBlock } from './validation';
 
 const MAX_OPEN_ENDED_TRACK_COUNT = 20;
@@ -15,39 +16,49 @@ export const estimateSchema = z.object({
   isOpenEnded: z.boolean(),
 });
 
-type Estimate = z.infer<typeof estimateSchema>;
+export type Estimate = z.infer<typeof estimateSchema>;
 
-/** An invalid block counts no time and no tracks. */
+/** The estimate of one round. An invalid block counts no time and no tracks. */
 export function estimateBlock(block: Block, lookup: LibraryLookup): Estimate {
-  const isOpenEnded =
-    block.endRule === 'manual' || block.endRule === 'finishSignal';
+  const isOpenEnded = block.endValue === null;
   if (validateBlock(block, lookup) !== null) {
     return { durationSec: 0, trackCount: 0, isOpenEnded };
   }
 
-  const totals = getTrackTotals(block, lookup);
-  const endValue = block.endValue ?? 0;
+  const sourceTrackCount = getTrackTotals(block, lookup).trackCount;
+  const sourceSec = getShortenedDurationSec(block, lookup);
   if (block.endRule === 'duration') {
     // The library reports 0 s for a track whose duration it does not know.
     const trackCount =
-      totals.durationSec === 0
-        ? totals.trackCount
-        : Math.ceil((endValue * totals.trackCount) / totals.durationSec);
-    return { durationSec: endValue, trackCount, isOpenEnded };
+      sourceSec === 0
+        ? sourceTrackCount
+        : Math.ceil((block.endValue * sourceTrackCount) / sourceSec);
+    return { durationSec: block.endValue, trackCount, isOpenEnded };
   }
 
-  const trackCount = isOpenEnded
-    ? Math.min(totals.trackCount, MAX_OPEN_ENDED_TRACK_COUNT)
-    : endValue;
-  const durationSec = (trackCount * totals.durationSec) / totals.trackCount;
+  const trackCount =
+    block.endRule === 'songCount'
+      ? block.endValue
+      : Math.min(sourceTrackCount, MAX_OPEN_ENDED_TRACK_COUNT);
+  const durationSec = (trackCount * sourceSec) / sourceTrackCount;
   return { durationSec, trackCount, isOpenEnded };
 }
 
+/** An open-ended block counts once in all, because its rounds share its tracks. */
 export function estimateSession(
-  session: Pick<Session, 'blocks'>,
+  { blocks, repeatGroups }: SessionStructure,
   lookup: LibraryLookup,
 ): Estimate {
-  const estimates = session.blocks.map(block => estimateBlock(block, lookup));
+  const estimates = blocks.map(block => {
+    const estimate = estimateBlock(block, lookup);
+    if (estimate.isOpenEnded) return estimate;
+    const playCount = getPlayCount(repeatGroups, block.id);
+    return {
+      ...estimate,
+      durationSec: estimate.durationSec * playCount,
+      trackCount: estimate.trackCount * playCount,
+    };
+  });
   return {
     durationSec: estimates.reduce((sum, item) => sum + item.durationSec, 0),
     trackCount: estimates.reduce((sum, item) => sum + item.trackCount, 0),

@@ -4,10 +4,16 @@ export interface IntegerRange {
 }
 
 export const MAX_BLOCK_COUNT = 50;
+/** With each round of a repeat group counted. */
+export const MAX_PLAYED_BLOCK_COUNT = 200;
 /** In code points. */
 export const MAX_NAME_LENGTH = 60;
 export const SONG_COUNT_RANGE: IntegerRange = { min: 1, max: 200 };
 export const DURATION_MINUTES_RANGE: IntegerRange = { min: 1, max: 240 };
+export const DURATION_SEC_RANGE: IntegerRange = { min: 60, max: 240 * 60 };
+/** Applies to the work time and to the rest time of an interval timer. */
+export const INTERVAL_SEC_RANGE: IntegerRange = { min: 5, max: 10 * 60 };
+export const ROUND_COUNT_RANGE: IntegerRange = { min: 2, max: 30 };
 
 export function isInRange(value: number, { min, max }: IntegerRange): boolean {
   return Number.isInteger(value) && value >= min && value <= max;

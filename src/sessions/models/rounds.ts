@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Block, RepeatGroup, Session } from './session';
+import type { Block, IntervalTimer, RepeatGroup, Session } from './session';
 
 export const roundSchema = z.object({
   groupId: z.string(),
@@ -13,6 +13,51 @@ export type Round = z.infer<typeof roundSchema>;
 
 /** A block as a run plays it: a grouped block occurs once for each of its rounds. */
 export type ExpandedBlock = Block & { round: Round | null };
+
+export type SessionStructure = Pick<Session, 'blocks' | 'repeatGroups'>;
+
+export function findGroupOfBlock(
+  repeatGroups: readonly RepeatGroup[],
+  blockId: string,
+): RepeatGroup | undefined {
+  return repeatGroups.find(({ blockIds }) => blockIds.includes(blockId));
+}
+
+export function isSkippedInLastRound(
+  { blockIds, skipsLastBlock }: RepeatGroup,
+  blockId: string,
+): boolean {
+  return skipsLastBlock && blockIds.at(-1) === blockId;
+}
+
+/** The number of times that `blockId` occurs in the result of `expandBlocks`. */
+export function getPlayCount(
+  repeatGroups: readonly RepeatGroup[],
+  blockId: string,
+): number {
+  const group = findGroupOfBlock(repeatGroups, blockId);
+  if (!group) return 1;
+  return group.roundCount - (isSkippedInLastRound(group, blockId) ? 1 : 0);
+}
+
+/** The length of the result of `expandBlocks`. */
+export function countPlayedBlocks({
+  blocks,
+  repeatGroups,
+}: SessionStructure): number {
+  return blocks.reduce(
+    (sum, { id }) => sum + getPlayCount(repeatGroups, id),
+    0,
+  );
+}
+
+/** The rounds of work and rest in `durationSec`. */
+export function countIntervals(
+  { workSec, restSec }: IntervalTimer,
+  durationSec: number,
+): number {
+  return durationSec / (workSec + restSec);
+}
 
 function expandGroup(
   { id, blockIds, roundCount, skipsLastBlock }: RepeatGroup,
@@ -32,11 +77,9 @@ function expandGroup(
 export function expandBlocks({
   blocks,
   repeatGroups,
-}: Pick<Session, 'blocks' | 'repeatGroups'>): ExpandedBlock[] {
+}: SessionStructure): ExpandedBlock[] {
   return blocks.flatMap(block => {
-    const group = repeatGroups.find(({ blockIds }) =>
-      blockIds.includes(block.id),
-    );
+    const group = findGroupOfBlock(repeatGroups, block.id);
     if (!group) return [{ ...block, round: null }];
     return group.blockIds[0] === block.id ? expandGroup(group, blocks) : [];
   });

@@ -31,10 +31,27 @@ export function copySession(
   source: Session,
   context: CreationContext,
 ): Session {
+  const { id, createdAt, updatedAt, lastRunAt, isPinned } =
+    createEmptySession(context);
+  const copyIdsByBlockId = new Map(
+    source.blocks.map(block => [block.id, context.createId()]),
+  );
+  const getCopyId = (blockId: string): string =>
+    copyIdsByBlockId.get(blockId) ?? blockId;
   return {
-    ...createEmptySession(context),
+    ...source,
+    id,
     name: createCopyName(source.name, context.existingNames),
-    blocks: source.blocks.map(block => ({ ...block, id: context.createId() })),
+    createdAt,
+    updatedAt,
+    lastRunAt,
+    isPinned,
+    blocks: source.blocks.map(block => ({ ...block, id: getCopyId(block.id) })),
+    repeatGroups: source.repeatGroups.map(group => ({
+      ...group,
+      id: context.createId(),
+      blockIds: group.blockIds.map(getCopyId),
+    })),
   };
 }
 

@@ -13,7 +13,7 @@ import {
 import { createPlannedSegment, profileSegmentSchema } from './profile';
 import { expandBlocks } from './rounds';
 import { sessionSchema, type Session } from './session';
-import { hasValidBlockCount } from './validation';
+import { validateSessionStructure } from './validation';
 
 /** What a list shows of a session, so that the list needs no record and no library. */
 export const sessionSummarySchema = sessionSchema
@@ -61,7 +61,8 @@ export function summarizeSession(
     isPinned: session.isPinned,
     blockCount: blocks.length,
     invalidBlockCount,
-    isValid: hasValidBlockCount(session) && invalidBlockCount === 0,
+    isValid:
+      validateSessionStructure(session) === null && invalidBlockCount === 0,
     estimate: estimateSession(session, lookup),
     isEstimatePending: statusKinds.includes('pending'),
     segments: expandBlocks(session).map(block =>

@@ -1,0 +1,23 @@
+import {
+  createTestBlock,
+  type TestBlockFields,
+} from '../../../dev/testing/testData';
+import { formatEnding } from '../models/blockLabels';
+
+test.each<[string, TestBlockFields]>([
+  ['10 min', { endValue: 600 }],
+  ['1:30', { endValue: 90 }],
+  ['Exactly 1:00', { endValue: 60, isExact: true }],
+  [
+    '8 × 0:20/0:10',
+    {
+      endValue: 240,
+      isExact: true,
+      intervalTimer: { workSec: 20, restSec: 10 },
+    },
+  ],
+])('a Duration block reads "%s"', (expectedText, fields) => {
+  const block = createTestBlock({ endRule: 'duration', ...fields });
+
+  expect(formatEnding(block)).toBe(expectedText);
+});
