@@ -40,6 +40,29 @@
         display: flex !important;
         visibility: hidden;
       }
+      /* The switch of iOS, in place of the Android style of react-native-web. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+      }
+      div:has(> input[role='switch']) > :first-child {
+        height: 100%;
+        border-radius: 16px !important;
+      }
+      div:has(> input[role='switch']) > :nth-child(2) {
+        top: 2px;
+        left: 2px;
+        width: 27px !important;
+        height: 27px !important;
+        margin: 0 !important;
+        background: #fff !important;
+      }
+      div:has(> input[role='switch']:checked) > :nth-child(2) {
+        left: 22px;
+      }
+      div:has(> input[role='switch']:disabled) {
+        opacity: 0.5;
+      }
       /* The control panel is a desktop page, so it keeps its keyboard focus. */
       .workbench :focus-visible {
         outline: 2px solid #fff;

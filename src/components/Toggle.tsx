@@ -1,17 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
+import { StyleSheet, Switch, View } from 'react-native';
 
-import { colors, durationsMs, radii } from '../constants/theme';
+import { colors } from '../constants/theme';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { PressableSurface } from './PressableSurface';
-
-const THUMB_TRAVEL = 20;
-const timing = { duration: durationsMs.transition };
 
 interface ToggleProps {
   label: string;
@@ -33,14 +26,6 @@ export function Toggle({
   isDisabled = false,
   tint = colors.accent,
 }: ToggleProps): ReactElement {
-  const trackColor = value ? tint : colors.control;
-  const trackStyle = useAnimatedStyle(() => ({
-    backgroundColor: withTiming(trackColor, timing),
-  }));
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, timing) }],
-  }));
-
   return (
     <PressableSurface
       role="switch"
@@ -57,25 +42,19 @@ export function Toggle({
         icon={icon}
         iconColor={tint}
         trailing={
-          <Animated.View
-            style={[styles.track, isDisabled && styles.disabled, trackStyle]}
-          >
-            <Animated.View style={[styles.thumb, thumbStyle]} />
-          </Animated.View>
+          // The row receives the touches and the VoiceOver focus.
+          <View aria-hidden style={styles.switch}>
+            <Switch
+              disabled={isDisabled}
+              ios_backgroundColor={colors.control}
+              trackColor={{ false: colors.control, true: tint }}
+              value={value}
+            />
+          </View>
         }
       />
     </PressableSurface>
   );
 }
 
-const styles = StyleSheet.create({
-  track: { borderRadius: radii.full, padding: 2, width: 51 },
-  disabled: { opacity: 0.4 },
-  thumb: {
-    backgroundColor: colors.text,
-    borderRadius: radii.full,
-    boxShadow: '0 1px 4px rgba(0, 0, 0, 0.35)',
-    height: 27,
-    width: 27,
-  },
-});
+const styles = StyleSheet.create({ switch: { pointerEvents: 'none' } });
