@@ -8,9 +8,12 @@ import { colors, durationsMs, radii, sizes } from '../constants/theme';
 import { useServices } from '../contexts/ServicesContext';
 import { announceText } from './announceText';
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { HEADER_BAR_HEIGHT } from './HeaderBar';
 import { Icon } from './Icon';
 import type { Toasts } from './toastStore';
+
+const ACTION_VISIBLE_MS = 8000;
 
 const toastKinds = {
   success: {
@@ -44,7 +47,10 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement {
     const { haptic, visibleMs } = toastKinds[toast.kind];
     haptics.triggerHaptic(haptic);
     announceText(toast.text);
-    const timerId = setTimeout(toasts.dismissToast, visibleMs);
+    const timerId = setTimeout(
+      toasts.dismissToast,
+      toast.durationMs ?? (toast.action ? ACTION_VISIBLE_MS : visibleMs),
+    );
     return () => clearTimeout(timerId);
   }, [haptics, toast, toasts]);
 
@@ -54,11 +60,12 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement {
         <Animated.View
           entering={FadeInUp.duration(durationsMs.transition)}
           exiting={FadeOutUp.duration(durationsMs.transition)}
+          style={styles.toast}
         >
           <Pressable
             role="alert"
             onPress={toasts.dismissToast}
-            style={styles.toast}
+            style={styles.message}
           >
             <Icon
               name={toastKinds[toast.kind].icon}
@@ -73,6 +80,17 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement {
               {toast.text}
             </AppText>
           </Pressable>
+          {toast.action && (
+            <Button
+              isCompact
+              label={toast.action.label}
+              onPress={() => {
+                toasts.dismissToast();
+                toast.action?.onPress();
+              }}
+              variant="plain"
+            />
+          )}
         </Animated.View>
       )}
     </View>
@@ -100,6 +118,12 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: 18,
     paddingVertical: 10,
+  },
+  message: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexShrink: 1,
+    gap: 10,
   },
   text: { flexShrink: 1, fontWeight: '600' },
 });

@@ -3,6 +3,10 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface ToastMessage {
   kind: 'success' | 'error' | 'info';
   text: string;
+  /** A button such as Undo. Pressing it also dismisses the toast. */
+  action?: { label: string; onPress: () => unknown };
+  /** Defaults to a few seconds, and to more for an error or with `action`. */
+  durationMs?: number;
 }
 
 export interface Toasts {
