@@ -9,35 +9,44 @@ import { useOverlay } from './OverlayHost';
 import { PressableSurface } from './PressableSurface';
 
 export interface MenuItem {
-  icon: IconName;
   label: string;
   onPress: () => unknown;
+  /** Disables the item, and is shown below `label`. */
+  disabledReason?: string;
+  icon?: IconName;
   isDestructive?: boolean;
-  isDisabled?: boolean;
+  /** For one of several choices. The selected one has a check mark. */
+  isSelected?: boolean;
 }
 
 type ShowMenu = (menu: { title: string; items: MenuItem[] }) => void;
 
 function MenuRow({
-  icon,
   label,
   onPress,
+  disabledReason,
+  icon,
   isDestructive = false,
-  isDisabled = false,
+  isSelected,
 }: MenuItem): ReactElement {
+  const isDisabled = disabledReason !== undefined;
   const enabledColor = isDestructive ? colors.destructive : colors.text;
-  const color = isDisabled ? colors.disabledText : enabledColor;
+  const color = isDisabled ? colors.secondaryText : enabledColor;
   return (
     <PressableSurface
       aria-label={label}
+      aria-selected={isSelected}
+      accessibilityHint={disabledReason}
       isDisabled={isDisabled}
       onPress={onPress}
       style={styles.row}
     >
-      <Icon name={icon} size={22} color={color} />
-      <AppText color={color} style={styles.label}>
-        {label}
-      </AppText>
+      {icon && <Icon name={icon} size={22} color={color} />}
+      <View style={styles.text}>
+        <AppText color={color}>{label}</AppText>
+        {isDisabled && <AppText variant="secondary">{disabledReason}</AppText>}
+      </View>
+      {isSelected && <Icon name="check" size={22} color={colors.accent} />}
     </PressableSurface>
   );
 }
@@ -101,5 +110,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 18,
     paddingVertical: 8,
   },
-  label: { flex: 1 },
+  text: { flex: 1, gap: 1 },
 });

@@ -14,13 +14,13 @@ export function createMoveMenuItems(
     {
       icon: 'arrow-up',
       label: 'Move up',
-      isDisabled: index === 0,
+      disabledReason: index === 0 ? 'Already first' : undefined,
       onPress: () => onMove(index, index - 1),
     },
     {
       icon: 'arrow-down',
       label: 'Move down',
-      isDisabled: index === itemCount - 1,
+      disabledReason: index === itemCount - 1 ? 'Already last' : undefined,
       onPress: () => onMove(index, index + 1),
     },
   ];

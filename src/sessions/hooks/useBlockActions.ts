@@ -72,7 +72,9 @@ export function useBlockActions(sessionId: string): BlockActions {
             {
               icon: 'content-copy',
               label: 'Duplicate',
-              isDisabled: !canAddBlock(session),
+              disabledReason: canAddBlock(session)
+                ? undefined
+                : 'This session is full',
               onPress: () => applyDuplication(block),
             },
             ...createMoveMenuItems(index, blocks.length, applyMove),

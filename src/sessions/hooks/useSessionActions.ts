@@ -97,7 +97,9 @@ export function useSessionActions(): SessionActions {
         const previewItem: MenuItem = {
           icon: 'eye-outline',
           label: 'Preview',
-          isDisabled: !summary.isValid,
+          disabledReason: summary.isValid
+            ? undefined
+            : 'Complete the session first',
           onPress: () =>
             navigation.navigate('Preview', { sessionId: summary.id }),
         };

@@ -52,13 +52,14 @@ export function useSongActions(
             {
               icon: 'swap-vertical',
               label: 'Move to…',
-              isDisabled: songCount === 1,
+              disabledReason:
+                songCount === 1 ? 'This is the only song' : undefined,
               onPress: () => setMovingIndex(index),
             },
             {
               icon: 'content-copy',
               label: 'Duplicate',
-              isDisabled: isFull,
+              disabledReason: isFull ? 'This block is full' : undefined,
               onPress: () =>
                 onEdit(draft => insertSongs(draft, [trackId], index + 1)),
             },
