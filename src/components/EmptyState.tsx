@@ -1,78 +1,49 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { endRules } from '../constants/endRules';
-import { applyOpacity, colors, radii } from '../constants/theme';
+import { colors, radii } from '../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { illustrations } from './illustrations';
 import type { PressHandler } from './PressableSurface';
 import { useIsLargeText } from './useIsLargeText';
 
-const TILE_SIZE = 96;
-
 interface EmptyStateProps {
+  /** Drawn in a badge on the illustration, to show the cause or the next step. */
   icon: IconName;
+  /** The kind of content that the screen would hold. */
+  illustration: keyof typeof illustrations;
   message: string;
   title: string;
   action?: { label: string; icon?: IconName; onPress: PressHandler };
-  /** Use `colors.warning` or `colors.destructive` for an error. */
+  /** For an error, use `colors.warning` or `colors.destructive`. The illustration then dims. */
   tint?: string;
-}
-
-function SideTile({ direction }: { direction: -1 | 1 }): ReactElement {
-  const { card, color, icon } =
-    direction < 0 ? endRules.songCount : endRules.finishSignal;
-  const transform = [
-    { translateX: direction * 72 },
-    { translateY: 12 },
-    { rotate: `${direction * 13}deg` },
-    { scale: 0.78 },
-  ];
-  return (
-    <View style={[styles.tile, { backgroundColor: card, transform }]}>
-      <Icon name={icon} size={36} color={applyOpacity(color, 0.8)} />
-    </View>
-  );
-}
-
-function Illustration({
-  icon,
-  tint,
-}: {
-  icon: IconName;
-  tint: string;
-}): ReactElement {
-  return (
-    <View aria-hidden style={styles.illustration}>
-      <SideTile direction={-1} />
-      <SideTile direction={1} />
-      <View
-        style={[
-          styles.tile,
-          {
-            backgroundColor: tint,
-            boxShadow: `0 8px 48px ${applyOpacity(tint, 0.3)}`,
-          },
-        ]}
-      >
-        <Icon name={icon} size={48} color={colors.textOnAccent} />
-      </View>
-    </View>
-  );
 }
 
 export function EmptyState({
   icon,
+  illustration,
   message,
   title,
   action,
   tint = colors.accent,
 }: EmptyStateProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const Illustration = illustrations[illustration];
+  const isError = tint === colors.warning || tint === colors.destructive;
   return (
     <View style={styles.container}>
-      {!isLargeText && <Illustration icon={icon} tint={tint} />}
+      {!isLargeText && (
+        <View aria-hidden style={styles.figure}>
+          <View style={[styles.illustration, isError && styles.dimmed]}>
+            <Illustration />
+          </View>
+          <View style={[styles.badge, { backgroundColor: tint }]}>
+            <Icon name={icon} color={colors.textOnAccent} />
+          </View>
+        </View>
+      )}
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>
@@ -92,16 +63,23 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: 32,
     paddingHorizontal: 24,
-    paddingTop: 64,
+    paddingTop: 48,
   },
-  illustration: { height: TILE_SIZE, marginBottom: 30, width: TILE_SIZE },
-  tile: {
-    ...StyleSheet.absoluteFill,
+  figure: { marginBottom: 16 },
+  illustration: { height: 128, width: 224 },
+  dimmed: { opacity: 0.55 },
+  badge: {
     alignItems: 'center',
-    borderCurve: 'continuous',
-    borderRadius: radii.card,
+    borderColor: colors.background,
+    borderRadius: radii.full,
+    borderWidth: 4,
+    height: 52,
     justifyContent: 'center',
+    position: 'absolute',
+    right: -16,
+    top: -16,
+    width: 52,
   },
-  text: { textAlign: 'center' },
+  text: { maxWidth: '100%', textAlign: 'center' },
   action: { marginTop: 16, minWidth: 180, paddingHorizontal: 28 },
 });

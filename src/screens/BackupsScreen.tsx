@@ -31,6 +31,7 @@ export function BackupsScreen(): ReactElement {
       <Screen largeTitle="Backups">
         <EmptyState
           icon="cloud-off-outline"
+          illustration="backups"
           tint={colors.warning}
           title="Backups aren’t available"
           message="This version of Splitbeat has no backup service, so your data stays on this phone."
@@ -58,6 +59,7 @@ export function BackupsScreen(): ReactElement {
       ) : (
         <EmptyState
           icon="cloud-lock-outline"
+          illustration="backups"
           title="Backups are off"
           message="Turn them on to keep your sessions and history if you lose this phone. They’re encrypted, and need no account."
         />

@@ -68,6 +68,7 @@ export function SummaryScreen({
       {query.status === 'missing' && (
         <EmptyState
           icon="history"
+          illustration="profile"
           title="This run is no longer here"
           message="It was deleted, or replaced by a restored backup."
           action={{ label: 'Go back', onPress: closeScreen }}
@@ -76,6 +77,7 @@ export function SummaryScreen({
       {query.status === 'unreadable' && (
         <EmptyState
           icon="alert-outline"
+          illustration="profile"
           tint={colors.warning}
           title="This run couldn’t be read"
           message="Your other runs aren’t affected. If it keeps happening, delete this run."

@@ -38,6 +38,7 @@ export function RunFailure({
     >
       <EmptyState
         icon="music-off"
+        illustration="covers"
         message={failure.remedy}
         tint={colors.destructive}
         title={failure.title}

@@ -16,6 +16,7 @@ export function UpNextList(): ReactElement {
     return (
       <EmptyState
         icon="playlist-check"
+        illustration="tracks"
         title="This is the last song"
         message="Your summary opens when it ends."
       />

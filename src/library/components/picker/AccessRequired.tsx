@@ -27,6 +27,7 @@ export function AccessRequired({
               }
         }
         icon="music-note-off"
+        illustration="covers"
         message="Turn on Media & Apple Music to pick from your songs and playlists."
         tint={colors.warning}
         title="Library access is off"

@@ -19,6 +19,7 @@ export function ServiceError({
     <EmptyList
       action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
       icon={isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'}
+      illustration="tracks"
       message={
         isOnline
           ? 'Apple Music didn’t answer. Try again in a moment.'
@@ -62,6 +63,7 @@ export function EmptyResults({
       <EmptyList
         action={{ label: `Show all ${tab}`, onPress: onClearSearch }}
         icon="magnify"
+        illustration="tracks"
         message={
           isOnline
             ? 'Check the spelling, or try fewer words.'
@@ -84,6 +86,7 @@ export function EmptyResults({
         onPress: library.syncLibrary,
       }}
       icon={tab === 'songs' ? 'music-box-multiple' : 'playlist-music'}
+      illustration="covers"
       message={`Add ${tab} to your library in the Music app, and they appear here.`}
       title={`No ${tab} in your library`}
     />

@@ -57,6 +57,7 @@ export function PlaylistSongs({
       return (
         <EmptyList
           icon="playlist-music"
+          illustration="tracks"
           message="Add songs to it in the Music app, or pick another one."
           title="This playlist is empty"
         />
@@ -67,6 +68,7 @@ export function PlaylistSongs({
     return (
       <EmptyList
         icon="playlist-remove"
+        illustration="covers"
         message="It’s no longer in your library. Pick another one."
         title="This playlist was deleted"
       />

@@ -55,6 +55,7 @@ export function SongList({
     return (
       <EmptyState
         icon="music-note-plus"
+        illustration="tracks"
         message="Add at least one song to run this block."
         title="No songs"
       />

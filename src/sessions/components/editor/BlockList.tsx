@@ -55,6 +55,7 @@ export const BlockList = memo(function BlockList({
       <EmptyState
         action={addAction}
         icon="playlist-plus"
+        illustration="blocks"
         message="A block is one part of your workout, with its own music and ending."
         title="Add your first block"
       />

@@ -33,6 +33,7 @@ export function SessionListPlaceholder({
         <EmptyState
           action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
           icon="file-alert-outline"
+          illustration="profile"
           message="Nothing was changed or deleted. Try again, or restart the app."
           tint={colors.warning}
           title="Couldn’t load your sessions"
@@ -43,6 +44,7 @@ export function SessionListPlaceholder({
         <EmptyState
           action={{ label: 'Create', icon: 'plus', onPress: onCreate }}
           icon="playlist-music"
+          illustration="profile"
           message="Line up a warm-up, a main set and a cool-down, each with its own music."
           title="No sessions yet"
         />
