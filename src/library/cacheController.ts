@@ -5,7 +5,7 @@ import {
   loadLibraryCache,
   type LibraryCache,
 } from './repositories/cacheRepository';
-import { startSearchIndexer } from './searchIndexer';
+import { startSearchIndexer } from './search/searchIndexer';
 
 const LOAD_ERROR_MESSAGE = 'Couldn’t read your saved library.';
 
@@ -13,6 +13,8 @@ const LOAD_ERROR_MESSAGE = 'Couldn’t read your saved library.';
 export interface CacheController {
   /** Loads the cache on first use. After a rejection, the next call tries again. */
   getCache(): Promise<LibraryCache>;
+  /** Null until `getCache` has resolved. */
+  getLoadedCache(): LibraryCache | null;
   /** Call after changing `cache`. Has no effect if its content is the same. */
   publishChanges(cache: LibraryCache): void;
   /** Deletes the stored records and continues with an empty cache. */
@@ -77,6 +79,7 @@ export function createCacheController(
 
   return {
     getCache,
+    getLoadedCache: () => currentCache,
     publishChanges,
 
     start() {

@@ -7,6 +7,7 @@ import { createCacheController } from './cacheController';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
 import { fetchPlaylist } from './librarySync';
 import type { CachedPlaylist, LibraryLookup } from './models/track';
+import type { TrackDescription } from './models/trackMatching';
 import type { MusicAccess } from './musicAccess';
 import { createPickerRequests, type PickerRequests } from './pickerRequests';
 import type { LibraryCache } from './repositories/cacheRepository';
@@ -25,6 +26,13 @@ export interface Library {
   waitForCache(): Promise<void>;
   /** Resolves when the current sync, or else a new one, is over. Never rejects. */
   syncLibrary(): Promise<void>;
+  /**
+   * The library's track with that title, artist and duration, whatever its
+   * case, accents and spaces. Finds nothing before `waitForCache` resolves.
+   */
+  findTrack(description: TrackDescription): Track | undefined;
+  /** As `findTrack`, by name. Among several, the closest to `trackCount`, or else the longest. */
+  findPlaylist(name: string, trackCount?: number): CachedPlaylist | undefined;
   /** Reads a cached playlist again. On failure or timeout, keeps the cached version. */
   refreshPlaylist(playlistId: string): Promise<void>;
   /** Reads any playlist of the service into the cache. Rejects if the request fails. */
@@ -52,7 +60,7 @@ export function createLibrary(
   const { services, logEvent, musicAccess, reportError } = dependencies;
   const store = createLibraryStore();
   const cacheController = createCacheController(dependencies, store);
-  const { getCache, publishChanges } = cacheController;
+  const { getCache, getLoadedCache, publishChanges } = cacheController;
   const syncScheduler = createSyncScheduler(
     dependencies,
     store,
@@ -95,6 +103,9 @@ export function createLibrary(
     pickerRequests: createPickerRequests(),
     waitForCache,
     syncLibrary: syncScheduler.syncLibrary,
+    findTrack: description => getLoadedCache()?.tracks.findTrack(description),
+    findPlaylist: (name, trackCount) =>
+      getLoadedCache()?.playlists.findPlaylist(name, trackCount),
 
     start() {
       cacheController.start();

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Playlist, Track } from '../services/musicProvider';
 import type { SyncProgress } from './librarySync';
-import type { SearchIndex } from './models/searchIndex';
+import type { SearchIndex } from './search/searchIndex';
 import type { LibraryLookup } from './models/track';
 
 export interface LibraryState {

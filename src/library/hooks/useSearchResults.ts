@@ -11,7 +11,7 @@ import {
   type PickerItem,
   type PickerTab,
 } from '../models/pickerResults';
-import type { SearchIndex } from '../models/searchIndex';
+import type { SearchIndex } from '../search/searchIndex';
 
 const PAGE_SIZE = 50;
 const DEBOUNCE_MS = 250;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getNameKey } from './searchText';
+import { getNameKey } from '../search/searchText';
 import { cachedPlaylistSchema, type CachedPlaylist } from './track';
 
 export const playlistRecordSchema = z.object({
@@ -21,6 +21,8 @@ export interface PlaylistCache {
   getPlaylist(playlistId: string): CachedPlaylist | undefined;
   /** As `getPlaylist`, but an imported id without a match resolves to the imported playlist. */
   getLastKnownPlaylist(playlistId: string): CachedPlaylist | undefined;
+  /** Among playlists of one name, the closest to `trackCount`, or else the longest. */
+  findPlaylist(name: string, trackCount?: number): CachedPlaylist | undefined;
   /** The playlists that are in the library. */
   listPlaylists(): CachedPlaylist[];
   putPlaylist(playlist: CachedPlaylist): void;
@@ -73,13 +75,13 @@ export function createPlaylistCache(
       .map(record => record.playlist);
   }
 
-  /** Among playlists of one name, the closest in length is the likeliest copy. */
-  function findReplacement(
-    imported: CachedPlaylist,
+  function findPlaylist(
+    name: string,
+    trackCount = Number.MAX_SAFE_INTEGER,
   ): CachedPlaylist | undefined {
-    const nameKey = getNameKey(imported.name);
+    const nameKey = getNameKey(name);
     const getDistance = ({ trackIds }: CachedPlaylist): number =>
-      Math.abs(trackIds.length - imported.trackIds.length);
+      Math.abs(trackIds.length - trackCount);
     return listPlaylists()
       .filter(playlist => getNameKey(playlist.name) === nameKey)
       .sort((first, second) => getDistance(first) - getDistance(second))[0];
@@ -89,13 +91,15 @@ export function createPlaylistCache(
     const record = recordsById.get(playlistId);
     if (!record?.isImported) return record?.playlist;
     if (!replacementsById.has(playlistId)) {
-      replacementsById.set(playlistId, findReplacement(record.playlist));
+      const { name, trackIds } = record.playlist;
+      replacementsById.set(playlistId, findPlaylist(name, trackIds.length));
     }
     return replacementsById.get(playlistId);
   }
 
   return {
     changedIds,
+    findPlaylist,
     getPlaylist,
     listPlaylists,
     getRevision: () => revision,

@@ -1,14 +1,12 @@
 import type { Track } from '../../services/musicProvider';
 import type { SlicedTask } from '../../utils/timeSlices';
 import { forEachInBatches } from './batches';
-import { getNameKey } from './searchText';
 import { createShardedMap } from './shardedMap';
 import type { CacheEntry, TrackChunk } from './trackChunk';
+import { createTrackMatcher, type FindTrack } from './trackMatching';
 
 const CHUNK_TRACK_COUNT = 1000;
 const BATCH_SIZE = 250;
-/** Two copies of one recording can differ by their leading and trailing silence. */
-const DURATION_TOLERANCE_SEC = 2;
 
 /**
  * Every track that the app has seen. Sessions store only track ids, so a track
@@ -20,6 +18,8 @@ export interface TrackCache {
   /** Adds a stored chunk. For an id in two chunks, the one added first wins. */
   addChunk(chunk: TrackChunk): void;
   getTrack(trackId: string): Track | undefined;
+  /** The first call after a change reads every track. */
+  findTrack: FindTrack;
   isMissing(trackId: string): boolean;
   /** Includes the missing tracks. */
   getEntryCount(): number;
@@ -48,23 +48,6 @@ function areTracksEqual(first: Track, second: Track): boolean {
   );
 }
 
-/** Prefers a playable track, and then the same album. */
-function findReplacement(
-  missingTrack: Track,
-  sameTitleTracks: readonly Track[],
-): Track | undefined {
-  const artistKey = getNameKey(missingTrack.artist);
-  const getScore = (track: Track): number =>
-    (track.playable ? 2 : 0) + (track.album === missingTrack.album ? 1 : 0);
-  return sameTitleTracks
-    .filter(
-      track =>
-        Math.abs(track.durationSec - missingTrack.durationSec) <=
-          DURATION_TOLERANCE_SEC && getNameKey(track.artist) === artistKey,
-    )
-    .sort((first, second) => getScore(second) - getScore(first))[0];
-}
-
 /** `storedChunkCount` includes unreadable chunks, whose indexes are never reused. */
 export function createTrackCache(
   storedChunkCount: number,
@@ -74,8 +57,10 @@ export function createTrackCache(
   const entriesById = createShardedMap<CacheEntry>();
   const changedChunks = new Set<TrackChunk>();
   let syncPass = 0;
+  let findListedTrack: FindTrack | null = null;
 
   function markChanged(chunk: TrackChunk): void {
+    findListedTrack = null;
     chunk.cachedAt = getNowMs();
     chunk.revision += 1;
     changedChunks.add(chunk);
@@ -142,6 +127,18 @@ export function createTrackCache(
       return (entriesById.get(entry.replacementId) ?? entry).track;
     },
 
+    findTrack(description) {
+      if (!findListedTrack) {
+        const matcher = createTrackMatcher();
+        chunks
+          .flatMap(chunk => chunk?.entries ?? [])
+          .filter(entry => !entry.isMissing)
+          .forEach(entry => matcher.addTrack(entry.track));
+        findListedTrack = matcher.findTrack;
+      }
+      return findListedTrack(description);
+    },
+
     isMissing: trackId => entriesById.get(trackId)?.isMissing ?? true,
     getEntryCount: () =>
       chunks.reduce((count, chunk) => count + (chunk?.entries.length ?? 0), 0),
@@ -180,22 +177,18 @@ export function createTrackCache(
       }),
 
     *matchMissingTracks() {
-      const candidatesByTitle = new Map<string, Track[]>();
-      yield* forEachEntry(({ isMissing, track }) => {
-        if (isMissing) candidatesByTitle.set(getNameKey(track.title), []);
-      });
-      if (candidatesByTitle.size === 0) return;
-
-      const getCandidates = (track: Track): Track[] | undefined =>
-        candidatesByTitle.get(getNameKey(track.title));
-      yield* forEachEntry(({ isMissing, track }) => {
-        if (!isMissing) getCandidates(track)?.push(track);
-      });
+      const missingEntries: CacheEntry[] = [];
       yield* forEachEntry(entry => {
-        if (!entry.isMissing) return;
-        const candidates = getCandidates(entry.track) ?? [];
-        const replacementId =
-          findReplacement(entry.track, candidates)?.id ?? null;
+        if (entry.isMissing) missingEntries.push(entry);
+      });
+      if (missingEntries.length === 0) return;
+
+      const matcher = createTrackMatcher();
+      yield* forEachEntry(({ isMissing, track }) => {
+        if (!isMissing) matcher.addTrack(track);
+      });
+      yield* forEachInBatches(missingEntries, BATCH_SIZE, entry => {
+        const replacementId = matcher.findTrack(entry.track)?.id ?? null;
         if (replacementId === entry.replacementId) return;
         entry.replacementId = replacementId;
         markChanged(entry.chunk);

@@ -1,13 +1,13 @@
-import type { ModuleDependencies } from '../moduleDependencies';
-import type { Unsubscribe } from '../utils/emitter';
-import { getErrorMessage } from '../utils/getErrorMessage';
-import { runInSlices, type SlicedTask } from '../utils/timeSlices';
-import type { LibraryStore } from './libraryStore';
-import type { SyncProgress } from './librarySync';
-import { buildIndexData } from './models/indexData';
-import { buildSearchIndex, openSearchIndex } from './models/searchIndex';
-import type { LibraryCache } from './repositories/cacheRepository';
-import { loadIndexData, saveIndexData } from './repositories/indexRepository';
+import type { ModuleDependencies } from '../../moduleDependencies';
+import type { Unsubscribe } from '../../utils/emitter';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import { runInSlices, type SlicedTask } from '../../utils/timeSlices';
+import type { LibraryStore } from '../libraryStore';
+import type { SyncProgress } from '../librarySync';
+import { buildIndexData } from './indexData';
+import { buildSearchIndex, openSearchIndex } from './searchIndex';
+import type { LibraryCache } from '../repositories/cacheRepository';
+import { loadIndexData, saveIndexData } from './indexRepository';
 
 /** During a sync, this keeps the total work of all rebuilds linear in the library's size. */
 const REBUILD_GROWTH_FACTOR = 2;

@@ -1,5 +1,5 @@
 import type { SlicedTask } from '../../utils/timeSlices';
-import { forEachInBatches } from './batches';
+import { forEachInBatches } from '../models/batches';
 import {
   collectDocuments,
   createBitset,

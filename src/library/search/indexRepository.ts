@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { defineRecordFormat } from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
 import { numberListSchema, stringListSchema } from '../models/listSchemas';
-import type { SearchIndexData } from '../models/indexData';
-import type { PostingTable } from '../models/termIndex';
+import type { SearchIndexData } from './indexData';
+import type { PostingTable } from './termIndex';
 
 /** Raise it whenever the same tracks would give other terms or another order. */
 const INDEX_VERSION = 1;

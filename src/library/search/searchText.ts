@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '../../formatting/collapseWhitespace';
+
 const NON_ASCII = /[^ -~]|`/;
 const APOSTROPHES = /[`´‘’‛′ʻʼ＇]/g;
 // Accents, Hebrew and Arabic vowel points, and invisible characters. Japanese,
@@ -42,5 +44,5 @@ export function normalizeText(text: string): string {
 
 /** Equal for names that a listener would call the same. */
 export function getNameKey(name: string): string {
-  return normalizeText(name).trim();
+  return collapseWhitespace(normalizeText(name));
 }

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { createSeededRandom } from '../../utils/seededRandom';
-import type { SearchableTrack } from '../models/indexData';
-import { createSearchIndex } from '../models/searchIndex';
+import { createSeededRandom } from '../../../utils/seededRandom';
+import type { SearchableTrack } from '../indexData';
+import { createSearchIndex } from '../searchIndex';
 
 type TrackNames = [title: string, artist?: string, album?: string];
 

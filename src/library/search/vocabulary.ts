@@ -1,5 +1,5 @@
 import { analyzeText } from './searchTerms';
-import { createShardedMap } from './shardedMap';
+import { createShardedMap } from '../models/shardedMap';
 import { WORD_END } from './termIndex';
 
 interface Phrase {
