@@ -24,7 +24,7 @@ export function createFakeBackupService(store: BackupStore): FastifyInstance {
   const app = createApp({ store, rateLimitPerMinute: RATE_LIMIT_PER_MINUTE });
   let isFailing = false;
 
-  app.register(cors, { methods: ['GET', 'PUT'] });
+  app.register(cors, { methods: ['GET', 'PUT', 'DELETE'] });
   app.addHook('preHandler', async request => {
     if (isFailing && request.routeOptions.url !== '/failure') {
       throw new StoreUnavailableError('isFailing is true');

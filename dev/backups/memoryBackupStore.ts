@@ -39,6 +39,8 @@ export function createMemoryBackupStore(
     findBackup: async (deviceBackupId, id) =>
       getBackups(deviceBackupId).find(backup => backup.metadata.id === id)
         ?.content ?? null,
+    deleteBackups: async deviceBackupId =>
+      void backupsByDevice.delete(deviceBackupId),
     checkHealth: () => Promise.resolve(),
     close: () => Promise.resolve(),
   };

@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import type { BackupMetadata, BackupStore } from './backupStore';
 import { sendError } from './httpErrors';
+import { sendBusyError, type TransferBudget } from './transferBudget';
 
+export const MAX_BODY_BYTE_COUNT = 32 * 1024 * 1024;
 const NONCE_BYTE_COUNT = 24;
 const TAG_BYTE_COUNT = 16;
 
@@ -28,8 +30,6 @@ const backupBodySchema = z.object({
   ),
 });
 
-const backupIdSchema = z.uuid();
-
 interface DeviceRoute {
   Params: { deviceBackupId: string };
 }
@@ -51,9 +51,18 @@ function toBackupRecord(deviceBackupId: string, metadata: BackupMetadata) {
   return { ...metadata, objectKey: `${deviceBackupId}/${metadata.id}` };
 }
 
+/** A chunked body can have any length up to the limit. Fastify refuses a longer one. */
+function getUploadByteCount({ headers }: FastifyRequest): number {
+  const byteCount = Number(headers['content-length'] ?? MAX_BODY_BYTE_COUNT);
+  return Math.min(byteCount, MAX_BODY_BYTE_COUNT);
+}
+
+const getBase64Length = (byteCount: number): number =>
+  4 * Math.ceil(byteCount / 3);
+
 export async function registerBackupRoutes(
   app: FastifyInstance,
-  { store }: { store: BackupStore },
+  { store, budget }: { store: BackupStore; budget: TransferBudget },
 ): Promise<void> {
   // preParsing runs after the rate limit and before the body is read.
   app.addHook<DeviceRoute>('preParsing', async (request, reply) => {
@@ -62,6 +71,12 @@ export async function registerBackupRoutes(
     if (!isAuthorized(authorization, request.params.deviceBackupId)) {
       reply.header('WWW-Authenticate', 'Bearer');
       return sendError(reply, 401, 'The bearer token is missing or wrong');
+    }
+    if (
+      request.method === 'PUT' &&
+      !budget.reserveBytes(reply, getUploadByteCount(request))
+    ) {
+      return sendBusyError(reply);
     }
   });
 
@@ -81,15 +96,30 @@ export async function registerBackupRoutes(
     return backups.map(metadata => toBackupRecord(deviceBackupId, metadata));
   });
 
+  // No route but the upload has a body, so none is buffered outside the budget.
+  app.delete<DeviceRoute>(
+    '/backups/:deviceBackupId',
+    { bodyLimit: 1 },
+    async (request, reply) => {
+      await store.deleteBackups(request.params.deviceBackupId);
+      return reply.code(204).send();
+    },
+  );
+
   app.get<BackupRoute>(
     '/backups/:deviceBackupId/:id',
     async (request, reply) => {
       const { deviceBackupId, id } = request.params;
-      const content = backupIdSchema.safeParse(id).success
-        ? await store.findBackup(deviceBackupId, id)
-        : null;
-      if (content === null)
-        return sendError(reply, 404, 'No backup has this id');
+      const backups = await store.listBackups(deviceBackupId);
+      const metadata = backups.find(backup => backup.id === id);
+      if (
+        metadata &&
+        !budget.reserveBytes(reply, getBase64Length(metadata.sizeBytes))
+      ) {
+        return sendBusyError(reply);
+      }
+      const content = metadata && (await store.findBackup(deviceBackupId, id));
+      if (!content) return sendError(reply, 404, 'No backup has this id');
       return {
         schemaVersion: content.schemaVersion,
         nonce: content.nonce.toString('base64'),

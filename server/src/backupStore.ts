@@ -27,6 +27,7 @@ export interface BackupStore {
   listBackups(deviceBackupId: string): Promise<BackupMetadata[]>;
   /** `id` must be a UUID. */
   findBackup(deviceBackupId: string, id: string): Promise<BackupContent | null>;
+  deleteBackups(deviceBackupId: string): Promise<void>;
   checkHealth(): Promise<void>;
   close(): Promise<void>;
 }

@@ -11,6 +11,9 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUST_PROXY: z.string().optional(),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(60),
+  // The minimum admits the largest backup.
+  MAX_TRANSFER_MB: z.coerce.number().int().min(32).default(48),
+  SHUTDOWN_TIMEOUT_SEC: z.coerce.number().positive().default(25),
 });
 
 type Config = z.infer<typeof environmentSchema>;

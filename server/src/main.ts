@@ -15,6 +15,7 @@ async function startService(): Promise<void> {
   const app = createApp({
     store: createPostgresBackupStore(config.DATABASE_URL),
     rateLimitPerMinute: config.RATE_LIMIT_PER_MINUTE,
+    maxTransferByteCount: config.MAX_TRANSFER_MB * 1024 * 1024,
     trustedProxies: config.TRUST_PROXY,
     logStream: process.stdout,
   });
@@ -23,6 +24,10 @@ async function startService(): Promise<void> {
     process.on(signal, () => {
       app.log.info(`Received ${signal}, finishing open requests`);
       void app.close();
+      setTimeout(() => {
+        app.log.warn('SHUTDOWN_TIMEOUT_SEC has passed, dropping open requests');
+        process.exit(0);
+      }, config.SHUTDOWN_TIMEOUT_SEC * 1000).unref();
     });
   }
   await app.listen({ host: config.HOST, port: config.PORT });

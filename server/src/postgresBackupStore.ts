@@ -18,17 +18,30 @@ const METADATA_COLUMNS = `
   octet_length(ciphertext) AS "sizeBytes",
   schema_version AS "schemaVersion"`;
 
+/**
+ * Concurrent changes to one device, from any instance, would otherwise not see
+ * each other's rows, and prune or delete too few.
+ */
+async function beginDeviceTransaction(
+  client: PoolClient,
+  deviceBackupId: string,
+): Promise<void> {
+  await client.query('BEGIN');
+  // Frees the lock if this instance disappears. PgBouncer rejects it as a connection parameter.
+  await client.query(
+    `SET LOCAL idle_in_transaction_session_timeout = ${QUERY_TIMEOUT_MS}`,
+  );
+  await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    deviceBackupId,
+  ]);
+}
+
 async function insertAndPrune(
   client: PoolClient,
   deviceBackupId: string,
   { schemaVersion, nonce, ciphertext }: BackupContent,
 ): Promise<BackupMetadata> {
-  await client.query('BEGIN');
-  // Concurrent uploads of one device, from any instance, would otherwise not
-  // see each other's rows and prune too few.
-  await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    deviceBackupId,
-  ]);
+  await beginDeviceTransaction(client, deviceBackupId);
   const {
     rows: [metadata],
   } = await client.query<BackupMetadata>(
@@ -54,8 +67,6 @@ export function createPostgresBackupStore(databaseUrl: string): BackupStore {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
-    // Frees the device's lock if an instance disappears during an upload.
-    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
   });
   // A lost connection emits `error`, which ends the process if nothing listens.
   // The pool replaces the connection, and a query that used it rejects.
@@ -101,6 +112,15 @@ export function createPostgresBackupStore(databaseUrl: string): BackupStore {
           [deviceBackupId, id],
         );
         return rows[0] ?? null;
+      }),
+
+    deleteBackups: deviceBackupId =>
+      runWithClient(async client => {
+        await beginDeviceTransaction(client, deviceBackupId);
+        await client.query('DELETE FROM backups WHERE device_backup_id = $1', [
+          deviceBackupId,
+        ]);
+        await client.query('COMMIT');
       }),
 
     checkHealth: () =>

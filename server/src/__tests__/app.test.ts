@@ -52,6 +52,25 @@ test('the log holds no token and no body', async () => {
   expect(log).not.toContain(body.ciphertext.slice(-16));
 });
 
+test.each([
+  [1, undefined],
+  [0, 'loopback'],
+])(
+  'X-Forwarded-For logs %i warning with TRUST_PROXY %s',
+  async (expectedCount, trustedProxies) => {
+    const lines: string[] = [];
+    const logStream = { write: (line: string) => void lines.push(line) };
+    const app = createTestApp({ store, logStream, trustedProxies });
+
+    await getStatusFrom(app, '192.0.2.1');
+    await getStatusFrom(app, '192.0.2.2');
+
+    expect(lines.filter(line => line.includes('TRUST_PROXY'))).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
 describe('rate limit', () => {
   test('a request above the limit answers 429', async () => {
     const app = createTestApp({ store, rateLimitPerMinute: 1 });

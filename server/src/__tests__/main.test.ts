@@ -65,6 +65,26 @@ test('finishes an open upload after SIGTERM, then exits with 0', async () => {
   expect(await service.exitCode).toBe(0);
 });
 
+test('exits after SHUTDOWN_TIMEOUT_SEC although an upload has stalled', async () => {
+  const service = spawnService({
+    DATABASE_URL: getTestDatabaseUrl(),
+    SHUTDOWN_TIMEOUT_SEC: '0.1',
+  });
+  const device = createTestDevice();
+  const upload = request(`${await service.waitForUrl()}${device.path}`, {
+    method: 'PUT',
+    headers: device.headers,
+  });
+  const uploadError = once(upload, 'error');
+  upload.flushHeaders();
+  await service.waitForLog(/incoming request/);
+
+  service.child.kill('SIGTERM');
+
+  expect(await service.exitCode).toBe(0);
+  expect(await uploadError).toMatchObject([{ code: 'ECONNRESET' }]);
+});
+
 describe('on a database without tables', () => {
   const databaseName = `${getTestDatabaseName()}_empty`;
 

@@ -83,7 +83,25 @@ describe.each([
     expect(getIds((await device.listBackups(app)).json())).toEqual([id]);
   });
 
-  test("another device's token reads and writes nothing", async () => {
+  test('a deletion removes every backup of the device', async () => {
+    await device.uploadBackup(app);
+    await device.uploadBackup(app);
+
+    const response = await device.deleteBackups(app);
+
+    expect(response.statusCode).toBe(204);
+    expect((await device.listBackups(app)).json()).toEqual([]);
+  });
+
+  test('a deletion leaves the backups of other devices', async () => {
+    await device.uploadBackup(app);
+
+    await createTestDevice().deleteBackups(app);
+
+    expect((await device.listBackups(app)).json()).toHaveLength(1);
+  });
+
+  test("another device's token reads, writes and deletes nothing", async () => {
     const { id } = (await device.uploadBackup(app)).json();
     const { headers } = createTestDevice();
     const body = createTestBody();
@@ -92,10 +110,11 @@ describe.each([
       app.inject({ url: device.path, headers }),
       app.inject({ url: `${device.path}/${id}`, headers }),
       app.inject({ method: 'PUT', url: device.path, headers, body }),
+      app.inject({ method: 'DELETE', url: device.path, headers }),
     ]);
 
     expect(responses.map(({ statusCode }) => statusCode)).toEqual([
-      401, 401, 401,
+      401, 401, 401, 401,
     ]);
     expect(getIds((await device.listBackups(app)).json())).toEqual([id]);
   });

@@ -44,6 +44,12 @@ export function createTestDevice() {
       body: InjectOptions['body'] = createTestBody(),
     ) => app.inject({ method: 'PUT', url: path, headers, body }),
     listBackups: (app: FastifyInstance) => app.inject({ url: path, headers }),
+    deleteBackups: (app: FastifyInstance) =>
+      app.inject({
+        method: 'DELETE',
+        url: path,
+        headers: { authorization: headers.authorization },
+      }),
     downloadBackup: (app: FastifyInstance, id: string) =>
       app.inject({ url: `${path}/${id}`, headers }),
   };
