@@ -2,11 +2,14 @@ import type { ExpoConfig } from 'expo/config';
 
 const BACKGROUND_COLOR = '#000000';
 
-/** Requests carry the access token, so an address without HTTPS fails the build. */
-function parseBackupUrl(value: string | undefined): string | undefined {
+/** Backup requests carry the access token, so an address without HTTPS fails the build. */
+function readHttpsUrl(variableName: string): string | undefined {
+  const value = process.env[variableName];
   if (!value) return undefined;
   if (!URL.canParse(value) || new URL(value).protocol !== 'https:') {
-    throw new Error(`BACKUP_URL must be an https:// URL, received "${value}"`);
+    throw new Error(
+      `${variableName} must be an https:// URL, received "${value}"`,
+    );
   }
   return new URL(value).href;
 }
@@ -28,7 +31,9 @@ export default function createConfig(): ExpoConfig {
       supportsTablet: false,
       infoPlist: {
         NSAppleMusicUsageDescription:
-          'Splitbeat reads your songs and playlists to build workout sessions and play them.',
+          'Splitbeat reads your songs and playlists to build workout sessions and play them. If you turn on backups, the names of those you use are included, encrypted.',
+        // By default, AsyncStorage excludes its files from the iPhone's own backup.
+        RCTAsyncStorageExcludeFromBackup: false,
         UIBackgroundModes: ['audio'],
       },
     },
@@ -39,6 +44,8 @@ export default function createConfig(): ExpoConfig {
         'expo-audio',
         { microphonePermission: false, recordAudioAndroid: false },
       ],
+      // The iOS 27 SDK stops an app without a scene manifest at launch.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',
@@ -49,6 +56,9 @@ export default function createConfig(): ExpoConfig {
         },
       ],
     ],
-    extra: { backupUrl: parseBackupUrl(process.env.BACKUP_URL) },
+    extra: {
+      backupUrl: readHttpsUrl('BACKUP_URL'),
+      privacyPolicyUrl: readHttpsUrl('PRIVACY_POLICY_URL'),
+    },
   };
 }

@@ -29,7 +29,7 @@ export interface FakeDeviceServices {
   random: RandomSource;
   secretStore: SecretStore & { secretsByKey: Map<string, string> };
   shareSheet: ShareSheet & { sharedItems: SharedItem[] };
-  systemLinks: SystemLinks & { openedLinks: ('appSettings' | 'musicApp')[] };
+  systemLinks: SystemLinks & { openedLinks: string[] };
   uncaughtErrors: Emitter<unknown>;
 }
 
@@ -65,7 +65,7 @@ export function createFakeDeviceServices(seed: number): FakeDeviceServices {
   const secretsByKey = new Map<string, string>();
   const triggeredKinds: HapticKind[] = [];
   const sharedItems: SharedItem[] = [];
-  const openedLinks: FakeDeviceServices['systemLinks']['openedLinks'] = [];
+  const openedLinks: string[] = [];
   const audioSession = {
     isDucked: false,
     async setDucked(isDucked: boolean) {
@@ -121,6 +121,7 @@ export function createFakeDeviceServices(seed: number): FakeDeviceServices {
       openedLinks,
       openAppSettings: async () => void openedLinks.push('appSettings'),
       openMusicApp: async () => void openedLinks.push('musicApp'),
+      openWebPage: async url => void openedLinks.push(url),
     },
     uncaughtErrors: createEmitter(),
   };

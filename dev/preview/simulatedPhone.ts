@@ -109,6 +109,7 @@ export function createSimulatedPhone(
         return authorizationStatus;
       },
     },
+    privacyPolicyUrl: 'https://splitbeat.test/privacy',
     secretStore: {
       getSecret: key => keychain.readRecord(key, secretFormat),
       setSecret: (key, value) => keychain.writeRecord(key, secretFormat, value),
@@ -129,6 +130,7 @@ export function createSimulatedPhone(
           'An iPhone opens Splitbeat’s page in Settings. Here, turn off “Refuse library access” in the controls.',
         ),
       openMusicApp: () => showSheet('Music', 'An iPhone opens the Music app.'),
+      openWebPage: url => showSheet('Safari', `An iPhone opens ${url}.`),
     },
     watchBridge,
   };

@@ -31,6 +31,7 @@ export function createTestServices({
     clock,
     keyValueStore: createMemoryKeyValueStore(),
     music,
+    privacyPolicyUrl: 'https://splitbeat.test/privacy',
     watchBridge: createFakeWatchBridge({ clock }),
   };
 }

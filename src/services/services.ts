@@ -61,6 +61,7 @@ export interface ShareSheet {
 export interface SystemLinks {
   openAppSettings(): Promise<void>;
   openMusicApp(): Promise<void>;
+  openWebPage(url: string): Promise<void>;
 }
 
 export interface UncaughtErrorSource {
@@ -86,6 +87,8 @@ export interface Services {
   locale: Locale;
   music: MusicProvider;
   network: NetworkMonitor;
+  /** Null in a build that has none configured. */
+  privacyPolicyUrl: string | null;
   random: RandomSource;
   secretStore: SecretStore;
   shareSheet: ShareSheet;

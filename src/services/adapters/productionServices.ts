@@ -22,7 +22,9 @@ import { createUncaughtErrorSource } from './uncaughtErrorSource';
 /** Call once: the adapters add system listeners that last as long as the process. */
 export function createProductionServices(): Services {
   const uncaughtErrors = createUncaughtErrorSource();
-  const { appVersion, backupUrl } = parseAppConfig(Constants.expoConfig);
+  const { appVersion, backupUrl, privacyPolicyUrl } = parseAppConfig(
+    Constants.expoConfig,
+  );
   const network = createNetworkMonitor();
   return {
     appVersion,
@@ -40,6 +42,7 @@ export function createProductionServices(): Services {
       network,
     }),
     network,
+    privacyPolicyUrl,
     random: randomSource,
     secretStore,
     shareSheet,

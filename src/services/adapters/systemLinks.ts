@@ -5,4 +5,5 @@ import type { SystemLinks } from '../services';
 export const systemLinks: SystemLinks = {
   openAppSettings: () => Linking.openSettings(),
   openMusicApp: () => Linking.openURL('music://'),
+  openWebPage: url => Linking.openURL(url),
 };
