@@ -11,9 +11,11 @@ import {
 import {
   easySpin,
   legDay,
+  lunchTabata,
   sundayLongRun,
+  trackNight,
   tuesdayTempo,
-  type SessionTemplate,
+  type SampleSession,
 } from './sampleSessions';
 
 const SESSION_AGE_DAYS = 45;
@@ -23,11 +25,11 @@ interface SampleData {
   runs: RunRecord[];
 }
 
-/** Three sessions of the default catalog, and the six weeks of runs before `nowMs`. */
+/** Five sessions of the default catalog, and the six weeks of runs before `nowMs`. */
 export function createSampleData(nowMs: number): SampleData {
-  function createSession(template: SessionTemplate, order = 0): Session {
+  function createSession(sample: SampleSession, order = 0): Session {
     const createdAt = subDays(nowMs, SESSION_AGE_DAYS + order).getTime();
-    return { ...template, createdAt, updatedAt: createdAt, lastRunAt: null };
+    return { ...sample, createdAt, updatedAt: createdAt, lastRunAt: null };
   }
 
   const getStartMs = (daysAgo: number): number =>
@@ -36,10 +38,10 @@ export function createSampleData(nowMs: number): SampleData {
       minutes: (daysAgo * 17) % 60,
     }).getTime();
 
-  const createRun = (template: SessionTemplate, daysAgo: number): RunRecord =>
+  const createRun = (sample: SampleSession, daysAgo: number): RunRecord =>
     createSampleRun(
-      `${template.id}-run-${daysAgo}`,
-      createSession(template),
+      `${sample.id}-run-${daysAgo}`,
+      createSession(sample),
       getStartMs(daysAgo),
     );
 
@@ -63,12 +65,15 @@ export function createSampleData(nowMs: number): SampleData {
     createRun(tuesdayTempo, 40),
   ];
 
-  const sessions = [tuesdayTempo, legDay, sundayLongRun].map(
-    (template, index) => ({
-      ...createSession(template, index),
-      lastRunAt:
-        runs.find(run => run.sessionId === template.id)?.startedAt ?? null,
-    }),
-  );
+  const sessions = [
+    tuesdayTempo,
+    legDay,
+    sundayLongRun,
+    trackNight,
+    lunchTabata,
+  ].map((sample, index) => ({
+    ...createSession(sample, index),
+    lastRunAt: runs.find(run => run.sessionId === sample.id)?.startedAt ?? null,
+  }));
   return { sessions, runs };
 }

@@ -45,6 +45,7 @@ test('a new user plans a session and plays it through all four endings', async (
 
   await test.step('plan four blocks', async () => {
     await findButton(page, 'Create').click();
+    await findButton(page, 'Start from scratch').click();
     await startBlock(page, 'Fixed');
     await pickSongs(page, ['Run the Night', 'Running Lights']);
     await saveBlock(page, 'Song Count', 2);

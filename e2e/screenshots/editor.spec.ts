@@ -31,6 +31,7 @@ const getButton = (page: Page, name: string | RegExp): Locator =>
 test('session editor', async ({ page, preview }) => {
   await preview.open({ sessions: [incompleteSession, largestSession] });
   await getButton(page, 'New session').click();
+  await getButton(page, 'Start from scratch').click();
   await preview.capture('editor-empty');
   await getButton(page, 'Back').click();
 

@@ -1,8 +1,12 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { TemplateId } from '../sessions/templates/models/templates';
+
 export type RootStackParamList = {
   Onboarding: undefined;
   Sessions: undefined;
+  NewSession: undefined;
+  Template: { templateId: TemplateId };
   SessionEditor: { sessionId: string };
   /** A null `blockId` adds a block. */
   BlockEditor: { sessionId: string; blockId: string | null };

@@ -23,6 +23,7 @@ import { BlockEditorScreen } from '../screens/BlockEditorScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { LibraryPickerScreen } from '../screens/LibraryPickerScreen';
+import { NewSessionScreen } from '../screens/NewSessionScreen';
 import { NowPlayingScreen } from '../screens/NowPlayingScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PreviewScreen } from '../screens/PreviewScreen';
@@ -30,6 +31,7 @@ import { SessionEditorScreen } from '../screens/SessionEditorScreen';
 import { SessionsScreen } from '../screens/SessionsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
+import { TemplateScreen } from '../screens/TemplateScreen';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import type { RootStackParamList } from '../contexts/routes';
 import { useRunNavigation } from './useRunNavigation';
@@ -101,6 +103,7 @@ export function RootNavigator(): ReactElement {
               name="SessionEditor"
               component={SessionEditorScreen}
             />
+            <Stack.Screen name="Template" component={TemplateScreen} />
             <Stack.Screen name="Preview" component={PreviewScreen} />
             <Stack.Screen
               name="Summary"
@@ -112,6 +115,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
             <Stack.Screen name="Backups" component={BackupsScreen} />
             <Stack.Group screenOptions={isMotionReduced ? {} : slideUpOptions}>
+              <Stack.Screen name="NewSession" component={NewSessionScreen} />
               <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
               <Stack.Screen
                 name="LibraryPicker"

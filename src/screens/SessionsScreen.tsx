@@ -1,55 +1,40 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-} from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { IconButton } from '../components/IconButton';
 import { CardGap, ListScreen } from '../components/ListScreen';
+import { SearchField } from '../components/SearchField';
 import { useAppModules } from '../contexts/AppModulesContext';
 import { MusicAccessBanner } from '../library/access/MusicAccessBanner';
 import type { ScreenProps } from '../contexts/routes';
 import { MiniPlayer } from '../playback/components/MiniPlayer';
 import { useStartRun } from '../playback/hooks/useStartRun';
 import { FailedWriteBanner } from '../sessions/components/FailedWriteBanner';
+import { CompactSessionRow } from '../sessions/components/list/CompactSessionRow';
+import { NoMatchingSessions } from '../sessions/components/list/NoMatchingSessions';
 import { SessionCard } from '../sessions/components/list/SessionCard';
 import { SessionListPlaceholder } from '../sessions/components/list/SessionListPlaceholder';
 import { UnreadableSessionCard } from '../sessions/components/list/UnreadableSessionCard';
 import { useSessionActions } from '../sessions/hooks/useSessionActions';
-import {
-  createSessionRows,
-  type SessionRow,
-} from '../sessions/models/sessionRows';
+import { useSessionList } from '../sessions/hooks/useSessionList';
+import type { SessionRow } from '../sessions/models/sessionRows';
 
 export function SessionsScreen({
   navigation,
 }: ScreenProps<'Sessions'>): ReactElement {
   const { sessions } = useAppModules();
   const status = useStore(sessions.store, state => state.status);
-  const summaries = useStore(sessions.store, state => state.summaries);
-  const unreadableIds = useStore(sessions.store, state => state.unreadableIds);
-  const rows = useMemo(
-    () => createSessionRows(summaries, unreadableIds),
-    [summaries, unreadableIds],
-  );
+  const { isCompact, listRef, query, rows, setQuery } = useSessionList();
   const actions = useSessionActions();
   const { canRun, startSession } = useStartRun();
 
-  // A new session is inserted at the top, where it could be out of view.
-  const listRef = useRef<FlashListRef<SessionRow>>(null);
-  const newestId = summaries[0]?.id;
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: true });
-  }, [newestId]);
+  const SessionItem = isCompact ? CompactSessionRow : SessionCard;
+  const openNewSession = (): void => navigation.navigate('NewSession');
 
   const renderRow = useCallback(
     ({ item }: { item: SessionRow }) =>
       item.kind === 'readable' ? (
-        <SessionCard
+        <SessionItem
           canRun={canRun}
           onOpen={actions.openSession}
           onShowMenu={actions.showCardMenu}
@@ -63,7 +48,7 @@ export function SessionsScreen({
           onRetry={() => sessions.getSession(item.id)}
         />
       ),
-    [actions, canRun, sessions, startSession],
+    [SessionItem, actions, canRun, sessions, startSession],
   );
 
   return (
@@ -87,7 +72,7 @@ export function SessionsScreen({
             icon="plus"
             isDisabled={status !== 'loaded'}
             label="New session"
-            onPress={actions.createSession}
+            onPress={openNewSession}
             variant="primary"
           />
         </>
@@ -96,6 +81,13 @@ export function SessionsScreen({
         <>
           <FailedWriteBanner />
           <MusicAccessBanner />
+          {isCompact && (
+            <SearchField
+              label="Search sessions"
+              onChangeText={setQuery}
+              value={query}
+            />
+          )}
         </>
       }
       footer={<MiniPlayer />}
@@ -106,9 +98,11 @@ export function SessionsScreen({
         keyExtractor: row => row.id,
         renderItem: renderRow,
         ItemSeparatorComponent: CardGap,
-        ListEmptyComponent: (
+        ListEmptyComponent: isCompact ? (
+          <NoMatchingSessions onClear={() => setQuery('')} />
+        ) : (
           <SessionListPlaceholder
-            onCreate={actions.createSession}
+            onCreate={openNewSession}
             onRetry={sessions.load}
             status={status}
           />

@@ -31,11 +31,9 @@ test('every sample session can run', async () => {
   );
   const { lookup } = library.store.getState();
 
-  expect(sessions.map(session => isSessionValid(session, lookup))).toEqual([
-    true,
-    true,
-    true,
-  ]);
+  expect(sessions.filter(session => !isSessionValid(session, lookup))).toEqual(
+    [],
+  );
 });
 
 test('every sample run is a valid record', () => {

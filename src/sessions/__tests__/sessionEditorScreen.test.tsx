@@ -15,6 +15,7 @@ const BLOCK_LABEL = /^Block \d.*,/;
 test('acceptance check 4: a Fixed block without tracks is marked, and Preview and Run stay disabled', async () => {
   await renderApp();
   await pressButton('Create');
+  await pressButton('Start from scratch');
   await pressButton('Add Block');
 
   await pressButton('Save');

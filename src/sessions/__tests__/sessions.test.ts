@@ -162,6 +162,20 @@ describe('addSession', () => {
     expect(await relaunched.sessions.readAllSessions()).toEqual([session]);
   });
 
+  test('keeps a group on the new ids of its blocks', async () => {
+    const { sessions } = await setUp([]);
+    const blockIds = tempo.blocks.map(({ id }) => id);
+
+    const { blocks, repeatGroups } = sessions.addSession({
+      ...tempo,
+      repeatGroups: [
+        { id: 'group', blockIds, roundCount: 2, skipsLastBlock: false },
+      ],
+    });
+
+    expect(repeatGroups[0].blockIds).toEqual(blocks.map(({ id }) => id));
+  });
+
   test('numbers a name that is in use', async () => {
     const { sessions } = await setUp([spin]);
 

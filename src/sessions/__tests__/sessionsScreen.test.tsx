@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -16,6 +16,23 @@ import {
 
 const session = createTestSession([{ endRule: 'songCount', endValue: 2 }, {}]);
 const CARD_LABEL = /(Not run yet|Last run .*)$/;
+
+/** In the order of the list. */
+const createSessions = (names: string[]) =>
+  names.map((name, index) =>
+    createTestSession([{}], {
+      id: name,
+      name,
+      lastRunAt: TEST_START_MS - index,
+    }),
+  );
+
+/** FlashList recycles its cells, so their order in the tree is not the order on screen. */
+function getRowIndex(label: RegExp): number {
+  let element = getButton(label);
+  while (element.props.index === undefined) element = element.parent!;
+  return element.props.index;
+}
 
 test('acceptance check 2: an empty app shows "No sessions yet" and Create', async () => {
   await renderApp();
@@ -48,19 +65,11 @@ test('the card starts a run', async () => {
   expect(services.music.getCurrentTrack()?.id).toBe('A');
 });
 
-test('a new session that was never changed is discarded', async () => {
+test('a double tap on Start from scratch creates one session', async () => {
   await renderApp();
   await pressButton('Create');
 
-  await pressButton('Back');
-
-  expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
-});
-
-test('a double tap on Create creates one session', async () => {
-  await renderApp();
-
-  await doubleTapButton('Create');
+  await doubleTapButton('Start from scratch');
   await typeName('Session name', 'Spin');
   await pressButton('Back');
 
@@ -139,4 +148,84 @@ test('a failed listing is shown as an error, and not as an empty list', async ()
 
   expect(screen.getByText('Couldn’t load your sessions')).toBeOnTheScreen();
   expect(screen.queryByText('No sessions yet')).toBeNull();
+});
+
+test('Pin moves a session to the top', async () => {
+  await renderApp({ sessions: createSessions(['Hills', 'Spin']) });
+  await pressButton('Options for Spin');
+
+  await pressButton('Pin');
+
+  expect(getRowIndex(/^Spin, pinned,/)).toBe(0);
+});
+
+test('Unpin returns a session to its position', async () => {
+  const [hills, spin] = createSessions(['Hills', 'Spin']);
+  await renderApp({ sessions: [hills, { ...spin, isPinned: true }] });
+  await pressButton('Options for Spin');
+
+  await pressButton('Unpin');
+
+  expect(getRowIndex(/^Spin, 1 block/)).toBe(1);
+});
+
+describe('search', () => {
+  const names = [
+    'Côte Repeats',
+    'Hills',
+    'Spin',
+    'Core',
+    'Row',
+    'Yoga',
+    'Swim',
+  ];
+
+  const search = (query: string) =>
+    act(async () =>
+      fireEvent.changeText(screen.getByLabelText('Search sessions'), query),
+    );
+
+  test('is absent with six sessions', async () => {
+    await renderApp({ sessions: createSessions(names.slice(0, 6)) });
+
+    expect(screen.queryByLabelText('Search sessions')).toBeNull();
+  });
+
+  test('ignores case, accents, spaces and word order', async () => {
+    await renderApp({ sessions: createSessions(names) });
+
+    await search(' REP  cote ');
+
+    expect(getButtonTitles(CARD_LABEL)).toEqual(['Côte Repeats']);
+  });
+
+  test('offers all sessions when none matches', async () => {
+    await renderApp({ sessions: createSessions(names) });
+    await search('squash');
+
+    await pressButton('Show all sessions');
+
+    expect(getButton('Run Hills')).toBeOnTheScreen();
+  });
+
+  test('is cleared when a session is added', async () => {
+    await renderApp({ sessions: createSessions(names) });
+    await search('hills');
+    await pressButton('Options for Hills');
+
+    await pressButton('Duplicate');
+
+    expect(screen.getByLabelText('Search sessions')).toHaveDisplayValue('');
+  });
+
+  test('ends when a deletion leaves six sessions', async () => {
+    await renderApp({ sessions: createSessions(names) });
+    await search('hills');
+    await pressButton('Options for Hills');
+    await pressButton('Delete');
+
+    await pressButton('Delete session');
+
+    expect(getButton('Run Spin')).toBeOnTheScreen();
+  });
 });

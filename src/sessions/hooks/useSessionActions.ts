@@ -17,12 +17,11 @@ interface SessionMenuOptions {
 }
 
 interface SessionActions {
-  createSession(): void;
   openSession(sessionId: string): void;
   /** Asks first. Resolves to whether the session was deleted. */
   deleteSession(session: NamedSession): Promise<boolean>;
   showSessionMenu(session: NamedSession, options: SessionMenuOptions): void;
-  /** Also offers Preview, for which the editor has a button. */
+  /** Also offers Preview and Pin. */
   showCardMenu(summary: SessionSummary): void;
 }
 
@@ -34,9 +33,9 @@ export function useSessionActions(): SessionActions {
 
   return useMemo(() => {
     // After the first tap of a double tap, the screen is no longer focused.
-    function openEditor(getSessionId: () => string): void {
+    function openSession(sessionId: string): void {
       if (!navigation.isFocused()) return;
-      navigation.navigate('SessionEditor', { sessionId: getSessionId() });
+      navigation.navigate('SessionEditor', { sessionId });
     }
 
     async function duplicateSession(
@@ -89,9 +88,7 @@ export function useSessionActions(): SessionActions {
 
     return {
       deleteSession,
-      createSession: () => openEditor(sessions.createDraft),
-      openSession: sessionId => openEditor(() => sessionId),
-
+      openSession,
       showSessionMenu,
       showCardMenu(summary) {
         const previewItem: MenuItem = {
@@ -103,7 +100,12 @@ export function useSessionActions(): SessionActions {
           onPress: () =>
             navigation.navigate('Preview', { sessionId: summary.id }),
         };
-        showSessionMenu(summary, { leadingItems: [previewItem] });
+        const pinItem: MenuItem = {
+          icon: summary.isPinned ? 'pin-off-outline' : 'pin-outline',
+          label: summary.isPinned ? 'Unpin' : 'Pin',
+          onPress: () => sessions.setPinned(summary.id, !summary.isPinned),
+        };
+        showSessionMenu(summary, { leadingItems: [previewItem, pinItem] });
       },
     };
   }, [navigation, requestConfirmation, sessions, showMenu, toasts]);

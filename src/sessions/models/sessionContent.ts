@@ -1,7 +1,11 @@
 import { MAX_NAME_LENGTH } from './limits';
 import { normalizeName } from './names';
 import type { Session } from './session';
-import { createEmptySession, type CreationContext } from './sessionEdits';
+import {
+  copySession,
+  createEmptySession,
+  type CreationContext,
+} from './sessionEdits';
 
 /** The content of a session to add. Omitted options get their defaults. */
 export type SessionContent = Pick<Session, 'name' | 'blocks'> &
@@ -21,23 +25,13 @@ function createUnusedName(
   }
 }
 
+/** The session, its blocks and its groups get new ids. */
 export function createSessionFromContent(
   content: SessionContent,
   context: CreationContext,
 ): Session {
-  const emptySession = createEmptySession(context);
-  const {
-    blocks,
-    repeatGroups = emptySession.repeatGroups,
-    cueMode = emptySession.cueMode,
-    continuesAfterEnd = emptySession.continuesAfterEnd,
-  } = content;
   return {
-    ...emptySession,
+    ...copySession({ ...createEmptySession(context), ...content }, context),
     name: createUnusedName(content.name, context.existingNames),
-    blocks,
-    repeatGroups,
-    cueMode,
-    continuesAfterEnd,
   };
 }

@@ -1,4 +1,12 @@
-import type { SessionSummary } from './sessionSummary';
+import { formatRelativeDay } from '../../formatting/formatDate';
+import { normalizeText } from '../../library/search/searchText';
+import type { DateConventions } from '../../services/locale';
+import {
+  formatInvalidBlockCount,
+  formatKnownEstimate,
+  formatSessionSize,
+  type SessionSummary,
+} from './sessionSummary';
 
 export type SessionRow =
   | { kind: 'readable'; id: string; summary: SessionSummary }
@@ -23,4 +31,56 @@ export function createSessionRows(
       name: 'Unknown session',
     }));
   return [...summarizedRows, ...unnamedRows];
+}
+
+/** The rows whose name contains every word of `query`, regardless of case and accents. */
+export function filterSessionRows(
+  rows: readonly SessionRow[],
+  query: string,
+): SessionRow[] {
+  const words = normalizeText(query).split(/\s+/);
+  return rows.filter(row => {
+    const name = normalizeText(
+      row.kind === 'readable' ? row.summary.name : row.name,
+    );
+    return words.every(word => name.includes(word));
+  });
+}
+
+function formatLastRun(day: string | null): string {
+  if (day === null) return 'Not run yet';
+  const isProperNoun = day !== 'Today' && day !== 'Yesterday';
+  return `Last run ${isProperNoun ? day : day.toLowerCase()}`;
+}
+
+interface SessionDescription {
+  sizeText: string;
+  statusText: string;
+  /** One line, such as `≈ 48 min · Yesterday`. */
+  compactText: string;
+  /** For screen readers. */
+  label: string;
+}
+
+export function describeSession(
+  summary: SessionSummary,
+  nowMs: number,
+  conventions: DateConventions,
+): SessionDescription {
+  const { name, isPinned, lastRunAt } = summary;
+  const sizeText = formatSessionSize(summary);
+  const problemText = formatInvalidBlockCount(summary);
+  const lastRunDay =
+    lastRunAt === null
+      ? null
+      : formatRelativeDay(lastRunAt, nowMs, conventions);
+  const statusText = problemText ?? formatLastRun(lastRunDay);
+  return {
+    sizeText,
+    statusText,
+    compactText:
+      problemText ??
+      `${formatKnownEstimate(summary) ?? sizeText} · ${lastRunDay ?? 'Not run yet'}`,
+    label: `${name}, ${isPinned ? 'pinned, ' : ''}${sizeText}, ${statusText}`,
+  };
 }

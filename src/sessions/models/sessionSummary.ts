@@ -76,14 +76,22 @@ export function summarizeSession(
   };
 }
 
+/** Null while the library loads, and for a session without tracks. */
+export function formatKnownEstimate({
+  estimate,
+  isEstimatePending,
+}: SessionSummary): string | null {
+  return isEstimatePending || estimate.trackCount === 0
+    ? null
+    : formatEstimate(estimate);
+}
+
 /** For example `4 blocks · ≈ 48 min+`. Leaves out an estimate that is unknown. */
 export function formatSessionSize(summary: SessionSummary): string {
-  const { blockCount, estimate, isEstimatePending } = summary;
-  if (blockCount === 0) return 'No blocks yet';
-  const blocksText = formatCount(blockCount, 'block');
-  return isEstimatePending || estimate.trackCount === 0
-    ? blocksText
-    : `${blocksText} · ${formatEstimate(estimate)}`;
+  if (summary.blockCount === 0) return 'No blocks yet';
+  const blocksText = formatCount(summary.blockCount, 'block');
+  const estimateText = formatKnownEstimate(summary);
+  return estimateText === null ? blocksText : `${blocksText} · ${estimateText}`;
 }
 
 /** For example `1 block to fix`, or null if no block is invalid. */

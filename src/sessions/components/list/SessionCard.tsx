@@ -3,105 +3,72 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ArtworkMosaic } from '../../../components/ArtworkMosaic';
-import { EffortProfile } from '../../../components/EffortProfile';
 import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
+import { EffortProfile } from '../../../components/EffortProfile';
 import { PressableSurface } from '../../../components/PressableSurface';
-import { colors, radii, sizes } from '../../../constants/theme';
+import { colors, radii } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
-import { formatRelativeDay } from '../../../formatting/formatDate';
 import { useDateConventions } from '../../../formatting/useDateConventions';
-import type { DateConventions } from '../../../services/locale';
-import {
-  formatInvalidBlockCount,
-  formatSessionSize,
-  type SessionSummary,
-} from '../../models/sessionSummary';
+import { describeSession } from '../../models/sessionRows';
+import { SessionControls, type SessionItemProps } from './SessionControls';
+import { SessionTitle } from './SessionTitle';
 
 const MOSAIC_SIZE = 60;
-const START_BUTTON_SIZE = 54;
+const PROFILE_HEIGHT = 28;
 
-interface SessionCardProps {
-  canRun: boolean;
-  onOpen: (sessionId: string) => void;
-  onShowMenu: (summary: SessionSummary) => void;
-  onStart: (sessionId: string) => unknown;
-  summary: SessionSummary;
-}
-
-function formatLastRun(
-  lastRunAt: number | null,
-  nowMs: number,
-  conventions: DateConventions,
-): string {
-  if (lastRunAt === null) return 'Not run yet';
-  const day = formatRelativeDay(lastRunAt, nowMs, conventions);
-  const isProperNoun = day !== 'Today' && day !== 'Yesterday';
-  return `Last run ${isProperNoun ? day : day.toLowerCase()}`;
-}
-
-export const SessionCard = memo(function SessionCard({
-  canRun,
-  onOpen,
-  onShowMenu,
-  onStart,
-  summary,
-}: SessionCardProps): ReactElement {
+export const SessionCard = memo(function SessionCard(
+  props: SessionItemProps,
+): ReactElement {
+  const { onOpen, summary } = props;
   const { clock } = useServices();
   const conventions = useDateConventions();
-  const { id, name } = summary;
-  const sizeText = formatSessionSize(summary);
-  const problemText = formatInvalidBlockCount(summary);
-  const statusText =
-    problemText ??
-    formatLastRun(summary.lastRunAt, clock.getNowMs(), conventions);
+  const { label, sizeText, statusText } = describeSession(
+    summary,
+    clock.getNowMs(),
+    conventions,
+  );
 
   return (
     <View>
       <PressableSurface
-        aria-label={`${name}, ${sizeText}, ${statusText}`}
+        aria-label={label}
         accessibilityHint="Opens the session"
-        onPress={() => onOpen(id)}
+        onPress={() => onOpen(summary.id)}
       >
         <Card color={colors.accentCard} style={styles.card}>
           <ArtworkMosaic size={MOSAIC_SIZE} tracks={summary.coverTracks} />
-          <AppText variant="title" numberOfLines={3} style={styles.name}>
-            {name}
-          </AppText>
-          <View style={styles.facts}>
-            <AppText
-              variant="callout"
-              color={colors.accent}
-              style={styles.size}
-            >
-              {sizeText}
-            </AppText>
-            <AppText
-              variant="secondary"
-              color={problemText ? colors.destructive : colors.secondaryText}
-            >
-              {statusText}
-            </AppText>
+          <View style={styles.text}>
+            <SessionTitle isCompact={false} summary={summary} />
+            <View style={styles.facts}>
+              <AppText
+                variant="callout"
+                color={colors.accent}
+                style={styles.size}
+              >
+                {sizeText}
+              </AppText>
+              <AppText
+                variant="secondary"
+                color={
+                  summary.invalidBlockCount > 0
+                    ? colors.warning
+                    : colors.secondaryText
+                }
+              >
+                {statusText}
+              </AppText>
+            </View>
           </View>
-          <EffortProfile segments={summary.segments} />
+          {summary.segments.length > 0 && (
+            <EffortProfile
+              height={PROFILE_HEIGHT}
+              segments={summary.segments}
+            />
+          )}
         </Card>
       </PressableSurface>
-      <View style={styles.actions}>
-        <IconButton
-          icon="dots-horizontal"
-          label={`Options for ${name}`}
-          onPress={() => onShowMenu(summary)}
-          size={sizes.touchTarget}
-        />
-        <IconButton
-          icon="play"
-          iconSize={32}
-          isDisabled={!canRun || !summary.isValid}
-          label={`Run ${name}`}
-          onPress={() => onStart(id)}
-          size={START_BUTTON_SIZE}
-          variant="primary"
-        />
+      <View style={styles.controls}>
+        <SessionControls {...props} isCompact={false} />
       </View>
     </View>
   );
@@ -110,21 +77,20 @@ export const SessionCard = memo(function SessionCard({
 const styles = StyleSheet.create({
   card: {
     borderRadius: radii.sessionCard,
+    gap: 10,
     paddingBottom: 20,
     paddingHorizontal: 20,
   },
-  name: { marginTop: 12 },
+  text: { gap: 3 },
   facts: {
     alignItems: 'baseline',
     columnGap: 12,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    marginBottom: 13,
-    marginTop: 3,
   },
   size: { fontWeight: '600' },
-  actions: {
+  controls: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: 10,

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '../components/Button';
+import { FloatingPanel } from '../components/FloatingPanel';
+import { Screen } from '../components/Screen';
+import { SectionTitle } from '../components/SectionTitle';
+import { useAppModules } from '../contexts/AppModulesContext';
+import type { ScreenProps } from '../contexts/routes';
+import { useLibraryLookup } from '../library/hooks/useLibraryLookup';
+import { validateBlock } from '../sessions/models/validation';
+import { TemplateMusicForm } from '../sessions/templates/components/TemplateMusicForm';
+import { TemplateOverview } from '../sessions/templates/components/TemplateOverview';
+import {
+  applyTemplate,
+  type TemplateMusic,
+} from '../sessions/templates/models/templateMusic';
+import { templates } from '../sessions/templates/models/templates';
+import { createEditorAction } from './newSessionActions';
+
+export function TemplateScreen({
+  navigation,
+  route,
+}: ScreenProps<'Template'>): ReactElement {
+  const { sessions } = useAppModules();
+  const lookup = useLibraryLookup();
+  const [music, setMusic] = useState<TemplateMusic>({});
+  const template = templates[route.params.templateId];
+  const content = applyTemplate(template, music);
+  const isValid = content.blocks.every(
+    block => validateBlock(block, lookup) === null,
+  );
+
+  function createSession(): void {
+    // After the first tap of a double tap, the screen is no longer focused.
+    if (!navigation.isFocused()) return;
+    navigation.dispatch(createEditorAction(sessions.addSession(content).id));
+  }
+
+  return (
+    <Screen
+      largeTitle={template.name}
+      footer={
+        <FloatingPanel>
+          <Button
+            isDisabled={!isValid}
+            label="Create session"
+            onPress={createSession}
+          />
+        </FloatingPanel>
+      }
+    >
+      <TemplateOverview template={template} />
+      <SectionTitle title="Add your music" />
+      <TemplateMusicForm
+        music={music}
+        onChoose={(part, source) =>
+          setMusic(current => ({ ...current, [part]: source }))
+        }
+        template={template}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { ArtworkMosaic } from '../../../components/ArtworkMosaic';
+import { Card } from '../../../components/Card';
+import { EffortProfile } from '../../../components/EffortProfile';
+import { PressableSurface } from '../../../components/PressableSurface';
+import { useIsLargeText } from '../../../components/useIsLargeText';
+import { colors } from '../../../constants/theme';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useDateConventions } from '../../../formatting/useDateConventions';
+import { describeSession } from '../../models/sessionRows';
+import { SessionControls, type SessionItemProps } from './SessionControls';
+import { SessionTitle } from './SessionTitle';
+
+const MOSAIC_SIZE = 52;
+const PROFILE_HEIGHT = 13;
+
+export const CompactSessionRow = memo(function CompactSessionRow(
+  props: SessionItemProps,
+): ReactElement {
+  const { onOpen, summary } = props;
+  const { clock } = useServices();
+  const conventions = useDateConventions();
+  const isLargeText = useIsLargeText();
+  const { label, compactText } = describeSession(
+    summary,
+    clock.getNowMs(),
+    conventions,
+  );
+
+  return (
+    <Card color={colors.accentCard} style={styles.card}>
+      <PressableSurface
+        aria-label={label}
+        accessibilityHint="Opens the session"
+        onPress={() => onOpen(summary.id)}
+        style={styles.button}
+      >
+        {!isLargeText && (
+          <ArtworkMosaic size={MOSAIC_SIZE} tracks={summary.coverTracks} />
+        )}
+        <View style={styles.text}>
+          <SessionTitle isCompact summary={summary} />
+          <AppText
+            variant="secondary"
+            color={
+              summary.invalidBlockCount > 0
+                ? colors.warning
+                : colors.secondaryTextOnTint
+            }
+          >
+            {compactText}
+          </AppText>
+          <EffortProfile height={PROFILE_HEIGHT} segments={summary.segments} />
+        </View>
+      </PressableSurface>
+      <SessionControls {...props} isCompact />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    padding: 0,
+    paddingRight: 13,
+  },
+  button: {
+    alignItems: 'center',
+    flex: 1,
+    flexDirection: 'row',
+    gap: 12,
+    paddingLeft: 13,
+    paddingVertical: 11,
+  },
+  text: { flex: 1, gap: 2 },
+});

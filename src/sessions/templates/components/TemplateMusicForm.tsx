@@ -1,0 +1,114 @@
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { MAX_PICKED_TRACK_COUNT } from '../../../constants/limits';
+import { useAppModules } from '../../../contexts/AppModulesContext';
+import { useLibraryPicker } from '../../../library/hooks/useLibraryPicker';
+import type { LibraryState } from '../../../library/libraryStore';
+import {
+  createTemplateBlock,
+  getTemplatePart,
+  templateParts,
+  type MusicSource,
+  type TemplateMusic,
+  type TemplatePart,
+} from '../models/templateMusic';
+import type { Template } from '../models/templates';
+import { TemplateMusicCard } from './TemplateMusicCard';
+
+const partNames = { easy: 'Easy parts', hard: 'Hard parts' };
+const sourceOptions = [
+  { value: 'playlist', label: 'Playlists' },
+  { value: 'pool', label: 'Songs' },
+] as const;
+
+interface TemplateMusicFormProps {
+  music: TemplateMusic;
+  onChoose: (part: TemplatePart, source: MusicSource) => void;
+  template: Template;
+}
+
+function selectHasNoPlaylists({
+  hasSynced,
+  isIndexing,
+  playlistIndex,
+}: LibraryState): boolean {
+  return (
+    hasSynced &&
+    !isIndexing &&
+    playlistIndex?.searchTracks('', 0, 0).totalCount === 0
+  );
+}
+
+/** Asks for the music of the easy and of the hard parts. */
+export function TemplateMusicForm({
+  music,
+  onChoose,
+  template,
+}: TemplateMusicFormProps): ReactElement {
+  const hasNoPlaylists = useStore(
+    useAppModules().library.store,
+    selectHasNoPlaylists,
+  );
+  const { pickPlaylist, pickSongs } = useLibraryPicker();
+  const [selectedType, setSelectedType] =
+    useState<MusicSource['type']>('playlist');
+  const sourceType = hasNoPlaylists ? 'pool' : selectedType;
+
+  async function chooseMusic(part: TemplatePart): Promise<void> {
+    const source = music[part];
+    if (sourceType === 'playlist') {
+      const playlistId = await pickPlaylist(
+        source?.type === 'playlist' ? source.playlistId : null,
+      );
+      if (playlistId !== null) onChoose(part, { type: 'playlist', playlistId });
+    } else {
+      const trackIds = await pickSongs({
+        maxCount: MAX_PICKED_TRACK_COUNT,
+        excludedTrackIds: [],
+      });
+      if (trackIds?.length) onChoose(part, { type: 'pool', trackIds });
+    }
+  }
+
+  function renderCard(part: TemplatePart): ReactElement | null {
+    const blocks = template.blocks.filter(
+      block => getTemplatePart(block) === part,
+    );
+    const [firstBlock] = blocks;
+    if (!firstBlock) return null;
+    const source = music[part];
+    const hasOtherMusic = Boolean(music.easy ?? music.hard);
+    return (
+      <TemplateMusicCard
+        block={source ? createTemplateBlock(firstBlock, source) : null}
+        effort={firstBlock.effort}
+        key={part}
+        onPress={() => chooseMusic(part)}
+        partName={partNames[part]}
+        placeholder={{
+          title:
+            sourceType === 'playlist' ? 'Choose a playlist' : 'Choose songs',
+          detail: hasOtherMusic
+            ? 'Or use the same music throughout'
+            : blocks.map(({ name }) => name).join(', '),
+        }}
+      />
+    );
+  }
+
+  return (
+    <>
+      {!hasNoPlaylists && (
+        <SegmentedControl
+          label="Choose from"
+          onChange={setSelectedType}
+          options={sourceOptions}
+          value={selectedType}
+        />
+      )}
+      {templateParts.map(renderCard)}
+    </>
+  );
+}

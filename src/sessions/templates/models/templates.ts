@@ -1,0 +1,149 @@
+import type { IconName } from '../../../components/Icon';
+import type { Block, Effort, Ending, RepeatGroup } from '../../models/session';
+
+/** A block without music. Its `id` is unique within its template. */
+export type TemplateBlock = Pick<
+  Block,
+  'id' | 'name' | 'effort' | 'skipsIntros'
+> &
+  Ending;
+
+export interface Template {
+  name: string;
+  icon: IconName;
+  /** The short form of the plan, beside the name. */
+  outline: string;
+  description: string;
+  blocks: TemplateBlock[];
+  repeatGroups: RepeatGroup[];
+}
+
+function createBlock(
+  name: string,
+  effort: Effort,
+  ending: Ending,
+): TemplateBlock {
+  return { id: name, name, effort, skipsIntros: false, ...ending };
+}
+
+/** A short effort would be over before an intro is. */
+function skipIntros(block: TemplateBlock): TemplateBlock {
+  return { ...block, skipsIntros: true };
+}
+
+function endAfterMinutes(
+  minuteCount: number,
+): Extract<Ending, { endRule: 'duration' }> {
+  return {
+    endRule: 'duration',
+    endValue: minuteCount * 60,
+    isExact: false,
+    intervalTimer: null,
+  };
+}
+
+function endExactlyAfterMinutes(minuteCount: number): Ending {
+  return { ...endAfterMinutes(minuteCount), isExact: true };
+}
+
+export const templates = {
+  steadyRun: {
+    name: 'Steady run',
+    icon: 'run',
+    outline: '40 min',
+    description: 'Half an hour at an even pace, with an easy start and finish.',
+    blocks: [
+      createBlock('Warm-up', 'easy', endAfterMinutes(5)),
+      createBlock('Steady', 'steady', endAfterMinutes(30)),
+      createBlock('Cool-down', 'easy', endAfterMinutes(5)),
+    ],
+    repeatGroups: [],
+  },
+  intervals: {
+    name: 'Intervals',
+    icon: 'run-fast',
+    outline: '8 × 1:00 · 39 min',
+    description:
+      'Eight hard minutes with 1:30 to recover between them. The song changes with each effort.',
+    blocks: [
+      createBlock('Warm-up', 'easy', endExactlyAfterMinutes(10)),
+      skipIntros(createBlock('Hard', 'hard', endExactlyAfterMinutes(1))),
+      createBlock('Recover', 'easy', endExactlyAfterMinutes(1.5)),
+      createBlock('Cool-down', 'easy', endExactlyAfterMinutes(10)),
+    ],
+    repeatGroups: [
+      {
+        id: 'intervals',
+        blockIds: ['Hard', 'Recover'],
+        roundCount: 8,
+        skipsLastBlock: true,
+      },
+    ],
+  },
+  spinClass: {
+    name: 'Spin class',
+    icon: 'bike',
+    outline: '45 min',
+    description:
+      'Flats, climbs and sprints in nine blocks that end exactly on time.',
+    blocks: [
+      createBlock('Warm-up', 'easy', endExactlyAfterMinutes(6)),
+      createBlock('Flat road', 'steady', endExactlyAfterMinutes(5)),
+      createBlock('Seated climb', 'hard', endExactlyAfterMinutes(5)),
+      createBlock('Recover', 'easy', endExactlyAfterMinutes(3)),
+      createBlock('Sprints', 'max', endExactlyAfterMinutes(5)),
+      createBlock('Standing climb', 'hard', endExactlyAfterMinutes(6)),
+      createBlock('Tempo', 'steady', endExactlyAfterMinutes(5)),
+      createBlock('Final push', 'max', endExactlyAfterMinutes(5)),
+      createBlock('Cool-down', 'easy', endExactlyAfterMinutes(5)),
+    ],
+    repeatGroups: [],
+  },
+  lifting: {
+    name: 'Lifting',
+    icon: 'weight-lifter',
+    outline: '5 sets, at your pace',
+    description:
+      'Each set plays until you tap Finish, and each rest until you’re ready for the next.',
+    blocks: [
+      createBlock('Warm-up', 'easy', endAfterMinutes(8)),
+      skipIntros(
+        createBlock('Set', 'max', { endRule: 'finishSignal', endValue: null }),
+      ),
+      createBlock('Rest', 'easy', { endRule: 'manual', endValue: null }),
+      createBlock('Accessories', 'steady', endAfterMinutes(15)),
+    ],
+    repeatGroups: [
+      {
+        id: 'sets',
+        blockIds: ['Set', 'Rest'],
+        roundCount: 5,
+        skipsLastBlock: false,
+      },
+    ],
+  },
+  tabata: {
+    name: 'Tabata',
+    icon: 'lightning-bolt',
+    outline: '8 × 0:20 · 14 min',
+    description:
+      'Eight rounds of 20 seconds all out and 10 off. Cues mark them while the music plays on.',
+    blocks: [
+      createBlock('Warm-up', 'easy', endExactlyAfterMinutes(5)),
+      skipIntros(
+        createBlock('Tabata', 'max', {
+          endRule: 'duration',
+          endValue: 8 * (20 + 10),
+          isExact: true,
+          intervalTimer: { workSec: 20, restSec: 10 },
+        }),
+      ),
+      createBlock('Cool-down', 'easy', endExactlyAfterMinutes(5)),
+    ],
+    repeatGroups: [],
+  },
+} satisfies Record<string, Template>;
+
+export type TemplateId = keyof typeof templates;
+
+export const templateIds = Object.keys(templates) as TemplateId[];
