@@ -62,10 +62,11 @@ export function createAppModules(services: Services): AppModules {
   const common = { services, logEvent, reportError };
 
   const musicAccess = createMusicAccess(common);
-  const library = createLibrary({
+  const library: Library = createLibrary({
     ...common,
     storage: libraryStorage,
     musicAccess,
+    replaceReferences: changes => sessions.applyIdChanges(changes),
   });
   const sessions = createSessions({ ...common, storage: userStorage, library });
   const history = createHistory({ ...common, storage: userStorage });

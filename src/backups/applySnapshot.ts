@@ -1,5 +1,6 @@
 import { writeAllEvents } from '../diagnostics/repositories/diagnosticRepository';
 import { writeAllRuns } from '../history/repositories/runRepository';
+import { replaceLibraryIds } from '../sessions/models/libraryIds';
 import { writeAllSessions } from '../sessions/repositories/sessionRepository';
 import type { BackupDependencies } from './backupDependencies';
 import { rethrowAs } from './models/backupError';
@@ -15,16 +16,10 @@ interface ApplyOptions {
   assertCanSwitch(): void;
 }
 
-/** Replaces the user's data and the secret. If it rejects, both are unchanged. */
-export async function applySnapshot(
-  { library, logEvent, services, storage }: BackupDependencies,
+async function switchToSnapshot(
+  { services, storage }: BackupDependencies,
   { snapshot, secret, assertCanSwitch }: ApplyOptions,
 ): Promise<void> {
-  // The import only adds to a cache, so a failed restore need not undo it.
-  const importCounts = await library
-    .importEntries({ tracks: snapshot.tracks, playlists: snapshot.playlists })
-    .catch(rethrowAs('unwritableData'));
-
   let replacedSecret: Uint8Array | null | undefined;
   try {
     await storage.replaceAllRecords(async staging => {
@@ -43,8 +38,27 @@ export async function applySnapshot(
     if (replacedSecret !== undefined) {
       await writeSecret(services.secretStore, replacedSecret);
     }
-    rethrowAs('unwritableData')(error);
+    throw error;
   }
+}
+
+/** Replaces the user's data and the secret. If it rejects, both are unchanged. */
+export async function applySnapshot(
+  dependencies: BackupDependencies,
+  { snapshot, ...options }: ApplyOptions,
+): Promise<void> {
+  // The import only adds to a cache, so a failed restore need not undo it.
+  const importCounts = await dependencies.library
+    .importEntries(snapshot, idChanges => {
+      const sessions = snapshot.sessions.map(session =>
+        replaceLibraryIds(session, idChanges),
+      );
+      return switchToSnapshot(dependencies, {
+        ...options,
+        snapshot: { ...snapshot, sessions },
+      });
+    })
+    .catch(rethrowAs('unwritableData'));
   // The switch replaces the timeline, so the event has to follow it.
-  logEvent('sync', 'Restored songs matched', importCounts);
+  dependencies.logEvent('sync', 'Restored songs matched', importCounts);
 }

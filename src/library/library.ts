@@ -1,13 +1,17 @@
 import type { ModuleDependencies } from '../moduleDependencies';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import type { Playlist, Track } from '../services/musicProvider';
-import { runInSlices } from '../utils/timeSlices';
-import { withTimeout } from '../utils/withTimeout';
 import { createCacheController } from './cacheController';
+import {
+  createCacheUpdater,
+  type LibraryEntries,
+  type ReplaceReferences,
+} from './cacheUpdater';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
 import { fetchPlaylist } from './librarySync';
+import { appendNewItems } from './models/pickerResults';
 import type { CachedPlaylist, LibraryLookup } from './models/track';
-import type { TrackDescription } from './models/trackMatching';
+import { isSameRecording, type TrackDescription } from './models/trackMatching';
 import type { MusicAccess } from './musicAccess';
 import { createPickerRequests, type PickerRequests } from './pickerRequests';
 import type { LibraryCache } from './repositories/cacheRepository';
@@ -33,38 +37,49 @@ export interface Library {
   findTrack(description: TrackDescription): Track | undefined;
   /** As `findTrack`, by name. Among several, the closest to `trackCount`, or else the longest. */
   findPlaylist(name: string, trackCount?: number): CachedPlaylist | undefined;
+  /**
+   * The library's current version of a recorded `track`. If the library lacks
+   * the recording, the result has no id that plays another one.
+   */
+  resolveTrack(track: Track): Track;
   /** Reads a cached playlist again. On failure or timeout, keeps the cached version. */
   refreshPlaylist(playlistId: string): Promise<void>;
   /** Reads any playlist of the service into the cache. Rejects if the request fails. */
   addPlaylist(playlist: Playlist): Promise<void>;
-  /** Caches those of the service's `tracks` that `lookup` has no playable track for. */
-  addTracks(tracks: readonly Track[]): Promise<void>;
+  /** Caches picked tracks, and resolves to the ids that a session stores for them. */
+  addTracks(tracks: readonly Track[]): Promise<string[]>;
   /**
    * Adds the entries of a backup. An id that this library lacks resolves by
-   * title, artist and duration, or for a playlist by name, now or after a
-   * later sync. Rejects if the write fails.
+   * title, artist and duration, or for a playlist by name, now or after a later
+   * sync. `writeReferences` must store the backup's sessions with the changes
+   * that it receives. Rejects if it or a write fails.
    */
-  importEntries(entries: {
-    tracks: readonly Track[];
-    playlists: readonly CachedPlaylist[];
-  }): Promise<{ importedCount: number; missingIdCount: number }>;
-  /** As `lookup`, but it also has the imported playlists that match none of the library. */
+  importEntries(
+    entries: LibraryEntries,
+    writeReferences: ReplaceReferences,
+  ): Promise<{ importedCount: number; missingIdCount: number }>;
+  /** As `lookup`, but it also has the missing playlists that have no match. */
   getBackupLookup(): Promise<LibraryLookup>;
   /** Deletes the cache and the search index, and starts a new sync. */
   clearCache(): Promise<void>;
 }
 
 export function createLibrary(
-  dependencies: ModuleDependencies & { musicAccess: MusicAccess },
+  dependencies: ModuleDependencies & {
+    musicAccess: MusicAccess;
+    replaceReferences: ReplaceReferences;
+  },
 ): Library {
   const { services, logEvent, musicAccess, reportError } = dependencies;
   const store = createLibraryStore();
   const cacheController = createCacheController(dependencies, store);
   const { getCache, getLoadedCache, publishChanges } = cacheController;
+  const updater = createCacheUpdater(dependencies.replaceReferences);
   const syncScheduler = createSyncScheduler(
     dependencies,
     store,
     cacheController,
+    updater,
     musicAccess,
   );
 
@@ -83,13 +98,13 @@ export function createLibrary(
     timeoutMs: number,
   ): Promise<void> {
     const cache = await getCache();
-    await fetchPlaylist(cache, playlist, playlistId =>
-      withTimeout(
-        services.clock,
-        services.music.getPlaylistTracks(playlistId),
-        timeoutMs,
-      ),
+    const { clock, music } = services;
+    const isCancelled = (): boolean => cache !== getLoadedCache();
+    await fetchPlaylist(
+      { cache, clock, music, timeoutMs, updater, isCancelled },
+      playlist,
     );
+    await updater.matchMissingEntries(cache);
     commitChanges(cache);
   }
 
@@ -104,6 +119,8 @@ export function createLibrary(
     waitForCache,
     syncLibrary: syncScheduler.syncLibrary,
     findTrack: description => getLoadedCache()?.tracks.findTrack(description),
+    resolveTrack: track =>
+      getLoadedCache()?.tracks.resolveTrack(track) ?? track,
     findPlaylist: (name, trackCount) =>
       getLoadedCache()?.playlists.findPlaylist(name, trackCount),
 
@@ -121,8 +138,12 @@ export function createLibrary(
     async refreshPlaylist(playlistId) {
       try {
         const { playlists } = await getCache();
-        const playlist = playlists.getLastKnownPlaylist(playlistId);
-        if (playlist) await updatePlaylist(playlist, REFRESH_TIMEOUT_MS);
+        const playlist = playlists.getPlaylist(playlistId);
+        if (!playlist) return;
+        await updatePlaylist(playlist, REFRESH_TIMEOUT_MS);
+        // The library can have the playlist under a new id, which only a sync finds.
+        if (!playlists.getPlaylist(playlistId))
+          void syncScheduler.syncLibrary();
       } catch (error) {
         logEvent('sync', 'Playlist refresh failed', {
           playlistId,
@@ -135,20 +156,28 @@ export function createLibrary(
 
     async addTracks(tracks) {
       const cache = await getCache();
-      const unknownTracks = tracks.filter(
-        ({ id }) => !cache.tracks.getTrack(id)?.playable,
-      );
-      await runInSlices(cache.tracks.putTracks(unknownTracks));
+      const { getReferenceId, getTrack } = cache.tracks;
+      const trackIds = tracks.map(getReferenceId);
+      // A track with a retired id was picked before the ids changed.
+      const uncachedTracks = tracks.filter((track, index) => {
+        const cached = getTrack(track.id);
+        const isCached = cached?.playable && isSameRecording(cached, track);
+        return trackIds[index] === track.id && !isCached;
+      });
+      await updater.putTracks(cache, uncachedTracks);
+      await updater.matchMissingEntries(cache);
       commitChanges(cache);
+      return trackIds;
     },
 
-    async importEntries({ tracks, playlists }) {
+    async importEntries({ playlists, ...entries }, writeReferences) {
       const cache = await getCache();
-      await runInSlices(cache.tracks.importTracks(tracks));
-      await runInSlices(cache.tracks.matchMissingTracks());
-      playlists.forEach(cache.playlists.importPlaylist);
-      publishChanges(cache);
-      await cache.saveChanges();
+      // A session's track precedes a run's earlier recording under the same id.
+      const tracks = appendNewItems([], entries.tracks);
+      await updater.importEntries(cache, { tracks, playlists }, changes => {
+        publishChanges(cache);
+        return writeReferences(changes);
+      });
       return {
         importedCount: tracks.length,
         missingIdCount: tracks.filter(({ id }) => cache.tracks.isMissing(id))
@@ -158,7 +187,7 @@ export function createLibrary(
 
     async getBackupLookup() {
       const { tracks, playlists, listReadErrors } = await getCache();
-      // A sync reads the songs of an unreadable record again.
+      // A sync reads the tracks of an unreadable record again.
       if (listReadErrors().length > 0) await syncScheduler.syncLibrary();
       return {
         getTrack: tracks.getTrack,

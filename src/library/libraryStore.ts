@@ -22,8 +22,8 @@ export interface LibraryState {
 export type LibraryStore = StoreApi<LibraryState>;
 
 export const initialSyncProgress: SyncProgress = {
-  phase: 'songs',
-  songCount: 0,
+  phase: 'tracks',
+  trackCount: 0,
 };
 
 export function createLibraryStore(): LibraryStore {

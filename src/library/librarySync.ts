@@ -2,29 +2,34 @@ import type { Clock } from '../utils/clock';
 import type { MusicLibrary, Page, Playlist } from '../services/musicProvider';
 import { runInSlices } from '../utils/timeSlices';
 import { withTimeout } from '../utils/withTimeout';
+import type { CacheUpdater } from './cacheUpdater';
 import type { LibraryCache } from './repositories/cacheRepository';
 
 const PAGE_SIZE = 500;
-const REQUEST_TIMEOUT_MS = 60_000;
 
 export type SyncProgress =
-  | { phase: 'songs'; songCount: number }
+  | { phase: 'tracks'; trackCount: number }
   | { phase: 'playlists'; playlistIndex: number; playlistCount: number };
 
-interface SyncOptions {
+interface RequestOptions {
   cache: LibraryCache;
   clock: Clock;
   music: MusicLibrary;
-  /** Once it returns true, the sync rejects at the next response. */
+  timeoutMs: number;
+  updater: CacheUpdater;
+  /** Once it returns true, the work rejects at the next response. */
   isCancelled(): boolean;
+}
+
+interface SyncOptions extends RequestOptions {
   onProgress(progress: SyncProgress): void;
 }
 
 async function awaitResponse<Result>(
-  { clock, isCancelled }: SyncOptions,
+  { clock, isCancelled, timeoutMs }: RequestOptions,
   request: Promise<Result>,
 ): Promise<Result> {
-  const result = await withTimeout(clock, request, REQUEST_TIMEOUT_MS);
+  const result = await withTimeout(clock, request, timeoutMs);
   if (isCancelled()) throw new Error('The library sync was cancelled');
   return result;
 }
@@ -53,37 +58,44 @@ async function readPages<Item extends { id: string }>(
   }
 }
 
-/** Resolves to whether the service has listed every song. */
-async function syncSongs(options: SyncOptions): Promise<boolean> {
-  const { cache, music, onProgress } = options;
+/** Resolves to whether the service has listed every track. */
+async function syncTracks(options: SyncOptions): Promise<boolean> {
+  const { cache, music, updater, onProgress } = options;
   const resumeOffset = cache.getResumeOffset();
-  let songCount = 0;
+  let trackCount = 0;
   const isComplete = await readPages(
     resumeOffset ?? 0,
     offset => awaitResponse(options, music.searchSongs('', offset, PAGE_SIZE)),
     async (tracks, endOffset) => {
-      await runInSlices(cache.tracks.putTracks(tracks));
-      songCount = endOffset;
-      onProgress({ phase: 'songs', songCount });
+      await updater.putTracks(cache, tracks);
+      trackCount = endOffset;
+      onProgress({ phase: 'tracks', trackCount });
       await cache.saveChanges();
       if (resumeOffset !== null) await cache.saveResumeOffset(endOffset);
     },
   );
-  // The service also lists no songs while its user is signed out.
-  return isComplete && songCount > 0;
+  // The service also lists no tracks while its user is signed out.
+  return isComplete && trackCount > 0;
 }
 
 /** Puts the service's current version of `playlist` into the cache, without saving. */
 export async function fetchPlaylist(
-  { tracks, playlists }: LibraryCache,
-  { id, name }: Playlist,
-  requestTracks: MusicLibrary['getPlaylistTracks'],
+  options: RequestOptions,
+  playlist: Playlist,
 ): Promise<void> {
-  const playlistTracks = await requestTracks(id);
-  if (playlistTracks === null) return playlists.removePlaylist(id);
-  await runInSlices(tracks.putTracks(playlistTracks));
-  const trackIds = playlistTracks.map(track => track.id);
-  playlists.putPlaylist({ id, name, trackIds });
+  const { cache, music, updater } = options;
+  const tracks = await awaitResponse(
+    options,
+    music.getPlaylistTracks(playlist.id),
+  );
+  const cached = cache.playlists.getPlaylist(playlist.id);
+  if (cached?.trackIds.length && !tracks?.length) {
+    // A library that lists no track at all says nothing about this playlist.
+    const { items } = await awaitResponse(options, music.searchSongs('', 0, 1));
+    if (items.length === 0) return;
+  }
+  if (tracks) await updater.putPlaylist(cache, playlist, tracks);
+  else cache.playlists.markMissing(playlist.id);
 }
 
 /** Resolves to the ids of the service's playlists, or to null if the list is incomplete. */
@@ -104,9 +116,7 @@ async function syncPlaylists(
   const errors: unknown[] = [];
   const playlistCount = playlistsById.size;
   for (const [index, playlist] of [...playlistsById.values()].entries()) {
-    await fetchPlaylist(cache, playlist, playlistId =>
-      awaitResponse(options, music.getPlaylistTracks(playlistId)),
-    ).catch((error: unknown) => {
+    await fetchPlaylist(options, playlist).catch((error: unknown) => {
       if (isCancelled()) throw error;
       errors.push(error);
     });
@@ -119,23 +129,25 @@ async function syncPlaylists(
 
 /**
  * Reads the service's library into the cache, and saves after each page. Only
- * a sync that has seen every song and playlist removes anything.
+ * a sync that has seen every track and playlist removes anything.
  */
 export async function syncCache(options: SyncOptions): Promise<void> {
-  const { cache } = options;
+  const { cache, updater } = options;
   const cachedPlaylists = cache.playlists.listPlaylists();
   cache.tracks.beginSyncPass();
-  const hasAllSongs = await syncSongs(options);
-  // Restored songs need not wait for the playlists, which can be slow or fail.
-  await runInSlices(cache.tracks.matchMissingTracks());
-  const playlistIds = await syncPlaylists(options);
-  if (hasAllSongs && playlistIds) {
+  const hasAllTracks = await syncTracks(options);
+  // Restored tracks need not wait for the playlists, which can be slow or fail.
+  await updater.matchMissingEntries(cache);
+  const playlistIds = await syncPlaylists(options).finally(() =>
+    updater.matchMissingEntries(cache),
+  );
+  if (hasAllTracks && playlistIds) {
     cachedPlaylists
       .filter(({ id }) => !playlistIds.has(id))
-      .forEach(({ id }) => cache.playlists.removePlaylist(id));
+      .forEach(({ id }) => cache.playlists.markMissing(id));
     await runInSlices(cache.tracks.markUnseenTracksMissing());
   }
-  await runInSlices(cache.tracks.matchMissingTracks());
+  await updater.matchMissingEntries(cache);
   await cache.saveChanges();
   await cache.saveResumeOffset(null);
 }

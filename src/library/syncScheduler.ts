@@ -2,12 +2,14 @@ import type { ModuleDependencies } from '../moduleDependencies';
 import type { Unsubscribe } from '../utils/emitter';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import type { CacheController } from './cacheController';
+import type { CacheUpdater } from './cacheUpdater';
 import { initialSyncProgress, type LibraryStore } from './libraryStore';
 import { syncCache } from './librarySync';
 import type { MusicAccess } from './musicAccess';
 
 /** A sync reads the whole library, so returning to the app does not always start one. */
 const MIN_SYNC_INTERVAL_MS = 5 * 60_000;
+const REQUEST_TIMEOUT_MS = 60_000;
 
 interface SyncScheduler {
   /** Resolves when the current sync, or else a new one, is over. Never rejects. */
@@ -22,6 +24,7 @@ export function createSyncScheduler(
   { services, logEvent }: ModuleDependencies,
   store: LibraryStore,
   { getCache, publishChanges }: CacheController,
+  updater: CacheUpdater,
   musicAccess: MusicAccess,
 ): SyncScheduler {
   const { clock, lifecycle, music, network } = services;
@@ -39,6 +42,8 @@ export function createSyncScheduler(
       cache,
       clock,
       music,
+      timeoutMs: REQUEST_TIMEOUT_MS,
+      updater,
       isCancelled,
       onProgress(syncProgress) {
         publishChanges(cache);
@@ -93,7 +98,9 @@ export function createSyncScheduler(
   }
 
   function syncIfDue(canSync: boolean): void {
-    const isDue = clock.getNowMs() - lastSyncAtMs >= MIN_SYNC_INTERVAL_MS;
+    const elapsedMs = clock.getNowMs() - lastSyncAtMs;
+    // A negative time means that the clock was set back.
+    const isDue = elapsedMs < 0 || elapsedMs >= MIN_SYNC_INTERVAL_MS;
     if (canSync && isDue) void syncLibrary();
   }
 

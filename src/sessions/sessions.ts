@@ -1,12 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Library } from '../library/library';
+import type { IdChanges } from '../library/models/idChanges';
 import type { ModuleDependencies } from '../moduleDependencies';
 import { createCoalescedTask } from '../utils/coalescedTask';
 import type { UnreadableRecordHandler } from '../storage/readRecords';
 import type { Unsubscribe } from '../utils/emitter';
 import { createTaskQueue } from '../utils/taskQueue';
 import { selectLibrarySnapshot } from './librarySnapshot';
+import { replaceLibraryIds } from './models/libraryIds';
 import type { Session } from './models/session';
 import {
   createSessionFromContent,
@@ -30,7 +32,7 @@ import { summarizeSession, type SessionSummary } from './models/sessionSummary';
 import { refreshSummaries } from './refreshSummaries';
 import { createSessionPersistence } from './sessionPersistence';
 
-/** Only `readAllSessions` rejects. Every other method reports its own errors. */
+/** Only `readAllSessions` and `applyIdChanges` reject. Every other method reports its own errors. */
 export interface Sessions {
   store: StoreApi<SessionsState>;
   /** Discards the state and reads the index. */
@@ -57,6 +59,8 @@ export interface Sessions {
   deleteSession(sessionId: string): Promise<boolean>;
   setLastRunAt(sessionId: string, lastRunAt: number): Promise<void>;
   setPinned(sessionId: string, isPinned: boolean): Promise<void>;
+  /** Replaces the changed library ids in every session. Rejects if a write fails. */
+  applyIdChanges(changes: IdChanges): Promise<void>;
   /** Repeats the writes that failed. */
   retryWrites(): Promise<void>;
 }
@@ -144,6 +148,21 @@ export function createSessions(
 
     stop() {
       unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
+    },
+
+    async applyIdChanges(changes) {
+      for (const { id } of store.getState().summaries) {
+        if (store.getState().unreadableIds.includes(id)) continue;
+        await persistence.getSession(id);
+        const session = store.getState().sessionsById[id];
+        const nextSession = session && replaceLibraryIds(session, changes);
+        if (nextSession && nextSession !== session)
+          void saveSession(nextSession);
+      }
+      await persistence.writeChanges();
+      if (store.getState().hasFailedWrite) {
+        throw new Error('A session with changed library ids was not written');
+      }
     },
 
     createDraft() {

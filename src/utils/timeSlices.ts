@@ -17,3 +17,11 @@ export async function runInSlices<Result>(
     }
   }
 }
+
+/** Runs `task` without interruption. */
+export function runToCompletion<Result>(task: SlicedTask<Result>): Result {
+  for (;;) {
+    const step = task.next();
+    if (step.done) return step.value;
+  }
+}

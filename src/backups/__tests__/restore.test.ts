@@ -229,11 +229,11 @@ describe('a refused restore changes neither the data nor the secret', () => {
 test('Delete all data during a restore leaves no secret and no record', async () => {
   const phone = await startTargetPhone();
   const { importEntries } = phone.library;
-  phone.library.importEntries = async entries => {
-    const counts = await importEntries(entries);
-    await phone.deleteAllData();
-    return counts;
-  };
+  phone.library.importEntries = (entries, writeReferences) =>
+    importEntries(entries, async idChanges => {
+      await phone.deleteAllData();
+      await writeReferences(idChanges);
+    });
 
   await phone.backups.restoreBackup(secret, backupId);
 

@@ -1,4 +1,3 @@
-import type { Catalog } from '../../../dev/catalog';
 import { startTestModules } from '../../../dev/testing/startTestModules';
 import { createTestTrack, testTracks } from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
@@ -8,29 +7,12 @@ import {
   interceptSongPages,
   recordWrites,
   searchTrackIds,
+  startLibrary,
   waitUntil,
 } from './libraryTestSteps';
 
 const climb = { id: 'climb', name: 'Climb', trackIds: ['B', 'A', 'B'] };
 const manyTracks = createNumberedTracks(2_100);
-
-async function startLibrary({
-  tracks = testTracks,
-  playlists = [],
-}: Partial<Catalog> = {}) {
-  const services = createTestServices({ catalog: { tracks, playlists } });
-  const { library } = await startTestModules(services);
-  return {
-    services,
-
-    library,
-    getLookup: () => library.store.getState().lookup,
-    syncCatalog(catalog: Partial<Catalog>) {
-      services.music.setCatalog({ tracks, playlists, ...catalog });
-      return library.syncLibrary();
-    },
-  };
-}
 
 describe('first sync', () => {
   test('caches every page of songs', async () => {
@@ -125,7 +107,7 @@ describe('later sync', () => {
       tracks: manyTracks,
     });
     const getWrittenKeys = recordWrites(services, 'library/tracks/');
-    const renamedTrack = createTestTrack('1500', { title: 'Renamed' });
+    const renamedTrack = createTestTrack('1500', { album: 'Renamed' });
 
     await syncCatalog({ tracks: manyTracks.with(1_500, renamedTrack) });
 
@@ -264,118 +246,14 @@ describe('later sync', () => {
       expect(library.store.getState().syncStatus).toBe(expectedStatus);
     },
   );
-});
 
-describe('refreshPlaylist', () => {
-  test('caches the current tracks', async () => {
-    const { getLookup, library, services } = await startLibrary({
-      playlists: [climb],
-    });
-    const playlists = [{ ...climb, trackIds: ['C'] }];
-    services.music.setCatalog({ tracks: testTracks, playlists });
-
-    await library.refreshPlaylist('climb');
-
-    expect(getLookup().getPlaylist('climb')?.trackIds).toEqual(['C']);
-  });
-
-  test('removes a playlist that the service has deleted', async () => {
-    const { getLookup, library, services } = await startLibrary({
-      playlists: [climb],
-    });
-    services.music.setCatalog({ tracks: testTracks, playlists: [] });
-
-    await library.refreshPlaylist('climb');
-
-    expect(getLookup().getPlaylist('climb')).toBeUndefined();
-  });
-
-  test('keeps the cached tracks after a timeout of 3 s', async () => {
-    const { getLookup, library, services } = await startLibrary({
-      playlists: [climb],
-    });
-    services.music.configure({ responseDelayMs: 10_000 });
-
-    const refresh = library.refreshPlaylist('climb');
-    await services.clock.advanceBy(3_000);
-    await refresh;
-
-    expect(getLookup().getPlaylist('climb')).toEqual(climb);
-  });
-});
-
-describe('importEntries', () => {
-  const importedTrack = createTestTrack('old', {
-    title: 'SONG A',
-    artist: 'Ártist A',
-    durationSec: 241,
-  });
-
-  test('resolves an unknown id by title, artist and duration', async () => {
-    const { getLookup, library } = await startLibrary();
-
-    await library.importEntries({ tracks: [importedTrack], playlists: [] });
-
-    expect(getLookup().getTrack('old')).toEqual(createTestTrack('A'));
-  });
-
-  test('does not match a recording of another length', async () => {
-    const { getLookup, library } = await startLibrary();
-    const liveTrack = { ...importedTrack, durationSec: 300 };
-
-    await library.importEntries({ tracks: [liveTrack], playlists: [] });
-
-    expect(getLookup().getTrack('old')).toEqual({
-      ...liveTrack,
-      playable: false,
-    });
-  });
-
-  test('resolves an id once a later sync finds its song', async () => {
-    const { getLookup, library, syncCatalog } = await startLibrary({
-      tracks: [],
-    });
-    await library.importEntries({ tracks: [importedTrack], playlists: [] });
-
-    await syncCatalog({ tracks: testTracks });
-
-    expect(getLookup().getTrack('old')?.id).toBe('A');
-  });
-
-  test('resolves a playlist by name once a later sync finds it', async () => {
-    const { getLookup, library, syncCatalog } = await startLibrary();
-    const playlists = [{ id: 'old', name: 'climb ', trackIds: [] }];
-    await library.importEntries({ tracks: [], playlists });
-
-    await syncCatalog({ playlists: [climb] });
-
-    expect(getLookup().getPlaylist('old')).toEqual(climb);
-  });
-
-  test('does not replace a track that the library has', async () => {
-    const { getLookup, library } = await startLibrary();
-    const tracks = [createTestTrack('A', { title: 'Outdated' })];
-
-    await library.importEntries({ tracks, playlists: [] });
-
-    expect(getLookup().getTrack('A')).toEqual(createTestTrack('A'));
-  });
-
-  test('counts the ids that this library lacks', async () => {
-    const { library } = await startLibrary();
-    const tracks = [importedTrack, createTestTrack('B')];
-
-    const counts = await library.importEntries({ tracks, playlists: [] });
-
-    expect(counts).toEqual({ importedCount: 2, missingIdCount: 1 });
-  });
-
-  test('rejects if the write fails', async () => {
+  test('starts at a return to the app after the clock was set back a year', async () => {
     const { library, services } = await startLibrary();
-    services.keyValueStore.failWrites(key => key.startsWith('library/'));
+    services.lifecycle.setForeground(false);
+    services.clock.jumpBy(-365 * 24 * 60 * 60_000);
 
-    await expect(
-      library.importEntries({ tracks: [importedTrack], playlists: [] }),
-    ).rejects.toThrow('library/tracks/0');
+    services.lifecycle.setForeground(true);
+
+    expect(library.store.getState().syncStatus).toBe('syncing');
   });
 });

@@ -1,7 +1,29 @@
-import { createTestTrack } from '../../../dev/testing/testData';
-import type { TestServices } from '../../../dev/testing/testServices';
+import type { Catalog } from '../../../dev/catalog';
+import { startTestModules } from '../../../dev/testing/startTestModules';
+import { createTestTrack, testTracks } from '../../../dev/testing/testData';
+import {
+  createTestServices,
+  type TestServices,
+} from '../../../dev/testing/testServices';
 import type { Track } from '../../services/musicProvider';
 import type { Library } from '../library';
+
+export async function startLibrary({
+  tracks = testTracks,
+  playlists = [],
+}: Partial<Catalog> = {}) {
+  const services = createTestServices({ catalog: { tracks, playlists } });
+  const { library } = await startTestModules(services);
+  return {
+    services,
+    library,
+    getLookup: () => library.store.getState().lookup,
+    syncCatalog(catalog: Partial<Catalog>) {
+      services.music.setCatalog({ tracks, playlists, ...catalog });
+      return library.syncLibrary();
+    },
+  };
+}
 
 /** Tracks with the ids `0000`, `0001` and so on. */
 export function createNumberedTracks(trackCount: number): Track[] {

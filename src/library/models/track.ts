@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { collapseWhitespace } from '../../formatting/collapseWhitespace';
 import type { Playlist, Track } from '../../services/musicProvider';
-import { stringListSchema } from './listSchemas';
 
 export const trackSchema = z.object({
   id: z.string(),
@@ -16,7 +15,7 @@ export const trackSchema = z.object({
 export const cachedPlaylistSchema = z.object({
   id: z.string(),
   name: z.string(),
-  trackIds: stringListSchema,
+  trackIds: z.array(z.string()),
 }) satisfies z.ZodType<Playlist>;
 
 export type CachedPlaylist = z.infer<typeof cachedPlaylistSchema>;
@@ -29,7 +28,7 @@ export interface LibraryLookup {
    * with `playable` false.
    */
   getTrack(trackId: string): Track | undefined;
-  /** Undefined for a deleted playlist. */
+  /** A playlist that left the library resolves to the one of the same name, if any. */
   getPlaylist(playlistId: string): CachedPlaylist | undefined;
 }
 

@@ -1,12 +1,15 @@
 import type { Track } from '../../services/musicProvider';
-import type { SlicedTask } from '../../utils/timeSlices';
-import { forEachInBatches } from './batches';
-import { createShardedMap } from './shardedMap';
+import { runToCompletion, type SlicedTask } from '../../utils/timeSlices';
+import { createRetiredId } from './idChanges';
 import type { CacheEntry, TrackChunk } from './trackChunk';
-import { createTrackMatcher, type FindTrack } from './trackMatching';
+import {
+  createTrackMatcher,
+  isEditedCopy,
+  isSameRecording,
+  type FindTrack,
+} from './trackMatching';
 
 const CHUNK_TRACK_COUNT = 1000;
-const BATCH_SIZE = 250;
 
 /**
  * Every track that the app has seen. Sessions store only track ids, so a track
@@ -20,6 +23,10 @@ export interface TrackCache {
   getTrack(trackId: string): Track | undefined;
   /** The first call after a change reads every track. */
   findTrack: FindTrack;
+  /** The library's current version of `track`, whose id can be outdated. */
+  resolveTrack(track: Track): Track;
+  /** The retired id of `track` if it has one that applies, or else its own. */
+  getReferenceId(track: Track): string;
   isMissing(trackId: string): boolean;
   /** Includes the missing tracks. */
   getEntryCount(): number;
@@ -27,10 +34,12 @@ export interface TrackCache {
   getFingerprint(): string;
   /** The tracks that are in the library, in an order that the fingerprint determines. */
   listTracks(): SlicedTask<Track[]>;
+  /** Copies each entry that `putTracks` would overwrite with another recording to a retired id. */
+  retireEntries(tracks: readonly Track[]): Map<string, string>;
   /** Adds or updates tracks that the service has just listed. */
-  putTracks(tracks: readonly Track[]): SlicedTask<void>;
-  /** Adds the tracks whose ids are unknown, as missing. */
-  importTracks(tracks: readonly Track[]): SlicedTask<void>;
+  putTracks(tracks: readonly Track[]): void;
+  /** Adds unknown tracks as missing. Returns the retired ids of those whose id is taken. */
+  importTracks(tracks: readonly Track[]): Map<string, string>;
   beginSyncPass(): void;
   /** Marks each track that `putTracks` has not received since `beginSyncPass`. */
   markUnseenTracksMissing(): SlicedTask<void>;
@@ -48,33 +57,54 @@ function areTracksEqual(first: Track, second: Track): boolean {
   );
 }
 
+/** No player knows a retired id, so the copy cannot play the wrong recording. */
+function createRetiredCopy(track: Track): Track {
+  const { id, title, artist, durationSec } = track;
+  const retiredId = createRetiredId(id, title, artist, durationSec);
+  return { ...track, id: retiredId, playable: false };
+}
+
 /** `storedChunkCount` includes unreadable chunks, whose indexes are never reused. */
 export function createTrackCache(
   storedChunkCount: number,
   getNowMs: () => number,
 ): TrackCache {
   const chunks = new Array<TrackChunk | null>(storedChunkCount).fill(null);
-  const entriesById = createShardedMap<CacheEntry>();
+  const entriesById = new Map<string, CacheEntry>();
+  const missingEntries = new Set<CacheEntry>();
   const changedChunks = new Set<TrackChunk>();
   let syncPass = 0;
+  let hasChangedSinceMatch = true;
   let findListedTrack: FindTrack | null = null;
 
   function markChanged(chunk: TrackChunk): void {
     findListedTrack = null;
+    hasChangedSinceMatch = true;
     chunk.cachedAt = getNowMs();
     chunk.revision += 1;
     changedChunks.add(chunk);
   }
 
-  function appendEntry(track: Track, isMissing: boolean): void {
+  function setTrack(entry: CacheEntry, track: Track, isMissing: boolean): void {
+    entry.track = isMissing ? { ...track, playable: false } : track;
+    entry.isMissing = isMissing;
+    entry.replacementId = null;
+    if (isMissing) missingEntries.add(entry);
+    else missingEntries.delete(entry);
+    markChanged(entry.chunk);
+  }
+
+  function setReplacement(entry: CacheEntry, trackId: string | null): void {
+    if (entry.replacementId === trackId) return;
+    entry.replacementId = trackId;
+    markChanged(entry.chunk);
+  }
+
+  function appendEntry(track: Track, isMissing: boolean): CacheEntry {
     let chunk = chunks[chunks.length - 1];
     if (!chunk || chunk.entries.length >= CHUNK_TRACK_COUNT) {
-      chunk = {
-        chunkIndex: chunks.length,
-        cachedAt: 0,
-        revision: 0,
-        entries: [],
-      };
+      const chunkIndex = chunks.length;
+      chunk = { chunkIndex, cachedAt: 0, revision: 0, entries: [] };
       chunks.push(chunk);
     }
     const entry = {
@@ -86,62 +116,90 @@ export function createTrackCache(
     };
     chunk.entries.push(entry);
     entriesById.set(track.id, entry);
-    markChanged(chunk);
+    setTrack(entry, track, isMissing);
+    return entry;
   }
 
-  function putTrack(track: Track): void {
-    const entry = entriesById.get(track.id);
-    if (!entry) return appendEntry(track, false);
-    entry.lastSeenPass = syncPass;
-    if (!entry.isMissing && areTracksEqual(entry.track, track)) return;
-    entry.track = track;
-    entry.isMissing = false;
-    entry.replacementId = null;
-    markChanged(entry.chunk);
+  /** Returns the retired id of `track`, whose own id names `successor`. */
+  function putRetiredEntry(track: Track, successor: Track): string {
+    const copy = createRetiredCopy(track);
+    const entry = entriesById.get(copy.id) ?? appendEntry(copy, true);
+    // An exact match elsewhere in the library overrides this replacement later.
+    setReplacement(entry, isEditedCopy(track, successor) ? successor.id : null);
+    return copy.id;
   }
 
-  function* forEachEntry(
+  function* forEachListedEntry(
     processEntry: (entry: CacheEntry) => void,
   ): SlicedTask<void> {
-    for (const [chunkIndex, chunk] of chunks.entries()) {
-      if (chunkIndex > 0) yield;
-      yield* forEachInBatches(chunk?.entries ?? [], BATCH_SIZE, processEntry);
+    for (const chunk of chunks) {
+      chunk?.entries.filter(entry => !entry.isMissing).forEach(processEntry);
+      yield;
     }
+  }
+
+  function* buildMatcher(): SlicedTask<FindTrack> {
+    const matcher = createTrackMatcher();
+    yield* forEachListedEntry(entry => matcher.addTrack(entry.track));
+    return matcher.findTrack;
+  }
+
+  const findTrack: FindTrack = description =>
+    (findListedTrack ??= runToCompletion(buildMatcher()))(description);
+
+  function getReplacement(entry?: CacheEntry): CacheEntry | undefined {
+    return entry?.replacementId
+      ? entriesById.get(entry.replacementId)
+      : undefined;
+  }
+
+  function getTrack(trackId: string): Track | undefined {
+    const entry = entriesById.get(trackId);
+    return (getReplacement(entry) ?? entry)?.track;
+  }
+
+  /** The entry under the id of `track`, if that is another recording. */
+  function findConflict(track: Track): CacheEntry | undefined {
+    const entry = entriesById.get(track.id);
+    return entry && !isSameRecording(entry.track, track) ? entry : undefined;
   }
 
   return {
     changedChunks,
+    findTrack,
+    getTrack,
 
     addChunk(chunk) {
       chunk.entries = chunk.entries.filter(entry => {
-        if (entriesById.get(entry.track.id)) return false;
+        if (entriesById.has(entry.track.id)) return false;
         entriesById.set(entry.track.id, entry);
+        if (entry.isMissing) missingEntries.add(entry);
         return true;
       });
       chunks[chunk.chunkIndex] = chunk;
     },
 
-    getTrack(trackId) {
-      const entry = entriesById.get(trackId);
-      if (!entry || entry.replacementId === null) return entry?.track;
-      return (entriesById.get(entry.replacementId) ?? entry).track;
+    resolveTrack(track) {
+      const conflict = findConflict(track);
+      const current = getTrack(track.id);
+      if (!conflict && current?.playable) return current;
+      const namesOtherRecording =
+        conflict && !isEditedCopy(conflict.track, track);
+      return (
+        findTrack(track) ??
+        (namesOtherRecording ? createRetiredCopy(track) : (current ?? track))
+      );
     },
 
-    findTrack(description) {
-      if (!findListedTrack) {
-        const matcher = createTrackMatcher();
-        chunks
-          .flatMap(chunk => chunk?.entries ?? [])
-          .filter(entry => !entry.isMissing)
-          .forEach(entry => matcher.addTrack(entry.track));
-        findListedTrack = matcher.findTrack;
-      }
-      return findListedTrack(description);
+    getReferenceId(track) {
+      const retiredId = createRetiredCopy(track).id;
+      return findConflict(track) && entriesById.has(retiredId)
+        ? retiredId
+        : track.id;
     },
 
     isMissing: trackId => entriesById.get(trackId)?.isMissing ?? true,
-    getEntryCount: () =>
-      chunks.reduce((count, chunk) => count + (chunk?.entries.length ?? 0), 0),
+    getEntryCount: () => entriesById.size,
 
     getFingerprint: () =>
       chunks
@@ -150,49 +208,81 @@ export function createTrackCache(
 
     *listTracks() {
       const tracks: Track[] = [];
-      yield* forEachEntry(entry => {
-        if (!entry.isMissing) tracks.push(entry.track);
-      });
+      yield* forEachListedEntry(entry => tracks.push(entry.track));
       return tracks;
     },
 
-    putTracks: tracks => forEachInBatches(tracks, BATCH_SIZE, putTrack),
+    retireEntries(tracks) {
+      const conflicts = tracks.flatMap(successor => {
+        const track = findConflict(successor)?.track;
+        return track ? [{ track, successor }] : [];
+      });
+      if (conflicts.length === 0) return new Map();
 
-    importTracks: tracks =>
-      forEachInBatches(tracks, BATCH_SIZE, track => {
-        if (entriesById.get(track.id)) return;
-        appendEntry({ ...track, playable: false }, true);
-      }),
+      // A match follows its recording to the retired id, unless that was only edited.
+      const movedIds = new Map(
+        conflicts
+          .filter(({ track, successor }) => !isEditedCopy(track, successor))
+          .map(({ track }) => [track.id, createRetiredCopy(track).id]),
+      );
+      missingEntries.forEach(entry => {
+        const movedId = movedIds.get(entry.replacementId ?? '');
+        if (movedId) setReplacement(entry, movedId);
+      });
+      return new Map(
+        conflicts.map(({ track, successor }) => [
+          track.id,
+          putRetiredEntry(track, successor),
+        ]),
+      );
+    },
+
+    putTracks(tracks) {
+      for (const track of tracks) {
+        const entry = entriesById.get(track.id) ?? appendEntry(track, false);
+        entry.lastSeenPass = syncPass;
+        if (entry.isMissing || !areTracksEqual(entry.track, track)) {
+          setTrack(entry, track, false);
+        }
+      }
+    },
+
+    importTracks(tracks) {
+      const retiredIds = new Map<string, string>();
+      for (const track of tracks) {
+        const current = getTrack(track.id);
+        if (!current) appendEntry(track, true);
+        else if (findConflict(track) && !isSameRecording(current, track)) {
+          retiredIds.set(track.id, putRetiredEntry(track, current));
+        }
+      }
+      return retiredIds;
+    },
 
     beginSyncPass() {
       syncPass += 1;
     },
 
     markUnseenTracksMissing: () =>
-      forEachEntry(entry => {
-        if (entry.isMissing || entry.lastSeenPass === syncPass) return;
-        entry.track = { ...entry.track, playable: false };
-        entry.isMissing = true;
-        markChanged(entry.chunk);
+      forEachListedEntry(entry => {
+        if (entry.lastSeenPass !== syncPass) setTrack(entry, entry.track, true);
       }),
 
     *matchMissingTracks() {
-      const missingEntries: CacheEntry[] = [];
-      yield* forEachEntry(entry => {
-        if (entry.isMissing) missingEntries.push(entry);
-      });
-      if (missingEntries.length === 0) return;
-
-      const matcher = createTrackMatcher();
-      yield* forEachEntry(({ isMissing, track }) => {
-        if (!isMissing) matcher.addTrack(track);
-      });
-      yield* forEachInBatches(missingEntries, BATCH_SIZE, entry => {
-        const replacementId = matcher.findTrack(entry.track)?.id ?? null;
-        if (replacementId === entry.replacementId) return;
-        entry.replacementId = replacementId;
-        markChanged(entry.chunk);
-      });
+      if (missingEntries.size === 0 || !hasChangedSinceMatch) return;
+      hasChangedSinceMatch = false;
+      const findMatch = yield* buildMatcher();
+      for (const entry of missingEntries) {
+        const previous = getReplacement(entry);
+        const keptTrack = previous?.isMissing
+          ? findMatch(previous.track)
+          : previous?.track;
+        setReplacement(
+          entry,
+          (findMatch(entry.track) ?? keptTrack)?.id ?? null,
+        );
+        yield;
+      }
     },
   };
 }

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import type { Track } from '../../services/musicProvider';
-import { numberListSchema, stringListSchema } from './listSchemas';
 
 export interface CacheEntry {
   track: Track;
@@ -27,12 +26,12 @@ export const chunkRecordSchema = z
   .object({
     cachedAt: z.number(),
     revision: z.number(),
-    ids: stringListSchema,
-    titles: stringListSchema,
-    artists: stringListSchema,
-    albums: stringListSchema,
-    durationsSec: numberListSchema,
-    unplayableIds: stringListSchema,
+    ids: z.array(z.string()),
+    titles: z.array(z.string()),
+    artists: z.array(z.string()),
+    albums: z.array(z.string()),
+    durationsSec: z.array(z.number()),
+    unplayableIds: z.array(z.string()),
     replacementIdsByMissingId: z.record(z.string(), z.string().nullable()),
   })
   .refine(

@@ -16,26 +16,33 @@ function areNamesEqual(first: string, second: string): boolean {
   return first === second || getNameKey(first) === getNameKey(second);
 }
 
-/** How many of title, artist and duration are equal. */
-export function countEqualDetails(
-  first: TrackDescription,
-  second: TrackDescription,
-): number {
-  const durationDifferenceSec = Math.abs(
-    first.durationSec - second.durationSec,
-  );
-  return (
-    Number(areNamesEqual(first.title, second.title)) +
-    Number(areNamesEqual(first.artist, second.artist)) +
-    Number(durationDifferenceSec <= DURATION_TOLERANCE_SEC)
-  );
+function areDurationsEqual(firstSec: number, secondSec: number): boolean {
+  return Math.abs(firstSec - secondSec) <= DURATION_TOLERANCE_SEC;
 }
 
 export function isSameRecording(
   first: TrackDescription,
   second: TrackDescription,
 ): boolean {
-  return countEqualDetails(first, second) === 3;
+  return (
+    areDurationsEqual(first.durationSec, second.durationSec) &&
+    areNamesEqual(first.title, second.title) &&
+    areNamesEqual(first.artist, second.artist)
+  );
+}
+
+/** Two tracks under one id that differ in one detail at most, as after a corrected title. */
+export function isEditedCopy(
+  first: TrackDescription,
+  second: TrackDescription,
+): boolean {
+  const comparisons = [
+    areNamesEqual(first.title, second.title),
+    areNamesEqual(first.artist, second.artist),
+    areNamesEqual(first.album, second.album),
+    areDurationsEqual(first.durationSec, second.durationSec),
+  ];
+  return comparisons.filter(isEqual => !isEqual).length <= 1;
 }
 
 /** Finds recordings among the added tracks. It prefers a playable copy, and then the same album. */

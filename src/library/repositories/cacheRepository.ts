@@ -12,9 +12,9 @@ import {
 } from '../../storage/recordStorage';
 import {
   createPlaylistCache,
-  playlistRecordSchema,
   type PlaylistCache,
 } from '../models/playlistCache';
+import { playlistFormat } from '../models/playlistRecord';
 import { createTrackCache, type TrackCache } from '../models/trackCache';
 import {
   chunkRecordSchema,
@@ -35,7 +35,6 @@ const syncStateSchema = z.object({
 
 const syncStateFormat = defineRecordFormat(syncStateSchema);
 const chunkFormat = defineRecordFormat(chunkRecordSchema);
-const playlistFormat = defineRecordFormat(playlistRecordSchema);
 
 type SyncState = z.infer<typeof syncStateSchema>;
 
@@ -92,8 +91,11 @@ export async function loadLibraryCache(
   );
   const playlists = createPlaylistCache(
     playlistRecords.filter(record => record !== null),
+    tracks.getTrack,
     getNowMs,
   );
+  // Version 1 stored no matches.
+  playlists.matchMissingPlaylists();
   let syncState: SyncState = (await readRecord(
     SYNC_STATE_KEY,
     syncStateFormat,
@@ -118,15 +120,14 @@ export async function loadLibraryCache(
     }
   }
 
-  function writePlaylist(playlistId: string): Promise<void> {
+  async function writePlaylist(playlistId: string): Promise<void> {
     const record = playlists.getRecord(playlistId);
-    return record
-      ? storage.writeRecord(
-          PLAYLIST_PREFIX + playlistId,
-          playlistFormat,
-          record,
-        )
-      : storage.removeRecords([PLAYLIST_PREFIX + playlistId]);
+    if (!record) return;
+    await storage.writeRecord(
+      PLAYLIST_PREFIX + playlistId,
+      playlistFormat,
+      record,
+    );
   }
 
   return {

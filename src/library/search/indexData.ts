@@ -1,5 +1,5 @@
 import type { SlicedTask } from '../../utils/timeSlices';
-import { forEachInBatches } from '../models/batches';
+import { forEachInBatches } from './batches';
 import { analyzeText } from './searchTerms';
 import { MAX_CHARACTER, sortIndexes } from './sorting';
 import type { PostingTable } from './termIndex';

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { defineRecordFormat } from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
-import { numberListSchema, stringListSchema } from '../models/listSchemas';
 import type { SearchIndexData } from './indexData';
 import type { PostingTable } from './termIndex';
 
@@ -15,6 +14,9 @@ const TERMS_PER_PART = 5_000;
 
 // `loadIndexData` validates a part against the list that it belongs to.
 const partFormat = defineRecordFormat(z.unknown());
+
+// An `Int32Array` takes any value, and `z.array` would double the time of the load.
+const numberListSchema = z.custom<number[]>(Array.isArray);
 
 type WriteRecord = RecordStorage['writeRecord'];
 
@@ -95,7 +97,7 @@ export async function loadIndexData(
 
   const trackOrder = await readNumbers('trackOrder');
   const terms: string[] = [];
-  await readList('terms', stringListSchema, items => terms.push(...items));
+  await readList('terms', z.array(z.string()), items => terms.push(...items));
 
   async function readTable(name: string): Promise<PostingTable> {
     const offsets = await readNumbers(`${name}Offsets`);

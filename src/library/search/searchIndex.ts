@@ -1,5 +1,5 @@
-import type { SlicedTask } from '../../utils/timeSlices';
-import { forEachInBatches } from '../models/batches';
+import { runToCompletion, type SlicedTask } from '../../utils/timeSlices';
+import { forEachInBatches } from './batches';
 import {
   collectDocuments,
   createBitset,
@@ -140,9 +140,5 @@ export function* buildSearchIndex<Item extends SearchableTrack>(
 export function createSearchIndex<Item extends SearchableTrack>(
   tracks: readonly Item[],
 ): SearchIndex<Item> {
-  const task = buildSearchIndex(tracks);
-  for (;;) {
-    const step = task.next();
-    if (step.done) return step.value;
-  }
+  return runToCompletion(buildSearchIndex(tracks));
 }

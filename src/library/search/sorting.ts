@@ -1,5 +1,5 @@
 import type { SlicedTask } from '../../utils/timeSlices';
-import { forEachInBatches, processInBatches } from '../models/batches';
+import { forEachInBatches, processInBatches } from './batches';
 
 const MERGE_BATCH_SIZE = 2_000;
 

@@ -1,5 +1,5 @@
 import type { SlicedTask } from '../../utils/timeSlices';
-import { processInBatches } from '../models/batches';
+import { processInBatches } from './batches';
 import { addBitset, addDocuments, type Bitset } from './bitset';
 import { findLowerBound, MAX_CHARACTER } from './sorting';
 

@@ -1,5 +1,4 @@
 import { analyzeText } from './searchTerms';
-import { createShardedMap } from '../models/shardedMap';
 import { WORD_END } from './termIndex';
 
 interface Phrase {
@@ -19,8 +18,8 @@ interface Vocabulary {
 
 export function createVocabulary(): Vocabulary {
   const terms: string[] = [];
-  const termIdsByText = createShardedMap<number>();
-  const phrasesByText = createShardedMap<Phrase>();
+  const termIdsByText = new Map<string, number>();
+  const phrasesByText = new Map<string, Phrase>();
 
   function getTermId(text: string): number {
     let termId = termIdsByText.get(text);

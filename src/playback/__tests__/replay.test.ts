@@ -76,10 +76,13 @@ test('waits for the first library sync when the cache lists a song as missing', 
   const { library, playback } = driver.modules;
   driver.music.configure({ responseDelayMs: 1000 });
   await library.clearCache();
-  await library.importEntries({
-    tracks: [createTestTrack('A')],
-    playlists: [],
-  });
+  await library.importEntries(
+    {
+      tracks: [createTestTrack('A')],
+      playlists: [],
+    },
+    async () => undefined,
+  );
   void playback.startReplay(driver.getRun().id);
   await driver.advanceClock(10);
   expect(driver.getRun()).toMatchObject({

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { stringListSchema } from '../../library/models/listSchemas';
 import { defineRecordFormat } from '../../storage/recordFormat';
 import { migrateSessionToVersion2 } from './migrations/sessionVersion2';
 
@@ -48,7 +47,7 @@ const blockFieldsSchema = z.object({
   allowRepeats: z.boolean(),
   playlistId: z.string().nullable(),
   /** The picked tracks in order. Empty for type `playlist`. */
-  trackIds: stringListSchema,
+  trackIds: z.array(z.string()),
   skipsIntros: z.boolean(),
   /** Start positions of picked tracks, by their id in `trackIds`. */
   startSecByTrackId: z.record(z.string(), z.number()),

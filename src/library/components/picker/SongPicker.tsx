@@ -39,13 +39,12 @@ export function SongPicker({
 
   async function submitSelection(): Promise<void> {
     try {
-      await library.addTracks(tracks);
+      const trackIds = await library.addTracks(tracks);
+      library.pickerRequests.closeRequest(request, trackIds);
+      leaveScreen();
     } catch (error) {
-      return reportError('Couldn’t add these songs.', error);
+      reportError('Couldn’t add these songs.', error);
     }
-    const trackIds = tracks.map(track => track.id);
-    library.pickerRequests.closeRequest(request, trackIds);
-    leaveScreen();
   }
 
   function reviewSelection(): void {

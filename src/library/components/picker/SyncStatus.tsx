@@ -16,9 +16,9 @@ function describeProgress(progress: SyncProgress): string {
   if (progress.phase === 'playlists') {
     return `Playlist ${progress.playlistIndex + 1} of ${progress.playlistCount}`;
   }
-  return progress.songCount === 0
+  return progress.trackCount === 0
     ? 'You can search while it loads.'
-    : `${formatCount(progress.songCount, 'song')} so far`;
+    : `${formatCount(progress.trackCount, 'song')} so far`;
 }
 
 function FirstSyncProgress(): ReactElement {

@@ -1,0 +1,36 @@
+import { replaceIds, type IdChanges } from '../../library/models/idChanges';
+import type { Block, Session } from './session';
+
+function isAffected(block: Block, changes: IdChanges): boolean {
+  return (
+    changes.playlistIds.has(block.playlistId ?? '') ||
+    block.trackIds.some(trackId => changes.trackIds.has(trackId))
+  );
+}
+
+function replaceBlockIds(
+  block: Block,
+  { trackIds, playlistIds }: IdChanges,
+): Block {
+  return {
+    ...block,
+    playlistId: playlistIds.get(block.playlistId ?? '') ?? block.playlistId,
+    trackIds: replaceIds(block.trackIds, trackIds),
+    startSecByTrackId: Object.fromEntries(
+      Object.entries(block.startSecByTrackId).map(([trackId, startSec]) => [
+        trackIds.get(trackId) ?? trackId,
+        startSec,
+      ]),
+    ),
+  };
+}
+
+/** Returns `session` itself if it has none of the changed ids. */
+export function replaceLibraryIds(
+  session: Session,
+  changes: IdChanges,
+): Session {
+  if (!session.blocks.some(block => isAffected(block, changes))) return session;
+  const blocks = session.blocks.map(block => replaceBlockIds(block, changes));
+  return { ...session, blocks };
+}
