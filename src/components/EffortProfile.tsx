@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { efforts } from '../constants/efforts';
 import {
+  getProgressWidth,
   layOutSegments,
   listBars,
   type EffortSegment,
@@ -85,7 +86,7 @@ export function EffortProfile({
         <View
           style={[
             styles.layer,
-            { width: currentSpan.left + currentSpan.width * progress.fraction },
+            { width: getProgressWidth(currentSpan, progress.fraction) },
           ]}
         >
           <View style={styles.layer}>{drawing}</View>

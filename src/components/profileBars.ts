@@ -7,6 +7,9 @@ const MIN_RELATIVE_WIDTH = 0.25;
 /** Narrower intervals would blur, so a segment draws fewer and wider ones. */
 const MIN_INTERVAL_WIDTH = 5;
 
+/** Work and rest each take at least this share of an interval, so that both are visible. */
+const MIN_PERIOD_SHARE = 0.25;
+
 export interface EffortSegment {
   effort: Effort;
   durationSec: number;
@@ -21,6 +24,10 @@ interface Span {
 
 export interface ProfileBar extends Span {
   effort: Effort;
+}
+
+function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
 }
 
 /** Divides `totalWidth` among `segments` by their time. */
@@ -55,7 +62,13 @@ export function listBars(segment: EffortSegment & Span): ProfileBar[] {
     ),
   );
   const intervalWidth = width / intervalCount;
-  const workWidth = (intervalWidth * intervalTimer.workSec) / intervalSec;
+  const workWidth =
+    intervalWidth *
+    clamp(
+      intervalTimer.workSec / intervalSec,
+      MIN_PERIOD_SHARE,
+      1 - MIN_PERIOD_SHARE,
+    );
   return Array.from({ length: intervalCount }, (_, index): ProfileBar[] => {
     const workLeft = left + index * intervalWidth;
     return [
@@ -67,4 +80,9 @@ export function listBars(segment: EffortSegment & Span): ProfileBar[] {
       },
     ];
   }).flat();
+}
+
+/** The width from the left edge to `fraction` of `span`. */
+export function getProgressWidth(span: Span, fraction: number): number {
+  return span.left + span.width * clamp(fraction, 0, 1);
 }
