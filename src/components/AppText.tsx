@@ -26,8 +26,12 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  // A number shrinks to fit its line, and never wraps between its digits.
+  const isNumber = variant === 'display' || variant === 'number';
   return (
     <Text
+      adjustsFontSizeToFit={isNumber}
+      numberOfLines={isNumber ? 1 : undefined}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         typography[variant],

@@ -52,6 +52,7 @@ export function Chip({
 const styles = StyleSheet.create({
   target: {
     justifyContent: 'center',
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingVertical: 4,
   },
@@ -64,5 +65,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 15,
     paddingVertical: 9,
   },
-  label: { fontWeight: '600' },
+  label: { flexShrink: 1, fontWeight: '600' },
 });

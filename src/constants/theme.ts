@@ -52,7 +52,7 @@ export const durationsMs = { press: 90, transition: 240, tint: 600 } as const;
 export const typography = {
   display: { fontSize: 56, fontWeight: '700', letterSpacing: -1.5 },
   largeTitle: { fontSize: 34, fontWeight: '700', letterSpacing: -0.9 },
-  number: { fontSize: 30, fontWeight: '600', letterSpacing: -0.4 },
+  number: { fontSize: 30, fontWeight: '700', letterSpacing: -0.8 },
   title: { fontSize: 24, fontWeight: '700', letterSpacing: -0.4 },
   section: { fontSize: 20, fontWeight: '700', letterSpacing: -0.3 },
   cardTitle: { fontSize: 18, fontWeight: '600', letterSpacing: -0.2 },

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   block: { flex: 1 },
   index: { alignItems: 'center', flexDirection: 'row', gap: 4 },
   shortName: { fontSize: 28 },
-  counter: { alignItems: 'flex-end', maxWidth: '50%' },
+  counter: { alignItems: 'flex-end' },
 });
