@@ -12,6 +12,7 @@ import type { Preview } from '../dev/preview/preview';
 import type { PreviewSettings } from '../dev/preview/previewSettings';
 import type { Scenario } from '../dev/preview/scenario';
 import { collectConsoleProblems } from './consoleProblems';
+import { spaceOutClicks } from './spaceOutClicks';
 import { waitForStableLayout } from './waitForStableLayout';
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../screenshots');
@@ -138,7 +139,8 @@ class PreviewDriver {
 
 /** Adds the `preview` fixture, which also fails a test on a console warning or error. */
 export const test = baseTest.extend<{ preview: PreviewDriver }>({
-  preview: async ({ page }, runTest) => {
+  preview: async ({ hasTouch, page }, runTest) => {
+    if (!hasTouch) await page.addInitScript(spaceOutClicks);
     const consoleProblems = collectConsoleProblems(page);
     // Metro's sockets stay unconnected, so that an edit cannot reload the page.
     await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);

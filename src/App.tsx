@@ -8,7 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 
 import { createAppModules } from './appModules';
-import { ToastHost } from './components/ToastHost';
+import { ToastProvider } from './components/Toast';
 import { colors } from './constants/theme';
 import { AppModulesContext } from './contexts/AppModulesContext';
 import { ServicesContext } from './contexts/ServicesContext';
@@ -40,10 +40,11 @@ export function App({ services }: { services: Services }): ReactElement {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={appModules.services}>
           <AppModulesContext value={appModules}>
-            <ErrorBoundary>
-              {isStarted ? <RootNavigator /> : <LaunchScreen />}
-            </ErrorBoundary>
-            <ToastHost toasts={appModules.toasts} />
+            <ToastProvider toasts={appModules.toasts}>
+              <ErrorBoundary>
+                {isStarted ? <RootNavigator /> : <LaunchScreen />}
+              </ErrorBoundary>
+            </ToastProvider>
           </AppModulesContext>
         </ServicesContext>
       </SafeAreaProvider>

@@ -19,8 +19,7 @@ export function BackButton({
       icon={icon}
       iconSize={icon === 'close' ? 25 : 28}
       label={label}
-      // The screen stays mounted while it slides out, so it can receive a second tap.
-      onPress={() => navigation.isFocused() && navigation.goBack()}
+      onPress={() => navigation.goBack()}
     />
   );
 }

@@ -10,17 +10,15 @@ import { radii, sizes } from '../constants/theme';
 import { AppText } from './AppText';
 import { getControlColors, type ControlVariant } from './controlColors';
 import { Icon, type IconName } from './Icon';
-import { PressableSurface, type PressHandler } from './PressableSurface';
+import { PressableSurface, type ControlProps } from './PressableSurface';
 import { useIsLargeText } from './useIsLargeText';
 
-interface ButtonProps {
+interface ButtonProps extends ControlProps {
   label: string;
-  onPress: PressHandler;
   /** Replaces `label` for screen readers. */
   'aria-label'?: string;
   icon?: IconName;
   isCompact?: boolean;
-  isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   /** For layout only, such as `flex: 1`. */
@@ -37,6 +35,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isLoading = false,
+  meaning,
   style,
   tint,
   variant = 'primary',
@@ -49,6 +48,7 @@ export function Button({
       aria-busy={isLoading}
       haptic="impact"
       isDisabled={isDisabled || isLoading}
+      meaning={meaning}
       onPress={onPress}
       pressedScale={0.97}
       style={[

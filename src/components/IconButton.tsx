@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, radii, sizes } from '../constants/theme';
+import { radii, sizes } from '../constants/theme';
 import { getControlColors, type ControlVariant } from './controlColors';
 import { Icon, type IconName } from './Icon';
-import { PressableSurface, type PressHandler } from './PressableSurface';
+import { PressableSurface, type ControlProps } from './PressableSurface';
 
-interface IconButtonProps {
+interface IconButtonProps extends ControlProps {
   icon: IconName;
   /** Read by screen readers. */
   label: string;
-  onPress: PressHandler;
   iconSize?: number;
-  isDisabled?: boolean;
   size?: number;
   tint?: string;
   variant?: ControlVariant;
@@ -23,6 +21,7 @@ export function IconButton({
   label,
   onPress,
   isDisabled = false,
+  meaning,
   size = sizes.iconButton,
   iconSize = Math.round(size * 0.54),
   tint,
@@ -34,11 +33,11 @@ export function IconButton({
       aria-label={label}
       haptic="impact"
       isDisabled={isDisabled}
+      meaning={meaning}
       onPress={onPress}
       pressedScale={0.92}
       style={[
         styles.button,
-        variant === 'glass' && styles.glass,
         { backgroundColor: fill, height: size, width: size },
       ]}
     >
@@ -53,5 +52,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     justifyContent: 'center',
   },
-  glass: { borderColor: colors.glassBorder, borderWidth: 1 },
 });

@@ -1,6 +1,4 @@
 import {
-  createContext,
-  use,
   useEffect,
   useImperativeHandle,
   useMemo,
@@ -12,7 +10,14 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { durationsMs } from '../constants/theme';
-import { SheetView, type SheetContent } from './SheetView';
+import {
+  OverlayContext,
+  SheetIdContext,
+  type Overlay,
+  type SheetContent,
+} from './overlayContext';
+import { SheetView } from './SheetView';
+import { ToastScope } from './Toast';
 
 interface SheetEntry {
   id: string;
@@ -21,25 +26,9 @@ interface SheetEntry {
   isOpen: boolean;
 }
 
-interface Overlay {
-  /** Opens the sheet `id`, or replaces its content. */
-  showSheet(id: string, content: SheetContent): void;
-  hideSheet(id: string): void;
-}
-
 export interface OverlayHostRef {
   /** Closes each open sheet as a tap outside does. */
   dismissSheets(): void;
-}
-
-const OverlayContext = createContext<Overlay | null>(null);
-
-export function useOverlay(): Overlay {
-  const overlay = use(OverlayContext);
-  if (overlay === null) {
-    throw new Error('useOverlay must be called below OverlayHost');
-  }
-  return overlay;
 }
 
 /**
@@ -54,9 +43,12 @@ export function OverlayHost({
   ref?: Ref<OverlayHostRef>;
 }): ReactElement {
   const [entries, setEntries] = useState<SheetEntry[]>([]);
-  const overlay = useMemo<Overlay>(
-    () => ({
+  const overlay = useMemo((): Overlay => {
+    const openIds = new Set<string>();
+    return {
+      isSheetOpen: id => openIds.has(id),
       showSheet(id, content) {
+        openIds.add(id);
         const shown = { id, content, isOpen: true };
         setEntries(current =>
           current.some(entry => entry.id === id)
@@ -64,17 +56,16 @@ export function OverlayHost({
             : [...current, shown],
         );
       },
-      hideSheet: id =>
+      hideSheet(id) {
+        if (!openIds.delete(id)) return;
         setEntries(current =>
-          current.some(entry => entry.id === id && entry.isOpen)
-            ? current.map(entry =>
-                entry.id === id ? { ...entry, isOpen: false } : entry,
-              )
-            : current,
-        ),
-    }),
-    [],
-  );
+          current.map(entry =>
+            entry.id === id ? { ...entry, isOpen: false } : entry,
+          ),
+        );
+      },
+    };
+  }, []);
 
   useImperativeHandle(ref, () => ({
     dismissSheets: () =>
@@ -103,10 +94,16 @@ export function OverlayHost({
           collapsable={false}
           style={styles.fill}
         >
-          {children}
+          <ToastScope isFrontmost={topSheetId === undefined}>
+            {children}
+          </ToastScope>
         </View>
         {entries.map(({ id, content }) => (
-          <SheetView key={id} {...content} isOpen={id === topSheetId} />
+          <SheetIdContext key={id} value={id}>
+            <ToastScope isFrontmost={id === topSheetId}>
+              <SheetView {...content} isOpen={id === topSheetId} />
+            </ToastScope>
+          </SheetIdContext>
         ))}
       </View>
     </OverlayContext>

@@ -1,42 +1,47 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 
-import { durationsMs } from '../constants/theme';
 import { useServices } from '../contexts/ServicesContext';
 import type { HapticKind } from '../services/services';
+import { useTapFilter } from './useTapFilter';
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const PRESSED_OPACITY = 0.75;
 
 /** While a returned promise is pending, further presses are ignored. */
 export type PressHandler = () => unknown;
 
-interface PressableSurfaceProps extends Omit<
-  PressableProps,
-  'children' | 'disabled' | 'onPress' | 'onPressIn' | 'onPressOut' | 'style'
-> {
+export interface ControlProps {
+  onPress: PressHandler;
+  isDisabled?: boolean;
+  /**
+   * What a press acts on, such as a block index or a row's key. A double tap
+   * acts once if the first tap changes `meaning`, the label or the checked state.
+   */
+  meaning?: string | number;
+}
+
+interface PressableSurfaceProps
+  extends
+    ControlProps,
+    Omit<PressableProps, 'children' | 'disabled' | 'onPress' | 'style'> {
   children?: ReactNode;
   haptic?: HapticKind;
-  isDisabled?: boolean;
-  onPress: PressHandler;
   pressedScale?: number;
   /** Press feedback sets `opacity` and `transform`, so set those on a child. */
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: press feedback, a haptic and a double-tap guard. */
+/** The base of every control: press feedback, a haptic and the double-tap rule. */
 export function PressableSurface({
   haptic = 'selection',
   isDisabled = false,
+  meaning,
   onPress,
   pressedScale = 0.98,
   style,
@@ -44,17 +49,17 @@ export function PressableSurface({
 }: PressableSurfaceProps): ReactElement {
   const { haptics } = useServices();
   const isPendingRef = useRef(false);
-  const pressProgress = useSharedValue(0);
-  const feedbackStyle = useAnimatedStyle(() => ({
-    opacity: 1 - 0.25 * pressProgress.get(),
-    transform: [{ scale: 1 - (1 - pressedScale) * pressProgress.get() }],
-  }));
+  const acceptTap = useTapFilter(
+    [
+      meaning,
+      pressableProps['aria-label'],
+      pressableProps['aria-checked'],
+      pressableProps['aria-selected'],
+    ].join(),
+  );
 
-  const animatePress = (progress: number): void =>
-    pressProgress.set(withTiming(progress, { duration: durationsMs.press }));
-
-  function handlePress(): void {
-    if (isPendingRef.current) return;
+  function handlePress(event: GestureResponderEvent): void {
+    if (!acceptTap(event) || isPendingRef.current) return;
     haptics.triggerHaptic(haptic);
     const result = onPress();
     if (result instanceof Promise) {
@@ -66,13 +71,17 @@ export function PressableSurface({
   }
 
   return (
-    <AnimatedPressable
+    <Pressable
       role="button"
       disabled={isDisabled}
       onPress={handlePress}
-      onPressIn={() => animatePress(1)}
-      onPressOut={() => animatePress(0)}
-      style={[style, feedbackStyle]}
+      style={({ pressed }) => [
+        style,
+        pressed && {
+          opacity: PRESSED_OPACITY,
+          transform: [{ scale: pressedScale }],
+        },
+      ]}
       {...pressableProps}
     />
   );

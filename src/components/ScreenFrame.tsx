@@ -1,5 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   StyleSheet,
@@ -13,11 +19,15 @@ import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 import { usePanelBottomInset } from './FloatingPanel';
 import { HeaderBar } from './HeaderBar';
+import { ToastSlot } from './Toast';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const COLLAPSE_OFFSET = 36;
 const MAX_LARGE_TITLE_LENGTH = 32;
 const transparentBackground = applyOpacity(colors.background, 0);
+
+/** The navigator provides the mini player, which this layer cannot import. */
+export const MiniPlayerContext = createContext<ReactNode>(null);
 
 export interface ScreenFrameProps {
   /** Drawn behind the whole screen. */
@@ -69,11 +79,12 @@ export function ScreenFrame({
 }: ScreenFrameProps & {
   renderScrollView: (layout: ScrollLayout) => ReactNode;
 }): ReactElement {
+  const miniPlayer = use(MiniPlayerContext);
   const insets = useSafeAreaInsets();
   const panelBottomInset = usePanelBottomInset();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isCollapsed, setIsCollapsed] = useState(false);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(panelBottomInset);
   const hasHeaderBar = Boolean(leading ?? trailing ?? title ?? largeTitle);
   // Above the keyboard the footer is docked, so it cannot cover the focused field.
   const coveredHeight = isKeyboardVisible
@@ -85,8 +96,9 @@ export function ScreenFrame({
       {background}
       {hasHeaderBar ? (
         <HeaderBar
+          collapsedTitle={isCollapsed ? largeTitle : undefined}
           leading={leading}
-          title={isCollapsed ? (largeTitle ?? title) : title}
+          title={title}
           trailing={trailing}
         />
       ) : (
@@ -138,6 +150,8 @@ export function ScreenFrame({
             locations={[0, 0.8]}
             style={styles.bottomFade}
           />
+          <ToastSlot />
+          {!isKeyboardVisible && miniPlayer}
           {footer}
         </View>
       </View>

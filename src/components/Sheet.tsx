@@ -1,7 +1,6 @@
 import { useId, useLayoutEffect } from 'react';
 
-import { useOverlay } from './OverlayHost';
-import type { SheetContent } from './SheetView';
+import { useOverlay, type SheetContent } from './overlayContext';
 
 /**
  * A bottom sheet. Its content renders in the `OverlayHost`, so it has the

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import {
   AccessibilityInfo,
   KeyboardAvoidingView,
@@ -23,7 +23,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colors, durationsMs, radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { FloatingPanel, usePanelBottomInset } from './FloatingPanel';
+import type { SheetContent } from './overlayContext';
+import { ToastSlot } from './Toast';
 import { useIsLargeText } from './useIsLargeText';
+import { useTapFilter } from './useTapFilter';
 
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 800;
@@ -32,18 +35,6 @@ const timing = {
   duration: durationsMs.transition,
   easing: Easing.out(Easing.cubic),
 };
-
-export interface SheetContent {
-  /** Called for a tap outside, a drag down and VoiceOver's escape gesture. */
-  onClose: () => void;
-  title: string;
-  children?: ReactNode;
-  /** Stays visible below the scrolling `children`, for buttons. */
-  footer?: ReactNode;
-  /** `children` is a list that scrolls by itself, so the sheet takes a fixed height. */
-  hasList?: boolean;
-  message?: string;
-}
 
 export function SheetView({
   children,
@@ -60,6 +51,7 @@ export function SheetView({
   const marginBottom = usePanelBottomInset();
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const acceptBackdropTap = useTapFilter();
   const headerRef = useRef<View>(null);
 
   useEffect(() => {
@@ -119,7 +111,7 @@ export function SheetView({
         <Pressable
           role="button"
           aria-label="Dismiss"
-          onPress={onClose}
+          onPress={event => acceptBackdropTap(event) && onClose()}
           style={styles.fill}
         />
       </Animated.View>
@@ -127,6 +119,7 @@ export function SheetView({
         <Animated.View
           style={[styles.position, { marginBottom, marginTop }, slideStyle]}
         >
+          <ToastSlot />
           <FloatingPanel
             style={[styles.panel, hasList && { height: listHeight }]}
           >
@@ -138,11 +131,7 @@ export function SheetView({
                 style={styles.header}
               >
                 <View style={styles.handle} />
-                <AppText
-                  variant="section"
-                  numberOfLines={4}
-                  style={styles.text}
-                >
+                <AppText variant="title" numberOfLines={4} style={styles.text}>
                   {title}
                 </AppText>
               </View>
@@ -176,7 +165,12 @@ const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  position: { flexShrink: 1, marginHorizontal: spacing.cardInset },
+  position: {
+    flexShrink: 1,
+    gap: spacing.cardGap,
+    pointerEvents: 'box-none',
+    marginHorizontal: spacing.cardInset,
+  },
   panel: {
     borderRadius: radii.controlPanel,
     flexShrink: 1,
@@ -185,7 +179,7 @@ const styles = StyleSheet.create({
     padding: 16,
     paddingTop: 0,
   },
-  header: { gap: 16, paddingBottom: 8, paddingTop: 8 },
+  header: { gap: 12, paddingBottom: 6, paddingTop: 8 },
   handle: {
     alignSelf: 'center',
     backgroundColor: colors.disabledText,
@@ -193,7 +187,7 @@ const styles = StyleSheet.create({
     height: 5,
     width: 36,
   },
-  text: { paddingHorizontal: 12, textAlign: 'center' },
+  text: { paddingHorizontal: 7 },
   content: { gap: 16 },
   footer: { gap: 8, paddingTop: 20 },
 });

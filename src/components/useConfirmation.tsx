@@ -2,7 +2,7 @@ import { useCallback, useEffect, useId, useRef, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from './Button';
-import { useOverlay } from './OverlayHost';
+import { useOverlay } from './overlayContext';
 
 interface Confirmation {
   confirmLabel: string;

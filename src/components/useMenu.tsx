@@ -5,7 +5,7 @@ import { colors, radii } from '../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { useOverlay } from './OverlayHost';
+import { useOverlay } from './overlayContext';
 import { PressableSurface } from './PressableSurface';
 
 export interface MenuItem {
@@ -60,13 +60,8 @@ export function useMenu(): ShowMenu {
 
   return useCallback(
     ({ title, items }) => {
-      let isOpen = true;
-      const closeMenu = (): void => {
-        isOpen = false;
-        hideSheet(id);
-      };
+      const closeMenu = (): void => hideSheet(id);
       const selectItem = (item: MenuItem): void => {
-        if (!isOpen) return;
         closeMenu();
         item.onPress();
       };

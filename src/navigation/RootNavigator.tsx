@@ -32,8 +32,8 @@ import { SessionsScreen } from '../screens/SessionsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SummaryScreen } from '../screens/SummaryScreen';
 import { TemplateScreen } from '../screens/TemplateScreen';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import type { RootStackParamList } from '../contexts/routes';
+import { renderBrowsingLayout, renderModalLayout } from './screenLayouts';
 import { useRunNavigation } from './useRunNavigation';
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -59,10 +59,6 @@ const reducedMotionOptions: StackNavigationOptions = {
   animation: 'fade',
   gestureEnabled: true,
 };
-
-function renderGuarded({ children }: { children: ReactElement }): ReactElement {
-  return <DoubleTapGuard>{children}</DoubleTapGuard>;
-}
 
 export function RootNavigator(): ReactElement {
   const { musicAccess } = useAppModules();
@@ -90,6 +86,7 @@ export function RootNavigator(): ReactElement {
           style={styles.fill}
         >
           <Stack.Navigator
+            screenLayout={renderBrowsingLayout}
             screenOptions={
               isMotionReduced ? reducedMotionOptions : commonOptions
             }
@@ -105,27 +102,22 @@ export function RootNavigator(): ReactElement {
             />
             <Stack.Screen name="Template" component={TemplateScreen} />
             <Stack.Screen name="Preview" component={PreviewScreen} />
-            <Stack.Screen
-              name="Summary"
-              component={SummaryScreen}
-              layout={renderGuarded}
-            />
+            <Stack.Screen name="Summary" component={SummaryScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
             <Stack.Screen name="Backups" component={BackupsScreen} />
-            <Stack.Group screenOptions={isMotionReduced ? {} : slideUpOptions}>
+            <Stack.Group
+              screenLayout={renderModalLayout}
+              screenOptions={isMotionReduced ? {} : slideUpOptions}
+            >
               <Stack.Screen name="NewSession" component={NewSessionScreen} />
               <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
               <Stack.Screen
                 name="LibraryPicker"
                 component={LibraryPickerScreen}
               />
-              <Stack.Screen
-                name="NowPlaying"
-                component={NowPlayingScreen}
-                layout={renderGuarded}
-              />
+              <Stack.Screen name="NowPlaying" component={NowPlayingScreen} />
             </Stack.Group>
           </Stack.Navigator>
         </View>

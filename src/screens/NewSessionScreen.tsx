@@ -15,8 +15,6 @@ export function NewSessionScreen({
   const { sessions } = useAppModules();
 
   function startFromScratch(): void {
-    // After the first tap of a double tap, the screen is no longer focused.
-    if (!navigation.isFocused()) return;
     navigation.dispatch(createEditorAction(sessions.createDraft()));
   }
 

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { BackButton } from '../components/BackButton';
 import { HeaderBar } from '../components/HeaderBar';
+import { ToastSlot } from '../components/Toast';
 import { endRules } from '../constants/endRules';
 import { colors, spacing } from '../constants/theme';
 import type { ScreenProps } from '../contexts/routes';
@@ -57,6 +58,9 @@ export function NowPlayingScreen({
         )}
         <SongStatus run={run} />
       </ScrollView>
+      <View style={styles.toast}>
+        <ToastSlot />
+      </View>
       <ControlPanel run={run} />
     </View>
   );
@@ -64,6 +68,7 @@ export function NowPlayingScreen({
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.background, flex: 1 },
+  toast: { bottom: spacing.cardGap, paddingHorizontal: spacing.cardInset },
   content: {
     flexGrow: 1,
     gap: 14,

@@ -7,7 +7,6 @@ import { SearchField } from '../components/SearchField';
 import { useAppModules } from '../contexts/AppModulesContext';
 import { MusicAccessBanner } from '../library/access/MusicAccessBanner';
 import type { ScreenProps } from '../contexts/routes';
-import { MiniPlayer } from '../playback/components/MiniPlayer';
 import { useStartRun } from '../playback/hooks/useStartRun';
 import { FailedWriteBanner } from '../sessions/components/FailedWriteBanner';
 import { CompactSessionRow } from '../sessions/components/list/CompactSessionRow';
@@ -90,7 +89,6 @@ export function SessionsScreen({
           )}
         </>
       }
-      footer={<MiniPlayer />}
       listRef={listRef}
       list={{
         data: rows,

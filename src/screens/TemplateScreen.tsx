@@ -31,8 +31,6 @@ export function TemplateScreen({
   );
 
   function createSession(): void {
-    // After the first tap of a double tap, the screen is no longer focused.
-    if (!navigation.isFocused()) return;
     navigation.dispatch(createEditorAction(sessions.addSession(content).id));
   }
 

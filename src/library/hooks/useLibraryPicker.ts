@@ -19,8 +19,6 @@ export function useLibraryPicker(): LibraryPicker {
     async function openPicker(
       request: PickerRequest,
     ): Promise<string[] | null> {
-      // The second tap of a double tap.
-      if (!navigation.isFocused()) return null;
       const ids = pickerRequests.openRequest(request);
       navigation.navigate('LibraryPicker');
       return ids;

@@ -87,6 +87,7 @@ export function ControlPanel({ run }: { run: RunView }): ReactElement {
           icon="chevron-double-right"
           isDisabled={!canLeaveBlock}
           label="Next block"
+          meaning={blockIndex}
           onPress={() =>
             playback.sendCommand({ action: 'nextBlock', blockIndex })
           }
@@ -97,6 +98,7 @@ export function ControlPanel({ run }: { run: RunView }): ReactElement {
           icon={endRules.finishSignal.icon}
           isDisabled={!canLeaveBlock || !run.canFinish}
           label="Finish"
+          meaning={blockIndex}
           onPress={() => playback.sendCommand({ action: 'finish', blockIndex })}
           style={styles.blockButton}
           tint={endRules.finishSignal.color}

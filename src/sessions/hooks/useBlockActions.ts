@@ -57,7 +57,6 @@ export function useBlockActions(sessionId: string): BlockActions {
       moveBlock: applyMove,
 
       openBlock(blockId) {
-        if (!navigation.isFocused()) return;
         navigation.navigate('BlockEditor', { sessionId, blockId });
       },
 

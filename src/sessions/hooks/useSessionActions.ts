@@ -32,9 +32,7 @@ export function useSessionActions(): SessionActions {
   const showMenu = useMenu();
 
   return useMemo(() => {
-    // After the first tap of a double tap, the screen is no longer focused.
     function openSession(sessionId: string): void {
-      if (!navigation.isFocused()) return;
       navigation.navigate('SessionEditor', { sessionId });
     }
 

@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { MiniPlayerContext } from '../components/ScreenFrame';
+import { ToastScope } from '../components/Toast';
+import { MiniPlayer } from '../playback/components/MiniPlayer';
+
+interface LayoutProps {
+  children: ReactElement;
+}
+
+const miniPlayer = <MiniPlayer />;
+
+function ScreenToastScope({ children }: LayoutProps): ReactElement {
+  return <ToastScope isFrontmost={useIsFocused()}>{children}</ToastScope>;
+}
+
+/** For a screen that slides up over the others. */
+export function renderModalLayout({ children }: LayoutProps): ReactElement {
+  return <ScreenToastScope>{children}</ScreenToastScope>;
+}
+
+/** For every other screen. It shows the mini player during a run. */
+export function renderBrowsingLayout({ children }: LayoutProps): ReactElement {
+  return (
+    <MiniPlayerContext value={miniPlayer}>
+      <ScreenToastScope>{children}</ScreenToastScope>
+    </MiniPlayerContext>
+  );
+}
