@@ -7,7 +7,7 @@ import {
 import { createTestTrack, TEST_START_MS } from './testData';
 
 /** A track id stands for that test track, played in full. */
-type TestPlay = string | (Partial<PlayEvent> & Pick<PlayEvent, 'track'>);
+export type TestPlay = string | (Partial<PlayEvent> & Pick<PlayEvent, 'track'>);
 
 type TestRunBlock = Partial<RunBlock> & { plays: TestPlay[] };
 
@@ -70,6 +70,51 @@ export function createTestRun(
     isStarred: false,
     ...overrides,
   };
+}
+
+/** `roundCount` rounds of `blocks` as one repeat group. `getPlays` receives each block's index in the result. */
+export function createTestRounds(
+  roundCount: number,
+  blocks: Partial<RunBlock>[],
+  getPlays: (playedIndex: number) => TestPlay[],
+  groupId = 'group',
+): TestRunBlock[] {
+  return Array.from({ length: roundCount }, (_, roundIndex) =>
+    blocks.map((block, blockIndex) => ({
+      id: `${groupId}-block-${blockIndex + 1}`,
+      ...block,
+      round: { groupId, number: roundIndex + 1, count: roundCount },
+      plays: getPlays(roundIndex * blocks.length + blockIndex),
+    })),
+  ).flat();
+}
+
+/** Replaces the PlayEvents of `run` with `visits`, each a block index and its plays. */
+export function replaceVisits(
+  run: RunRecord,
+  visits: [blockIndex: number, plays: TestPlay[]][],
+): RunRecord {
+  const { playEvents, endedAt } = createTestRun(
+    visits.map(([blockIndex, plays], visitIndex) => ({
+      plays: plays.map(play => ({
+        ...(typeof play === 'string' ? { track: createTestTrack(play) } : play),
+        blockIndex,
+        visitIndex,
+      })),
+    })),
+    { startedAt: run.startedAt },
+  );
+  const currentBlockIndex = visits.at(-1)?.[0] ?? 0;
+  return { ...run, playEvents, endedAt, currentBlockIndex };
+}
+
+/** A play of the test track `trackId` for `playedSec`, without a skip. */
+export function createTimedPlay(
+  trackId: string,
+  playedSec: number,
+  overrides: Partial<PlayEvent> = {},
+): TestPlay {
+  return { track: createTestTrack(trackId), playedSec, ...overrides };
 }
 
 export function createSkippedPlay(

@@ -5,22 +5,27 @@ import type { Scenario } from '../../dev/preview/scenario';
 import { createSampleData } from '../../dev/samples/sampleData';
 import {
   createSkippedPlay,
+  createTestRounds,
   createTestRun,
+  createTimedPlay,
   createUnavailablePlay,
+  replaceVisits,
 } from '../../dev/testing/testRuns';
 import { createTestTrack } from '../../dev/testing/testData';
-import { endRuleSchema } from '../../src/sessions/models/session';
+import { effortSchema } from '../../src/sessions/models/session';
 import { expect, test, type PreviewDriver } from '../preview';
 
 const NOW_MS = new Date(2027, 0, 9, 9, 41).getTime();
 const LONG_NAME =
   'Wednesday morning hill repeats with the whole running club!!';
+const UNBROKEN_NAME =
+  'Donaudampfschifffahrtsgesellschaftskapitänsintervalltraining';
 const sampleData = createSampleData(NOW_MS);
 
 const longRun = createTestRun(
   Array.from({ length: 50 }, (_, index) => ({
-    name: index === 0 ? LONG_NAME : `Interval ${index}`,
-    endRule: endRuleSchema.options[index % 4],
+    name: [UNBROKEN_NAME, LONG_NAME][index] ?? `Interval ${index}`,
+    effort: effortSchema.options[index % 4],
     plays: [
       { track: createTestTrack('A', { title: LONG_NAME, artist: LONG_NAME }) },
       createSkippedPlay('B', 42),
@@ -28,14 +33,22 @@ const longRun = createTestRun(
       'D',
     ],
   })),
-  { id: 'long', sessionName: LONG_NAME, replayOfRunId: 'source' },
+  {
+    id: 'long',
+    sessionName: LONG_NAME,
+    sessionId: 'long',
+    replayOfRunId: 'source',
+    isStarred: true,
+  },
 );
 
 const failedRun = createTestRun(
   [
     {
       name: 'Warm-up',
+      effort: 'easy',
       endRule: 'songCount',
+      endValue: 2,
       plays: [
         createSkippedPlay('A', 42),
         { track: createTestTrack('B'), estimated: true },
@@ -43,13 +56,64 @@ const failedRun = createTestRun(
     },
     {
       name: 'Tempo',
+      effort: 'hard',
       endRule: 'duration',
+      endValue: 600,
       plays: ['C', 'D', 'E'].map(createUnavailablePlay),
     },
     { name: 'Hill finish', endRule: 'finishSignal', plays: [] },
   ],
   { state: 'failed', failureReason: 'unplayableTracks', currentBlockIndex: 1 },
 );
+
+const sampleTracks = sampleData.runs.flatMap(run =>
+  run.playEvents.map(event => event.track),
+);
+const playTrack = (trackIndex: number, playedSec: number, startSec = 0) => ({
+  track: sampleTracks[trackIndex]!,
+  playedSec,
+  startSec,
+});
+
+const intervalRun = createTestRun(
+  [
+    {
+      name: 'Warm-up',
+      effort: 'easy',
+      endRule: 'songCount',
+      endValue: 1,
+      plays: [playTrack(0, 221)],
+    },
+    ...createTestRounds(
+      8,
+      [
+        { name: 'Hard', effort: 'hard', endRule: 'duration', endValue: 60 },
+        { name: 'Recover', effort: 'easy', endRule: 'duration', endValue: 90 },
+      ],
+      index => [
+        index % 2 ? playTrack(index + 1, 90) : playTrack(index + 1, 60, 30),
+      ],
+    ).slice(0, -1),
+    { name: 'Cool-down', effort: 'easy', plays: [playTrack(17, 200)] },
+  ],
+  {
+    id: 'intervals',
+    sessionId: 'intervals',
+    sessionName: 'Track Night',
+    isStarred: true,
+  },
+);
+
+const overnightRun = {
+  ...replaceVisits(intervalRun, [
+    [0, [createTimedPlay('A', 12)]],
+    [16, ['B']],
+    [0, ['C']],
+  ]),
+  id: 'overnight',
+  sessionName: UNBROKEN_NAME,
+  endedAt: new Date(2027, 0, 6, 5, 55).getTime(),
+};
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).first().click();
@@ -75,11 +139,15 @@ test('history', async ({ page, preview }) => {
 
   await openScreen(page, preview, 'History', sampleData);
   await preview.capture('history');
-  await page.getByRole('button', { name: /Friday 8/ }).click({ delay: 800 });
+  await page
+    .getByRole('button', { name: /January/ })
+    .first()
+    .click({ delay: 800 });
   await preview.capture('history-delete');
 
   await openScreen(page, preview, 'History', {
-    runs: [longRun, failedRun, ...sampleData.runs.slice(4)],
+    runs: [longRun, overnightRun, failedRun, intervalRun],
+    settings: { regionCode: 'US' },
   });
   await preview.capture('history-long-names');
 
@@ -97,6 +165,13 @@ test('history', async ({ page, preview }) => {
   await expect(page.getByText('1 run couldn’t be read')).toBeVisible();
   await preview.capture('history-unreadable');
 
+  await openScreen(page, preview, 'History', {
+    runs: [failedRun, intervalRun],
+    settings: { failingReadKey: 'runs/intervals' },
+  });
+  await expect(page.getByText('Unreadable')).toBeVisible();
+  await preview.capture('history-unreadable-card');
+
   await preview.evaluate(({ services }) => {
     services.keyValueStore.getAllKeys = () =>
       Promise.reject(new Error('getAllKeys failed'));
@@ -104,6 +179,42 @@ test('history', async ({ page, preview }) => {
   await preview.relaunchApp();
   await pressButton(page, 'History');
   await preview.capture('history-error');
+});
+
+test('history filters and weeks', async ({ page, preview }) => {
+  await openScreen(page, preview, 'History', {
+    runs: [longRun, intervalRun, ...sampleData.runs],
+  });
+  await pressButton(page, 'Previous week');
+  await pressButton(page, 'Previous week');
+  await preview.capture('history-earlier-week');
+  await pressButton(page, 'All sessions');
+  await preview.capture('history-session-menu');
+  await page.getByRole('button', { name: LONG_NAME, exact: true }).click();
+  await preview.capture('history-filtered');
+
+  await openScreen(page, preview, 'History', { runs: [failedRun] });
+  await pressButton(page, 'Starred');
+  await preview.capture('history-no-match');
+});
+
+test('summary of rounds and visits', async ({ page, preview }) => {
+  await openScreen(page, preview, 'History', {
+    runs: [overnightRun],
+    settings: { regionCode: 'US' },
+  });
+  await pressButton(page, /January/);
+  await preview.capture('summary-visits');
+
+  await openScreen(page, preview, 'History', { runs: [intervalRun] });
+  await pressButton(page, /January/);
+  await preview.capture('summary-rounds');
+  await pressButton(page, 'Show 15 songs');
+  await page.mouse.wheel(0, 400);
+  await preview.capture('summary-rounds-expanded');
+  await page.mouse.wheel(0, -100_000);
+  await pressButton(page, 'Save as session');
+  await preview.capture('summary-saved-as-session');
 });
 
 test('summary', async ({ page, preview }) => {

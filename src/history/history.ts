@@ -49,6 +49,8 @@ export interface History {
   saveRun(run: RunRecord): Promise<boolean>;
   /** Resolves to null for an unknown id. Rejects if the record is unreadable. */
   getRun(runId: string): Promise<RunRecord | null>;
+  /** Reads the run once after each `load`, which brings its state in the store up to date. */
+  verifyRun(runId: string): void;
   /** Resolves to false, after reporting the error, if the run was not deleted. */
   deleteRun(runId: string): Promise<boolean>;
   /** The newest `runCount` runs, newest first, without the unreadable ones. Never rejects. */
@@ -74,6 +76,7 @@ export function createHistory({
     updateIndex(runIndex => runIndex.putEntry(createHistoryEntry(run))),
   );
   const { unsavedRuns } = writer;
+  const verifiedRunIds = new Set<string>();
   const enqueueIndexTask = createTaskQueue();
   let currentStorage = createRevocableStorage(storage);
   let index: RunIndex | null = null;
@@ -158,10 +161,33 @@ export function createHistory({
     }
   }
 
+  /** A termination between the writes of a record and its index leaves the earlier star. */
+  function repairEntry(run: RunRecord | null): void {
+    if (!run || unsavedRuns.has(run.id)) return;
+    const { entries } = store.getState();
+    const listedEntry = entries.find(({ id }) => id === run.id);
+    if (!listedEntry || listedEntry.isStarred === run.isStarred) return;
+    const entry = createHistoryEntry(run);
+    store.setState({ entries: insertEntry(entries, entry) });
+    updateIndex(runIndex => runIndex.putEntry(entry));
+  }
+
+  function verifyRun(runId: string): void {
+    if (verifiedRunIds.has(runId)) return;
+    verifiedRunIds.add(runId);
+    getRun(runId).then(repairEntry, (error: unknown) =>
+      logEvent('error', 'A run couldn’t be read', {
+        runId,
+        error: getErrorMessage(error),
+      }),
+    );
+  }
+
   return {
     store,
     waitForIndex,
     getRun,
+    verifyRun,
     start: writer.start,
     stop: writer.stop,
 
@@ -170,19 +196,25 @@ export function createHistory({
       currentStorage = createRevocableStorage(storage);
       index = null;
       writer.discardUnsavedRuns();
+      verifiedRunIds.clear();
       store.setState(initialState);
       void enqueueUnlessReplaced(loadIndex);
     },
 
     retryLoad() {
-      if (store.getState().status === 'loading') return;
+      const { status, unreadableRunIds } = store.getState();
+      if (status === 'loading') return;
+      verifiedRunIds.clear();
       store.setState({
         ...initialState,
         entries: [...unsavedRuns.values()]
           .map(createHistoryEntry)
           .reduce(insertEntry, []),
       });
-      void enqueueUnlessReplaced(loadIndex);
+      void enqueueUnlessReplaced(async () => {
+        await loadIndex();
+        unreadableRunIds.forEach(verifyRun);
+      });
     },
 
     async saveRun(run) {

@@ -17,7 +17,7 @@ export function HistoryScreen({
   const { entries, status } = useStore(history.store);
 
   if (status === 'loaded' && entries.length > 0) {
-    return <HistoryList banner={<UnreadableRunsBanner />} entries={entries} />;
+    return <HistoryList />;
   }
   return (
     <Screen largeTitle="History">

@@ -30,6 +30,7 @@ export function NowPlayingScreen({
   if (run.failureReason !== null) {
     return (
       <RunFailure
+        isReplay={replayOfRunId !== null}
         onViewSummary={() => navigation.dispatch(createSummaryAction(run.id))}
         reason={run.failureReason}
         title={title}

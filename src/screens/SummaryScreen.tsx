@@ -55,6 +55,7 @@ export function SummaryScreen({
   if (query.status === 'loaded') {
     return (
       <RunSummaryList
+        key={query.run.id}
         {...headerButtons}
         canRun={canRun}
         onReplay={() => startReplay(runId)}

@@ -81,6 +81,35 @@ describe('saving', () => {
     ]);
   });
 
+  test('rewrites the index chunk of an old run that is starred', async () => {
+    const services = await createServicesWithRuns(120);
+    const history = await launchHistory(services);
+    const setItem = jest.spyOn(services.keyValueStore, 'setItem');
+
+    await history.saveRun({ ...createRun(1), isStarred: true });
+    await history.waitForIndex();
+
+    expect(setItem.mock.calls.map(([key]) => key)).toEqual([
+      'test/runs/run-1',
+      'test/runIndex/0',
+    ]);
+  });
+
+  test('repairs an entry whose star did not reach the index', async () => {
+    const services = await createServicesWithRuns(1);
+    const firstHistory = await launchHistory(services);
+    services.keyValueStore.failWrites(isIndexKey);
+    await firstHistory.saveRun({ ...createRun(1), isStarred: true });
+    const history = await launchHistory(services);
+
+    history.verifyRun('run-1');
+    await services.clock.advanceBy(0);
+
+    expect(history.store.getState().entries).toMatchObject([
+      { isStarred: true },
+    ]);
+  });
+
   test('keeps a run that is saved while the index loads', async () => {
     const history = createTestHistory(await createServicesWithRuns(2));
 
@@ -329,6 +358,19 @@ describe('unreadable data', () => {
     services.keyValueStore.failReads(isRunKey);
 
     await expect(history.getRun('run-2')).rejects.toThrow('runs/run-2');
+
+    expect(history.store.getState().unreadableRunIds).toEqual(['run-2']);
+  });
+
+  test('keeps the mark of an indexed run that is still invalid after a retry', async () => {
+    const services = await createServicesWithRuns(3);
+    services.keyValueStore.items.set('test/runs/run-2', '{');
+    const history = await launchHistory(services);
+    await history.readRecentRuns(3);
+
+    history.retryLoad();
+    await history.waitForIndex();
+    await services.clock.advanceBy(0);
 
     expect(history.store.getState().unreadableRunIds).toEqual(['run-2']);
   });

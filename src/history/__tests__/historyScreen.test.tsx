@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -8,6 +8,7 @@ import type { RunRecord } from '../models/runRecord';
 
 const legDay = createTestRun([{ plays: ['A', 'B'] }], {
   id: 'leg-day',
+  sessionId: 'leg-day-session',
   sessionName: 'Leg Day',
   startedAt: new Date(2026, 11, 26, 18).getTime(),
 });
@@ -33,7 +34,7 @@ const getRunLabels = () =>
       button => button.props.accessibilityLabel ?? button.props['aria-label'],
     );
 
-it('invites a first run while it is empty', async () => {
+test('invites a first run while it is empty', async () => {
   await openHistory([]);
 
   expect(
@@ -41,31 +42,106 @@ it('invites a first run while it is empty', async () => {
   ).toBeOnTheScreen();
 });
 
-it('lists the runs newest first under their months', async () => {
+test('lists the runs newest first under their months', async () => {
   await openHistory([legDay, createTestRun()]);
 
   expect(getRunLabels()).toEqual([
-    'Tuesday Tempo, Tuesday 5 January, 4:00',
-    'Leg Day, Saturday 26 December, 8:00',
+    'Tuesday Tempo, Tuesday 5 January at 06:42, 4:00',
+    'Leg Day, Saturday 26 December at 18:00, 8:00',
   ]);
   expect(screen.getByText('January 2027')).toBeOnTheScreen();
   expect(screen.getByText('December 2026')).toBeOnTheScreen();
 });
 
-it('sums only the current week', async () => {
+test('sums only the current week', async () => {
   await openHistory([legDay, createTestRun()]);
 
   expect(screen.getByLabelText('This week: 4 min')).toBeOnTheScreen();
   expect(screen.getByLabelText('Tuesday 4 min')).toBeOnTheScreen();
 });
 
-it('labels a replay', async () => {
+test('tells two runs of one day apart by their times', async () => {
+  const startedAt = new Date(2027, 0, 5, 5, 10).getTime();
+
+  await openHistory([
+    createTestRun(),
+    createTestRun(undefined, { id: 'early', startedAt }),
+  ]);
+
+  expect(screen.getByText('Tue 5 06:42')).toBeOnTheScreen();
+  expect(screen.getByText('Tue 5 05:10')).toBeOnTheScreen();
+});
+
+test('follows a change of the phone to US conventions', async () => {
+  const { services } = await openHistory([createTestRun()]);
+
+  act(() => services.locale.setRegion('US'));
+
+  expect(getRunLabels()).toEqual([
+    'Tuesday Tempo, Tuesday, January 5 at 6:42 AM, 4:00',
+  ]);
+});
+
+test('goes back through the weeks as far as the oldest run', async () => {
+  await openHistory([legDay, createTestRun()]);
+
+  await pressButton('Previous week');
+  await pressButton('Previous week');
+
+  expect(
+    screen.getByLabelText('21 Dec – 27 Dec 2026: 8 min'),
+  ).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();
+});
+
+describe('filters', () => {
+  test('lists only the starred runs', async () => {
+    await openHistory([{ ...legDay, isStarred: true }, createTestRun()]);
+
+    await pressButton('Starred');
+
+    expect(getRunLabels()).toEqual([
+      expect.stringMatching(/^Leg Day, Starred/),
+    ]);
+  });
+
+  test('lists and sums only the runs of the chosen session', async () => {
+    await openHistory([legDay, createTestRun()]);
+
+    await pressButton('All sessions');
+    await pressButton('Leg Day');
+
+    expect(getRunLabels()).toEqual([expect.stringMatching(/^Leg Day/)]);
+    expect(screen.getByLabelText('This week: 0 min')).toBeOnTheScreen();
+  });
+
+  test('offers every run when none is starred', async () => {
+    await openHistory([legDay, createTestRun()]);
+    await pressButton('Starred');
+    expect(screen.getByText('No starred runs')).toBeOnTheScreen();
+
+    await pressButton('Show all runs');
+
+    expect(getRunLabels()).toHaveLength(2);
+  });
+});
+
+test('marks the card of a run whose record is damaged', async () => {
+  const { services } = await renderApp({ runs: [createTestRun()] });
+  services.keyValueStore.failReads(key => key.includes('/runs/'));
+
+  await pressButton('History');
+
+  expect(await screen.findByText('Unreadable')).toBeOnTheScreen();
+});
+
+test('labels a replay', async () => {
   await openHistory([{ ...legDay, replayOfRunId: 'source' }]);
 
   expect(screen.getByText('Replay')).toBeOnTheScreen();
 });
 
-it('deletes a run after confirmation', async () => {
+test('deletes a run after confirmation', async () => {
   const { relaunch } = await openHistory([legDay, createTestRun()]);
 
   fireEvent(screen.getByRole('button', { name: /^Leg Day/ }), 'longPress');
@@ -73,10 +149,12 @@ it('deletes a run after confirmation', async () => {
   await relaunch();
   await pressButton('History');
 
-  expect(getRunLabels()).toEqual(['Tuesday Tempo, Tuesday 5 January, 4:00']);
+  expect(getRunLabels()).toEqual([
+    'Tuesday Tempo, Tuesday 5 January at 06:42, 4:00',
+  ]);
 });
 
-it('keeps a run when the confirmation is cancelled', async () => {
+test('keeps a run when the confirmation is cancelled', async () => {
   await openHistory([legDay]);
 
   fireEvent(screen.getByRole('button', { name: /^Leg Day/ }), 'longPress');
@@ -85,14 +163,14 @@ it('keeps a run when the confirmation is cancelled', async () => {
   expect(await screen.findByRole('button', { name: /^Leg Day/ })).toBeEnabled();
 });
 
-it('D1: shows the count of unreadable runs above the readable ones', async () => {
+test('shows the count of unreadable runs above the readable ones', async () => {
   await openHistoryWithUnreadableRun();
 
   expect(screen.getByText('1 run couldn’t be read')).toBeOnTheScreen();
   expect(getRunLabels()).toHaveLength(1);
 });
 
-it('D1: lists an unreadable run again after a successful retry', async () => {
+test('lists an unreadable run again after a successful retry', async () => {
   const { services } = await openHistoryWithUnreadableRun();
   services.keyValueStore.failReads(() => false);
 
@@ -102,7 +180,7 @@ it('D1: lists an unreadable run again after a successful retry', async () => {
   expect(await screen.findByRole('button', { name: /^Leg Day/ })).toBeEnabled();
 });
 
-it('deletes the unreadable runs after confirmation', async () => {
+test('deletes the unreadable runs after confirmation', async () => {
   const { services } = await openHistoryWithUnreadableRun();
 
   await pressButton('Options');
@@ -114,7 +192,7 @@ it('deletes the unreadable runs after confirmation', async () => {
   );
 });
 
-it('D1: offers a retry when storage cannot be listed', async () => {
+test('offers a retry when storage cannot be listed', async () => {
   const services = createTestServices();
   const { relaunch } = await renderApp({ services, runs: [legDay] });
   const getAllKeys = jest

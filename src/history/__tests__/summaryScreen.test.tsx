@@ -9,7 +9,9 @@ import {
 } from '../../../dev/testing/testData';
 import {
   createSkippedPlay,
+  createTestRounds,
   createTestRun,
+  createTimedPlay,
   createUnavailablePlay,
 } from '../../../dev/testing/testRuns';
 import { createTestServices } from '../../../dev/testing/testServices';
@@ -52,23 +54,25 @@ async function playFirstTrack() {
 }
 
 describe('content', () => {
-  it('shows the totals, without unavailable tracks in the count', async () => {
+  test('shows the totals, without unavailable tracks in the count', async () => {
     await openSummary(tempoRun);
 
-    expect(screen.getByLabelText('Total time: 12:42')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total time: ≈ 12:42')).toBeOnTheScreen();
     expect(screen.getByLabelText('Tracks played: 4')).toBeOnTheScreen();
   });
 
-  it('shows the time of each block', async () => {
+  test('shows the time of each block', async () => {
     await openSummary(tempoRun);
 
     expect(
-      screen.getByLabelText('Warm-up, Song Count, 8:00'),
+      screen.getByLabelText('Warm-up, Song Count, Steady, 8:00'),
     ).toBeOnTheScreen();
-    expect(screen.getByLabelText('Tempo, Duration, 4:42')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Tempo, Duration, Steady, ≈ 4:42'),
+    ).toBeOnTheScreen();
   });
 
-  it('lists the tracks in order with their marks', async () => {
+  test('lists the tracks in order with their marks', async () => {
     await openSummary(tempoRun);
 
     const texts = screen
@@ -85,14 +89,14 @@ describe('content', () => {
     ]);
   });
 
-  it('marks an estimated time and explains the mark', async () => {
+  test('marks an estimated time and explains the mark', async () => {
     await openSummary(tempoRun);
 
     expect(screen.getByLabelText('Estimated 4:00')).toHaveTextContent('≈ 4:00');
     expect(screen.getByText(/^≈ marks an estimate/)).toBeOnTheScreen();
   });
 
-  it('marks a block that the run did not reach', async () => {
+  test('marks a block that the run did not reach', async () => {
     await openSummary(
       createTestRun([{ plays: ['A'] }, { plays: [] }], {
         currentBlockIndex: 0,
@@ -100,11 +104,11 @@ describe('content', () => {
     );
 
     expect(
-      screen.getByLabelText('Block 2, Manual, Not reached'),
+      screen.getByLabelText('Block 2, Manual, Steady, Not reached'),
     ).toBeOnTheScreen();
   });
 
-  it('shows a run as it was after its session and library change', async () => {
+  test('shows a run as it was after its session and library change', async () => {
     const { modules, services, session } = await playFirstTrack();
     await modules.playback.sendCommand({ action: 'end' });
     await modules.sessions.saveSession(
@@ -118,12 +122,14 @@ describe('content', () => {
     await pressButton('History');
     await pressButton(RUN_BUTTON_NAME);
 
-    expect(screen.getByLabelText('Warm-up, Manual, 4:05')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Warm-up, Manual, Steady, 4:05'),
+    ).toBeOnTheScreen();
     expect(screen.getByText('Song A')).toBeOnTheScreen();
     expect(screen.getByText('Artist A')).toBeOnTheScreen();
   });
 
-  it('shows the tracks, cause and remedy of a failed run from History', async () => {
+  test('shows the tracks, cause and remedy of a failed run from History', async () => {
     const { modules, services } = await playFirstTrack();
     services.music.configure({ subscriptionStatus: 'inactive' });
     await services.clock.advanceBy(0);
@@ -141,8 +147,94 @@ describe('content', () => {
   });
 });
 
+test('names a remedy for a failed replay that needs no session', async () => {
+  await openSummary({
+    ...tempoRun,
+    state: 'failed',
+    failureReason: 'unplayableTracks',
+    replayOfRunId: 'source',
+  });
+
+  expect(screen.getByText(/Add them back in the Music app/)).toBeOnTheScreen();
+});
+
+describe('rounds', () => {
+  const intervalRun = createTestRun(
+    createTestRounds(
+      2,
+      [
+        { name: 'Hard', effort: 'hard' },
+        { name: 'Recover', effort: 'easy' },
+      ],
+      playedIndex => [createTimedPlay('ABCD'[playedIndex]!, 60)],
+    ),
+  );
+
+  test('folds the rounds of a group into a total for each block', async () => {
+    await openSummary(intervalRun);
+
+    expect(screen.getByLabelText('2 rounds, 4:00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Recover, Easy, × 2, 2:00')).toBeOnTheScreen();
+    expect(screen.queryByText('Song A')).toBeNull();
+  });
+
+  test('lists each round and its songs on request', async () => {
+    await openSummary(intervalRun);
+
+    await pressButton('Show 4 songs');
+
+    expect(screen.getByLabelText('Hard, Round 1 of 2, 1:00')).toBeOnTheScreen();
+    expect(screen.getByText('Song A')).toBeOnTheScreen();
+  });
+});
+
+describe('keeping a run', () => {
+  test('keeps a star after a relaunch', async () => {
+    const { relaunch } = await openSummary(tempoRun);
+
+    await pressButton('Star');
+    await relaunch();
+    await pressButton('History');
+
+    expect(
+      screen.getByRole('button', { name: /^Tuesday Tempo, Starred/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('removes a star', async () => {
+    await openSummary({ ...tempoRun, isStarred: true });
+
+    await pressButton('Starred');
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('button', { name: /^Tuesday Tempo, Tuesday/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('saves a session that plays the songs that were not skipped', async () => {
+    const { advanceClock, services } = await openSummary(tempoRun);
+
+    await pressButton('Save as session');
+    await pressButton('Run');
+    await advanceClock(4 * TRACK_DURATION_MS);
+
+    expect(services.music.getPlayLog().map(play => play.trackId)).toEqual([
+      ...'ABE',
+    ]);
+  });
+
+  test('says why a run of skipped songs makes no session', async () => {
+    await openSummary(createTestRun([{ plays: [createSkippedPlay('A', 9)] }]));
+
+    await pressButton('Save as session');
+
+    expect(screen.getByText(/^Every song was skipped/)).toBeOnTheScreen();
+  });
+});
+
 describe('replay', () => {
-  it('acceptance check 8: Replay plays the same 7 tracks in the same order', async () => {
+  test('Replay plays the same 7 tracks in the same order', async () => {
     const { advanceClock, services } = await openSummary(
       createTestRun([
         { plays: ['G', createSkippedPlay('C', 42), 'A'] },
@@ -159,14 +251,14 @@ describe('replay', () => {
     expect(await screen.findByLabelText('Total time: 28:00')).toBeOnTheScreen();
   });
 
-  it('is disabled for a run with no songs', async () => {
+  test('is disabled for a run with no songs', async () => {
     await openSummary(createTestRun([{ plays: [] }]));
 
     expect(screen.getByText('No songs played')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Replay' })).toBeDisabled();
   });
 
-  it('is disabled without a subscription', async () => {
+  test('is disabled without a subscription', async () => {
     const { services } = await openSummary(tempoRun);
 
     await act(async () =>
@@ -178,21 +270,21 @@ describe('replay', () => {
 });
 
 describe('sharing', () => {
-  it('shares the name, date, total, blocks and songs as text', async () => {
+  test('shares the name, date, total, blocks and songs as text', async () => {
     const { services } = await openSummary(tempoRun);
 
     await pressButton('Share');
 
     const expectedLines = [
       'Tuesday Tempo',
-      'Tuesday 5 January 2027, 06:42',
-      '12:42 · 4 songs',
+      'Tuesday 5 January 2027, 06:42–06:54',
+      '≈ 12:42 · 4 songs',
       '',
       'Warm-up · 8:00',
       '1. Song A – Artist A',
       '2. Song B – Artist B',
       '',
-      'Tempo · 4:42',
+      'Tempo · ≈ 4:42',
       '1. Song C – Artist C (skipped)',
       '2. Song D – Artist D (unavailable)',
       '3. Song E – Artist E',
@@ -204,7 +296,7 @@ describe('sharing', () => {
     ]);
   });
 
-  it('shows an error when the share sheet fails', async () => {
+  test('shows an error when the share sheet fails', async () => {
     const { services } = await openSummary(tempoRun);
     services.shareSheet.shareText = () => Promise.reject(new Error('Busy'));
 
@@ -215,7 +307,7 @@ describe('sharing', () => {
 });
 
 describe('missing and unreadable runs', () => {
-  it('returns to History after the run is deleted', async () => {
+  test('returns to History after the run is deleted', async () => {
     await openSummary(tempoRun);
 
     await pressButton('Delete run');
@@ -226,7 +318,7 @@ describe('missing and unreadable runs', () => {
     ).toBeOnTheScreen();
   });
 
-  it('explains a run whose record no longer exists', async () => {
+  test('explains a run whose record no longer exists', async () => {
     const { services } = await renderApp({ runs: [tempoRun] });
     await pressButton('History');
     services.keyValueStore.items.clear();
@@ -236,7 +328,7 @@ describe('missing and unreadable runs', () => {
     expect(screen.getByText('This run is no longer here')).toBeOnTheScreen();
   });
 
-  it('D1: shows a failed read, and the run after a retry', async () => {
+  test('shows a failed read, and the run after a retry', async () => {
     const { services } = await renderApp({ runs: [tempoRun] });
     await pressButton('History');
     services.keyValueStore.failReads(key => key.includes('/runs/'));

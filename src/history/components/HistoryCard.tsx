@@ -6,11 +6,14 @@ import { AppText } from '../../components/AppText';
 import { ArtworkMosaic } from '../../components/ArtworkMosaic';
 import { EffortProfile } from '../../components/EffortProfile';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { PressableSurface } from '../../components/PressableSurface';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors } from '../../constants/theme';
-import { formatClock } from '../../formatting/formatClock';
+import { formatDate, formatTimeOfDay } from '../../formatting/formatDate';
+import { useDateConventions } from '../../formatting/useDateConventions';
 import type { HistoryEntry } from '../models/historyEntry';
+import { formatPlayedTime } from '../models/playedTime';
 import { RunBadges } from './RunBadges';
 
 export const HISTORY_CARD_HEIGHT = 86;
@@ -19,31 +22,35 @@ const accessibilityActions = [{ name: 'delete', label: 'Delete' }];
 
 interface HistoryCardProps {
   entry: HistoryEntry;
+  isUnreadable: boolean;
   onDelete: (runId: string) => void;
   onOpen: (runId: string) => void;
 }
 
-function describeEntry(entry: HistoryEntry): string {
-  return [
-    entry.sessionName,
-    entry.isReplay && 'Replay',
-    entry.isFailed && 'Failed',
-    format(entry.startedAt, 'EEEE d MMMM'),
-    formatClock(entry.durationSec),
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
-
 export const HistoryCard = memo(function HistoryCard({
   entry,
+  isUnreadable,
   onDelete,
   onOpen,
 }: HistoryCardProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const conventions = useDateConventions();
+  const { isFailed, isReplay, isStarred, startedAt } = entry;
+  const dayText = format(startedAt, 'EEE d');
+  const timeText = formatTimeOfDay(startedAt, conventions);
+  const durationText = formatPlayedTime(entry);
+  const labelParts = [
+    entry.sessionName,
+    isStarred && 'Starred',
+    isReplay && 'Replay',
+    isFailed && 'Failed',
+    isUnreadable && 'Unreadable',
+    `${formatDate(startedAt, 'long', conventions)} at ${timeText}`,
+    durationText,
+  ];
   return (
     <PressableSurface
-      aria-label={describeEntry(entry)}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       accessibilityActions={accessibilityActions}
       onAccessibilityAction={() => onDelete(entry.id)}
       onLongPress={() => onDelete(entry.id)}
@@ -52,26 +59,31 @@ export const HistoryCard = memo(function HistoryCard({
       <Card style={styles.card}>
         {!isLargeText && <ArtworkMosaic size={56} tracks={entry.coverTracks} />}
         <View style={styles.details}>
-          <View style={!isLargeText && styles.line}>
-            <AppText
-              variant="label"
-              numberOfLines={2}
-              style={!isLargeText && styles.name}
-            >
-              {entry.sessionName}
+          <View style={!isLargeText && styles.columns}>
+            <View style={!isLargeText && styles.mainColumn}>
+              <AppText variant="label" numberOfLines={2}>
+                {entry.sessionName}
+              </AppText>
+              <View style={styles.durationLine}>
+                <AppText
+                  variant="section"
+                  color={isFailed ? colors.secondaryText : colors.accent}
+                >
+                  {durationText}
+                </AppText>
+                {isStarred && (
+                  <Icon name="star" size={18} color={colors.elapsedTime} />
+                )}
+                <RunBadges
+                  isFailed={isFailed}
+                  isReplay={isReplay}
+                  isUnreadable={isUnreadable}
+                />
+              </View>
+            </View>
+            <AppText variant="secondary" style={!isLargeText && styles.start}>
+              {[dayText, timeText].join(isLargeText ? ', ' : '\n')}
             </AppText>
-            <AppText variant="secondary">
-              {format(entry.startedAt, 'EEE d')}
-            </AppText>
-          </View>
-          <View style={styles.durationLine}>
-            <AppText
-              variant="section"
-              color={entry.isFailed ? colors.secondaryText : colors.accent}
-            >
-              {formatClock(entry.durationSec)}
-            </AppText>
-            <RunBadges isFailed={entry.isFailed} isReplay={entry.isReplay} />
           </View>
           {entry.segments.length > 0 && (
             <EffortProfile height={14} segments={entry.segments} />
@@ -91,14 +103,16 @@ const styles = StyleSheet.create({
     paddingLeft: 15,
     paddingVertical: 13,
   },
-  details: { flex: 1, gap: 3 },
-  line: { alignItems: 'baseline', flexDirection: 'row', gap: 10 },
-  name: { flex: 1 },
+  details: { flex: 1, gap: 5 },
+  columns: { flexDirection: 'row', gap: 10 },
+  mainColumn: { flex: 1 },
+  start: { lineHeight: 21, textAlign: 'right' },
   durationLine: {
     alignItems: 'center',
     columnGap: 8,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginBottom: 2,
+    marginTop: 2,
+    rowGap: 3,
   },
 });

@@ -1,30 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ViewToken } from '@shopify/flash-list';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { EmptyState } from '../../components/EmptyState';
 import { CardGap, ListScreen } from '../../components/ListScreen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { useServices } from '../../contexts/ServicesContext';
+import { useAppModules } from '../../contexts/AppModulesContext';
 import { useDeleteRuns } from '../hooks/useDeleteRuns';
-import type { HistoryEntry } from '../models/historyEntry';
-import { groupEntriesByMonth } from '../models/historyRows';
+import { emptyFilter, filterEntries } from '../models/historyFilter';
+import { groupEntriesByMonth, type HistoryRow } from '../models/historyRows';
 import { formatMonth } from '../models/runDates';
-import { getWeekActivity } from '../models/weekActivity';
 import { HistoryCard } from './HistoryCard';
+import { HistoryFilterBar } from './HistoryFilterBar';
+import { UnreadableRunsBanner } from './UnreadableRunsBanner';
 import { WeekCard } from './WeekCard';
 
-interface HistoryListProps {
-  banner: ReactNode;
-  entries: readonly HistoryEntry[];
-}
-
-export function HistoryList({
-  banner,
-  entries,
-}: HistoryListProps): ReactElement {
+export function HistoryList(): ReactElement {
   const navigation = useNavigation();
-  const { clock } = useServices();
+  const { history } = useAppModules();
+  const { entries, unreadableRunIds } = useStore(history.store);
   const deleteRuns = useDeleteRuns();
-  const rows = useMemo(() => groupEntriesByMonth(entries), [entries]);
+  const [filter, setFilter] = useState(emptyFilter);
+  const matches = useMemo(
+    () => filterEntries(entries, filter),
+    [entries, filter],
+  );
+  const rows = useMemo(() => groupEntriesByMonth(matches), [matches]);
   const openRun = useCallback(
     (runId: string) => navigation.navigate('Summary', { runId }),
     [navigation],
@@ -34,13 +36,30 @@ export function HistoryList({
     [deleteRuns],
   );
 
+  // The index outlives a damaged record, so only a read can find one.
+  // FlashList reports after a delay, by which time an `item` can be gone.
+  function verifyRuns({
+    viewableItems,
+  }: {
+    viewableItems: ViewToken<HistoryRow | undefined>[];
+  }): void {
+    for (const { item } of viewableItems) {
+      if (item?.type === 'run') history.verifyRun(item.entry.id);
+    }
+  }
+
   return (
     <ListScreen
       largeTitle="History"
       header={
         <>
-          {banner}
-          <WeekCard week={getWeekActivity(entries, clock.getNowMs())} />
+          <UnreadableRunsBanner />
+          <HistoryFilterBar
+            entries={entries}
+            filter={filter}
+            onChange={setFilter}
+          />
+          {matches.length > 0 && <WeekCard entries={matches} />}
         </>
       }
       list={{
@@ -48,16 +67,38 @@ export function HistoryList({
         getItemType: row => row.type,
         keyExtractor: row => row.key,
         ItemSeparatorComponent: CardGap,
+        onViewableItemsChanged: verifyRuns,
         renderItem: ({ item: row }) =>
           row.type === 'month' ? (
             <SectionTitle title={formatMonth(row.monthStartMs)} />
           ) : (
             <HistoryCard
               entry={row.entry}
+              isUnreadable={unreadableRunIds.includes(row.entry.id)}
               onDelete={deleteRun}
               onOpen={openRun}
             />
           ),
+        ListEmptyComponent: (
+          <EmptyState
+            illustration="profile"
+            {...(filter.isStarredOnly
+              ? {
+                  icon: 'star',
+                  title: 'No starred runs',
+                  message: 'Open a run and tap Star to find it here.',
+                }
+              : {
+                  icon: 'filter-variant',
+                  title: 'No runs of this session',
+                  message: 'Your other runs are still here.',
+                })}
+            action={{
+              label: 'Show all runs',
+              onPress: () => setFilter(emptyFilter),
+            }}
+          />
+        ),
       }}
     />
   );

@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { HISTORY_CARD_HEIGHT } from './HistoryCard';
+import { WEEK_CARD_HEIGHT } from './WeekCard';
 
-const CARD_COUNT = 4;
+const CARD_COUNT = 3;
 
 export function HistorySkeleton(): ReactElement {
   return (
     <SkeletonGroup label="Loading history">
-      <Skeleton height={HISTORY_CARD_HEIGHT} />
+      <Skeleton height={36} width={250} />
+      <Skeleton height={WEEK_CARD_HEIGHT} />
       <View style={styles.heading}>
         <Skeleton height={20} width={140} />
       </View>

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
 import { colors, radii } from '../../constants/theme';
-import type { HistoryEntry } from '../models/historyEntry';
 
 interface BadgeProps {
   color: string;
@@ -24,10 +23,17 @@ function Badge({ color, fill, icon, label }: BadgeProps): ReactElement {
   );
 }
 
+interface RunBadgesProps {
+  isFailed: boolean;
+  isReplay: boolean;
+  isUnreadable?: boolean;
+}
+
 export function RunBadges({
   isFailed,
   isReplay,
-}: Pick<HistoryEntry, 'isFailed' | 'isReplay'>): ReactElement {
+  isUnreadable = false,
+}: RunBadgesProps): ReactElement {
   return (
     <>
       {isReplay && (
@@ -44,6 +50,14 @@ export function RunBadges({
           fill={colors.destructiveCard}
           icon="alert-circle"
           label="Failed"
+        />
+      )}
+      {isUnreadable && (
+        <Badge
+          color={colors.warning}
+          fill={colors.warningCard}
+          icon="alert"
+          label="Unreadable"
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -6,12 +6,14 @@ import { Banner } from '../../components/Banner';
 import { ListScreen } from '../../components/ListScreen';
 import type { ScreenFrameProps } from '../../components/ScreenFrame';
 import { useServices } from '../../contexts/ServicesContext';
+import { formatRecentDate } from '../../formatting/formatDate';
+import { useDateConventions } from '../../formatting/useDateConventions';
 import { MusicAccessBanner } from '../../library/access/MusicAccessBanner';
 import { createHistoryEntry } from '../models/historyEntry';
-import { formatRunDate } from '../models/runDates';
 import type { RunRecord } from '../models/runRecord';
 import { summarizeRun } from '../models/runSummary';
 import { createSummaryRows } from '../models/summaryRows';
+import { KeepActions } from './KeepActions';
 import { SummaryActions } from './SummaryActions';
 import { SummaryHeader } from './SummaryHeader';
 import { SummaryListRow } from './SummaryListRow';
@@ -32,14 +34,33 @@ export function RunSummaryList({
   ...headerButtons
 }: RunSummaryListProps): ReactElement {
   const { clock } = useServices();
+  const conventions = useDateConventions();
+  const [expandedIndexes, setExpandedIndexes] = useState<number[]>([]);
   const entry = useMemo(() => createHistoryEntry(run), [run]);
   const summary = useMemo(() => summarizeRun(run), [run]);
-  const rows = useMemo(() => createSummaryRows(summary.blocks), [summary]);
+  const rows = useMemo(
+    () => createSummaryRows(summary.sections, expandedIndexes),
+    [expandedIndexes, summary],
+  );
+  const toggleSection = useCallback(
+    (sectionIndex: number) =>
+      setExpandedIndexes(indexes =>
+        indexes.includes(sectionIndex)
+          ? indexes.filter(index => index !== sectionIndex)
+          : [...indexes, sectionIndex],
+      ),
+    [],
+  );
 
   return (
     <ListScreen
       {...headerButtons}
-      title={formatRunDate(run.startedAt, clock.getNowMs())}
+      title={formatRecentDate(
+        run.startedAt,
+        'short',
+        clock.getNowMs(),
+        conventions,
+      )}
       footer={<SummaryActions canRun={canRun} onReplay={onReplay} run={run} />}
       header={
         <>
@@ -48,6 +69,7 @@ export function RunSummaryList({
             playedTrackCount={summary.playedTrackCount}
             run={run}
           />
+          {summary.playedTrackCount > 0 && <KeepActions run={run} />}
           {!canRun && <MusicAccessBanner />}
           {run.playEvents.length === 0 && (
             <Banner
@@ -62,12 +84,15 @@ export function RunSummaryList({
         data: rows,
         getItemType: row => row.type,
         keyExtractor: row => row.key,
-        renderItem: ({ item }) => <SummaryListRow row={item} />,
-        ListFooterComponent: run.playEvents.some(event => event.estimated) ? (
+        renderItem: ({ item }) => (
+          <SummaryListRow onToggleSection={toggleSection} row={item} />
+        ),
+        ListFooterComponent: summary.isEstimated ? (
           <View style={styles.note}>
             <AppText variant="secondary">
-              ≈ marks an estimate: the song played while Splitbeat was in the
-              background, and counts in full.
+              ≈ marks an estimate. Splitbeat couldn’t follow the music while it
+              was in the background, so these songs may have played for more or
+              less time.
             </AppText>
           </View>
         ) : null,

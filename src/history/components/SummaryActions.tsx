@@ -22,7 +22,7 @@ export function SummaryActions({
 
   const shareRun = (): Promise<void> =>
     services.shareSheet
-      .shareText(formatShareText(run))
+      .shareText(formatShareText(run, services.locale.getDateConventions()))
       .catch((error: unknown) =>
         reportError('The summary couldn’t be shared. Try again.', error),
       );

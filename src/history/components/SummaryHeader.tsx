@@ -9,10 +9,10 @@ import { Card } from '../../components/Card';
 import { Stat } from '../../components/Stat';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors } from '../../constants/theme';
-import { formatClock } from '../../formatting/formatClock';
-import { formatTimeOfDay } from '../../formatting/formatDate';
 import { useDateConventions } from '../../formatting/useDateConventions';
 import type { HistoryEntry } from '../models/historyEntry';
+import { formatPlayedTime } from '../models/playedTime';
+import { formatRunTimes } from '../models/runDates';
 import { describeFailure } from '../models/runFailure';
 import type { RunRecord } from '../models/runRecord';
 import { RunBadges } from './RunBadges';
@@ -32,7 +32,8 @@ export function SummaryHeader({
 }: SummaryHeaderProps): ReactElement {
   const isLargeText = useIsLargeText();
   const conventions = useDateConventions();
-  const failure = run.failureReason && describeFailure(run.failureReason);
+  const failure =
+    run.failureReason && describeFailure(run.failureReason, entry.isReplay);
   return (
     <>
       <View style={styles.heading}>
@@ -44,9 +45,8 @@ export function SummaryHeader({
             {run.sessionName}
           </AppText>
           <View style={styles.timeLine}>
-            <AppText color={colors.secondaryText}>
-              {formatTimeOfDay(run.startedAt, conventions)}–
-              {formatTimeOfDay(run.endedAt, conventions)}
+            <AppText color={colors.secondaryText} style={styles.times}>
+              {formatRunTimes(run, conventions)}
             </AppText>
             <RunBadges isFailed={entry.isFailed} isReplay={entry.isReplay} />
           </View>
@@ -65,7 +65,7 @@ export function SummaryHeader({
           <Stat
             color={colors.elapsedTime}
             label="Total time"
-            value={formatClock(entry.durationSec)}
+            value={formatPlayedTime(entry)}
           />
           <Stat
             color={colors.trackCount}
@@ -74,7 +74,7 @@ export function SummaryHeader({
           />
         </View>
         {entry.segments.length > 0 && (
-          <EffortProfile segments={entry.segments} />
+          <EffortProfile height={32} segments={entry.segments} />
         )}
       </Card>
     </>
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: 4,
   },
+  times: { flexShrink: 1 },
   totals: { gap: 10, paddingTop: 15 },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
 });

@@ -3,92 +3,147 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { PressableSurface } from '../../components/PressableSurface';
+import { efforts } from '../../constants/efforts';
 import { endRules } from '../../constants/endRules';
-import { colors, radii, spacing } from '../../constants/theme';
-import { formatClock } from '../../formatting/formatClock';
-import { TrackRow } from '../../library/components/TrackRow';
-import type { PlayEvent } from '../models/runRecord';
-import { getPlayEventMark, type BlockSummary } from '../models/runSummary';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { formatCount } from '../../formatting/formatCount';
+import { formatRound } from '../../sessions/models/rounds';
+import { formatPlayedTime } from '../models/playedTime';
+import type { RunBlock } from '../models/runRecord';
+import type { BlockTotal, SummarySection } from '../models/runSummary';
 import type { SummaryRow } from '../models/summaryRows';
+import type { Visit } from '../models/visits';
+import { SummaryLine } from './SummaryLine';
+import { SummaryTrackRow } from './SummaryTrackRow';
 
-function BlockHeading({ block }: { block: BlockSummary }): ReactElement {
-  const { color, icon, label } = endRules[block.endRule];
-  const result = block.isReached
-    ? formatClock(block.durationSec)
-    : 'Not reached';
-  return (
-    <View
-      accessible
-      role="heading"
-      aria-label={`${block.name}, ${label}, ${result}`}
-      style={styles.heading}
-    >
-      <Icon name={icon} size={20} color={color} />
-      <AppText
-        variant="headline"
-        color={block.isReached ? colors.text : colors.secondaryText}
-        style={styles.name}
-      >
-        {block.name}
-      </AppText>
-      <AppText
-        variant={block.isReached ? 'headline' : 'secondary'}
-        color={block.isReached ? color : colors.secondaryText}
-        maxFontSizeMultiplier={1.4}
-      >
-        {result}
-      </AppText>
-    </View>
-  );
-}
+const outcomeLabels = { passed: 'Not played', notReached: 'Not reached' };
 
-function PlayedTime({ event }: { event: PlayEvent }): ReactElement {
-  if (event.unavailable) {
-    return <Icon name="cancel" size={18} color={colors.warning} />;
-  }
-  const time = formatClock(event.playedSec);
-  return (
-    <AppText
-      variant="secondary"
-      isTabular
-      maxFontSizeMultiplier={1.4}
-      aria-label={event.estimated ? `Estimated ${time}` : time}
-    >
-      {event.estimated ? `≈ ${time}` : time}
-    </AppText>
-  );
-}
-
-/** A heading and the tracks after it together draw one card. */
-export const SummaryListRow = memo(function SummaryListRow({
-  row,
-}: {
+interface SummaryListRowProps {
+  onToggleSection: (sectionIndex: number) => void;
   row: SummaryRow;
+}
+
+function EndingIcon({ block }: { block: RunBlock }): ReactElement {
+  const { icon } = endRules[block.endRule];
+  return <Icon name={icon} size={20} color={efforts[block.effort].color} />;
+}
+
+function SectionHeading({
+  section,
+}: {
+  section: SummarySection;
 }): ReactElement {
-  const isLastInBlock =
-    row.type === 'block'
-      ? row.block.playEvents.length === 0
-      : row.isLastInBlock;
+  const { block, group, outcome } = section;
+  const isPlayed = outcome === 'played';
+  const result = isPlayed ? formatPlayedTime(section) : outcomeLabels[outcome];
+  if (group) {
+    return (
+      <SummaryLine
+        isHeading
+        marker={<Icon name="repeat" size={20} />}
+        title={group.title}
+        result={result}
+        color={isPlayed ? colors.text : undefined}
+      />
+    );
+  }
+  const effort = efforts[block.effort];
+  return (
+    <SummaryLine
+      isHeading
+      marker={<EndingIcon block={block} />}
+      markerLabel={endRules[block.endRule].label}
+      title={block.name}
+      detail={effort.label === block.name ? undefined : effort.label}
+      result={result}
+      color={isPlayed ? effort.color : undefined}
+    />
+  );
+}
+
+function BlockTotalLine({ total }: { total: BlockTotal }): ReactElement {
+  const { block, playedRoundCount } = total;
+  const effort = efforts[block.effort];
+  return (
+    <SummaryLine
+      marker={<EndingIcon block={block} />}
+      markerLabel={effort.label === block.name ? undefined : effort.label}
+      title={block.name}
+      {...(playedRoundCount > 0 && {
+        detail: `× ${playedRoundCount}`,
+        result: formatPlayedTime(total),
+        color: effort.color,
+      })}
+    />
+  );
+}
+
+function RoundLine({ visit }: { visit: Visit }): ReactElement {
+  const { effort, name, round } = visit.block;
+  const { color } = efforts[effort];
+  return (
+    <SummaryLine
+      marker={<View style={[styles.effortBar, { backgroundColor: color }]} />}
+      title={name}
+      detail={round ? formatRound(round) : undefined}
+      result={formatPlayedTime(visit)}
+      color={color}
+    />
+  );
+}
+
+function RowContent({
+  onToggleSection,
+  row,
+}: SummaryListRowProps): ReactElement {
+  switch (row.type) {
+    case 'heading':
+      return <SectionHeading section={row.section} />;
+    case 'blockTotal':
+      return <BlockTotalLine total={row.total} />;
+    case 'round':
+      return <RoundLine visit={row.visit} />;
+    case 'track':
+      return <SummaryTrackRow play={row.play} />;
+    case 'toggle': {
+      const label = `${row.isExpanded ? 'Hide' : 'Show'} ${formatCount(row.trackCount, 'song')}`;
+      return (
+        <PressableSurface
+          aria-expanded={row.isExpanded}
+          aria-label={label}
+          onPress={() => onToggleSection(row.sectionIndex)}
+          style={styles.toggle}
+        >
+          <AppText variant="label" color={colors.accent} style={styles.label}>
+            {label}
+          </AppText>
+          <Icon
+            name={row.isExpanded ? 'chevron-up' : 'chevron-down'}
+            size={22}
+            color={colors.accent}
+          />
+        </PressableSurface>
+      );
+    }
+  }
+}
+
+/** A heading and the rows after it together draw one card. */
+export const SummaryListRow = memo(function SummaryListRow(
+  props: SummaryListRowProps,
+): ReactElement {
+  const { isLastInSection, type } = props.row;
   return (
     <View
       style={[
         styles.row,
-        row.type === 'block' && styles.firstRow,
-        isLastInBlock && styles.lastRow,
+        type === 'heading' && styles.firstRow,
+        isLastInSection && styles.lastRow,
+        isLastInSection && type !== 'toggle' && styles.lastRowPadding,
       ]}
     >
-      {row.type === 'block' ? (
-        <BlockHeading block={row.block} />
-      ) : (
-        <View accessible>
-          <TrackRow
-            track={row.event.track}
-            detail={getPlayEventMark(row.event)}
-            isDimmed={row.event.unavailable}
-            trailing={<PlayedTime event={row.event} />}
-          />
-        </View>
-      )}
+      <RowContent {...props} />
     </View>
   );
 });
@@ -107,14 +162,16 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
     marginBottom: spacing.cardGap,
-    paddingBottom: 9,
   },
-  heading: {
+  lastRowPadding: { paddingBottom: 9 },
+  effortBar: { borderRadius: radii.full, height: 18, width: 5 },
+  toggle: {
     alignItems: 'center',
+    borderTopColor: colors.separator,
+    borderTopWidth: 1,
     flexDirection: 'row',
-    gap: 8,
-    paddingBottom: 5,
-    paddingTop: 15,
+    marginTop: 6,
+    minHeight: sizes.button,
   },
-  name: { flex: 1 },
+  label: { flex: 1 },
 });

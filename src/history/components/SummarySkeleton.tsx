@@ -16,7 +16,8 @@ export function SummarySkeleton(): ReactElement {
         <Skeleton height={COVER_SIZE} width={COVER_SIZE} />
         <Skeleton height={24} width="50%" />
       </View>
-      <Skeleton height={108} />
+      <Skeleton height={132} />
+      <Skeleton height={44} />
       <Card style={styles.tracks}>
         <SkeletonRow />
         <SkeletonRow />

@@ -7,7 +7,7 @@ import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatCount } from '../../formatting/formatCount';
 import { useDeleteRuns } from '../hooks/useDeleteRuns';
 
-/** These runs have no card, so the banner is the only way to retry or delete them. */
+/** An unreadable run may have no card, so the banner offers to retry or delete them. */
 export function UnreadableRunsBanner(): ReactElement | null {
   const { history } = useAppModules();
   const runIds = useStore(history.store, state => state.unreadableRunIds);
@@ -34,7 +34,7 @@ export function UnreadableRunsBanner(): ReactElement | null {
     <Banner
       icon="alert-outline"
       title={title}
-      message="Other runs aren’t affected."
+      message="Backups leave out what can’t be read. Other runs aren’t affected."
       action={{ label: 'Options', onPress: showOptions }}
     />
   );

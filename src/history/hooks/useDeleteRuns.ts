@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useConfirmation } from '../../components/useConfirmation';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatCount } from '../../formatting/formatCount';
-import { formatRunDate } from '../models/runDates';
+import { formatRecentDate } from '../../formatting/formatDate';
 
 /** Asks first, and resolves to whether every run was deleted. */
 export function useDeleteRuns(): (runIds: string[]) => Promise<boolean> {
@@ -19,7 +19,7 @@ export function useDeleteRuns(): (runIds: string[]) => Promise<boolean> {
         .entries.find(({ id }) => id === runIds[0]);
       const subject =
         isSingle && entry
-          ? `“${entry.sessionName}” from ${formatRunDate(entry.startedAt, services.clock.getNowMs())}`
+          ? `“${entry.sessionName}” from ${formatRecentDate(entry.startedAt, 'short', services.clock.getNowMs(), services.locale.getDateConventions())}`
           : runCount;
       const isConfirmed = await requestConfirmation({
         title: isSingle ? 'Delete this run?' : `Delete ${runCount}?`,

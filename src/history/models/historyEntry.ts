@@ -6,36 +6,46 @@ import {
   createPlayedSegment,
   profileSegmentSchema,
 } from '../../sessions/models/profile';
+import { sumPlayedTimes } from './playedTime';
 import type { RunRecord } from './runRecord';
-import { summarizeRun } from './runSummary';
+import { listSkippedTrackKeys } from './skipCounts';
+import { listVisits } from './visits';
 
 /** What the History list shows of a run, so that it needs no PlayEvents. */
 export const historyEntrySchema = z.object({
   id: z.string(),
+  sessionId: z.string().nullable(),
   sessionName: z.string(),
   startedAt: z.number(),
   durationSec: z.number(),
+  isEstimated: z.boolean(),
+  isStarred: z.boolean(),
   isReplay: z.boolean(),
   isFailed: z.boolean(),
+  /** One for each visit, in playing order. */
   segments: z.array(profileSegmentSchema),
   coverTracks: z.array(trackSchema.pick({ id: true, album: true })),
+  skippedTrackKeys: z.array(z.string()),
 });
 
 export type HistoryEntry = z.infer<typeof historyEntrySchema>;
 
 export function createHistoryEntry(run: RunRecord): HistoryEntry {
-  const { durationSec, blocks } = summarizeRun(run);
+  const visits = listVisits(run);
   return {
     id: run.id,
+    sessionId: run.sessionId,
     sessionName: run.sessionName,
     startedAt: run.startedAt,
-    durationSec,
+    ...sumPlayedTimes(visits),
+    isStarred: run.isStarred,
     isReplay: run.replayOfRunId !== null,
     isFailed: run.state === 'failed',
-    segments: blocks
-      .filter(block => block.durationSec > 0)
-      .map(block => createPlayedSegment(block, block.durationSec)),
+    segments: visits
+      .filter(visit => visit.durationSec > 0)
+      .map(visit => createPlayedSegment(visit.block, visit.durationSec)),
     coverTracks: selectCoverTracks(run.playEvents.map(event => event.track)),
+    skippedTrackKeys: listSkippedTrackKeys(run.playEvents),
   };
 }
 

@@ -2,7 +2,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { HistoryEntry } from './historyEntry';
 
-type HistoryRow =
+export type HistoryRow =
   | { type: 'month'; key: string; monthStartMs: number }
   | { type: 'run'; key: string; entry: HistoryEntry };
 

@@ -1,41 +1,58 @@
-import { format } from 'date-fns/format';
-
-import { formatClock } from '../../formatting/formatClock';
 import { formatCount } from '../../formatting/formatCount';
 import { getTrackArtist, getTrackTitle } from '../../library/models/track';
-import type { PlayEvent, RunRecord } from './runRecord';
+import type { DateConventions } from '../../services/locale';
+import { formatPlayedTime } from './playedTime';
+import { getPlayEventMark } from './playEvents';
+import { formatRunDateAndTimes } from './runDates';
+import { formatSharedFailure } from './runFailure';
+import type { RunRecord } from './runRecord';
 import {
-  getPlayEventMark,
   summarizeRun,
-  type BlockSummary,
+  type BlockTotal,
+  type SummarySection,
 } from './runSummary';
+import type { TrackPlay } from './visits';
 
-function formatTrackLine(event: PlayEvent, eventIndex: number): string {
+function formatTrackLine({ event }: TrackPlay, playIndex: number): string {
   const { track } = event;
-  const line = `${eventIndex + 1}. ${getTrackTitle(track)} – ${getTrackArtist(track)}`;
+  const line = `${playIndex + 1}. ${getTrackTitle(track)} – ${getTrackArtist(track)}`;
   const mark = getPlayEventMark(event);
   return mark ? `${line} (${mark.toLowerCase()})` : line;
 }
 
-function formatBlock(block: BlockSummary): string {
+function formatBlockTotalLine(total: BlockTotal): string {
+  return `• ${total.block.name} × ${total.playedRoundCount} · ${formatPlayedTime(total)}`;
+}
+
+function formatSection(section: SummarySection): string {
+  const { block, group, visits } = section;
   return [
-    `${block.name} · ${formatClock(block.durationSec)}`,
-    ...block.playEvents.map(formatTrackLine),
+    `${group?.title ?? block.name} · ${formatPlayedTime(section)}`,
+    ...(group?.blockTotals ?? [])
+      .filter(total => total.playedRoundCount > 0)
+      .map(formatBlockTotalLine),
+    ...visits.flatMap(visit => visit.plays).map(formatTrackLine),
   ].join('\n');
 }
 
-export function formatShareText(run: RunRecord): string {
-  const { blocks, durationSec, playedTrackCount } = summarizeRun(run);
-  const heading = [
+export function formatShareText(
+  run: RunRecord,
+  conventions: DateConventions,
+): string {
+  const summary = summarizeRun(run);
+  const headingLines = [
     run.replayOfRunId === null
       ? run.sessionName
       : `${run.sessionName} (replay)`,
-    format(run.startedAt, 'EEEE d MMMM yyyy, HH:mm'),
-    `${formatClock(durationSec)} · ${formatCount(playedTrackCount, 'song')}`,
-  ].join('\n');
+    formatRunDateAndTimes(run, conventions),
+    `${formatPlayedTime(summary)} · ${formatCount(summary.playedTrackCount, 'song')}`,
+    ...(run.failureReason ? [formatSharedFailure(run.failureReason)] : []),
+  ];
   return [
-    heading,
-    ...blocks.filter(block => block.playEvents.length > 0).map(formatBlock),
+    headingLines.join('\n'),
+    ...summary.sections
+      .filter(section => section.outcome === 'played')
+      .map(formatSection),
     'Played with Splitbeat',
   ].join('\n\n');
 }

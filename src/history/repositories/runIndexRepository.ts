@@ -5,7 +5,7 @@ import type { RecordStorage } from '../../storage/recordStorage';
 import { historyEntrySchema, type HistoryEntry } from '../models/historyEntry';
 
 const KEY_PREFIX = 'runIndex/';
-/** 50 entries of 50 blocks each take about 130 KB. */
+/** 50 entries of 200 visits each take about 600 KB. */
 const MAX_CHUNK_LENGTH = 50;
 // The index is derived, so a chunk of an earlier version is emptied and rebuilt.
 const chunkFormat = defineRecordFormat(z.array(historyEntrySchema), [() => []]);
@@ -15,6 +15,7 @@ export interface RunIndex {
   hasEntry(runId: string): boolean;
   /** In the order of insertion. */
   getEntries(): HistoryEntry[];
+  /** An entry with the same id is replaced at its position. */
   putEntry(entry: HistoryEntry): void;
   removeEntry(runId: string): void;
   /** Writes the changed chunks. A chunk that fails is retried by the next call. */
@@ -61,6 +62,14 @@ export async function openRunIndex(
     }
   }
 
+  /** The last chunk, or a new one if that is full. */
+  function reserveChunkNumber(): number {
+    if (getChunk(lastChunkNumber).length >= MAX_CHUNK_LENGTH) {
+      lastChunkNumber += 1;
+    }
+    return lastChunkNumber;
+  }
+
   function removeEntry(runId: string): void {
     const chunkNumber = chunkNumbersByRunId.get(runId);
     if (chunkNumber === undefined) return;
@@ -78,13 +87,14 @@ export async function openRunIndex(
     removeEntry,
 
     putEntry(entry) {
-      removeEntry(entry.id);
-      if (getChunk(lastChunkNumber).length >= MAX_CHUNK_LENGTH) {
-        lastChunkNumber += 1;
-      }
-      chunks.set(lastChunkNumber, [...getChunk(lastChunkNumber), entry]);
-      chunkNumbersByRunId.set(entry.id, lastChunkNumber);
-      changedChunkNumbers.add(lastChunkNumber);
+      const chunkNumber =
+        chunkNumbersByRunId.get(entry.id) ?? reserveChunkNumber();
+      const entries = [...getChunk(chunkNumber)];
+      const entryIndex = entries.findIndex(({ id }) => id === entry.id);
+      entries[entryIndex === -1 ? entries.length : entryIndex] = entry;
+      chunks.set(chunkNumber, entries);
+      chunkNumbersByRunId.set(entry.id, chunkNumber);
+      changedChunkNumbers.add(chunkNumber);
     },
 
     async saveChanges() {

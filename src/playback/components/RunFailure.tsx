@@ -12,6 +12,7 @@ import type { FailureReason } from '../../history/models/runRecord';
 import { BlockBackdrop } from './BlockBackdrop';
 
 interface RunFailureProps {
+  isReplay: boolean;
   onViewSummary: () => void;
   reason: FailureReason;
   title: string;
@@ -19,11 +20,12 @@ interface RunFailureProps {
 
 /** Replaces the player when its run fails, to say why the music stopped. */
 export function RunFailure({
+  isReplay,
   onViewSummary,
   reason,
   title,
 }: RunFailureProps): ReactElement {
-  const failure = describeFailure(reason);
+  const failure = describeFailure(reason, isReplay);
   useAnnouncement(failure.title);
   return (
     <Screen

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useAppModules } from '../../contexts/AppModulesContext';
+import { formatCount } from '../../formatting/formatCount';
+import type { RunRecord } from '../models/runRecord';
+import {
+  countKeptTracks,
+  createSessionContent,
+} from '../models/sessionFromRun';
+
+/** Adds a session of the tracks of `run` and opens it, or says why there is none. */
+export function useSaveAsSession(run: RunRecord): () => Promise<void> {
+  const navigation = useNavigation();
+  const { library, services, sessions, toasts } = useAppModules();
+
+  return async () => {
+    await library.waitForCache();
+    const keptCount = countKeptTracks(run);
+    const content = createSessionContent(run, {
+      conventions: services.locale.getDateConventions(),
+      createId: services.random.createId,
+      lookup: library.store.getState().lookup,
+    });
+    if (!content) {
+      toasts.showToast({
+        kind: 'info',
+        text:
+          keptCount === 0
+            ? 'Every song was skipped, so there is nothing to save.'
+            : 'These songs are no longer in your library.',
+      });
+      return;
+    }
+    const session = sessions.addSession(content);
+    const omittedCount =
+      keptCount - session.blocks.flatMap(block => block.trackIds).length;
+    navigation.navigate('SessionEditor', { sessionId: session.id });
+    toasts.showToast({
+      kind: 'success',
+      text:
+        omittedCount === 0
+          ? 'Saved as a session'
+          : `Saved. ${formatCount(omittedCount, 'song')} couldn’t be included.`,
+    });
+  };
+}

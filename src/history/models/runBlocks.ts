@@ -1,0 +1,49 @@
+import type { RunBlock, RunRecord } from './runRecord';
+
+const OVERTIME_NAME = 'Overtime';
+
+/** The block that "Keep playing at the end" adds after the session's blocks. */
+export function isOvertimeBlock(run: RunRecord, block: RunBlock): boolean {
+  return (
+    run.blocks.length > 1 &&
+    block === run.blocks.at(-1) &&
+    block.name === OVERTIME_NAME &&
+    block.endRule === 'manual' &&
+    block.round === null
+  );
+}
+
+/** The id of the block's repeat group, or its own id outside a group. */
+export function getSectionId(block: RunBlock): string {
+  return block.round?.groupId ?? block.id;
+}
+
+/** The first block for each key, in order. */
+function selectDistinct(
+  blocks: readonly RunBlock[],
+  getKey: (block: RunBlock) => string,
+): RunBlock[] {
+  const blocksByKey = new Map<string, RunBlock>();
+  for (const block of blocks) {
+    if (!blocksByKey.has(getKey(block))) blocksByKey.set(getKey(block), block);
+  }
+  return [...blocksByKey.values()];
+}
+
+/** The first block of each repeat group, and each block outside a group. */
+export function listSectionStarts(run: RunRecord): RunBlock[] {
+  return selectDistinct(run.blocks, getSectionId);
+}
+
+/** The blocks of the section of `block`, once each as in the session. */
+export function listSectionBlocks(run: RunRecord, block: RunBlock): RunBlock[] {
+  return selectDistinct(
+    run.blocks.filter(other => getSectionId(other) === getSectionId(block)),
+    other => other.id,
+  );
+}
+
+/** A block outside a group counts as round 1. */
+export function getRoundNumber(block: RunBlock): number {
+  return block.round?.number ?? 1;
+}

@@ -1,0 +1,37 @@
+import { collapseWhitespace } from '../../formatting/collapseWhitespace';
+import type { Track } from '../../services/musicProvider';
+import { isAudible } from './playEvents';
+import type { PlayEvent } from './runRecord';
+
+/** Ids differ between phones, so skips are counted by title and artist. */
+function getTrackKey({ title, artist }: Track): string {
+  return [title, artist]
+    .map(collapseWhitespace)
+    .join('\n')
+    .normalize('NFC')
+    .toLowerCase();
+}
+
+/** One key for each skip that the app observed of a track that made sound. */
+export function listSkippedTrackKeys(events: readonly PlayEvent[]): string[] {
+  return events
+    .filter(event => event.skipped && !event.estimated && isAudible(event))
+    .map(event => getTrackKey(event.track));
+}
+
+/** The observed skips of each of `tracks` in the History `entries`. Reads no run record. */
+export function countSkipsByTrackId(
+  entries: readonly { skippedTrackKeys: readonly string[] }[],
+  tracks: readonly Track[],
+): Map<string, number> {
+  const countsByKey = new Map(tracks.map(track => [getTrackKey(track), 0]));
+  for (const { skippedTrackKeys } of entries) {
+    for (const key of skippedTrackKeys) {
+      const count = countsByKey.get(key);
+      if (count !== undefined) countsByKey.set(key, count + 1);
+    }
+  }
+  return new Map(
+    tracks.map(track => [track.id, countsByKey.get(getTrackKey(track)) ?? 0]),
+  );
+}
