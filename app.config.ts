@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const BACKGROUND_COLOR = '#000000';
+/** The same in every build, so that each opens the files of the others. */
+const SESSION_FILE_UTI = 'app.splitbeat.session';
 
 /** Backup requests carry the access token, so an address without HTTPS fails the build. */
 function readHttpsUrl(variableName: string): string | undefined {
@@ -30,11 +32,31 @@ export default function createConfig(): ExpoConfig {
       buildNumber: process.env.BUILD_NUMBER || '1',
       supportsTablet: false,
       infoPlist: {
+        CFBundleDocumentTypes: [
+          {
+            CFBundleTypeName: 'Splitbeat plan',
+            CFBundleTypeRole: 'Viewer',
+            LSHandlerRank: 'Owner',
+            LSItemContentTypes: [SESSION_FILE_UTI],
+          },
+        ],
+        // The app then receives a copy of an opened file, in its inbox.
+        LSSupportsOpeningDocumentsInPlace: false,
         NSAppleMusicUsageDescription:
           'Splitbeat reads your songs and playlists to build workout sessions and play them. If you turn on backups, the names of those you use are included, encrypted.',
         // By default, AsyncStorage excludes its files from the iPhone's own backup.
         RCTAsyncStorageExcludeFromBackup: false,
         UIBackgroundModes: ['audio'],
+        UTExportedTypeDeclarations: [
+          {
+            UTTypeIdentifier: SESSION_FILE_UTI,
+            UTTypeDescription: 'Splitbeat plan',
+            UTTypeConformsTo: ['public.data', 'public.content'],
+            UTTypeTagSpecification: {
+              'public.filename-extension': ['splitbeat'],
+            },
+          },
+        ],
       },
     },
     plugins: [

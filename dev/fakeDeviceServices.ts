@@ -3,7 +3,6 @@ import { createEmitter, type Emitter } from '../src/utils/emitter';
 import type {
   AppLifecycle,
   AudioSession,
-  FileStore,
   HapticKind,
   Haptics,
   NetworkMonitor,
@@ -12,6 +11,7 @@ import type {
   ShareSheet,
   SystemLinks,
 } from '../src/services/services';
+import { createFakeFileStore, type FakeFileStore } from './fakeFileStore';
 import { createFakeLocale, type FakeLocale } from './fakeLocale';
 
 type SharedItem =
@@ -21,7 +21,7 @@ type SharedItem =
 /** Fakes of the small device services. Each records what the app asked of it. */
 export interface FakeDeviceServices {
   audioSession: AudioSession & { isDucked: boolean };
-  files: FileStore & { contentsByUri: Map<string, string> };
+  files: FakeFileStore;
   haptics: Haptics & { triggeredKinds: HapticKind[] };
   lifecycle: AppLifecycle & { setForeground(isForeground: boolean): void };
   locale: FakeLocale;
@@ -61,7 +61,7 @@ function createSeededRandomSource(seed: number): RandomSource {
 export function createFakeDeviceServices(seed: number): FakeDeviceServices {
   const foreground = createObservableFlag();
   const online = createObservableFlag();
-  const contentsByUri = new Map<string, string>();
+  const files = createFakeFileStore();
   const secretsByKey = new Map<string, string>();
   const triggeredKinds: HapticKind[] = [];
   const sharedItems: SharedItem[] = [];
@@ -73,17 +73,17 @@ export function createFakeDeviceServices(seed: number): FakeDeviceServices {
     },
   };
 
+  async function shareFile(uri: string): Promise<void> {
+    sharedItems.push({
+      kind: 'file',
+      uri,
+      content: await files.readTextFile(uri),
+    });
+  }
+
   return {
     audioSession,
-    files: {
-      contentsByUri,
-      async writeTextFile(fileName, content) {
-        const uri = `file:///caches/${fileName}`;
-        contentsByUri.set(uri, content);
-        return uri;
-      },
-      deleteAllFiles: async () => contentsByUri.clear(),
-    },
+    files,
     haptics: {
       triggeredKinds,
       triggerHaptic: kind => void triggeredKinds.push(kind),
@@ -110,12 +110,8 @@ export function createFakeDeviceServices(seed: number): FakeDeviceServices {
       sharedItems,
       shareText: async content =>
         void sharedItems.push({ kind: 'text', content }),
-      async shareJsonFile(uri) {
-        const content = contentsByUri.get(uri);
-        if (content === undefined)
-          throw new Error(`No file exists at uri "${uri}"`);
-        sharedItems.push({ kind: 'file', uri, content });
-      },
+      shareJsonFile: shareFile,
+      shareSessionFile: shareFile,
     },
     systemLinks: {
       openedLinks,

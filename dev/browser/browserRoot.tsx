@@ -35,6 +35,7 @@ export function createBrowserRoot(): ComponentType {
   }
 
   const preview = createPreview(createIndexedDbStore());
+  preview.device.files.setPicker(pickBrowserFile);
   const setFontScale = emulateFontScale();
   preview.settingsStore.subscribe(({ fontScale }) => setFontScale(fontScale));
   void fontsLoaded.then(preview.start).then(() => {

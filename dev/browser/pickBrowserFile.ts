@@ -1,10 +1,9 @@
-import type { TextFile } from '../preview/preview';
+import type { TextFile } from '../fakeFileStore';
 
 /** Resolves to null if the user cancels. */
 export async function pickBrowserFile(): Promise<TextFile | null> {
   const input = document.createElement('input');
   input.type = 'file';
-  input.accept = '.json,application/json';
   await new Promise(resolve => {
     input.addEventListener('change', resolve);
     input.addEventListener('cancel', resolve);

@@ -2,13 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File } from 'expo-file-system';
 import type { ComponentType } from 'react';
 
+import type { TextFile } from '../fakeFileStore';
 import { ControlsDrawer } from '../preview/components/ControlsDrawer';
 import { PhoneScreen } from '../preview/components/PhoneScreen';
-import { createPreview, type TextFile } from '../preview/preview';
+import { createPreview } from '../preview/preview';
 
 async function pickDeviceFile(): Promise<TextFile | null> {
   const { result: file } = await File.pickFileAsync({
-    mimeTypes: ['application/json'],
+    mimeTypes: '*/*',
   });
   return file && { name: file.name, content: await file.text() };
 }
@@ -16,6 +17,7 @@ async function pickDeviceFile(): Promise<TextFile | null> {
 /** The root component in a development build. */
 export function createDeviceRoot(): ComponentType {
   const preview = createPreview(AsyncStorage);
+  preview.device.files.setPicker(pickDeviceFile);
   void preview.start();
 
   return function DevicePhone() {

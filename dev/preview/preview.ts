@@ -10,6 +10,7 @@ import {
 } from '../../src/storage/recordFormat';
 import { createRecordStorage } from '../../src/storage/recordStorage';
 import { catalogSchema, type Catalog } from '../catalog';
+import type { TextFile } from '../fakeFileStore';
 import { defaultCatalog } from '../samples/defaultCatalog';
 import { createSampleData } from '../samples/sampleData';
 import { createAppProcess, type AppProcess } from './appProcess';
@@ -27,11 +28,6 @@ const CLOCK_SAVE_INTERVAL_MS = 1000;
 const catalogFormat = defineRecordFormat(catalogSchema.nullable());
 const clockOffsetFormat = defineRecordFormat(z.number());
 const settingsFormat = defineRecordFormat(previewSettingsSchema);
-
-export interface TextFile {
-  name: string;
-  content: string;
-}
 
 interface PreviewState {
   /** Null between a termination and the next launch. */

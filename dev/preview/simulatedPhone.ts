@@ -88,6 +88,12 @@ export function createSimulatedPhone(
   const showSheet = async (title: string, content: string): Promise<void> =>
     sheetStore.setState({ sheet: { title, content } });
 
+  const showFile = async (uri: string): Promise<void> =>
+    showSheet(
+      uri.slice(uri.lastIndexOf('/') + 1),
+      await device.files.readTextFile(uri),
+    );
+
   const fetchWhileOnline: typeof fetch = (input, init) =>
     device.network.isOnline()
       ? fetch(input, init)
@@ -117,11 +123,8 @@ export function createSimulatedPhone(
     },
     shareSheet: {
       shareText: text => showSheet('Shared text', text),
-      shareJsonFile: uri =>
-        showSheet(
-          uri.slice(uri.lastIndexOf('/') + 1),
-          device.files.contentsByUri.get(uri) ?? `No file exists at ${uri}`,
-        ),
+      shareJsonFile: showFile,
+      shareSessionFile: showFile,
     },
     systemLinks: {
       openAppSettings: () =>

@@ -7,6 +7,7 @@ export type RootStackParamList = {
   Sessions: undefined;
   NewSession: undefined;
   Template: { templateId: TemplateId };
+  Import: { fileUri: string };
   SessionEditor: { sessionId: string };
   /** A null `blockId` adds a block. */
   BlockEditor: { sessionId: string; blockId: string | null };

@@ -22,6 +22,7 @@ import { BackupsScreen } from '../screens/BackupsScreen';
 import { BlockEditorScreen } from '../screens/BlockEditorScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { LibraryPickerScreen } from '../screens/LibraryPickerScreen';
 import { NewSessionScreen } from '../screens/NewSessionScreen';
 import { NowPlayingScreen } from '../screens/NowPlayingScreen';
@@ -34,6 +35,7 @@ import { SummaryScreen } from '../screens/SummaryScreen';
 import { TemplateScreen } from '../screens/TemplateScreen';
 import type { RootStackParamList } from '../contexts/routes';
 import { renderBrowsingLayout, renderModalLayout } from './screenLayouts';
+import { useOpenedFiles } from './useOpenedFiles';
 import { useRunNavigation } from './useRunNavigation';
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -70,6 +72,7 @@ export function RootNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const overlayRef = useRef<OverlayHostRef>(null);
   useRunNavigation(navigationRef, overlayRef);
+  useOpenedFiles(navigationRef, overlayRef);
   useBlockAnnouncements();
 
   function closeTopScreen(): void {
@@ -112,6 +115,7 @@ export function RootNavigator(): ReactElement {
               screenOptions={isMotionReduced ? {} : slideUpOptions}
             >
               <Stack.Screen name="NewSession" component={NewSessionScreen} />
+              <Stack.Screen name="Import" component={ImportScreen} />
               <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
               <Stack.Screen
                 name="LibraryPicker"

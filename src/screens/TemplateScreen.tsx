@@ -4,7 +4,6 @@ import { Button } from '../components/Button';
 import { FloatingPanel } from '../components/FloatingPanel';
 import { Screen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
-import { useAppModules } from '../contexts/AppModulesContext';
 import type { ScreenProps } from '../contexts/routes';
 import { useLibraryLookup } from '../library/hooks/useLibraryLookup';
 import { validateBlock } from '../sessions/models/validation';
@@ -15,13 +14,12 @@ import {
   type TemplateMusic,
 } from '../sessions/templates/models/templateMusic';
 import { templates } from '../sessions/templates/models/templates';
-import { createEditorAction } from './newSessionActions';
+import { useAddSession } from './useAddSession';
 
 export function TemplateScreen({
-  navigation,
   route,
 }: ScreenProps<'Template'>): ReactElement {
-  const { sessions } = useAppModules();
+  const { addSession } = useAddSession();
   const lookup = useLibraryLookup();
   const [music, setMusic] = useState<TemplateMusic>({});
   const template = templates[route.params.templateId];
@@ -29,10 +27,6 @@ export function TemplateScreen({
   const isValid = content.blocks.every(
     block => validateBlock(block, lookup) === null,
   );
-
-  function createSession(): void {
-    navigation.dispatch(createEditorAction(sessions.addSession(content).id));
-  }
 
   return (
     <Screen
@@ -42,7 +36,7 @@ export function TemplateScreen({
           <Button
             isDisabled={!isValid}
             label="Create session"
-            onPress={createSession}
+            onPress={() => addSession(content)}
           />
         </FloatingPanel>
       }

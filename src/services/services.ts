@@ -49,13 +49,21 @@ export interface AppLifecycle {
 export interface FileStore {
   /** Writes to the caches directory and resolves to the file's URI. */
   writeTextFile(fileName: string, content: string): Promise<string>;
-  /** Deletes every file that `writeTextFile` and `resolveArtwork` wrote. */
+  /** In bytes. */
+  getFileSize(fileUri: string): number;
+  readTextFile(fileUri: string): Promise<string>;
+  /** Shows the system's file picker. Resolves to the URI of a copy, or to null if the user cancels. */
+  pickFile(): Promise<string | null>;
+  /** Reports each file that the user opens with the app, also the one that launched it. */
+  subscribeToOpenedFiles(listener: (fileUri: string) => void): Unsubscribe;
+  /** Deletes the copies of opened files, and what `writeTextFile` and `resolveArtwork` wrote. */
   deleteAllFiles(): Promise<void>;
 }
 
 export interface ShareSheet {
   shareText(text: string): Promise<void>;
   shareJsonFile(fileUri: string): Promise<void>;
+  shareSessionFile(fileUri: string): Promise<void>;
 }
 
 export interface SystemLinks {

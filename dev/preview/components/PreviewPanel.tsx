@@ -5,8 +5,9 @@ import { useStore } from 'zustand';
 import { AppText } from '../../../src/components/AppText';
 import { colors, spacing } from '../../../src/constants/theme';
 import { formatCount } from '../../../src/formatting/formatCount';
+import type { PickFile } from '../../fakeFileStore';
 import { WatchSimulator } from '../../watch/WatchSimulator';
-import type { Preview, TextFile } from '../preview';
+import type { Preview } from '../preview';
 import {
   MusicServiceSection,
   PhoneSection,
@@ -17,8 +18,7 @@ import { PanelActions, PanelSection } from './PanelParts';
 
 export interface PreviewPanelProps {
   preview: Preview;
-  /** Resolves to null if the user cancels. */
-  pickFile: () => Promise<TextFile | null>;
+  pickFile: PickFile;
 }
 
 function DataSection({ preview, pickFile }: PreviewPanelProps): ReactElement {
@@ -27,6 +27,11 @@ function DataSection({ preview, pickFile }: PreviewPanelProps): ReactElement {
   async function loadCatalog(): Promise<void> {
     const file = await pickFile();
     if (file) await preview.loadCatalogFile(file);
+  }
+
+  async function openPlan(): Promise<void> {
+    const file = await pickFile();
+    if (file) preview.device.files.openFile(file);
   }
 
   return (
@@ -41,6 +46,11 @@ function DataSection({ preview, pickFile }: PreviewPanelProps): ReactElement {
             icon: 'file-music',
             label: 'Load a catalog file',
             onPress: loadCatalog,
+          },
+          {
+            icon: 'file-import',
+            label: 'Open a .splitbeat file',
+            onPress: openPlan,
           },
           {
             icon: 'cellphone-remove',

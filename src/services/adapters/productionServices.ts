@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { appLifecycle } from './appLifecycle';
 import { parseAppConfig } from './appConfig';
 import { createAudioSession } from './audioSession';
-import { fileStore } from './fileStore';
+import { createFileStore } from './fileStore';
 import { haptics } from './haptics';
 import { createLocale } from './locale';
 import { createNativeMusicProvider } from './music/nativeMusicProvider';
@@ -31,7 +31,7 @@ export function createProductionServices(): Services {
     audioSession: createAudioSession(),
     backupEndpoint: backupUrl === null ? null : { baseUrl: backupUrl, fetch },
     clock: systemClock,
-    files: fileStore,
+    files: createFileStore(),
     haptics,
     keyValueStore: AsyncStorage,
     lifecycle: appLifecycle,

@@ -4,13 +4,17 @@ import { useMemo } from 'react';
 import { useConfirmation } from '../../components/useConfirmation';
 import { useMenu, type MenuItem } from '../../components/useMenu';
 import { useAppModules } from '../../contexts/AppModulesContext';
+import { useSharePlan } from '../files/hooks/useSharePlan';
 import type { Session } from '../models/session';
-import type { SessionSummary } from '../models/sessionSummary';
+import {
+  formatInvalidBlockCount,
+  type SessionSummary,
+} from '../models/sessionSummary';
 
 type NamedSession = Pick<Session, 'id' | 'name'>;
 
 interface SessionMenuOptions {
-  /** Listed before Duplicate and Delete. */
+  /** Listed before Share plan, Duplicate and Delete. */
   leadingItems?: MenuItem[];
   onDeleted?: () => void;
   onDuplicated?: (copyId: string) => void;
@@ -30,6 +34,7 @@ export function useSessionActions(): SessionActions {
   const { sessions, toasts } = useAppModules();
   const requestConfirmation = useConfirmation();
   const showMenu = useMenu();
+  const sharePlan = useSharePlan();
 
   return useMemo(() => {
     function openSession(sessionId: string): void {
@@ -56,6 +61,16 @@ export function useSessionActions(): SessionActions {
       return isConfirmed && sessions.deleteSession(id);
     }
 
+    function getIncompleteReason(sessionId: string): string | undefined {
+      const summary = sessions.store
+        .getState()
+        .summaries.find(({ id }) => id === sessionId);
+      if (summary?.isValid) return undefined;
+      return (
+        (summary && formatInvalidBlockCount(summary)) ?? 'Add a block first'
+      );
+    }
+
     function showSessionMenu(
       session: NamedSession,
       { leadingItems = [], onDeleted, onDuplicated }: SessionMenuOptions,
@@ -64,6 +79,12 @@ export function useSessionActions(): SessionActions {
         title: session.name,
         items: [
           ...leadingItems,
+          {
+            icon: 'export-variant',
+            label: 'Share plan',
+            disabledReason: getIncompleteReason(session.id),
+            onPress: () => sharePlan(session.id),
+          },
           {
             icon: 'content-copy',
             label: 'Duplicate',
@@ -92,9 +113,7 @@ export function useSessionActions(): SessionActions {
         const previewItem: MenuItem = {
           icon: 'eye-outline',
           label: 'Preview',
-          disabledReason: summary.isValid
-            ? undefined
-            : 'Complete the session first',
+          disabledReason: getIncompleteReason(summary.id),
           onPress: () =>
             navigation.navigate('Preview', { sessionId: summary.id }),
         };
@@ -106,5 +125,5 @@ export function useSessionActions(): SessionActions {
         showSessionMenu(summary, { leadingItems: [previewItem, pinItem] });
       },
     };
-  }, [navigation, requestConfirmation, sessions, showMenu, toasts]);
+  }, [navigation, requestConfirmation, sessions, sharePlan, showMenu, toasts]);
 }

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { EmptyState } from '../../../components/EmptyState';
+import type { PressHandler } from '../../../components/PressableSurface';
+import {
+  Skeleton,
+  SkeletonGroup,
+  SkeletonRow,
+} from '../../../components/Skeleton';
+import { colors } from '../../../constants/theme';
+import { useAppModules } from '../../../contexts/AppModulesContext';
+import { useOpenAppSettings } from '../../../library/access/useOpenAppSettings';
+import type { FileProblem } from '../models/fileProblems';
+
+const CARD_HEIGHT = 112;
+
+interface ImportPlaceholderProps {
+  onPickFile: PressHandler;
+  problem: FileProblem | null;
+}
+
+/** What Import shows until it has both a valid file and a library to match it with. */
+export function ImportPlaceholder({
+  onPickFile,
+  problem,
+}: ImportPlaceholderProps): ReactElement {
+  const { library, musicAccess } = useAppModules();
+  const authorization = useStore(
+    musicAccess.store,
+    state => state.authorization,
+  );
+  const hasSyncFailed = useStore(
+    library.store,
+    state => state.syncStatus === 'failed',
+  );
+  const openAppSettings = useOpenAppSettings();
+
+  if (problem) {
+    return (
+      <EmptyState
+        {...problem}
+        action={{ label: 'Choose another file', onPress: onPickFile }}
+        icon="file-alert-outline"
+        illustration="blocks"
+        tint={colors.warning}
+      />
+    );
+  }
+  if (authorization !== 'authorized') {
+    return (
+      <EmptyState
+        action={
+          authorization === 'denied'
+            ? { label: 'Open Settings', onPress: openAppSettings }
+            : {
+                label: 'Allow library access',
+                onPress: musicAccess.requestAuthorization,
+              }
+        }
+        icon="playlist-music"
+        illustration="covers"
+        message="Splitbeat needs access to your library to find this plan’s songs."
+        title="Find the songs"
+      />
+    );
+  }
+  if (hasSyncFailed) {
+    return (
+      <EmptyState
+        action={{
+          label: 'Retry',
+          icon: 'refresh',
+          onPress: library.syncLibrary,
+        }}
+        icon="sync-alert"
+        illustration="covers"
+        message="Splitbeat needs it to find this plan’s songs. Check your connection."
+        tint={colors.warning}
+        title="Couldn’t read your library"
+      />
+    );
+  }
+  return (
+    <SkeletonGroup label="Finding the songs">
+      <Skeleton height={CARD_HEIGHT} />
+      <Skeleton height={CARD_HEIGHT} />
+      <SkeletonRow />
+      <SkeletonRow />
+    </SkeletonGroup>
+  );
+}
