@@ -69,7 +69,12 @@ export function createCacheController(
     if (readError) reportError(LOAD_ERROR_MESSAGE, readError);
     currentCache = cache;
     publishedVersion = null;
-    store.setState({ songIndex: null, playlistIndex: null });
+    store.setState({
+      trackIndex: null,
+      groupIndexes: null,
+      playlistIndex: null,
+      isIndexComplete: false,
+    });
     restartIndexer();
     publishChanges(cache);
     return cache;

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Playlist, Track } from '../services/musicProvider';
 import type { SyncProgress } from './librarySync';
 import type { SearchIndex } from './search/searchIndex';
+import type { GroupIndexes } from './search/trackGroups';
 import type { LibraryLookup } from './models/track';
 
 export interface LibraryState {
@@ -14,9 +15,13 @@ export interface LibraryState {
   syncStatus: 'idle' | 'syncing' | 'failed';
   syncProgress: SyncProgress;
   /** Null until it is loaded or built. It can lag behind `lookup`. */
-  songIndex: SearchIndex<Track> | null;
+  trackIndex: SearchIndex<Track> | null;
+  /** The artists and albums of `trackIndex`. They follow it after a moment. */
+  groupIndexes: GroupIndexes<Track> | null;
   playlistIndex: SearchIndex<Playlist> | null;
   isIndexing: boolean;
+  /** The indexes were built after the first sync completed. */
+  isIndexComplete: boolean;
 }
 
 export type LibraryStore = StoreApi<LibraryState>;
@@ -33,8 +38,10 @@ export function createLibraryStore(): LibraryStore {
     hasSynced: false,
     syncStatus: 'idle',
     syncProgress: initialSyncProgress,
-    songIndex: null,
+    trackIndex: null,
+    groupIndexes: null,
     playlistIndex: null,
     isIndexing: false,
+    isIndexComplete: false,
   }));
 }

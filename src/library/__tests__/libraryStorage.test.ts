@@ -70,7 +70,7 @@ describe('stored cache', () => {
     expect(services.keyValueStore.items.has(FIRST_CHUNK_KEY)).toBe(true);
   });
 
-  test('D1: shows an invalid chunk as an error, and loads the other chunks', async () => {
+  test('shows an invalid chunk as an error, and loads the other chunks', async () => {
     const services = await createSyncedServices(createNumberedTracks(1_100));
     services.keyValueStore.items.set(FIRST_CHUNK_KEY, '{invalid');
 
@@ -80,7 +80,7 @@ describe('stored cache', () => {
     expect(library.store.getState().lookup.getTrack('1050')).toBeDefined();
   });
 
-  test('D1: caches the songs of an invalid chunk again without overwriting it', async () => {
+  test('caches the songs of an invalid chunk again without overwriting it', async () => {
     const services = await createSyncedServices();
     services.keyValueStore.items.set(FIRST_CHUNK_KEY, '{invalid');
 
@@ -145,7 +145,7 @@ describe('stored index', () => {
   ])('is rebuilt if it holds %s', async (_description, corruptJson) => {
     const services = await createSyncedServices();
     const { items } = services.keyValueStore;
-    const key = 'library/index/detailPostings/0';
+    const key = 'library/index/artistPostings/0';
     const validJson = items.get(key) ?? '';
     items.set(key, corruptJson(validJson));
 

@@ -43,7 +43,7 @@ export async function searchTrackIds(
   query: string,
 ): Promise<string[]> {
   const searchTracks = (text: string) =>
-    library.store.getState().songIndex?.searchTracks(text, 0, 50);
+    library.store.getState().trackIndex?.searchTracks(text, 0, 50);
   await waitUntil(() => searchTracks('')?.totalCount === trackCount);
   return searchTracks(query)?.tracks.map(track => track.id) ?? [];
 }

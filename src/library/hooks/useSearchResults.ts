@@ -73,7 +73,7 @@ export function useSearchResults(tab: PickerTab, text: string): SearchResults {
   const { diagnostics, library, services } = useAppModules();
   const isOnline = useIsOnline();
   const latestIndex = useStore(library.store, state =>
-    tab === 'songs' ? state.songIndex : state.playlistIndex,
+    tab === 'songs' ? state.trackIndex : state.playlistIndex,
   );
   const query = text.trim();
   const [storedSearch, setSearch] = useState(() =>

@@ -1,9 +1,9 @@
 import type { SlicedTask } from '../../utils/timeSlices';
 import { forEachInBatches } from './batches';
 import { analyzeText } from './searchTerms';
-import { MAX_CHARACTER, sortIndexes } from './sorting';
+import { createSortKey, MAX_CHARACTER, sortIndexes } from './sorting';
 import type { PostingTable } from './termIndex';
-import { createVocabulary, joinWords } from './vocabulary';
+import { createVocabulary } from './vocabulary';
 
 const TRACK_BATCH_SIZE = 50;
 const DOCUMENT_BATCH_SIZE = 500;
@@ -23,13 +23,13 @@ export interface SearchIndexData {
   /** In ascending order, each with `WORD_END`. */
   terms: string[];
   titleTable: PostingTable;
-  /** Covers artist and album. */
-  detailTable: PostingTable;
+  artistTable: PostingTable;
+  albumTable: PostingTable;
 }
 
 /** The key by which documents are sorted. A title without a word comes last. */
 export function getTitleKey(title: string): string {
-  return joinWords(analyzeText(title).words) || MAX_CHARACTER;
+  return createSortKey(analyzeText(title).words) || MAX_CHARACTER;
 }
 
 /** A counting sort of all pairs of term and document. */
@@ -79,14 +79,14 @@ export function* buildIndexData(
   const vocabulary = createVocabulary();
   const titleKeys: string[] = [];
   const titleTermIds: number[][] = [];
-  const detailTermIds: number[][] = [];
+  const artistTermIds: number[][] = [];
+  const albumTermIds: number[][] = [];
   yield* forEachInBatches(tracks, TRACK_BATCH_SIZE, track => {
     const title = vocabulary.analyzePhrase(track.title);
-    const artist = vocabulary.getCachedPhrase(track.artist);
-    const album = vocabulary.getCachedPhrase(track.album);
     titleKeys.push(title.key || MAX_CHARACTER);
     titleTermIds.push(title.termIds);
-    detailTermIds.push(artist.termIds.concat(album.termIds));
+    artistTermIds.push(vocabulary.getCachedPhrase(track.artist).termIds);
+    albumTermIds.push(vocabulary.getCachedPhrase(track.album).termIds);
   });
 
   const trackOrder = yield* sortIndexes(titleKeys);
@@ -99,6 +99,7 @@ export function* buildIndexData(
     trackOrder,
     terms,
     titleTable: yield* buildPostingTable(trackOrder, termOrder, titleTermIds),
-    detailTable: yield* buildPostingTable(trackOrder, termOrder, detailTermIds),
+    artistTable: yield* buildPostingTable(trackOrder, termOrder, artistTermIds),
+    albumTable: yield* buildPostingTable(trackOrder, termOrder, albumTermIds),
   };
 }

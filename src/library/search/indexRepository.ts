@@ -6,7 +6,7 @@ import type { SearchIndexData } from './indexData';
 import type { PostingTable } from './termIndex';
 
 /** Raise it whenever the same tracks would give other terms or another order. */
-const INDEX_VERSION = 1;
+const INDEX_VERSION = 2;
 const KEY_PREFIX = 'index/';
 /** A part of this size is parsed well within a frame, and stays far below 500 KB. */
 const NUMBERS_PER_PART = 20_000;
@@ -28,7 +28,7 @@ const getVersion = (fingerprint: string): string =>
 export async function saveIndexData(
   writeRecord: WriteRecord,
   fingerprint: string,
-  { trackOrder, terms, titleTable, detailTable }: SearchIndexData,
+  { trackOrder, terms, titleTable, artistTable, albumTable }: SearchIndexData,
 ): Promise<void> {
   async function writeList(
     name: string,
@@ -53,7 +53,8 @@ export async function saveIndexData(
 
   await writeList('terms', terms, TERMS_PER_PART);
   await writeTable('title', titleTable);
-  await writeTable('detail', detailTable);
+  await writeTable('artist', artistTable);
+  await writeTable('album', albumTable);
   // Written last and read first, so that an incomplete save is noticed at once.
   await writeList('trackOrder', trackOrder, NUMBERS_PER_PART);
 }
@@ -114,6 +115,7 @@ export async function loadIndexData(
     trackOrder,
     terms,
     titleTable: await readTable('title'),
-    detailTable: await readTable('detail'),
+    artistTable: await readTable('artist'),
+    albumTable: await readTable('album'),
   };
 }

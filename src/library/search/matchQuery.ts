@@ -1,6 +1,16 @@
 import { addBitset, countDocuments, isEmpty, type Bitset } from './bitset';
-import { splitUnspacedText, type TextAnalysis } from './searchTerms';
-import { insertMissingSpace, isIndexed, listCorrections } from './spelling';
+import {
+  analyzeText,
+  splitUnspacedText,
+  type TextAnalysis,
+} from './searchTerms';
+import {
+  insertMissingSpace,
+  isIndexed,
+  listCorrections,
+  listPhoneticMatches,
+  toWholeWord,
+} from './spelling';
 import type { TermIndex } from './termIndex';
 
 /** People type these between and before names that lack them: `halo by beyonce`. */
@@ -10,19 +20,53 @@ const CONNECTING_WORDS = new Set([
   'feat',
   'featuring',
   'ft',
+  'n',
   'of',
   'the',
 ]);
 
 /** One word of a query: the prefixes of which a document needs at least one. */
 type Condition = readonly string[];
+type GetCondition = (term: string) => Condition;
+
+/** One interpretation of a query. */
+export interface Reading {
+  /** With typing errors corrected. */
+  words: string[];
+  conditions: Condition[];
+  /** `conditions` without those of connecting words, which only affect the rank. */
+  requiredConditions: Condition[];
+}
 
 export interface QueryMatch {
+  /** The documents that meet any of `readings`. */
   documents: Bitset;
   documentCount: number;
-  conditions: Condition[];
-  /** The words of the query, with typing errors corrected. */
-  words: string[];
+  /** Empty if there is no match. The first one determines the rank. */
+  readings: Reading[];
+}
+
+function createReading(
+  words: string[],
+  getCondition: GetCondition = term => [term],
+): Reading {
+  const parts = words.map((word, wordIndex) => {
+    // The last word can be the beginning of any word.
+    const isRequired =
+      wordIndex === words.length - 1 || !CONNECTING_WORDS.has(word);
+    const conditions = isRequired
+      ? splitUnspacedText(word).map(getCondition)
+      : [[word]];
+    const correction = conditions.length === 1 ? conditions[0]?.[0] : undefined;
+    return { conditions, isRequired, word: correction?.trimEnd() ?? word };
+  });
+  return {
+    words: parts.map(part => part.word),
+    conditions: parts.flatMap(part => part.conditions),
+    requiredConditions: parts.flatMap(part =>
+      part.isRequired ? part.conditions : [],
+    ),
+  };
 }
 
 /** Those of `documents` that meet every condition. */
@@ -39,45 +83,66 @@ export function filterByConditions(
   return matches;
 }
 
-/** Finds the documents that have every word of `query`. */
-export function matchQuery(
+export function matchReadings(
   index: TermIndex,
   allDocuments: Bitset,
-  query: TextAnalysis,
+  readings: readonly Reading[],
 ): QueryMatch {
-  // Symbols count only in a query that has nothing else.
-  const queryWords = query.words.length > 0 ? query.words : query.symbols;
+  const matches = readings
+    .map(reading => ({
+      reading,
+      bitset: filterByConditions(
+        index,
+        allDocuments,
+        reading.requiredConditions,
+      ),
+    }))
+    .filter(({ bitset }) => !isEmpty(bitset));
+  const [documents = new Int32Array(0), ...otherBitsets] = matches.map(
+    ({ bitset }) => bitset,
+  );
+  otherBitsets.forEach(bitset => addBitset(documents, allDocuments, bitset));
+  return {
+    documents,
+    documentCount: countDocuments(documents),
+    readings: matches.map(({ reading }) => reading),
+  };
+}
 
-  function matchWords(
-    words: string[],
-    getCondition: (term: string) => Condition = term => [term],
-  ): QueryMatch {
-    const conditionsByWord = words.map(word =>
-      splitUnspacedText(word).map(getCondition),
+/** Whether an index would find `text` by any of `readings`. */
+export function isTextMatch(
+  text: string,
+  readings: readonly Reading[],
+): boolean {
+  const terms = analyzeText(text).terms.map(toWholeWord);
+  const hasPrefix = (prefix: string): boolean =>
+    terms.some(term => term.startsWith(prefix));
+  return readings.some(({ requiredConditions }) =>
+    requiredConditions.every(prefixes => prefixes.some(hasPrefix)),
+  );
+}
+
+/** `ac/dc` is also read as `acdc`, and `rock'n'roll` as three whole words. */
+function listExactReadings(query: TextAnalysis, words: string[]): Reading[] {
+  const readings = [createReading(words)];
+  if (query.joinedWords.length < query.words.length) {
+    readings.push(createReading(query.joinedWords));
+  }
+  if (query.wordPieces.length > query.words.length) {
+    readings.push(
+      createReading(query.wordPieces, term => [
+        words.includes(term) ? term : toWholeWord(term),
+      ]),
     );
-    const conditions = conditionsByWord.flat();
-    const documents = filterByConditions(index, allDocuments, conditions);
-    return {
-      documents,
-      documentCount: countDocuments(documents),
-      conditions,
-      words: words.map((word, wordIndex) => {
-        const [first, second] = conditionsByWord[wordIndex] ?? [];
-        return (second ? undefined : first?.[0]?.trimEnd()) ?? word;
-      }),
-    };
   }
+  return readings;
+}
 
-  /** `ac/dc` is read both as two words and as `acdc`. */
-  function matchExactly(): QueryMatch {
-    const match = matchWords(queryWords);
-    if (query.joinedWords.length === query.words.length) return match;
-    const joinedMatch = matchWords(query.joinedWords);
-    if (match.documentCount === 0) return joinedMatch;
-    addBitset(match.documents, allDocuments, joinedMatch.documents);
-    return { ...match, documentCount: countDocuments(match.documents) };
-  }
-
+/** The readings for a query without an exact match, likeliest first. Null is one that does not apply. */
+function listFallbacks(
+  index: TermIndex,
+  words: string[],
+): (() => Reading | null)[] {
   const correctionsByTerm = new Map<string, Condition>();
   function getCorrections(term: string): Condition {
     const corrections =
@@ -85,43 +150,59 @@ export function matchQuery(
     correctionsByTerm.set(term, corrections);
     return corrections;
   }
-
   const isKnown = (term: string): boolean => isIndexed(index, term);
   const isKnownWord = (word: string): boolean =>
-    splitUnspacedText(word).every(isKnown);
+    CONNECTING_WORDS.has(word) || splitUnspacedText(word).every(isKnown);
+  const hasUnknownWord = !words.every(isKnownWord);
+  const endsWithConnectingWord =
+    words.length > 1 && CONNECTING_WORDS.has(words[words.length - 1] ?? '');
+  const nameWords = endsWithConnectingWord ? words.slice(0, -1) : words;
 
-  function* correctWords(words: string[]): Generator<QueryMatch> {
+  return [
+    () => (endsWithConnectingWord ? createReading(nameWords) : null),
     // A word that no document has is the likeliest error, so it is corrected alone first.
-    if (!words.every(isKnownWord)) {
-      yield matchWords(words, term =>
-        isKnown(term) ? [term] : getCorrections(term),
-      );
-      yield matchWords(
-        words.flatMap(word =>
-          isKnownWord(word) ? [word] : insertMissingSpace(index, word),
-        ),
-      );
-    }
-    yield matchWords(words, getCorrections);
-  }
+    () =>
+      hasUnknownWord
+        ? createReading(nameWords, term =>
+            isKnown(term) ? [term] : getCorrections(term),
+          )
+        : null,
+    () =>
+      hasUnknownWord
+        ? createReading(
+            nameWords.flatMap(word =>
+              isKnownWord(word) ? [word] : insertMissingSpace(index, word),
+            ),
+          )
+        : null,
+    () => createReading(nameWords, getCorrections),
+    () =>
+      createReading(nameWords, term => [
+        ...listPhoneticMatches(index, term),
+        ...getCorrections(term),
+      ]),
+  ];
+}
 
-  /** The other readings of the query, likeliest first. Each is computed only if needed. */
-  function* listFallbackMatches(): Generator<QueryMatch> {
-    const nameWords = queryWords.filter(word => !CONNECTING_WORDS.has(word));
-    const hasConnectingWords =
-      nameWords.length > 0 && nameWords.length < queryWords.length;
-    if (query.wordPieces.length > query.words.length) {
-      yield matchWords(query.wordPieces);
-    }
-    if (hasConnectingWords) yield matchWords(nameWords);
-    yield* correctWords(queryWords);
-    if (hasConnectingWords) yield* correctWords(nameWords);
-  }
-
-  const exactMatch = matchExactly();
+/** Finds the documents that have every word of `query`, or else those of the first fallback with a match. */
+export function matchQuery(
+  index: TermIndex,
+  allDocuments: Bitset,
+  query: TextAnalysis,
+): QueryMatch {
+  // Symbols count only in a query that has nothing else.
+  const words = query.words.length > 0 ? query.words : query.symbols;
+  const exactMatch = matchReadings(
+    index,
+    allDocuments,
+    listExactReadings(query, words),
+  );
   if (exactMatch.documentCount > 0) return exactMatch;
-  for (const match of listFallbackMatches()) {
-    if (match.documentCount > 0) return match;
+
+  for (const createFallback of listFallbacks(index, words)) {
+    const reading = createFallback();
+    const match = reading && matchReadings(index, allDocuments, [reading]);
+    if (match?.documentCount) return match;
   }
   return exactMatch;
 }

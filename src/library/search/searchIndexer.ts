@@ -1,11 +1,19 @@
 import type { ModuleDependencies } from '../../moduleDependencies';
+import type { Track } from '../../services/musicProvider';
+import { createCoalescedTask } from '../../utils/coalescedTask';
 import type { Unsubscribe } from '../../utils/emitter';
 import { getErrorMessage } from '../../utils/getErrorMessage';
+import { createTaskQueue } from '../../utils/taskQueue';
 import { runInSlices, type SlicedTask } from '../../utils/timeSlices';
 import type { LibraryStore } from '../libraryStore';
 import type { SyncProgress } from '../librarySync';
 import { buildIndexData } from './indexData';
-import { buildSearchIndex, openSearchIndex } from './searchIndex';
+import {
+  buildSearchIndex,
+  openSearchIndex,
+  type SearchIndex,
+} from './searchIndex';
+import { buildGroupIndexes } from './trackGroups';
 import type { LibraryCache } from '../repositories/cacheRepository';
 import { loadIndexData, saveIndexData } from './indexRepository';
 
@@ -18,14 +26,12 @@ export function startSearchIndexer(
   store: LibraryStore,
   cache: LibraryCache,
 ): Unsubscribe {
-  let indexedSongs: {
+  let indexedTracks: {
     fingerprint: string;
     entryCount: number;
     syncPhase: SyncProgress['phase'];
   } | null = null;
   let indexedPlaylistRevision: number | null = null;
-  let isUpdating = false;
-  let isUpdateRequested = false;
   let isStopped = false;
 
   function* abortOnStop<Result>(task: SlicedTask<Result>): SlicedTask<Result> {
@@ -53,79 +59,92 @@ export function startSearchIndexer(
     store.setState({ playlistIndex });
   }
 
-  function isSongIndexDue(): boolean {
-    if (indexedSongs === null) return true;
-    if (indexedSongs.fingerprint === cache.tracks.getFingerprint())
-      return false;
+  const isCurrent = (fingerprint: string): boolean =>
+    cache.tracks.getFingerprint() === fingerprint;
+
+  function isTrackIndexDue(): boolean {
+    if (indexedTracks === null) return true;
+    if (isCurrent(indexedTracks.fingerprint)) return false;
     const { syncStatus, syncProgress } = store.getState();
     return (
       syncStatus !== 'syncing' ||
-      syncProgress.phase !== indexedSongs.syncPhase ||
+      syncProgress.phase !== indexedTracks.syncPhase ||
       cache.tracks.getEntryCount() >=
-        indexedSongs.entryCount * REBUILD_GROWTH_FACTOR
+        indexedTracks.entryCount * REBUILD_GROWTH_FACTOR
     );
   }
 
-  async function updateSongIndex(): Promise<void> {
-    if (!isSongIndexDue()) return;
+  async function buildTrackIndex(
+    tracks: readonly Track[],
+    fingerprint: string,
+  ): Promise<void> {
+    const startMs = clock.getNowMs();
+    const data = await runTask(buildIndexData(tracks));
+    await publishTrackIndex(
+      tracks,
+      await runTask(openSearchIndex(tracks, data)),
+    );
+    if (tracks.length === 0 || !isCurrent(fingerprint)) return;
+    logEvent('sync', 'Search index built', {
+      trackCount: tracks.length,
+      durationMs: clock.getNowMs() - startMs,
+    });
+    await saveIndexData(cache.writeDerivedRecord, fingerprint, data);
+  }
+
+  async function publishTrackIndex(
+    tracks: readonly Track[],
+    trackIndex: SearchIndex<Track>,
+  ): Promise<void> {
+    store.setState({ trackIndex });
+    store.setState({ groupIndexes: await runTask(buildGroupIndexes(tracks)) });
+  }
+
+  async function updateTrackIndexes(): Promise<void> {
+    if (!isTrackIndexDue()) return;
     const fingerprint = cache.tracks.getFingerprint();
     const entryCount = cache.tracks.getEntryCount();
     const syncPhase = store.getState().syncProgress.phase;
-    const isCurrent = (): boolean =>
-      cache.tracks.getFingerprint() === fingerprint;
     const tracks = await runTask(cache.tracks.listTracks());
 
     // A saved index that is absent, outdated or invalid is simply built again.
     const savedIndex =
-      indexedSongs === null && isCurrent()
+      indexedTracks === null && isCurrent(fingerprint)
         ? await loadIndexData(storage, fingerprint)
             .then(data => runTask(openSearchIndex(tracks, data)))
             .catch(() => null)
         : null;
-    indexedSongs = { fingerprint, entryCount, syncPhase };
-    if (savedIndex) return store.setState({ songIndex: savedIndex });
-
-    const startMs = clock.getNowMs();
-    const data = await runTask(buildIndexData(tracks));
-    store.setState({ songIndex: await runTask(openSearchIndex(tracks, data)) });
-    if (tracks.length > 0 && isCurrent()) {
-      logEvent('sync', 'Search index built', {
-        trackCount: tracks.length,
-        durationMs: clock.getNowMs() - startMs,
-      });
-      await saveIndexData(cache.writeDerivedRecord, fingerprint, data);
-    }
+    indexedTracks = { fingerprint, entryCount, syncPhase };
+    if (savedIndex) await publishTrackIndex(tracks, savedIndex);
+    else await buildTrackIndex(tracks, fingerprint);
   }
 
-  async function updateIndexes(): Promise<void> {
-    isUpdateRequested = true;
-    if (isUpdating) return;
-    isUpdating = true;
+  const requestUpdate = createCoalescedTask(createTaskQueue(), async () => {
+    if (isStopped) return;
+    const { hasSynced } = store.getState();
     store.setState({ isIndexing: true });
-    while (isUpdateRequested && !isStopped) {
-      isUpdateRequested = false;
-      await updatePlaylistIndex()
-        .then(updateSongIndex)
-        .catch((error: unknown) => {
-          if (isStopped) return;
-          logEvent('sync', 'Search index update failed', {
-            error: getErrorMessage(error),
-          });
-        });
+    try {
+      await updatePlaylistIndex();
+      await updateTrackIndexes();
+    } catch (error) {
+      if (isStopped) return;
+      logEvent('sync', 'Search index update failed', {
+        error: getErrorMessage(error),
+      });
     }
-    isUpdating = false;
-    if (!isStopped) store.setState({ isIndexing: false });
-  }
+    if (isStopped) return;
+    store.setState({ isIndexing: false, isIndexComplete: hasSynced });
+  });
 
   const unsubscribe = store.subscribe((state, previousState) => {
     if (
       state.lookup !== previousState.lookup ||
       state.syncStatus !== previousState.syncStatus
     ) {
-      void updateIndexes();
+      void requestUpdate();
     }
   });
-  void updateIndexes();
+  void requestUpdate();
 
   return () => {
     isStopped = true;

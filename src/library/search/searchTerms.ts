@@ -8,6 +8,14 @@ const PUNCTUATION = /[^\p{L}\p{N}\p{M}']+/u;
 const UNSPACED_RUN =
   /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3099-\u30ff\u3400-\u9fff\u{20000}-\u{3ffff}]+)/u;
 
+const STYLIZED_SYMBOL = /[$!@]/;
+const STYLIZED_LETTERS = /\$(?=[a-z])|(?<=[a-z])\$|(?<=[a-z])[!@](?=[a-z])/g;
+const LETTERS_BY_SYMBOL: Record<string, string> = {
+  $: 's',
+  '!': 'i',
+  '@': 'a',
+};
+
 export interface TextAnalysis {
   /** Without punctuation: `AC/DC` gives `ac` and `dc`, and `Can't` gives `cant`. */
   words: string[];
@@ -35,6 +43,10 @@ export function splitUnspacedText(word: string): string[] {
         character + (characters[index + 1] ?? ''),
     );
   });
+}
+
+function createEmptyAnalysis(): TextAnalysis {
+  return { words: [], joinedWords: [], wordPieces: [], symbols: [], terms: [] };
 }
 
 function addToken(analysis: TextAnalysis, token: string): void {
@@ -66,6 +78,17 @@ function addToken(analysis: TextAnalysis, token: string): void {
     .forEach(word => analysis.terms.push(...splitUnspacedText(word)));
 }
 
+/** `Ke$ha` is read as `kesha`. The terms keep the literal reading too, as `Go!Go!` needs. */
+function addStylizedToken(analysis: TextAnalysis, token: string): void {
+  const spelledToken = token.replace(
+    STYLIZED_LETTERS,
+    symbol => LETTERS_BY_SYMBOL[symbol] ?? symbol,
+  );
+  addToken(analysis, spelledToken);
+  if (spelledToken === token) return;
+  addToken({ ...createEmptyAnalysis(), terms: analysis.terms }, token);
+}
+
 /** The one analysis that both the indexed names and the queries go through. */
 export function analyzeText(text: string): TextAnalysis {
   if (PLAIN_WORDS.test(text)) {
@@ -78,15 +101,10 @@ export function analyzeText(text: string): TextAnalysis {
       terms: words,
     };
   }
-  const analysis = {
-    words: [],
-    joinedWords: [],
-    wordPieces: [],
-    symbols: [],
-    terms: [],
-  };
+  const analysis = createEmptyAnalysis();
   for (const token of normalizeText(text).split(/\s+/)) {
-    if (token !== '') addToken(analysis, token);
+    if (STYLIZED_SYMBOL.test(token)) addStylizedToken(analysis, token);
+    else if (token !== '') addToken(analysis, token);
   }
   return analysis;
 }

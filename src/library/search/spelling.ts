@@ -1,10 +1,17 @@
-import { WORD_END, type TermIndex, type TermRange } from './termIndex';
+import { WORD_END } from './sorting';
+import type { TermIndex, TermRange } from './termIndex';
 
 const MIN_WORD_LENGTH = 3;
 /** One edit turns a shorter word into the beginning of almost any term. */
 const MIN_PREFIX_LENGTH = 4;
 /** Characters whose codes differ only in the lowest byte count as one alphabet. */
 const ALPHABET_SIZE = 256;
+
+/** The letters that people guess when they spell a name by ear. */
+const UNCERTAIN_LETTERS = [...'aehiouy'];
+const PHONETIC_WORD = /^[a-z]{5,}$/;
+/** Includes `WORD_END`. Fewer consonants fit too many words. */
+const MIN_SKELETON_LENGTH = 4;
 
 export function toWholeWord(prefix: string): string {
   return prefix.endsWith(WORD_END) ? prefix : prefix + WORD_END;
@@ -64,6 +71,40 @@ export function listCorrections(index: TermIndex, word: string): string[] {
   return [...wordCountsByPrefix]
     .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
     .map(([prefix]) => prefix);
+}
+
+/**
+ * The whole words in `index` that begin like `word`, and differ from it only in
+ * `UNCERTAIN_LETTERS` and doubled consonants: `zeplin` gives `zeppelin`.
+ */
+export function listPhoneticMatches(index: TermIndex, word: string): string[] {
+  if (!PHONETIC_WORD.test(word)) return [];
+  const skeleton = [...toWholeWord(word)].filter(
+    (letter, position) =>
+      position === 0 ||
+      (!UNCERTAIN_LETTERS.includes(letter) && letter !== word[position - 1]),
+  );
+  if (skeleton.length < MIN_SKELETON_LENGTH) return [];
+
+  /** `range` covers the first `matchedCount` letters of `skeleton`. */
+  function findWords(range: TermRange, matchedCount: number): string[] {
+    if (range.start === range.end) return [];
+    const nextLetter = skeleton[matchedCount];
+    if (nextLetter === undefined) return [range.prefix];
+    const extendRange = (letter: string): TermRange =>
+      index.findRange(range.prefix + letter, range);
+    const skippedLetters = new Set([
+      ...UNCERTAIN_LETTERS,
+      range.prefix.slice(-1),
+    ]);
+    return [
+      ...findWords(extendRange(nextLetter), matchedCount + 1),
+      ...[...skippedLetters].flatMap(letter =>
+        findWords(extendRange(letter), matchedCount),
+      ),
+    ];
+  }
+  return findWords(index.findRange(word.charAt(0)), 1);
 }
 
 /** Splits `word` into a whole word and a prefix of `index`, or else returns it alone. */

@@ -1,10 +1,7 @@
 import type { SlicedTask } from '../../utils/timeSlices';
 import { processInBatches } from './batches';
 import { addBitset, addDocuments, type Bitset } from './bitset';
-import { findLowerBound, MAX_CHARACTER } from './sorting';
-
-/** Ends every term, so that a whole word is the prefix `word + WORD_END`. */
-export const WORD_END = ' ';
+import { findLowerBound, MAX_CHARACTER, WORD_END } from './sorting';
 
 /** A prefix with this many postings gets a bitset, which bounds the work of a query. */
 const FREQUENT_POSTING_COUNT = 5_000;

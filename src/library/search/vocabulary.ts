@@ -1,8 +1,10 @@
 import { analyzeText } from './searchTerms';
-import { WORD_END } from './termIndex';
+import { createSortKey, WORD_END } from './sorting';
+
+const PLAIN_WORD = /^[A-Za-z]+$/;
 
 interface Phrase {
-  /** The words, each followed by `WORD_END`. */
+  /** As `createSortKey` returns it. */
   key: string;
   termIds: number[];
 }
@@ -32,9 +34,13 @@ export function createVocabulary(): Vocabulary {
   }
 
   function analyzeToken(token: string): Phrase {
+    if (PLAIN_WORD.test(token)) {
+      const word = token.toLowerCase();
+      return { key: word + WORD_END, termIds: [getTermId(word)] };
+    }
     const analysis = analyzeText(token);
     return {
-      key: joinWords(analysis.words),
+      key: createSortKey(analysis.words),
       termIds: analysis.terms.map(getTermId),
     };
   }
@@ -71,9 +77,4 @@ export function createVocabulary(): Vocabulary {
     analyzePhrase,
     getCachedPhrase: text => getOrAnalyze(text, analyzePhrase),
   };
-}
-
-/** The key by which titles are sorted. */
-export function joinWords(words: readonly string[]): string {
-  return words.length > 0 ? words.join(WORD_END) + WORD_END : '';
 }
