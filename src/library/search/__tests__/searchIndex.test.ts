@@ -204,7 +204,7 @@ describe('a library of 21,502 tracks', () => {
     expect(pagedIds.sort()).toEqual(scanTrackIds('the'));
   });
 
-  test.each(['t', 'then', 'lo', 'a t', 'the love 1', '2150'])(
+  test.each(['t', 'then', 'lo', 'a t', 'then love 1', '2150'])(
     'finds the same tracks for %s as a scan does',
     query => {
       const result = index.searchTracks(query, 0, tracks.length);
