@@ -5,10 +5,11 @@ import { useAnimatedRef } from 'react-native-reanimated';
 
 import { BackButton } from '../components/BackButton';
 import { Screen } from '../components/Screen';
-import { SectionTitle } from '../components/SectionTitle';
+import { efforts } from '../constants/efforts';
 import { useAppModules } from '../contexts/AppModulesContext';
 import type { ScreenProps } from '../contexts/routes';
 import { BlockFooter } from '../sessions/components/blockEditor/BlockFooter';
+import { EffortPicker } from '../sessions/components/blockEditor/EffortPicker';
 import { EndingPicker } from '../sessions/components/blockEditor/EndingPicker';
 import { EndingSettings } from '../sessions/components/blockEditor/EndingSettings';
 import { MusicSettings } from '../sessions/components/blockEditor/MusicSettings';
@@ -18,8 +19,10 @@ import { useDiscardGuard } from '../components/useDiscardGuard';
 import {
   convertDraftToBlock,
   createBlockDraft,
+  getDefaultName,
   hasDraftChanges,
 } from '../sessions/models/blockDraft';
+import type { EndingDraft } from '../sessions/models/endingDraft';
 import { validateName } from '../sessions/models/names';
 import type { EndRule, Session } from '../sessions/models/session';
 import { upsertBlock } from '../sessions/models/sessionEdits';
@@ -49,12 +52,21 @@ function BlockEditor({ blockId, session }: BlockEditorProps): ReactElement {
     [scrollRef],
   );
 
+  const changeEnding = useCallback(
+    (changes: Partial<EndingDraft>) =>
+      setDraft(current => ({
+        ...current,
+        ending: { ...current.ending, ...changes },
+      })),
+    [],
+  );
+
   const selectEndRule = useCallback(
     (endRule: EndRule) => {
-      setDraft(current => ({ ...current, endRule }));
+      changeEnding({ endRule });
       scrollToEnding();
     },
-    [scrollToEnding],
+    [changeEnding, scrollToEnding],
   );
 
   function saveBlock(): void {
@@ -73,7 +85,7 @@ function BlockEditor({ blockId, session }: BlockEditorProps): ReactElement {
           error={nameError}
           label="Block name"
           onChangeText={name => setDraft(current => ({ ...current, name }))}
-          placeholder={draft.defaultName}
+          placeholder={getDefaultName(draft)}
           text={draft.name}
         />
       }
@@ -85,18 +97,23 @@ function BlockEditor({ blockId, session }: BlockEditorProps): ReactElement {
         />
       }
     >
+      <EffortPicker onEdit={setDraft} selectedEffort={draft.effort} />
       <MusicSettings block={block} draft={draft} onEdit={setDraft} />
-      <SectionTitle title="Ends by" />
-      <EndingPicker onSelect={selectEndRule} selectedRule={draft.endRule} />
+      <EndingPicker
+        onSelect={selectEndRule}
+        selectedRule={block.endRule}
+        tint={efforts[block.effort].color}
+      />
       <View
         onLayout={({ nativeEvent }) => {
           endingOffsetRef.current = nativeEvent.layout.y;
         }}
       >
         <EndingSettings
-          draft={draft}
+          block={block}
+          ending={draft.ending}
           error={endingError}
-          onEdit={setDraft}
+          onChange={changeEnding}
           onKeyboardShown={scrollToEnding}
         />
       </View>

@@ -1,7 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/pressButton';
-import { testTracks } from '../../../dev/testing/testData';
+import {
+  testTracks,
+  type TestBlockFields,
+} from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
 import {
   doubleTapButton,
@@ -10,20 +13,13 @@ import {
   openBlockEditor,
   openSessionEditor,
   performAccessibilityAction,
+  pressControl,
   typeName,
 } from './editorSteps';
 
-const SONG_LABEL = /^\d+\. /;
+const TRACK_LABEL = /^\d+\. /;
 
-async function pressControl(
-  role: 'checkbox' | 'radio' | 'switch' | 'tab',
-  name: string | RegExp,
-) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-async function openSongList(trackIds: string[]): Promise<void> {
+async function openTrackList(trackIds: string[]): Promise<void> {
   await openBlockEditor({ trackIds });
   await pressButton(/^\d+ songs,/);
 }
@@ -59,6 +55,31 @@ describe('music', () => {
     expect(getButton(/Playlist · Climb, shuffled$/)).toBeOnTheScreen();
   });
 
+  test('songs added to a saved Fixed block all play', async () => {
+    await openBlockEditor({
+      endRule: 'songCount',
+      endValue: 2,
+      trackIds: ['A', 'B'],
+    });
+    await pressButton(/^2 songs,/);
+    await pressButton('Add songs');
+    await pressControl('checkbox', /^Song C,/);
+    await pressControl('checkbox', /^Song D,/);
+    await pressButton('Done');
+
+    await pressButton('Save');
+
+    expect(getButton('Block 1, 4 songs, Fixed · 4 songs')).toBeOnTheScreen();
+  });
+
+  test('Skip intros shortens the estimate', async () => {
+    await openBlockEditor({ endRule: 'songCount', endValue: 4 });
+
+    await pressControl('switch', 'Skip intros');
+
+    expect(screen.getByText('≈ 14 min')).toBeOnTheScreen();
+  });
+
   test('a pool saves Allow repeats', async () => {
     await openBlockEditor({ type: 'pool' });
     await pressControl('switch', 'Allow repeats');
@@ -91,14 +112,14 @@ describe('music', () => {
 });
 
 describe('the song list', () => {
-  test('P10: removing the second A of A, B, A, C leaves A, B, C', async () => {
-    await openSongList(['A', 'B', 'A', 'C']);
+  test('removing the second A of A, B, A, C leaves A, B, C', async () => {
+    await openTrackList(['A', 'B', 'A', 'C']);
 
     fireEvent.press(
       screen.getAllByRole('button', { name: 'Remove Song A' })[1],
     );
 
-    expect(getButtonTitles(SONG_LABEL)).toEqual([
+    expect(getButtonTitles(TRACK_LABEL)).toEqual([
       '1. Song A',
       '2. Song B',
       '3. Song C',
@@ -106,15 +127,15 @@ describe('the song list', () => {
   });
 
   test('the Move up accessibility action reorders the songs', async () => {
-    await openSongList(['A', 'B']);
+    await openTrackList(['A', 'B']);
 
     await performAccessibilityAction(/^2\. Song B/, 'moveUp');
 
-    expect(getButtonTitles(SONG_LABEL)).toEqual(['1. Song B', '2. Song A']);
+    expect(getButtonTitles(TRACK_LABEL)).toEqual(['1. Song B', '2. Song A']);
   });
 
   test('"Move to…" moves a song of a long list to the tapped position', async () => {
-    await openSongList(['A', 'B', 'C', ...Array(497).fill('D')]);
+    await openTrackList(['A', 'B', 'C', ...Array(497).fill('D')]);
     await pressButton(/^3\. Song C/);
     await pressButton('Move to…');
 
@@ -125,61 +146,73 @@ describe('the song list', () => {
   });
 
   test('a list of 500 songs renders only the rows in view', async () => {
-    await openSongList(Array(500).fill('A'));
+    await openTrackList(Array(500).fill('A'));
 
-    expect(getButtonTitles(SONG_LABEL).length).toBeLessThan(30);
+    expect(getButtonTitles(TRACK_LABEL).length).toBeLessThan(30);
   });
 
   test('at 500 songs, Add songs is disabled and the limit is explained', async () => {
-    await openSongList(Array(500).fill('A'));
+    await openTrackList(Array(500).fill('A'));
 
     expect(getButton('Add songs')).toBeDisabled();
     expect(screen.getByText(/A block holds up to 500 songs/)).toBeOnTheScreen();
   });
 });
 
-describe('the ending', () => {
-  test('the chosen ending is explained', async () => {
-    await openBlockEditor({});
+describe('a start position', () => {
+  async function openStartSheet(block: TestBlockFields = {}): Promise<void> {
+    await openBlockEditor(block);
+    await pressButton(/Edit$/);
+    await pressButton(/Song A, Artist A/);
+    await pressButton('Start position…');
+  }
 
-    await pressControl('radio', 'Finish Signal');
-
-    expect(screen.getByText(/until you tap Finish/)).toBeOnTheScreen();
-  });
-
-  test('a tap on the stepper changes the value by 1', async () => {
-    await openBlockEditor({ endRule: 'duration', endValue: 600 });
-
-    await pressButton('Fewer minutes');
-
-    expect(screen.getByLabelText('Number of minutes')).toHaveDisplayValue('9');
-  });
-
-  test('holding the stepper repeats up to the limit', async () => {
-    await openBlockEditor({ endRule: 'songCount', endValue: 197 });
-    const button = getButton('More songs');
-
-    fireEvent(button, 'longPress');
-    await waitFor(() =>
-      expect(screen.getByLabelText('Number of songs')).toHaveDisplayValue(
-        '200',
-      ),
+  const typeStart = (text: string): void =>
+    fireEvent.changeText(
+      screen.getByLabelText('Start position in minutes and seconds'),
+      text,
     );
-    fireEvent(button, 'pressOut');
 
-    expect(getButton('More songs')).toBeDisabled();
+  test.each(['fixed', 'pool'] as const)(
+    'is saved in a %s block',
+    async type => {
+      await openStartSheet({ type });
+      typeStart('48');
+      await pressButton('Set start');
+      await pressButton('Done');
+
+      await pressButton('Save');
+
+      expect(getButton(/^Block 1,.* Song A, from 0:48$/)).toBeOnTheScreen();
+    },
+  );
+
+  test('past the song is refused with the range', async () => {
+    await openStartSheet();
+
+    typeStart('4:00');
+
+    expect(screen.getByText('Enter 0:00 to 3:55')).toBeOnTheScreen();
+    expect(getButton('Set start')).toBeDisabled();
   });
 
-  test('a typed value out of range shows the range and disables Save', async () => {
-    await openBlockEditor({ endRule: 'duration', endValue: 600 });
+  test('returns to 0:30 on Reset while intros are skipped', async () => {
+    await openStartSheet({ skipsIntros: true, startSecByTrackId: { A: 48 } });
 
-    fireEvent.changeText(screen.getByLabelText('Number of minutes'), '241');
+    await pressButton('Reset');
 
-    expect(
-      screen.getByRole('alert', { name: 'Enter 1 to 240 minutes' }),
-    ).toBeOnTheScreen();
-    expect(getButton('Save')).toBeDisabled();
+    expect(getButton('1. Song A, Artist A, from 0:30')).toBeOnTheScreen();
   });
+});
+
+test('the effort is saved', async () => {
+  await openBlockEditor({});
+  await pressControl('radio', 'Max');
+
+  await pressButton('Save');
+  await pressButton(/^Block 1,/);
+
+  expect(screen.getByRole('radio', { name: 'Max' })).toBeChecked();
 });
 
 describe('leaving', () => {

@@ -2,7 +2,8 @@ import {
   createTestBlock,
   type TestBlockFields,
 } from '../../../dev/testing/testData';
-import { formatEnding } from '../models/blockLabels';
+import { formatBlockSource, formatEnding } from '../models/blockLabels';
+import { createTestLookup } from './testLookup';
 
 test.each<[string, TestBlockFields]>([
   ['10 min', { endValue: 600 }],
@@ -20,4 +21,10 @@ test.each<[string, TestBlockFields]>([
   const block = createTestBlock({ endRule: 'duration', ...fields });
 
   expect(formatEnding(block)).toBe(expectedText);
+});
+
+test('a block of one song shows its title', () => {
+  expect(formatBlockSource(createTestBlock(), createTestLookup())).toBe(
+    'Fixed · Song A',
+  );
 });

@@ -2,9 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { createTestSession } from '../../../dev/testing/testData';
+import {
+  createTestSession,
+  type TestBlockFields,
+} from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
-import type { Block } from '../models/session';
+import type { Session } from '../models/session';
 
 export const getButton = (name: string | RegExp) =>
   screen.getByRole('button', { name });
@@ -15,25 +18,37 @@ export const getButtonTitles = (name: RegExp): string[] =>
     .getAllByRole('button', { name })
     .map(button => button.props.accessibilityLabel.split(',')[0]);
 
-export async function openSessionEditor(
-  blocks: Partial<Block>[],
+export async function openEditorOfSession(
+  session: Session,
   services = createTestServices(),
 ) {
-  const app = await renderApp({
-    services,
-    sessions: [createTestSession(blocks)],
-  });
+  const app = await renderApp({ services, sessions: [session] });
   await pressButton(/^Tuesday Tempo,/);
   return app;
 }
 
+export function openSessionEditor(
+  blocks: TestBlockFields[],
+  services = createTestServices(),
+) {
+  return openEditorOfSession(createTestSession(blocks), services);
+}
+
 export async function openBlockEditor(
-  block: Partial<Block>,
+  block: TestBlockFields,
   services = createTestServices(),
 ) {
   const app = await openSessionEditor([block], services);
   await pressButton(/^Block 1,/);
   return app;
+}
+
+export async function pressControl(
+  role: 'checkbox' | 'radio' | 'switch' | 'tab',
+  name: string | RegExp,
+): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 export async function typeName(

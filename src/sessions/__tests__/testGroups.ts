@@ -2,6 +2,7 @@ import {
   createTestSession,
   type TestBlockFields,
 } from '../../../dev/testing/testData';
+import { listEditorRows } from '../models/editorRows';
 import type { Session } from '../models/session';
 
 export interface TestGroup {
@@ -30,4 +31,16 @@ export function createGroupedSession(
 export function createIdSource(): () => string {
   let idCount = 0;
   return () => `id-${(idCount += 1)}`;
+}
+
+/** For example `1 3×(2 3) 4`, with `*` after a block that the last round leaves out. */
+export function formatStructure(session: Session): string {
+  return listEditorRows(session)
+    .map(row => {
+      if (row.kind === 'block') return row.block.name.replace('Block ', '');
+      if (row.kind === 'groupStart') return `${row.group.roundCount}×(`;
+      return row.group.skipsLastBlock ? '*)' : ')';
+    })
+    .join(' ')
+    .replace(/(\() | (\*?\))/g, '$1$2');
 }

@@ -7,7 +7,6 @@ import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 import { Icon } from '../../components/Icon';
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
-import type { MoveHandler } from './moveActions';
 
 const FIRST_BATCH_SIZE = 8;
 const BATCH_SIZE = 3;
@@ -16,25 +15,28 @@ const BATCH_DELAY_MS = 16;
 interface SortableListProps<Item> {
   items: Item[];
   keyExtractor: (item: Item) => string;
-  onMove: MoveHandler;
-  /** Each item contains a `DragHandle`. */
+  /** Returns false to refuse the move. */
+  onMove: (fromIndex: number, toIndex: number) => boolean | void;
+  /** An item that can be dragged contains a `DragHandle`. */
   renderItem: SortableGridRenderItem<Item>;
   /** The scroll view that a drag to the edge scrolls. */
   scrollRef: AnimatedRef<Animated.ScrollView>;
-  rowGap?: number;
 }
 
 /** A sortable grid cannot recycle, so the rows below the fold mount in batches. */
 function useMountedItems<Item>(items: Item[]): Item[] {
   const [mountedCount, setMountedCount] = useState(FIRST_BATCH_SIZE);
+  const isComplete = mountedCount >= items.length;
+  // From then on, an inserted row must not unmount the last one.
+  if (isComplete && mountedCount !== Infinity) setMountedCount(Infinity);
   useEffect(() => {
-    if (mountedCount >= items.length) return;
+    if (isComplete) return;
     const timerId = setTimeout(
       () => setMountedCount(mountedCount + BATCH_SIZE),
       BATCH_DELAY_MS,
     );
     return () => clearTimeout(timerId);
-  }, [items.length, mountedCount]);
+  }, [isComplete, mountedCount]);
   return useMemo(() => items.slice(0, mountedCount), [items, mountedCount]);
 }
 
@@ -44,11 +46,13 @@ export function SortableList<Item>({
   onMove,
   renderItem,
   scrollRef,
-  rowGap = 0,
 }: SortableListProps<Item>): ReactElement {
   const { haptics } = useServices();
+  // The grid keeps its own order until its items change, so a refusal remounts it.
+  const [refusalCount, setRefusalCount] = useState(0);
   return (
     <Sortable.Grid
+      key={refusalCount}
       customHandle
       activeItemScale={1.03}
       data={useMountedItems(items)}
@@ -58,12 +62,14 @@ export function SortableList<Item>({
       enableActiveItemSnap={false}
       inactiveItemOpacity={0.7}
       keyExtractor={keyExtractor}
-      onDragEnd={({ fromIndex, toIndex }) => onMove(fromIndex, toIndex)}
+      onDragEnd={({ fromIndex, toIndex }) => {
+        if (onMove(fromIndex, toIndex) === false)
+          setRefusalCount(refusalCount + 1);
+      }}
       onDragStart={() => haptics.triggerHaptic('impact')}
       onOrderChange={() => haptics.triggerHaptic('selection')}
       overDrag="vertical"
       renderItem={renderItem}
-      rowGap={rowGap}
       scrollableRef={scrollRef}
     />
   );

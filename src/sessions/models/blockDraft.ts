@@ -1,15 +1,18 @@
-import { formatCount } from '../../formatting/formatCount';
 import { MAX_PICKED_TRACK_COUNT } from '../../constants/limits';
-import { clampToRange, SONG_COUNT_RANGE } from './limits';
+import { formatCount } from '../../formatting/formatCount';
+import {
+  convertDraftToEnding,
+  createEndingDraft,
+  defaultEndingDraft,
+  getDefaultSongCount,
+  type EndingDraft,
+} from './endingDraft';
 import { moveItem } from './moveItem';
-import { createBlockName, normalizeName } from './names';
-import type { Block, Ending, Session } from './session';
+import { createBlockName, normalizeName, shortenName } from './names';
+import type { Block, Session } from './session';
 
-const DEFAULT_SONG_COUNT = 3;
-const DEFAULT_MINUTE_COUNT = 10;
-
-export interface PickedSong {
-  /** Tells apart the entries of a song that is picked twice. */
+export interface PickedTrack {
+  /** Distinguishes the entries of a track that is picked twice. */
   key: number;
   trackId: string;
 }
@@ -18,115 +21,108 @@ export interface PickedSong {
  * The Block Editor's form. It keeps the inputs of every type and ending, so
  * that switching between them loses nothing.
  */
-export interface BlockDraft extends Omit<Block, 'endValue' | 'trackIds'> {
-  /** Used while `name` is blank. */
-  defaultName: string;
-  /** Null until the user sets it. Until then a Fixed block plays each song once. */
-  songCountText: string | null;
-  minutesText: string;
-  songs: PickedSong[];
+export interface BlockDraft extends Omit<
+  Block,
+  'endRule' | 'endValue' | 'trackIds'
+> {
+  ending: EndingDraft;
+  /** `Block n`. */
+  numberedName: string;
+  picks: PickedTrack[];
+  /** The name of the playlist that was chosen in this form. */
+  playlistName: string | null;
 }
 
 export type DraftEdit = (draft: BlockDraft) => BlockDraft;
 
-function createNewDraft(id: string, name: string): BlockDraft {
+function createNewDraft(
+  id: string,
+  numberedName: string,
+  previousBlock: Block | undefined,
+): BlockDraft {
   return {
     id,
-    name,
-    defaultName: name,
-    type: 'fixed',
-    endRule: 'songCount',
-    songCountText: null,
-    minutesText: String(DEFAULT_MINUTE_COUNT),
+    name: '',
+    numberedName,
+    type: previousBlock?.type ?? 'fixed',
+    ending: previousBlock
+      ? createEndingDraft(previousBlock)
+      : defaultEndingDraft,
     effort: 'steady',
     skipsIntros: false,
     startSecByTrackId: {},
     shuffle: false,
     allowRepeats: false,
     playlistId: null,
-    songs: [],
+    playlistName: null,
+    picks: [],
   };
 }
 
-function createDraftFromBlock(
-  { endValue, trackIds, ...settings }: Block,
-  defaultName: string,
-): BlockDraft {
-  const draft = {
-    ...createNewDraft(settings.id, defaultName),
-    ...settings,
-    songs: trackIds.map((trackId, key) => ({ key, trackId })),
-  };
-  if (endValue === null) return draft;
-  return settings.endRule === 'duration'
-    ? { ...draft, minutesText: String(Math.round(endValue / 60)) }
-    : { ...draft, songCountText: String(endValue) };
-}
-
-/** A draft of the block that has `blockId`, or else of a new last block with that id. */
+/**
+ * A draft of the block that has `blockId`, or else of a new last block with
+ * that id and with the type and the ending of the block before it.
+ */
 export function createBlockDraft(
   { blocks }: Session,
   blockId: string,
 ): BlockDraft {
   const block = blocks.find(({ id }) => id === blockId);
-  const defaultName = createBlockName(
+  const numberedName = createBlockName(
     block ? blocks.indexOf(block) : blocks.length,
     blocks.filter(other => other !== block).map(({ name }) => name),
   );
-  return block
-    ? createDraftFromBlock(block, defaultName)
-    : createNewDraft(blockId, defaultName);
+  if (!block) return createNewDraft(blockId, numberedName, blocks.at(-1));
+  return {
+    ...block,
+    ending: createEndingDraft(block),
+    numberedName,
+    picks: block.trackIds.map((trackId, key) => ({ key, trackId })),
+    playlistName: null,
+  };
 }
 
-/** The songs that the draft's type uses. A pool holds each song once. */
-export function getActiveSongs({ songs, type }: BlockDraft): PickedSong[] {
-  if (type === 'fixed') return songs;
+/** Applies while `draft.name` is blank. */
+export function getDefaultName(draft: BlockDraft): string {
+  return draft.type === 'playlist' && draft.playlistName !== null
+    ? shortenName(draft.playlistName)
+    : draft.numberedName;
+}
+
+/** The picks that the draft's type uses. A pool holds each track once. */
+export function getActivePicks({ picks, type }: BlockDraft): PickedTrack[] {
+  if (type === 'fixed') return picks;
   if (type === 'playlist') return [];
   const seenTrackIds = new Set<string>();
-  return songs.filter(({ trackId }) => {
+  return picks.filter(({ trackId }) => {
     const isFirstEntry = !seenTrackIds.has(trackId);
     seenTrackIds.add(trackId);
     return isFirstEntry;
   });
 }
 
-export function getSongCountText(draft: BlockDraft): string {
-  if (draft.songCountText !== null) return draft.songCountText;
-  const followsSongs = draft.type === 'fixed' && draft.songs.length > 0;
-  const songCount = followsSongs ? draft.songs.length : DEFAULT_SONG_COUNT;
-  return String(clampToRange(songCount, SONG_COUNT_RANGE));
-}
-
-/** Null unless `text` is a whole number. */
-export function parseCount(text: string): number | null {
-  return /^\d+$/.test(text.trim()) ? Number(text) : null;
-}
-
-/** A value that is not a whole number becomes 0, which validation refuses. */
-function getEnding(draft: BlockDraft): Ending {
-  const { endRule } = draft;
-  if (endRule === 'songCount')
-    return { endRule, endValue: parseCount(getSongCountText(draft)) ?? 0 };
-  if (endRule !== 'duration') return { endRule, endValue: null };
-  const endValue = (parseCount(draft.minutesText) ?? 0) * 60;
-  return { endRule, endValue, isExact: false, intervalTimer: null };
-}
-
 /** Drops the inputs that the chosen type and ending do not use. */
 export function convertDraftToBlock(draft: BlockDraft): Block {
-  const { id, type, effort, skipsIntros, startSecByTrackId } = draft;
+  const { id, type, effort, skipsIntros } = draft;
+  const trackIds = getActivePicks(draft).map(({ trackId }) => trackId);
+  const startEntries = Object.entries(draft.startSecByTrackId).filter(
+    ([trackId]) => trackIds.includes(trackId),
+  );
   return {
     id,
-    name: normalizeName(draft.name) || draft.defaultName,
+    name: normalizeName(draft.name) || getDefaultName(draft),
     type,
     effort,
     skipsIntros,
-    startSecByTrackId,
-    ...getEnding(draft),
+    startSecByTrackId: Object.fromEntries(startEntries),
+    ...convertDraftToEnding(
+      draft.ending,
+      getDefaultSongCount(type, trackIds.length),
+    ),
     shuffle: type === 'playlist' && draft.shuffle,
     allowRepeats: type === 'pool' && draft.allowRepeats,
     playlistId: type === 'playlist' ? draft.playlistId : null,
-    trackIds: getActiveSongs(draft).map(({ trackId }) => trackId),
+    trackIds,
   };
 }
 
@@ -135,58 +131,73 @@ export function hasDraftChanges(
   draft: BlockDraft,
   initial: BlockDraft,
 ): boolean {
-  const serialize = (item: BlockDraft): string =>
+  const serializeDraft = (item: BlockDraft): string =>
     JSON.stringify([
       convertDraftToBlock(item),
       item.playlistId,
-      item.songs.length,
+      item.picks.length,
     ]);
-  return draft !== initial && serialize(draft) !== serialize(initial);
+  return draft !== initial && serializeDraft(draft) !== serializeDraft(initial);
 }
 
 /** Tells the user which picks the current type does not use, or returns null. */
 export function describeUnusedPicks(draft: BlockDraft): string | null {
-  const unusedSongCount = draft.songs.length - getActiveSongs(draft).length;
-  if (unusedSongCount === 0) return null;
+  const unusedCount = draft.picks.length - getActivePicks(draft).length;
+  if (unusedCount === 0) return null;
   return draft.type === 'pool'
-    ? `A pool holds each song once. Saving removes ${formatCount(unusedSongCount, 'duplicate')}.`
-    : `Saving as a playlist removes the ${formatCount(unusedSongCount, 'song')} you picked. Switch back to keep your picks.`;
+    ? `A pool holds each song once. Saving removes ${formatCount(unusedCount, 'duplicate')}.`
+    : `Saving as a playlist removes the ${formatCount(unusedCount, 'song')} you picked. Switch back to keep your picks.`;
 }
 
-export function getFreeSongCount(draft: BlockDraft): number {
-  return Math.max(0, MAX_PICKED_TRACK_COUNT - draft.songs.length);
+export function getFreeTrackCount(draft: BlockDraft): number {
+  return Math.max(0, MAX_PICKED_TRACK_COUNT - draft.picks.length);
 }
 
-export function insertSongs(
+export function insertTracks(
   draft: BlockDraft,
   trackIds: readonly string[],
-  index = draft.songs.length,
+  index = draft.picks.length,
 ): BlockDraft {
-  const { songs } = draft;
-  const firstKey = Math.max(-1, ...songs.map(({ key }) => key)) + 1;
-  const newSongs = trackIds
-    .slice(0, getFreeSongCount(draft))
+  const { picks } = draft;
+  const firstKey = Math.max(-1, ...picks.map(({ key }) => key)) + 1;
+  const newPicks = trackIds
+    .slice(0, getFreeTrackCount(draft))
     .map((trackId, offset) => ({ key: firstKey + offset, trackId }));
   return {
     ...draft,
-    songs: [...songs.slice(0, index), ...newSongs, ...songs.slice(index)],
+    picks: [...picks.slice(0, index), ...newPicks, ...picks.slice(index)],
   };
 }
 
-/** In a pool this also removes the song's hidden duplicates. */
-export function removeSong(draft: BlockDraft, removed: PickedSong): BlockDraft {
-  const songs = draft.songs.filter(song =>
+/** In a pool this also removes the track's hidden duplicates. */
+export function removeTrack(
+  draft: BlockDraft,
+  removedPick: PickedTrack,
+): BlockDraft {
+  const picks = draft.picks.filter(pick =>
     draft.type === 'pool'
-      ? song.trackId !== removed.trackId
-      : song.key !== removed.key,
+      ? pick.trackId !== removedPick.trackId
+      : pick.key !== removedPick.key,
   );
-  return { ...draft, songs };
+  return { ...draft, picks };
 }
 
-export function moveSong(
+export function moveTrack(
   draft: BlockDraft,
   fromIndex: number,
   toIndex: number,
 ): BlockDraft {
-  return { ...draft, songs: moveItem(draft.songs, fromIndex, toIndex) };
+  return { ...draft, picks: moveItem(draft.picks, fromIndex, toIndex) };
+}
+
+/** A null `startSec` returns the track to the block's default. */
+export function setTrackStart(
+  draft: BlockDraft,
+  trackId: string,
+  startSec: number | null,
+): BlockDraft {
+  const startSecByTrackId = { ...draft.startSecByTrackId };
+  if (startSec === null) delete startSecByTrackId[trackId];
+  else startSecByTrackId[trackId] = startSec;
+  return { ...draft, startSecByTrackId };
 }

@@ -1,9 +1,14 @@
 import { formatClock } from '../../formatting/formatClock';
 import { formatCount } from '../../formatting/formatCount';
 import { formatDuration } from '../../formatting/formatDuration';
-import type { LibraryLookup } from '../../library/models/track';
+import {
+  getPlaylistName,
+  getTrackTitle,
+  type LibraryLookup,
+} from '../../library/models/track';
 import { countIntervals } from './rounds';
 import type { Block, BlockType, Ending, EndRule } from './session';
+import { getTrackStartSec, type StartSettings } from './trackStart';
 
 export const blockTypeLabels: Record<BlockType, string> = {
   fixed: 'Fixed',
@@ -38,18 +43,42 @@ export function formatEnding(ending: Ending): string {
   }
 }
 
-/** For example `Fixed · 4 songs` or `Playlist · Climb, shuffled`. */
+/** `from 0:48`, or null if the picked track starts at its beginning. */
+export function formatTrackStart(
+  settings: StartSettings,
+  trackId: string,
+  durationSec: number,
+): string | null {
+  const startSec = getTrackStartSec(settings, { id: trackId, durationSec });
+  return startSec === 0 ? null : `from ${formatClock(startSec)}`;
+}
+
+/** The title of a block's only track, or else the number of its tracks. */
+export function formatPickedTracks(
+  block: Block,
+  lookup: LibraryLookup,
+): string {
+  const countText = formatCount(block.trackIds.length, 'song');
+  const [trackId] = block.trackIds;
+  if (trackId === undefined || block.trackIds.length > 1) return countText;
+  const track = lookup.getTrack(trackId);
+  if (!track) return countText;
+  const startText = formatTrackStart(block, trackId, track.durationSec);
+  return [getTrackTitle(track), startText].filter(Boolean).join(', ');
+}
+
+/** For example `Fixed · 4 songs`, `Fixed · Red Zone, from 0:48` or `Playlist · Climb, shuffled`. */
 export function formatBlockSource(block: Block, lookup: LibraryLookup): string {
   const typeLabel = blockTypeLabels[block.type];
   if (block.type !== 'playlist') {
-    return `${typeLabel} · ${formatCount(block.trackIds.length, 'song')}`;
+    return `${typeLabel} · ${formatPickedTracks(block, lookup)}`;
   }
   const playlist =
     block.playlistId === null
       ? undefined
       : lookup.getPlaylist(block.playlistId);
   if (!playlist) return typeLabel;
-  return `${typeLabel} · ${playlist.name}${block.shuffle ? ', shuffled' : ''}`;
+  return `${typeLabel} · ${getPlaylistName(playlist)}${block.shuffle ? ', shuffled' : ''}`;
 }
 
 export const blockTypeDescriptions: Record<BlockType, string> = {
@@ -60,8 +89,7 @@ export const blockTypeDescriptions: Record<BlockType, string> = {
 
 export const endingDescriptions: Record<EndRule, string> = {
   songCount: 'Skipped songs count too.',
-  duration:
-    'The last song plays out, or fades if it would run more than a minute over.',
-  manual: 'Plays until you tap Next Block.',
+  duration: 'The last song gets up to a minute to finish.',
+  manual: 'Plays until you tap Next block.',
   finishSignal: 'Plays until you tap Finish on phone or watch.',
 };

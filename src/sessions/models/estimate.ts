@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { formatClock } from '../../formatting/formatClock';
 import { formatDuration } from '../../formatting/formatDuration';
 import type { LibraryLookup } from '../../library/models/track';
 import { getShortenedDurationSec, getTrackTotals } from './blockTracks';
@@ -69,4 +70,22 @@ export function estimateSession(
 /** For example `≈ 30 min`, or `≈ 1 h 5 min+` when open-ended. */
 export function formatEstimate({ durationSec, isOpenEnded }: Estimate): string {
   return `≈ ${formatDuration(durationSec)}${isOpenEnded ? '+' : ''}`;
+}
+
+/** For timed blocks the sum to the second, such as `18:30`, or `≈ 1:30` unless all are exact. */
+export function formatPlannedTime(
+  structure: SessionStructure,
+  lookup: LibraryLookup,
+): string {
+  let totalSec = 0;
+  let isExact = true;
+  for (const block of structure.blocks) {
+    if (block.endRule !== 'duration') {
+      return formatEstimate(estimateSession(structure, lookup));
+    }
+    totalSec += block.endValue * getPlayCount(structure.repeatGroups, block.id);
+    isExact &&= block.isExact;
+  }
+  if (isExact) return formatClock(totalSec);
+  return `≈ ${totalSec % 60 === 0 ? formatDuration(totalSec) : formatClock(totalSec)}`;
 }

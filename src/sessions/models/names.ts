@@ -1,5 +1,5 @@
 import { collapseWhitespace } from '../../formatting/collapseWhitespace';
-import { MAX_NAME_LENGTH } from './limits';
+import { MAX_BLOCK_COUNT, MAX_NAME_LENGTH } from './limits';
 
 const COPY_SUFFIX_PATTERN = / copy( \d+)?$/;
 const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Cf}]/u;
@@ -16,6 +16,13 @@ export function validateName(text: string): string | null {
   return codePointCount > MAX_NAME_LENGTH
     ? `Use ${MAX_NAME_LENGTH} characters or fewer (now ${codePointCount})`
     : null;
+}
+
+/** `name` and `suffix`, with `name` cut so that both fit the length limit. */
+export function shortenName(name: string, suffix = ''): string {
+  const codePoints = [...normalizeName(name)];
+  const stem = codePoints.slice(0, MAX_NAME_LENGTH - suffix.length).join('');
+  return stem.trimEnd() + suffix;
 }
 
 function findUnusedName(
@@ -46,15 +53,33 @@ export function createBlockName(
   );
 }
 
-/** `<name> copy`, then `<name> copy 2`. Shortens `name` to keep the suffix. */
+function formatCopyName(name: string, number: number): string {
+  return shortenName(
+    name.replace(COPY_SUFFIX_PATTERN, ''),
+    number === 1 ? ' copy' : ` copy ${number}`,
+  );
+}
+
+/** `<name> copy`, then `<name> copy 2`. */
 export function createCopyName(
   name: string,
   existingNames: readonly string[],
 ): string {
-  const codePoints = [...name.replace(COPY_SUFFIX_PATTERN, '')];
-  return findUnusedName(existingNames, number => {
-    const suffix = number === 1 ? ' copy' : ` copy ${number}`;
-    const stem = codePoints.slice(0, MAX_NAME_LENGTH - suffix.length).join('');
-    return stem.trimEnd() + suffix;
-  });
+  return findUnusedName(existingNames, number => formatCopyName(name, number));
+}
+
+/** Permutes the copies of `sourceName` among their indexes, so that their numbers ascend. */
+export function sortCopyNames(
+  names: readonly string[],
+  sourceName: string,
+): string[] {
+  const copyNames = Array.from({ length: MAX_BLOCK_COUNT }, (_, index) =>
+    formatCopyName(sourceName, index + 1),
+  );
+  const sortedNames = copyNames.flatMap(copyName =>
+    names.filter(name => name === copyName),
+  );
+  return names.map(name =>
+    copyNames.includes(name) ? (sortedNames.shift() ?? name) : name,
+  );
 }

@@ -1,9 +1,21 @@
-import { MAX_BLOCK_COUNT } from './limits';
+import {
+  convertRowsToStructure,
+  listEditorRows,
+  type EditorRow,
+} from './editorRows';
 import { moveItem } from './moveItem';
-import { createCopyName, createSessionName, normalizeName } from './names';
+import {
+  createCopyName,
+  createSessionName,
+  normalizeName,
+  sortCopyNames,
+} from './names';
 import type { Block, Session } from './session';
 
-/** An edit that does not apply returns its argument, and nothing is saved. */
+/**
+ * An edit that does not apply returns its argument, and nothing is saved. An
+ * edit keeps the groups valid. Its caller checks `validateSessionLimits`.
+ */
 export type SessionEdit = (session: Session) => Session;
 
 export interface CreationContext {
@@ -60,54 +72,84 @@ export function renameSession(session: Session, text: string): Session {
   return name === session.name ? session : { ...session, name };
 }
 
-export function canAddBlock(session: Pick<Session, 'blocks'>): boolean {
-  return session.blocks.length < MAX_BLOCK_COUNT;
-}
-
 /** Replaces the block that has `block.id`, or appends `block`. */
 export function upsertBlock(session: Session, block: Block): Session {
-  const { blocks } = session;
-  if (blocks.some(({ id }) => id === block.id)) {
-    return {
-      ...session,
-      blocks: blocks.map(item => (item.id === block.id ? block : item)),
-    };
-  }
-  return canAddBlock(session)
-    ? { ...session, blocks: [...blocks, block] }
-    : session;
+  const blocks = session.blocks.some(({ id }) => id === block.id)
+    ? session.blocks.map(item => (item.id === block.id ? block : item))
+    : [...session.blocks, block];
+  return { ...session, blocks };
 }
 
-/** Inserts the copy directly after its source. */
+/** Copies with new ids, and with names that `sessionBlocks` does not use. */
+export function copyBlocks(
+  sources: readonly Block[],
+  sessionBlocks: readonly Block[],
+  createId: () => string,
+): Block[] {
+  const usedNames = sessionBlocks.map(({ name }) => name);
+  return sources.map(source => {
+    const name = createCopyName(source.name, usedNames);
+    usedNames.push(name);
+    return { ...source, id: createId(), name };
+  });
+}
+
+/** Numbers the copies of each of `sources` upward in the order of `blocks`. */
+export function sortBlockCopyNames(
+  blocks: readonly Block[],
+  sources: readonly Block[],
+): Block[] {
+  const names = sources.reduce(
+    (current, source) => sortCopyNames(current, source.name),
+    blocks.map(({ name }) => name),
+  );
+  return blocks.map((block, index) => {
+    const name = names[index] ?? block.name;
+    return name === block.name ? block : { ...block, name };
+  });
+}
+
+function isRowOfBlock(row: EditorRow, blockId: string): boolean {
+  return row.kind === 'block' && row.block.id === blockId;
+}
+
+/** Inserts the copy directly after `source`, in the same group. */
 export function duplicateBlock(
   session: Session,
-  blockId: string,
-  copyId: string,
+  source: Block,
+  createId: () => string,
 ): Session {
-  const source = session.blocks.find(({ id }) => id === blockId);
-  if (!source || !canAddBlock(session)) return session;
-  const existingNames = session.blocks.map(({ name }) => name);
-  const name = createCopyName(source.name, existingNames);
+  const copies = copyBlocks([source], session.blocks, createId);
+  const rows = listEditorRows(session).flatMap(row =>
+    isRowOfBlock(row, source.id)
+      ? [row, ...copies.map(block => ({ ...row, block }))]
+      : [row],
+  );
+  const { blocks, repeatGroups } = convertRowsToStructure(rows);
   return {
     ...session,
-    blocks: session.blocks.flatMap(block =>
-      block === source ? [block, { ...block, id: copyId, name }] : [block],
-    ),
+    blocks: sortBlockCopyNames(blocks, [source]),
+    repeatGroups,
   };
 }
 
 export function removeBlock(session: Session, blockId: string): Session {
-  return {
-    ...session,
-    blocks: session.blocks.filter(({ id }) => id !== blockId),
-  };
+  const rows = listEditorRows(session).filter(
+    row => !isRowOfBlock(row, blockId),
+  );
+  return { ...session, ...convertRowsToStructure(rows) };
 }
 
+/** Takes indexes of `listEditorRows`, so a move can enter or leave a group. */
 export function moveBlock(
   session: Session,
   fromIndex: number,
   toIndex: number,
 ): Session {
-  const blocks = moveItem(session.blocks, fromIndex, toIndex);
-  return blocks === session.blocks ? session : { ...session, blocks };
+  const rows = listEditorRows(session);
+  if (rows[fromIndex]?.kind !== 'block') return session;
+  const movedRows = moveItem(rows, fromIndex, toIndex);
+  return movedRows === rows
+    ? session
+    : { ...session, ...convertRowsToStructure(movedRows) };
 }

@@ -4,7 +4,7 @@ import type { Block } from './session';
 
 export const INTRO_SEC = 30;
 /** A shorter track keeps its intro. */
-const MIN_DURATION_WITH_INTRO_SEC = 90;
+export const MIN_DURATION_WITH_INTRO_SEC = 90;
 
 export type StartSettings = Pick<Block, 'skipsIntros' | 'startSecByTrackId'>;
 

@@ -109,22 +109,39 @@ export function validateBlock(
   return validateBlockSettings(block) ?? validateBlockTracks(block, lookup);
 }
 
+function validateBlockCounts(
+  blockCount: number,
+  playedBlockCount: number,
+): string | null {
+  if (blockCount > MAX_BLOCK_COUNT) {
+    return `A session holds up to ${MAX_BLOCK_COUNT} blocks`;
+  }
+  return playedBlockCount > MAX_PLAYED_BLOCK_COUNT
+    ? `A session plays up to ${MAX_PLAYED_BLOCK_COUNT} blocks, counting every round`
+    : null;
+}
+
+/** Checks the limits for one more ungrouped block. */
+export function validateBlockAddition(
+  session: SessionStructure,
+): string | null {
+  return validateBlockCounts(
+    session.blocks.length + 1,
+    countPlayedBlocks(session) + 1,
+  );
+}
+
 /** The limits that an edit of the block list can exceed. */
 export function validateSessionLimits(
   session: SessionStructure,
 ): string | null {
-  if (session.blocks.length > MAX_BLOCK_COUNT) {
-    return `A session holds up to ${MAX_BLOCK_COUNT} blocks`;
-  }
   const hasValidRoundCounts = session.repeatGroups.every(({ roundCount }) =>
     isInRange(roundCount, ROUND_COUNT_RANGE),
   );
   if (!hasValidRoundCounts) {
     return `A group has ${ROUND_COUNT_RANGE.min} to ${ROUND_COUNT_RANGE.max} rounds`;
   }
-  return countPlayedBlocks(session) > MAX_PLAYED_BLOCK_COUNT
-    ? `A session plays up to ${MAX_PLAYED_BLOCK_COUNT} blocks, counting every round`
-    : null;
+  return validateBlockCounts(session.blocks.length, countPlayedBlocks(session));
 }
 
 function validateGroupMembers({

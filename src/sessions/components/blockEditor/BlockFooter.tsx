@@ -4,15 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { FloatingPanel } from '../../../components/FloatingPanel';
-import { endRules } from '../../../constants/endRules';
+import { efforts } from '../../../constants/efforts';
 import { colors } from '../../../constants/theme';
 import { formatCount } from '../../../formatting/formatCount';
 import { useLibraryLookup } from '../../../library/hooks/useLibraryLookup';
-import { estimateBlock, formatEstimate } from '../../models/estimate';
+import { estimateBlock, formatPlannedTime } from '../../models/estimate';
 import type { Block } from '../../models/session';
+import { validateBlockSettings } from '../../models/validation';
 
 function BlockEstimate({ block }: { block: Block }): ReactElement {
-  const estimate = estimateBlock(block, useLibraryLookup());
+  const lookup = useLibraryLookup();
+  const estimate = estimateBlock(block, lookup);
   if (estimate.trackCount === 0) {
     return (
       <AppText
@@ -20,14 +22,16 @@ function BlockEstimate({ block }: { block: Block }): ReactElement {
         color={colors.secondaryText}
         maxFontSizeMultiplier={1.2}
       >
-        No songs yet
+        {validateBlockSettings(block) === null
+          ? 'Nothing to play'
+          : 'No songs yet'}
       </AppText>
     );
   }
   return (
     <>
       <AppText variant="title" maxFontSizeMultiplier={1.2}>
-        {formatEstimate(estimate)}
+        {formatPlannedTime({ blocks: [block], repeatGroups: [] }, lookup)}
       </AppText>
       <AppText variant="secondary" maxFontSizeMultiplier={1.4}>
         {formatCount(estimate.trackCount, 'track')}
@@ -68,7 +72,7 @@ export function BlockFooter({
         label="Save"
         onPress={onSave}
         style={styles.button}
-        tint={endRules[block.endRule].color}
+        tint={efforts[block.effort].color}
       />
     </FloatingPanel>
   );
@@ -76,6 +80,6 @@ export function BlockFooter({
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', flexDirection: 'row', gap: 16 },
-  estimate: { flexShrink: 1, minWidth: 116, paddingLeft: 8 },
+  estimate: { flexShrink: 1, minWidth: 84, paddingLeft: 8 },
   button: { flexBasis: 100, flexGrow: 1 },
 });

@@ -3,91 +3,73 @@ import { StyleSheet, View } from 'react-native';
 
 import { AlertText } from '../../../components/AlertText';
 import { AppText } from '../../../components/AppText';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { endRules } from '../../../constants/endRules';
-import {
-  getSongCountText,
-  type BlockDraft,
-  type DraftEdit,
-} from '../../models/blockDraft';
-import { endingDescriptions, formatEnding } from '../../models/blockLabels';
-import { DURATION_MINUTES_RANGE, SONG_COUNT_RANGE } from '../../models/limits';
-import { Stepper } from './Stepper';
+import { ListGroup } from '../../../components/ListRow';
+import { Toggle } from '../../../components/Toggle';
+import { formatClock } from '../../../formatting/formatClock';
+import { formatCount } from '../../../formatting/formatCount';
+import { endingDescriptions } from '../../models/blockLabels';
+import type { Block } from '../../models/session';
+import { EndingValue, type EndingValueProps } from './EndingValue';
 
-interface EndingSettingsProps {
-  draft: BlockDraft;
+interface EndingSettingsProps extends EndingValueProps {
   error: string | null;
-  onEdit: (edit: DraftEdit) => void;
-  onKeyboardShown: () => void;
 }
 
-function EndingValue({
-  draft,
-  onEdit,
-  onKeyboardShown,
+function describeEnding(block: Block): string {
+  const pickCount = block.trackIds.length;
+  const omitsPicks =
+    block.type === 'fixed' &&
+    block.endRule === 'songCount' &&
+    block.endValue < pickCount;
+  return omitsPicks
+    ? `Ends after song ${block.endValue} of your ${formatCount(pickCount, 'song')}.`
+    : endingDescriptions[block.endRule];
+}
+
+/** The value and the options of the chosen ending, and how the ending works. */
+export function EndingSettings({
+  error,
+  ...valueProps
 }: EndingSettingsProps): ReactElement {
-  const { endRule } = draft;
-  const { color, icon } = endRules[endRule];
-  switch (endRule) {
-    case 'songCount':
-      return (
-        <Stepper
-          onChangeText={songCountText =>
-            onEdit(current => ({ ...current, songCountText }))
-          }
-          onKeyboardShown={onKeyboardShown}
-          range={SONG_COUNT_RANGE}
-          text={getSongCountText(draft)}
-          tint={color}
-          unit="song"
-        />
-      );
-    case 'duration':
-      return (
-        <Stepper
-          onChangeText={minutesText =>
-            onEdit(current => ({ ...current, minutesText }))
-          }
-          onKeyboardShown={onKeyboardShown}
-          range={DURATION_MINUTES_RANGE}
-          text={draft.minutesText}
-          tint={color}
-          unit="minute"
-        />
-      );
-    case 'manual':
-    case 'finishSignal':
-      return (
-        <View style={styles.openEnding}>
-          <Icon name={icon} size={44} color={color} />
-          <AppText variant="section" style={styles.centered}>
-            {formatEnding({ endRule, endValue: null })}
-          </AppText>
-        </View>
-      );
-  }
-}
-
-/** The value of the chosen ending, and one line on how the ending works. */
-export function EndingSettings(props: EndingSettingsProps): ReactElement {
-  const { draft, error } = props;
+  const { block, ending, onChange } = valueProps;
+  const isDuration = block.endRule === 'duration';
   return (
-    <Card style={styles.card}>
-      <EndingValue {...props} />
-      {error === null ? (
-        <AppText variant="secondary" style={styles.centered}>
-          {endingDescriptions[draft.endRule]}
-        </AppText>
-      ) : (
-        <AlertText style={styles.centered} text={error} />
+    <ListGroup>
+      <View style={styles.value}>
+        <EndingValue {...valueProps} />
+        {error !== null && <AlertText style={styles.note} text={error} />}
+        {error === null && !isDuration && (
+          <AppText variant="secondary" style={styles.note}>
+            {describeEnding(block)}
+          </AppText>
+        )}
+      </View>
+      {isDuration && (
+        <Toggle
+          detail={
+            block.isExact
+              ? `The song is cut at ${error === null ? formatClock(block.endValue) : 'that time'}.`
+              : endingDescriptions.duration
+          }
+          isDisabled={ending.hasIntervalTimer}
+          label="End exactly on time"
+          onChange={isExact => onChange({ isExact })}
+          value={block.isExact}
+        />
       )}
-    </Card>
+      {isDuration && (
+        <Toggle
+          detail="Work and rest cues over the music."
+          label="Interval timer"
+          onChange={hasIntervalTimer => onChange({ hasIntervalTimer })}
+          value={ending.hasIntervalTimer}
+        />
+      )}
+    </ListGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12, paddingHorizontal: 20, paddingTop: 14 },
-  openEnding: { alignItems: 'center', gap: 4, paddingTop: 6 },
-  centered: { textAlign: 'center' },
+  value: { gap: 10, paddingBottom: 14, paddingTop: 12 },
+  note: { textAlign: 'center' },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AlertText } from '../../../components/AlertText';
+import { Card } from '../../../components/Card';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { colors, spacing } from '../../../constants/theme';
+import { colors } from '../../../constants/theme';
 import {
   describeUnusedPicks,
   type BlockDraft,
@@ -11,8 +12,9 @@ import {
 } from '../../models/blockDraft';
 import { blockTypeLabels } from '../../models/blockLabels';
 import { blockTypeSchema, type Block } from '../../models/session';
+import { MusicOptions } from './MusicOptions';
+import { PickedTrackSource } from './PickedTrackSource';
 import { PlaylistSource } from './PlaylistSource';
-import { SongSource } from './SongSource';
 
 const typeOptions = blockTypeSchema.options.map(value => ({
   value,
@@ -26,7 +28,7 @@ interface MusicSettingsProps {
   onEdit: (edit: DraftEdit) => void;
 }
 
-/** The block's type, and the songs or the playlist that the type needs. */
+/** The block's type, the tracks or the playlist that the type needs, and their options. */
 export function MusicSettings({
   block,
   draft,
@@ -34,29 +36,34 @@ export function MusicSettings({
 }: MusicSettingsProps): ReactElement {
   const unusedPicksText = describeUnusedPicks(draft);
   return (
-    <>
+    <Card style={styles.card}>
       <SegmentedControl
         label="Block type"
         onChange={type => onEdit(current => ({ ...current, type }))}
         options={typeOptions}
         value={draft.type}
       />
-      {draft.type === 'playlist' ? (
-        <PlaylistSource block={block} onEdit={onEdit} />
-      ) : (
-        <SongSource block={block} draft={draft} onEdit={onEdit} />
-      )}
-      {unusedPicksText !== null && (
-        <AlertText
-          color={colors.warning}
-          style={styles.note}
-          text={unusedPicksText}
-        />
-      )}
-    </>
+      <View style={styles.content}>
+        {draft.type === 'playlist' ? (
+          <PlaylistSource block={block} onEdit={onEdit} />
+        ) : (
+          <PickedTrackSource block={block} draft={draft} onEdit={onEdit} />
+        )}
+        <MusicOptions block={block} onEdit={onEdit} />
+        {unusedPicksText !== null && (
+          <AlertText
+            color={colors.warning}
+            style={styles.note}
+            text={unusedPicksText}
+          />
+        )}
+      </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: spacing.textInset - spacing.cardInset },
+  card: { padding: 2 },
+  content: { paddingBottom: 11, paddingHorizontal: 11 },
+  note: { paddingTop: 8 },
 });

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ListGroup } from '../../../components/ListRow';
-import { Toggle } from '../../../components/Toggle';
-import { endRules } from '../../../constants/endRules';
+import { useAppModules } from '../../../contexts/AppModulesContext';
 import { formatCount } from '../../../formatting/formatCount';
 import { formatDuration } from '../../../formatting/formatDuration';
 import { useLibraryPicker } from '../../../library/hooks/useLibraryPicker';
+import { getPlaylistName } from '../../../library/models/track';
 import { useLibrarySnapshot } from '../../hooks/useLibrarySnapshot';
 import type { DraftEdit } from '../../models/blockDraft';
 import { blockTypeDescriptions } from '../../models/blockLabels';
@@ -23,6 +22,7 @@ export function PlaylistSource({
   block,
   onEdit,
 }: PlaylistSourceProps): ReactElement {
+  const { library } = useAppModules();
   const { lookup, isComplete } = useLibrarySnapshot();
   const { pickPlaylist } = useLibraryPicker();
   const { coverTracks, durationSec, trackCount } = getTrackTotals(
@@ -32,37 +32,35 @@ export function PlaylistSource({
 
   async function choosePlaylist(): Promise<void> {
     const playlistId = await pickPlaylist(block.playlistId);
-    if (playlistId !== null) onEdit(draft => ({ ...draft, playlistId }));
+    if (playlistId === null) return;
+    // `lookup` predates the picker, which can add the playlist to the cache.
+    const playlist = library.store.getState().lookup.getPlaylist(playlistId);
+    const playlistName = playlist ? getPlaylistName(playlist) : null;
+    onEdit(draft => ({ ...draft, playlistId, playlistName }));
   }
 
-  return (
-    <ListGroup>
-      {block.playlistId === null ? (
-        <SourceRow
-          detail={blockTypeDescriptions.playlist}
-          onPress={choosePlaylist}
-          title="Choose a playlist"
-        />
-      ) : (
-        <SourceRow
-          detail={
-            trackCount === 0
-              ? 'Waiting for your library'
-              : `${formatCount(trackCount, 'song')} · ${formatDuration(durationSec)}`
-          }
-          invalidReason={isComplete ? validateBlockTracks(block, lookup) : null}
-          onPress={choosePlaylist}
-          selection={{ actionLabel: 'Change', coverTracks }}
-          title={lookup.getPlaylist(block.playlistId)?.name ?? 'Playlist'}
-        />
-      )}
-      <Toggle
-        icon="shuffle-variant"
-        label="Shuffle"
-        onChange={shuffle => onEdit(draft => ({ ...draft, shuffle }))}
-        tint={endRules[block.endRule].color}
-        value={block.shuffle}
+  if (block.playlistId === null) {
+    return (
+      <SourceRow
+        detail={blockTypeDescriptions.playlist}
+        onPress={choosePlaylist}
+        title="Choose a playlist"
       />
-    </ListGroup>
+    );
+  }
+
+  const playlist = lookup.getPlaylist(block.playlistId);
+  return (
+    <SourceRow
+      detail={
+        trackCount === 0
+          ? 'Waiting for your library'
+          : `${formatCount(trackCount, 'song')} · ${formatDuration(durationSec)}`
+      }
+      invalidReason={isComplete ? validateBlockTracks(block, lookup) : null}
+      onPress={choosePlaylist}
+      selection={{ actionLabel: 'Change', coverTracks }}
+      title={playlist ? getPlaylistName(playlist) : 'Playlist'}
+    />
   );
 }

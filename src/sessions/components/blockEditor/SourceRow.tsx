@@ -56,7 +56,7 @@ export function SourceRow({
         </AppText>
         <AppText
           variant="secondary"
-          color={invalidReason ? colors.destructive : colors.secondaryText}
+          color={invalidReason ? colors.warning : colors.secondaryText}
         >
           {note}
         </AppText>
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: 12,
-    paddingVertical: 13,
+    paddingVertical: 9,
   },
   addTile: {
     alignItems: 'center',

@@ -1,56 +1,50 @@
-import { memo, useCallback, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
-import type { SortableGridRenderItem } from 'react-native-sortables';
+import type { SortableGridRenderItemInfo } from 'react-native-sortables';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { spacing } from '../../../constants/theme';
 import { useBlockActions } from '../../hooks/useBlockActions';
+import { useGroupActions } from '../../hooks/useGroupActions';
 import { useLibrarySnapshot } from '../../hooks/useLibrarySnapshot';
-import { MAX_BLOCK_COUNT } from '../../models/limits';
-import type { Block } from '../../models/session';
-import { canAddBlock } from '../../models/sessionEdits';
+import {
+  getRowKey,
+  listEditorRows,
+  type EditorRow,
+} from '../../models/editorRows';
+import { isSkippedInLastRound } from '../../models/rounds';
+import type { RepeatGroup, Session } from '../../models/session';
+import { validateBlockAddition } from '../../models/validation';
 import { SortableList } from '../SortableList';
 import { BlockRow } from './BlockRow';
+import { GROUP_INSET, GroupHeader } from './GroupHeader';
+import { GroupSheet } from './GroupSheet';
 
 interface BlockListProps {
-  blocks: Block[];
   scrollRef: AnimatedRef<Animated.ScrollView>;
-  sessionId: string;
+  session: Session;
 }
 
-const getBlockKey = (block: Block): string => block.id;
-
 export const BlockList = memo(function BlockList({
-  blocks,
   scrollRef,
-  sessionId,
+  session,
 }: BlockListProps): ReactElement {
-  const actions = useBlockActions(sessionId);
+  const [editedGroup, setEditedGroup] = useState<RepeatGroup | null>(null);
+  const blockActions = useBlockActions(session.id, setEditedGroup);
+  const groupActions = useGroupActions(session.id, setEditedGroup);
   const library = useLibrarySnapshot();
-  const lastIndex = blocks.length - 1;
-  const renderBlock = useCallback<SortableGridRenderItem<Block>>(
-    ({ item, index }) => (
-      <BlockRow
-        actions={actions}
-        block={item}
-        index={index}
-        isLast={index === lastIndex}
-        library={library}
-      />
-    ),
-    [actions, lastIndex, library],
-  );
+  const rows = useMemo(() => listEditorRows(session), [session]);
   const addAction = {
     icon: 'plus',
     label: 'Add Block',
-    onPress: () => actions.openBlock(null),
+    onPress: () => blockActions.openBlock(null),
   } as const;
 
-  if (blocks.length === 0) {
+  if (rows.length === 0) {
     return (
       <EmptyState
         action={addAction}
@@ -62,27 +56,75 @@ export const BlockList = memo(function BlockList({
     );
   }
 
-  const isFull = !canAddBlock({ blocks });
+  function renderRow({
+    item: row,
+    index,
+  }: SortableGridRenderItemInfo<EditorRow>): ReactElement {
+    if (row.kind === 'block') {
+      const { block, group } = row;
+      return (
+        <View style={group ? styles.groupedBlock : styles.block}>
+          <BlockRow
+            actions={blockActions}
+            block={block}
+            index={index}
+            isLast={index === rows.length - 1}
+            isSkipped={group ? isSkippedInLastRound(group, block.id) : false}
+            library={library}
+          />
+        </View>
+      );
+    }
+    if (row.kind === 'groupEnd') return <View style={styles.groupEnd} />;
+    return (
+      <GroupHeader
+        actions={groupActions}
+        blocks={session.blocks}
+        group={row.group}
+        lookup={library.lookup}
+      />
+    );
+  }
+
+  const limitReason = validateBlockAddition(session);
   return (
-    <>
+    <View>
       <SortableList
-        items={blocks}
-        keyExtractor={getBlockKey}
-        onMove={actions.moveBlock}
-        renderItem={renderBlock}
-        rowGap={spacing.cardGap}
+        items={rows}
+        keyExtractor={getRowKey}
+        onMove={blockActions.moveBlock}
+        renderItem={renderRow}
         scrollRef={scrollRef}
       />
-      <Button {...addAction} isDisabled={isFull} variant="tinted" />
-      {isFull && (
+      <Button
+        {...addAction}
+        isDisabled={limitReason !== null}
+        variant="tinted"
+      />
+      {limitReason !== null && (
         <AppText variant="secondary" style={styles.note}>
-          {`A session holds up to ${MAX_BLOCK_COUNT} blocks. Delete one to add another.`}
+          {`${limitReason}.`}
         </AppText>
       )}
-    </>
+      {editedGroup && (
+        <GroupSheet
+          initialGroup={editedGroup}
+          onClose={() => setEditedGroup(null)}
+          onSave={groupActions.saveGroup}
+          session={session}
+        />
+      )}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  note: { paddingHorizontal: spacing.textInset, textAlign: 'center' },
+  block: { paddingBottom: spacing.cardGap },
+  groupedBlock: { paddingBottom: GROUP_INSET, paddingHorizontal: GROUP_INSET },
+  groupEnd: { height: spacing.cardGap },
+  note: {
+    paddingHorizontal: spacing.textInset,
+    paddingTop: spacing.cardGap,
+    textAlign: 'center',
+  },
 });

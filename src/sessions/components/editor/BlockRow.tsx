@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ArtworkMosaic } from '../../../components/ArtworkMosaic';
 import { IconButton } from '../../../components/IconButton';
 import { PressableSurface } from '../../../components/PressableSurface';
+import { efforts } from '../../../constants/efforts';
 import { colors, sizes } from '../../../constants/theme';
 import type { BlockActions } from '../../hooks/useBlockActions';
 import { formatBlockSource, formatEnding } from '../../models/blockLabels';
@@ -17,8 +18,11 @@ import { DragHandle } from '../SortableList';
 interface BlockRowProps {
   actions: BlockActions;
   block: Block;
+  /** In `listEditorRows`. */
   index: number;
   isLast: boolean;
+  /** The last round of the block's group leaves it out. */
+  isSkipped: boolean;
   library: LibrarySnapshot;
 }
 
@@ -27,29 +31,32 @@ export const BlockRow = memo(function BlockRow({
   block,
   index,
   isLast,
+  isSkipped,
   library,
 }: BlockRowProps): ReactElement {
   const status = getBlockStatus(block, library);
   const invalidReason = status.kind === 'invalid' ? status.reason : null;
-  const source = formatBlockSource(block, library.lookup);
+  const detail = isSkipped
+    ? 'Skipped in the last round'
+    : formatBlockSource(block, library.lookup);
   const { coverTracks } = getTrackTotals(block, library.lookup);
 
   return (
     <View>
       <PressableSurface
-        aria-label={`${block.name}, ${formatEnding(block)}, ${invalidReason ?? source}`}
-        accessibilityHint="Edits the block"
+        aria-label={`${block.name}, ${formatEnding(block)}, ${invalidReason ?? detail}`}
+        accessibilityHint={`${efforts[block.effort].label} effort. Edits the block`}
         onPress={() => actions.openBlock(block.id)}
         {...createMoveAccessibilityProps(index, isLast, actions.moveBlock)}
       >
         <BlockCard
           block={block}
-          detail={source}
+          detail={detail}
           invalidReason={invalidReason}
           style={styles.card}
           trailing={
             invalidReason === null && (
-              <ArtworkMosaic size={48} tracks={coverTracks} />
+              <ArtworkMosaic size={44} tracks={coverTracks} />
             )
           }
         />
@@ -70,7 +77,11 @@ export const BlockRow = memo(function BlockRow({
 });
 
 const styles = StyleSheet.create({
-  card: { paddingRight: sizes.touchTarget + 6 },
+  card: {
+    minHeight: 2 * sizes.touchTarget,
+    justifyContent: 'center',
+    paddingRight: sizes.touchTarget + 6,
+  },
   controls: {
     bottom: 0,
     justifyContent: 'center',

@@ -7,28 +7,25 @@ import { Button } from '../../../components/Button';
 import { FloatingPanel } from '../../../components/FloatingPanel';
 import { colors } from '../../../constants/theme';
 import { formatCount } from '../../../formatting/formatCount';
-import { useLibrarySnapshot } from '../../hooks/useLibrarySnapshot';
 import { formatEstimate } from '../../models/estimate';
-import type { Session } from '../../models/session';
 import {
   formatInvalidBlockCount,
   formatSessionSize,
-  summarizeSession,
+  type SessionSummary,
 } from '../../models/sessionSummary';
 
 interface SessionFooterProps {
   canRun: boolean;
   onRun: () => void;
-  session: Session;
+  summary: SessionSummary;
 }
 
 export function SessionFooter({
   canRun,
   onRun,
-  session,
+  summary,
 }: SessionFooterProps): ReactElement {
   const navigation = useNavigation();
-  const summary = summarizeSession(session, useLibrarySnapshot());
   const { estimate, isEstimatePending } = summary;
   const problemText = formatInvalidBlockCount(summary);
   const hasNoEstimate = isEstimatePending || summary.blockCount === 0;
@@ -58,7 +55,7 @@ export function SessionFooter({
           isDisabled={!isReady}
           label="Preview"
           onPress={() =>
-            navigation.navigate('Preview', { sessionId: session.id })
+            navigation.navigate('Preview', { sessionId: summary.id })
           }
           style={styles.button}
           variant="secondary"

@@ -6,8 +6,10 @@ import { useSessionActions } from '../../hooks/useSessionActions';
 import type { Session } from '../../models/session';
 
 export function SessionMenuButton({
+  onDeleted,
   session,
 }: {
+  onDeleted: () => void;
   session: Session;
 }): ReactElement {
   const navigation = useNavigation();
@@ -21,7 +23,7 @@ export function SessionMenuButton({
       label="Session options"
       onPress={() =>
         showSessionMenu(session, {
-          onDeleted: navigation.goBack,
+          onDeleted,
           onDuplicated: openCopy,
         })
       }

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { getControlColors } from '../../../components/controlColors';
 import { Icon, type IconName } from '../../../components/Icon';
-import { radii, sizes } from '../../../constants/theme';
+import { radii } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 
 const HOLD_DELAY_MS = 350;
@@ -14,6 +14,7 @@ interface StepButtonProps {
   isAtLimit: boolean;
   label: string;
   onStep: () => void;
+  size: number;
   tint: string;
 }
 
@@ -23,6 +24,7 @@ export function StepButton({
   isAtLimit,
   label,
   onStep,
+  size,
   tint,
 }: StepButtonProps): ReactElement {
   const { haptics } = useServices();
@@ -58,11 +60,11 @@ export function StepButton({
       onPressOut={() => setIsHeld(false)}
       style={({ pressed }) => [
         styles.button,
-        { backgroundColor: fill },
+        { backgroundColor: fill, height: size, width: size },
         pressed && styles.pressed,
       ]}
     >
-      <Icon name={icon} size={30} color={content} />
+      <Icon name={icon} size={Math.round(size * 0.56)} color={content} />
     </Pressable>
   );
 }
@@ -71,9 +73,7 @@ const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
     borderRadius: radii.full,
-    height: sizes.button,
     justifyContent: 'center',
-    width: sizes.button,
   },
   pressed: { opacity: 0.75, transform: [{ scale: 0.92 }] },
 });

@@ -10,18 +10,20 @@ import { TrackRow } from '../../../library/components/TrackRow';
 import { useLibraryLookup } from '../../../library/hooks/useLibraryLookup';
 import { getTrackArtist, getTrackTitle } from '../../../library/models/track';
 import type { Track } from '../../../services/musicProvider';
-import type { SongActions } from '../../hooks/useSongActions';
-import type { PickedSong } from '../../models/blockDraft';
+import type { TrackActions } from '../../hooks/useTrackActions';
+import type { PickedTrack } from '../../models/blockDraft';
+import { formatTrackStart } from '../../models/blockLabels';
+import type { StartSettings } from '../../models/trackStart';
 import { createMoveAccessibilityProps } from '../moveActions';
 import { DragHandle } from '../SortableList';
 
-interface SongRowProps {
-  actions: SongActions;
+interface PickedTrackRowProps extends StartSettings {
+  actions: TrackActions;
   index: number;
   isDraggable: boolean;
   isLast: boolean;
   isOrdered: boolean;
-  song: PickedSong;
+  pick: PickedTrack;
 }
 
 function createUnknownTrack(id: string): Track {
@@ -29,41 +31,39 @@ function createUnknownTrack(id: string): Track {
   return { id, title, artist: '', album: '', durationSec: 0, playable: false };
 }
 
-export const SongRow = memo(function SongRow({
+export const PickedTrackRow = memo(function PickedTrackRow({
   actions,
   index,
   isDraggable,
   isLast,
   isOrdered,
-  song,
-}: SongRowProps): ReactElement {
+  pick,
+  ...startSettings
+}: PickedTrackRowProps): ReactElement {
   const track =
-    useLibraryLookup().getTrack(song.trackId) ??
-    createUnknownTrack(song.trackId);
+    useLibraryLookup().getTrack(pick.trackId) ??
+    createUnknownTrack(pick.trackId);
   const title = getTrackTitle(track);
   const detail = track.playable
-    ? formatClock(track.durationSec)
+    ? (formatTrackStart(startSettings, pick.trackId, track.durationSec) ??
+      formatClock(track.durationSec))
     : 'Unavailable';
   const description = `${title}, ${getTrackArtist(track)}, ${detail}`;
   const isMoving = actions.movingIndex === index;
-  const trackRow = (
-    <View style={styles.fill}>
-      <TrackRow detail={detail} isDimmed={!track.playable} track={track} />
-    </View>
-  );
 
   return (
     <View
       style={[styles.row, styles.surface, isMoving && styles.movingSurface]}
     >
-      {isOrdered ? (
-        <PressableSurface
-          aria-label={`${index + 1}. ${description}`}
-          aria-selected={isMoving}
-          onPress={() => actions.selectSong(song, index, title)}
-          style={[styles.row, styles.fill]}
-          {...createMoveAccessibilityProps(index, isLast, actions.moveSong)}
-        >
+      <PressableSurface
+        aria-label={isOrdered ? `${index + 1}. ${description}` : description}
+        aria-selected={isMoving}
+        onPress={() => actions.selectTrack(pick, index, track)}
+        style={[styles.row, styles.fill]}
+        {...(isOrdered &&
+          createMoveAccessibilityProps(index, isLast, actions.moveTrack))}
+      >
+        {isOrdered && (
           <AppText
             isTabular
             variant="caption"
@@ -72,22 +72,16 @@ export const SongRow = memo(function SongRow({
           >
             {index + 1}
           </AppText>
-          {trackRow}
-        </PressableSurface>
-      ) : (
-        <View
-          accessible
-          aria-label={description}
-          style={[styles.row, styles.fill]}
-        >
-          {trackRow}
+        )}
+        <View style={styles.fill}>
+          <TrackRow detail={detail} isDimmed={!track.playable} track={track} />
         </View>
-      )}
+      </PressableSurface>
       <IconButton
         icon="minus-circle-outline"
         isDisabled={actions.movingIndex !== null}
         label={`Remove ${title}`}
-        onPress={() => actions.removeSong(song)}
+        onPress={() => actions.removeTrack(pick)}
         size={sizes.touchTarget}
         tint={colors.destructive}
         variant="plain"

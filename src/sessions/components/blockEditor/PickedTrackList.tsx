@@ -5,53 +5,73 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
-import { useSongActions } from '../../hooks/useSongActions';
-import type { DraftEdit, PickedSong } from '../../models/blockDraft';
+import { useTrackActions } from '../../hooks/useTrackActions';
+import type { DraftEdit, PickedTrack } from '../../models/blockDraft';
+import type { StartSettings } from '../../models/trackStart';
 import { SortableList } from '../SortableList';
-import { SongRow } from './SongRow';
+import { PickedTrackRow } from './PickedTrackRow';
 
-/** A longer list recycles its rows, which rules out dragging. Its songs move by menu. */
-const MAX_DRAGGABLE_SONG_COUNT = 40;
+/** A longer list recycles its rows, which rules out dragging. Its tracks move by menu. */
+const MAX_DRAGGABLE_TRACK_COUNT = 40;
 
-interface SongListProps {
+interface PickedTrackListProps {
   isFull: boolean;
   isOrdered: boolean;
   onEdit: (edit: DraftEdit) => void;
-  songs: PickedSong[];
+  onEditStart: (trackId: string) => void;
+  picks: PickedTrack[];
+  startSettings: StartSettings;
 }
 
-const getSongKey = (song: PickedSong): string => String(song.key);
-// With the default, the viewport would follow the first visible song when it moves.
+const getPickKey = (pick: PickedTrack): string => String(pick.key);
+// With the default, the viewport would follow the first visible row when it moves.
 const fixedScrollOffset = { disabled: true };
 
-export function SongList({
+export function PickedTrackList({
   isFull,
   isOrdered,
   onEdit,
-  songs,
-}: SongListProps): ReactElement {
+  onEditStart,
+  picks,
+  startSettings: { skipsIntros, startSecByTrackId },
+}: PickedTrackListProps): ReactElement {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const songCount = songs.length;
-  const actions = useSongActions(onEdit, songCount, isFull);
+  const pickCount = picks.length;
+  const actions = useTrackActions({
+    isFull,
+    isOrdered,
+    onEdit,
+    onEditStart,
+    pickCount,
+  });
   // Decided once, because changing the kind of list would reset its scroll offset.
   const [isDraggable] = useState(
-    isOrdered && songCount <= MAX_DRAGGABLE_SONG_COUNT,
+    isOrdered && pickCount <= MAX_DRAGGABLE_TRACK_COUNT,
   );
-  const renderSong = useCallback(
-    ({ item, index }: { item: PickedSong; index: number }) => (
-      <SongRow
+  const renderTrack = useCallback(
+    ({ item, index }: { item: PickedTrack; index: number }) => (
+      <PickedTrackRow
         actions={actions}
         index={index}
         isDraggable={isDraggable}
-        isLast={index === songCount - 1}
+        isLast={index === pickCount - 1}
         isOrdered={isOrdered}
-        song={item}
+        pick={item}
+        skipsIntros={skipsIntros}
+        startSecByTrackId={startSecByTrackId}
       />
     ),
-    [actions, isDraggable, isOrdered, songCount],
+    [
+      actions,
+      isDraggable,
+      isOrdered,
+      pickCount,
+      skipsIntros,
+      startSecByTrackId,
+    ],
   );
 
-  if (songCount === 0) {
+  if (pickCount === 0) {
     return (
       <EmptyState
         icon="music-note-plus"
@@ -75,22 +95,22 @@ export function SongList({
       {isDraggable ? (
         <Animated.ScrollView ref={scrollRef} indicatorStyle="white">
           <SortableList
-            items={songs}
-            keyExtractor={getSongKey}
-            onMove={actions.moveSong}
-            renderItem={renderSong}
+            items={picks}
+            keyExtractor={getPickKey}
+            onMove={actions.moveTrack}
+            renderItem={renderTrack}
             scrollRef={scrollRef}
           />
         </Animated.ScrollView>
       ) : (
         <FlashList
-          data={songs}
+          data={picks}
           // FlashList does not render a row again when only its index changes.
-          extraData={songs}
+          extraData={picks}
           indicatorStyle="white"
-          keyExtractor={getSongKey}
+          keyExtractor={getPickKey}
           maintainVisibleContentPosition={fixedScrollOffset}
-          renderItem={renderSong}
+          renderItem={renderTrack}
         />
       )}
     </View>

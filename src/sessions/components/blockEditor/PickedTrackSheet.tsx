@@ -6,43 +6,45 @@ import type { PressHandler } from '../../../components/PressableSurface';
 import { Sheet } from '../../../components/Sheet';
 import { formatCount } from '../../../formatting/formatCount';
 import {
-  getActiveSongs,
-  getFreeSongCount,
+  getActivePicks,
+  getFreeTrackCount,
   type BlockDraft,
   type DraftEdit,
 } from '../../models/blockDraft';
 import { MAX_PICKED_TRACK_COUNT } from '../../../constants/limits';
-import { SongList } from './SongList';
+import { PickedTrackList } from './PickedTrackList';
 
 const LIMIT_TEXT = `A block holds up to ${MAX_PICKED_TRACK_COUNT} songs.`;
 
-interface SongSheetProps {
+interface PickedTrackSheetProps {
   draft: BlockDraft;
   isOpen: boolean;
-  onAddSongs: PressHandler;
+  onAddTracks: PressHandler;
   onClose: () => void;
   onEdit: (edit: DraftEdit) => void;
+  onEditStart: (trackId: string) => void;
 }
 
-export function SongSheet({
+export function PickedTrackSheet({
   draft,
   isOpen,
-  onAddSongs,
+  onAddTracks,
   onClose,
   onEdit,
-}: SongSheetProps): ReactElement {
-  const songs = getActiveSongs(draft);
-  const isFull = getFreeSongCount(draft) === 0;
+  onEditStart,
+}: PickedTrackSheetProps): ReactElement {
+  const picks = getActivePicks(draft);
+  const isFull = getFreeTrackCount(draft) === 0;
   const isOrdered = draft.type === 'fixed';
   const usageText = isOrdered
-    ? 'Played in order. Tap a song to move it.'
-    : 'Drawn at random on every run.';
+    ? 'Played in order. Tap a song to move it or to set where it starts.'
+    : 'Drawn at random on every run. Tap a song to set where it starts.';
   return (
     <Sheet
       hasList
       isOpen={isOpen}
       onClose={onClose}
-      title={formatCount(songs.length, 'song')}
+      title={formatCount(picks.length, 'song')}
       message={isFull ? `${usageText}\n${LIMIT_TEXT}` : usageText}
       footer={
         <View style={styles.buttons}>
@@ -50,7 +52,7 @@ export function SongSheet({
             icon="plus"
             isDisabled={isFull}
             label="Add songs"
-            onPress={onAddSongs}
+            onPress={onAddTracks}
             style={styles.button}
             variant="secondary"
           />
@@ -58,11 +60,13 @@ export function SongSheet({
         </View>
       }
     >
-      <SongList
+      <PickedTrackList
         isFull={isFull}
         isOrdered={isOrdered}
         onEdit={onEdit}
-        songs={songs}
+        onEditStart={onEditStart}
+        picks={picks}
+        startSettings={draft}
       />
     </Sheet>
   );
