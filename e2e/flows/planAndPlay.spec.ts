@@ -32,7 +32,9 @@ async function saveBlock(
 ): Promise<void> {
   await page.getByRole('radio', { name: ending }).click();
   if (endValue !== undefined)
-    await page.getByRole('textbox', { name: 'Number of' }).fill(`${endValue}`);
+    await page
+      .getByRole('textbox', { name: /^(Number of|Duration)/ })
+      .fill(`${endValue}`);
   await findButton(page, 'Save').click();
 }
 
@@ -72,7 +74,7 @@ test('a new user plans a session and plays it through all four endings', async (
     await expect(findHeading(page, 'Block 2')).toBeVisible();
 
     await preview.advanceClock(1.5 * MINUTE_MS);
-    await expect(findHeading(page, 'Block 3')).toBeVisible();
+    await expect(findHeading(page, 'Climb')).toBeVisible();
 
     await findButton(page, 'Finish').click();
     await expect(findHeading(page, 'Block 4')).toBeVisible();

@@ -1,9 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
-
 import { defaultCatalog } from '../../dev/samples/defaultCatalog';
 import { createSampleData } from '../../dev/samples/sampleData';
-import { tuesdayTempo } from '../../dev/samples/sampleSessions';
+import { trackNight, tuesdayTempo } from '../../dev/samples/sampleSessions';
 import { createTestSession } from '../../dev/testing/testData';
+import { findButton } from '../flows/locators';
 import { expect, test } from '../preview';
 
 const LONG_NAME =
@@ -25,35 +24,44 @@ const largestSession = createTestSession(
   { id: 'largest', name: LONG_NAME },
 );
 
-const getButton = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
+const unbrokenNameSession = createTestSession(
+  trackNight.blocks.map(block => ({
+    ...block,
+    name: `${block.name}_`.padEnd(60, 'W'),
+  })),
+  { name: 'W'.repeat(60), repeatGroups: trackNight.repeatGroups },
+);
 
 test('session editor', async ({ page, preview }) => {
   await preview.open({ sessions: [incompleteSession, largestSession] });
-  await getButton(page, 'New session').click();
-  await getButton(page, 'Start from scratch').click();
+  await findButton(page, 'New session').click();
+  await findButton(page, 'Start from scratch').click();
   await preview.capture('editor-empty');
-  await getButton(page, 'Back').click();
+  await findButton(page, 'Back').click();
 
-  await getButton(page, /^Tuesday Tempo,/).click();
+  await findButton(page, /^Tuesday Tempo,/).click();
   await preview.capture('editor-invalid-block');
-  await getButton(page, 'Options for Tempo').click();
+  await findButton(page, 'Options for Tempo').click();
   await preview.capture('editor-block-menu');
-  await getButton(page, 'Delete').click();
+  await findButton(page, 'Delete').click();
   await preview.capture('editor-delete-block');
-  await getButton(page, 'Cancel').last().click();
+  await findButton(page, 'Cancel').last().click();
 
   await preview.configure({ failsWrites: true });
-  await getButton(page, /^Session name/).click();
+  await findButton(page, /^Session name/).click();
   await page.getByRole('textbox', { name: 'Session name' }).fill('Tempo');
+  await page.keyboard.press('Enter');
+  await findButton(page, /^Session name/).click();
   await page
     .getByRole('textbox', { name: 'Session name' })
     .fill(`${LONG_NAME}!`);
   await expect(page.getByText('Changes not saved').last()).toBeVisible();
   await preview.capture('editor-errors');
+  await findButton(page, 'Back').click();
+  await preview.capture('editor-discard-name');
 
   await preview.open({ sessions: [largestSession] });
-  await getButton(page, /^Wednesday/).click();
+  await findButton(page, /^Wednesday/).click();
   await preview.capture('editor-long-name');
   await expect(page.getByText('Interval 49')).toBeAttached();
   await page.getByText('Interval 48').hover();
@@ -61,48 +69,91 @@ test('session editor', async ({ page, preview }) => {
   await preview.capture('editor-50-blocks');
 
   await preview.open({ sessions });
-  await expect(page.getByText(/^3 blocks · ≈/)).toBeVisible();
+  await expect(findButton(page, /^Leg Day,.*≈/)).toBeVisible();
   await preview.configure({ stalledReadKey: 'leg-day' });
   await preview.relaunchApp();
-  await getButton(page, /^Leg Day,/).click();
+  await findButton(page, /^Leg Day,/).click();
   await preview.capture('editor-loading');
 });
 
 test('block editor', async ({ page, preview }) => {
   await preview.open({ sessions });
-  await getButton(page, /^Tuesday Tempo,/).click();
-  await getButton(page, 'Add Block').click();
+  await findButton(page, /^Tuesday Tempo,/).click();
+  await findButton(page, 'Add Block').click();
   await preview.capture('block-new');
-  await getButton(page, 'Close').click();
+  await findButton(page, 'Close').click();
 
-  await getButton(page, /^Hill finish,/).click();
+  await findButton(page, /^Hill finish,/).click();
   await preview.capture('block-playlist');
-  await getButton(page, 'Close').click();
+  await findButton(page, 'Close').click();
 
-  await getButton(page, /^Warm-up,/).click();
-  await getButton(page, /^4 songs,/).click();
+  await findButton(page, /^Warm-up,/).click();
+  await findButton(page, /^4 songs,/).click();
   await preview.capture('block-songs');
-  await getButton(page, 'Done').click();
-  await getButton(page, 'Close').click();
+  await findButton(page, 'Done').click();
+  await findButton(page, 'Close').click();
 
-  await getButton(page, /^Tempo,/).click();
+  await findButton(page, /^Tempo,/).click();
   await preview.capture('block-pool');
-  await getButton(page, /^38 songs,/).click();
+  await findButton(page, /^38 songs,/).click();
   await preview.capture('block-pool-songs');
-  await getButton(page, 'Done').click();
+  await findButton(page, 'Done').click();
   await page.getByRole('tab', { name: 'Playlist' }).click();
-  await page.getByRole('textbox', { name: 'Number of minutes' }).fill('241');
+  await page.getByRole('textbox', { name: 'Duration' }).fill('241');
   await preview.capture('block-errors');
-  await getButton(page, 'Close').click();
+  await findButton(page, 'Close').click();
   await preview.capture('block-discard');
 
   await preview.open({ sessions: [largestSession] });
-  await getButton(page, /^Wednesday/).click();
-  await getButton(page, /^Wednesday.*Fixed/).click();
+  await findButton(page, /^Wednesday/).click();
+  await findButton(page, /^Wednesday.*Fixed/).click();
   await preview.capture('block-long-name');
-  await getButton(page, /^500 songs,/).click();
-  await getButton(page, /^2\. /).click();
+  await findButton(page, /^500 songs,/).click();
+  await findButton(page, /^2\. /).click();
   await preview.capture('block-song-menu');
-  await getButton(page, 'Move to…').click();
+  await findButton(page, 'Move to…').click();
   await preview.capture('block-500-songs');
+});
+
+test('rounds', async ({ page, preview }) => {
+  await preview.open({ sessions });
+  await findButton(page, /^Track Night,/).click();
+  await preview.capture('editor-rounds');
+  await findButton(page, /^Options for the rounds/).click();
+  await preview.capture('editor-group-menu');
+  await findButton(page, 'Edit rounds…').click();
+  await preview.capture('editor-group-sheet');
+  await page.getByRole('textbox', { name: 'Number of rounds' }).fill('31');
+  await preview.capture('editor-group-limit');
+  await page.getByRole('textbox', { name: 'Number of rounds' }).fill('30');
+  await findButton(page, 'Save rounds').click();
+  await page.getByRole('switch', { name: 'Keep playing at the end' }).click();
+  await page.mouse.wheel(0, 1000);
+  await preview.capture('editor-options');
+
+  await preview.open({ sessions: [unbrokenNameSession] });
+  await findButton(page, /^W+,/).click();
+  await preview.capture('editor-unbroken-name');
+  await findButton(page, /^8 rounds/).click();
+  await preview.capture('editor-group-unbroken-name');
+});
+
+test('times', async ({ page, preview }) => {
+  await preview.open({ sessions });
+  await findButton(page, /^Track Night,/).click();
+  await findButton(page, /^Hard,/).click();
+  await preview.capture('block-exact');
+  await page.getByRole('textbox', { name: 'Duration' }).fill('90');
+  await preview.capture('block-typed-duration');
+  await page.getByRole('switch', { name: 'Interval timer' }).click();
+  await page.getByRole('textbox', { name: 'Work' }).fill('45');
+  await preview.capture('block-interval-timer');
+
+  await findButton(page, /songs,.*Edit$/).click();
+  await findButton(page, /, from 0:30$/)
+    .first()
+    .click();
+  await findButton(page, 'Start position…').click();
+  await page.getByRole('textbox', { name: 'Start position' }).fill('0:48');
+  await preview.capture('block-start-position');
 });
