@@ -6,10 +6,10 @@ import { createHistory, type History } from './history/history';
 import { createLibrary, type Library } from './library/library';
 import { createMusicAccess, type MusicAccess } from './library/musicAccess';
 import { createPlayback, type Playback } from './playback/playback';
-import { getArtworkUriCache } from './components/artworkUriCache';
 import { getErrorMessage } from './utils/getErrorMessage';
 import type { Services } from './services/services';
 import { createSessions, type Sessions } from './sessions/sessions';
+import { createDataDeletion } from './settings/dataDeletion';
 import { createGenerationStorage } from './storage/generationStorage';
 import { createRecordStorage } from './storage/recordStorage';
 import {
@@ -94,6 +94,13 @@ export function createAppModules(services: Services): AppModules {
     sessions,
     toasts,
   });
+  const { deleteAllData, removeRemainingData } = createDataDeletion({
+    backups,
+    library,
+    playback,
+    services,
+    storage: userStorage,
+  });
 
   async function loadUserData(): Promise<void> {
     await Promise.all([
@@ -102,11 +109,6 @@ export function createAppModules(services: Services): AppModules {
       history.load(),
       backups.load(),
     ]);
-  }
-
-  async function deleteFiles(): Promise<void> {
-    await services.files.deleteAllFiles();
-    getArtworkUriCache(services.music).clear();
   }
 
   const listeningModules = [
@@ -132,32 +134,19 @@ export function createAppModules(services: Services): AppModules {
     toasts,
     watch,
     reportError,
+    deleteAllData,
 
     async start() {
       await Promise.all([musicAccess.load(), loadUserData()]);
       await playback.load();
       listeningModules.forEach(listeningModule => listeningModule.start());
-      userStorage
-        .removeUnusedGenerations()
-        .catch((error: unknown) =>
-          diagnostics.logError('Replaced data couldn’t be removed', error),
-        );
+      removeRemainingData().catch((error: unknown) =>
+        diagnostics.logError('Replaced data couldn’t be removed', error),
+      );
     },
 
     stop() {
       listeningModules.forEach(listeningModule => listeningModule.stop());
-    },
-
-    async deleteAllData() {
-      await playback.discardRun();
-      await userStorage.deleteAllRecords();
-      await Promise.all([
-        // The watch can have started another run meanwhile.
-        playback.discardRun(),
-        backups.deleteSecret(),
-        library.clearCache(),
-        deleteFiles(),
-      ]);
     },
   };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { version } from '../../package.json';
+import { sendHttpRequest } from '../../src/services/adapters/sendHttpRequest';
 import type { KeyValueStore, Services } from '../../src/services/services';
 import { defineRecordFormat } from '../../src/storage/recordFormat';
 import { createRecordStorage } from '../../src/storage/recordStorage';
@@ -94,16 +95,11 @@ export function createSimulatedPhone(
       await device.files.readTextFile(uri),
     );
 
-  const fetchWhileOnline: typeof fetch = (input, init) =>
-    device.network.isOnline()
-      ? fetch(input, init)
-      : Promise.reject(new TypeError('Network request failed'));
-
   const services: Services = {
     ...device,
     appVersion: version,
     backupEndpoint: backupUrl
-      ? { baseUrl: backupUrl, fetch: fetchWhileOnline }
+      ? { baseUrl: backupUrl, sendRequest: sendHttpRequest }
       : null,
     clock,
     keyValueStore,

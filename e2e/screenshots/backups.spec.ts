@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import type { Scenario } from '../../dev/preview/scenario';
+import { createSampleData } from '../../dev/samples/sampleData';
 import { formatRecoveryCode } from '../../src/backups/models/recoveryCode';
 import { expect, test, type PreviewDriver } from '../preview';
 
@@ -34,8 +36,16 @@ const serveRecords = (page: Page) =>
     }),
   );
 
-async function openBackups(page: Page, preview: PreviewDriver) {
-  await preview.open({ nowMs: NOW_MS, settings: { clockSpeed: 0 } });
+async function openBackups(
+  page: Page,
+  preview: PreviewDriver,
+  scenario: Scenario = {},
+) {
+  await preview.open({
+    ...scenario,
+    nowMs: NOW_MS,
+    settings: { clockSpeed: 0 },
+  });
   await pressButton(page, 'Settings');
   await pressButton(page, /^Backups/);
 }
@@ -55,6 +65,10 @@ test('backups', async ({ page, preview }) => {
   await scrollTo(page, 'Your backups');
   await preview.capture('backups-list');
 
+  await pressButton(page, 'Delete stored backups');
+  await preview.capture('backups-delete-confirmation');
+  await pressButton(page, 'Cancel');
+
   await pressButton(page, /^Restore backup from Yesterday/);
   await preview.capture('backups-restore-confirmation');
   await preview.interceptBackups('noResponse');
@@ -70,7 +84,7 @@ test('backups without a working service', async ({ page, preview }) => {
   await preview.capture('backups-loading');
 
   await pressButton(page, 'Back up now');
-  await expect(page.getByText('Uploading…')).toBeVisible();
+  await expect(page.getByText('Connecting…')).toBeVisible();
   await preview.capture('backups-working');
 
   await preview.advanceClock(15_000);
@@ -79,14 +93,15 @@ test('backups without a working service', async ({ page, preview }) => {
   await scrollTo(page, 'Your backups');
   await preview.capture('backups-list-failed');
 
+  await pressButton(page, /^Back$/);
+  await preview.capture('settings-backup-failed');
+  await pressButton(page, /^Backups/);
+
   await preview.configure({ isOnline: false });
-  await page
-    .getByRole('heading', { name: 'Backups', exact: true })
-    .last()
-    .scrollIntoViewIfNeeded();
   await preview.capture('backups-offline');
 
   await toggleBackups(page);
+  await scrollTo(page, 'Recovery code');
   await preview.capture('backups-off-with-code');
 });
 
@@ -108,4 +123,17 @@ test('restore from another phone', async ({ page, preview }) => {
 
   await pressButton(page, /^Restore backup from Today/);
   await preview.capture('backups-code-confirmation');
+  await pressButton(page, 'Continue');
+  await preview.capture('backups-code-reminder');
+});
+
+test('a backup without an unreadable run', async ({ page, preview }) => {
+  const sampleData = createSampleData(NOW_MS);
+  await openBackups(page, preview, sampleData);
+  await toggleBackups(page);
+  await preview.configure({ failingReadKey: `runs/${sampleData.runs[0]?.id}` });
+
+  await pressButton(page, 'Back up now');
+  await page.getByText(/^Backed up, except/).click();
+  await preview.capture('backups-incomplete');
 });

@@ -1,24 +1,14 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
-
-import { isRunActive } from '../playback/models/runState';
+import { formatCount } from '../formatting/formatCount';
 import type { Unsubscribe } from '../utils/emitter';
 import { createTaskQueue } from '../utils/taskQueue';
-import { runInSlices } from '../utils/timeSlices';
-import type { RecordStorage } from '../storage/recordStorage';
-import { createRevocableStorage } from '../storage/revocableStorage';
-import { applySnapshot } from './applySnapshot';
 import type { BackupDependencies } from './backupDependencies';
+import { createBackupStore, type BackupStore } from './backupStore';
 import { subscribeToBackupTriggers } from './backupTriggers';
 import {
   BackupError,
   describeBackupError,
-  rethrowAs,
+  getErrorReason,
 } from './models/backupError';
-import {
-  decodeBackupFile,
-  encodeBackupFile,
-  NONCE_BYTE_COUNT,
-} from './models/backupFile';
 import { deriveBackupKeys } from './models/backupKeys';
 import type { BackupRecord } from './models/backupRecord';
 import { isAutomaticBackupDue } from './models/backupSchedule';
@@ -26,185 +16,142 @@ import {
   defaultBackupSettings,
   type BackupSettings,
 } from './models/backupSettings';
-import { formatRecoveryCode } from './models/recoveryCode';
-import { readSnapshot } from './readSnapshot';
+import { getListedData } from './readSnapshot';
 import { createBackupApi } from './repositories/backupApi';
-import {
-  readOrCreateSecret,
-  readSecret,
-  writeSecret,
-} from './repositories/secretRepository';
+import { createSecretRepository } from './repositories/secretRepository';
 import { readSettings, writeSettings } from './repositories/settingsRepository';
+import { restoreSnapshot } from './restoreSnapshot';
+import { createTransferQueue, type Transfer } from './transferQueue';
+import { uploadSnapshot } from './uploadSnapshot';
 
-const BACKUP_FILE_NAME = 'splitbeat-backup.json';
-
-export type BackupStep = 'reading' | 'encrypting' | 'uploading';
-export type RestoreStep = 'downloading' | 'verifying' | 'replacing';
-
-interface BackupsState {
-  settings: BackupSettings;
-  backupStep: BackupStep | null;
-  restoreStep: RestoreStep | null;
-  /** The failure of the latest backup, until the next one starts. */
-  failure: { at: number; userMessage: string } | null;
-}
+export type RestoreResult = 'restored' | 'cancelled' | 'notFound' | 'failed';
 
 export interface Backups {
-  store: StoreApi<BackupsState>;
+  store: BackupStore;
+  /** Reads the settings, and cancels a backup of the data that was loaded before. */
   load(): Promise<void>;
   start(): void;
   stop(): void;
   /** Enabling creates the secret if none exists. Reports a failure. */
   setBackupsEnabled(backupsEnabled: boolean): Promise<void>;
-  /** Does nothing while backups are off or busy. Reports a failure. */
+  /** Does nothing while backups are off or one is running. Reports a failure. */
   backUpNow(): Promise<void>;
   /** Newest first. Reports a failure and rejects with it. */
   listBackups(secret: Uint8Array): Promise<BackupRecord[]>;
-  /** Resolves to whether the data was replaced and `secret` adopted. Reports a failure. */
-  restoreBackup(secret: Uint8Array, backupId: string): Promise<boolean>;
-  getSecret(): Promise<Uint8Array | null>;
+  /** Replaces the data and adopts `secret`. Reports a failure. */
+  restoreBackup(secret: Uint8Array, backupId: string): Promise<RestoreResult>;
+  cancelRestore(): void;
+  /** Also turns backups off. Resolves to false after reporting a failure. */
+  deleteStoredBackups(): Promise<boolean>;
   /** Resolves to null if this phone has no secret, and therefore no backup. */
-  getRecoveryCode(): Promise<string | null>;
-  deleteSecret(): Promise<void>;
+  getSecret(): Promise<Uint8Array | null>;
+  /** Cancels the transfers. The secret is gone once `generationId` is the current generation. */
+  stageSecretDeletion(generationId: string): Promise<void>;
+  /** Completes the keychain's part of a restore or deletion. */
+  settleStagedSecret(): Promise<void>;
 }
 
 export function createBackups(dependencies: BackupDependencies): Backups {
-  const { history, playback, services, sessions, storage } = dependencies;
-  const { diagnostics, logEvent, reportError, toasts } = dependencies;
-  const { clock, random, secretStore } = services;
-  const store = createStore<BackupsState>(() => ({
-    settings: defaultBackupSettings,
-    backupStep: null,
-    restoreStep: null,
-    failure: null,
-  }));
-  const enqueueTransfer = createTaskQueue();
-  const enqueueWrite = createTaskQueue();
-  // `load` revokes it, which tells work in progress that the data was replaced.
-  let currentStorage = createRevocableStorage(storage);
+  const { diagnostics, logEvent, reportError, services, storage, toasts } =
+    dependencies;
+  const store = createBackupStore();
+  const secretRepository = createSecretRepository(services, storage);
+  const { runTransfer, cancelTransfer } = createTransferQueue(store);
+  const enqueueSettingsTask = createTaskQueue();
   let unsubscribeFromTriggers: Unsubscribe | undefined;
+
+  const getSettings = (): BackupSettings => store.getState().settings;
 
   function reportFailure(summary: string, error: unknown): void {
     reportError(`${summary} ${describeBackupError(error)}`, error, 'backup');
   }
 
-  async function updateSettings(
-    settingsStorage: RecordStorage,
-    patch: Partial<BackupSettings>,
-  ): Promise<void> {
-    const settings = { ...store.getState().settings, ...patch };
-    await writeSettings(settingsStorage, settings).catch(
-      rethrowAs('unwritableData'),
-    );
+  function markListChanged(): void {
+    store.setState(({ listRevision }) => ({ listRevision: listRevision + 1 }));
+  }
+
+  /** Call it inside `enqueueSettingsTask`. */
+  async function saveSettings(settings: BackupSettings): Promise<void> {
+    await writeSettings(storage, settings);
     store.setState({ settings });
   }
 
-  /** Resolves to false if backups were turned off or the data was deleted meanwhile. */
-  async function uploadSnapshot(): Promise<boolean> {
-    const startStorage = currentStorage;
-    const secret = await enqueueWrite(() => readOrCreateSecret(services));
-    const keys = deriveBackupKeys(secret);
-    const snapshot = await readSnapshot(dependencies);
-
-    store.setState({ backupStep: 'encrypting' });
-    const nonce = random.getRandomBytes(NONCE_BYTE_COUNT);
-    const fileText = await runInSlices(
-      encodeBackupFile(snapshot, keys.encryptionKey, nonce),
+  /** The store shows the failure even if the phone cannot save it. */
+  async function recordFailure(error: unknown): Promise<void> {
+    const userMessage = describeBackupError(error);
+    const failure = { at: services.clock.getNowMs(), userMessage };
+    store.setState({ settings: { ...getSettings(), failure } });
+    await writeSettings(storage, getSettings()).catch((writeError: unknown) =>
+      diagnostics.logError('The backup failure wasn’t saved', writeError),
     );
-    const { backupsEnabled } = store.getState().settings;
-    if (!backupsEnabled || startStorage.isRevoked()) return false;
-
-    store.setState({ backupStep: 'uploading' });
-    const record = await createBackupApi(services, keys).uploadBackup(fileText);
-    if (startStorage.isRevoked()) return false;
-
-    const { lastBackupAt, lastBackupChecksum } = snapshot.settings;
-    await enqueueWrite(() =>
-      updateSettings(startStorage, { lastBackupAt, lastBackupChecksum }),
-    );
-    // The service has the backup, so a missing local copy is no failure.
-    await services.files
-      .writeTextFile(BACKUP_FILE_NAME, fileText)
-      .catch((error: unknown) =>
-        diagnostics.logError('The backup file wasn’t written', error),
-      );
-    logEvent('backup', 'Backup stored', { sizeBytes: record.sizeBytes });
-    return true;
   }
 
-  async function runBackup(): Promise<boolean> {
-    const { settings, backupStep, restoreStep } = store.getState();
-    if (!settings.backupsEnabled || backupStep || restoreStep) return false;
-    store.setState({ backupStep: 'reading', failure: null });
+  async function storeBackup(transfer: Transfer): Promise<BackupSettings> {
+    const secret = await secretRepository.readSecret();
+    // A new secret would make backups that the user's saved code cannot open.
+    if (secret === null)
+      throw new BackupError('missingSecret', 'secret is null');
+    const settings = await uploadSnapshot(dependencies, secret, transfer);
+    markListChanged();
+    await enqueueSettingsTask(async () => {
+      transfer.throwIfCancelled();
+      await saveSettings(settings);
+    });
+    return settings;
+  }
+
+  /** Resolves to null unless a backup was stored. */
+  async function runBackup(): Promise<BackupSettings | null> {
+    if (!getSettings().backupsEnabled) return null;
     try {
-      return await enqueueTransfer(uploadSnapshot);
+      return await runTransfer('backup', storeBackup);
     } catch (error) {
-      const userMessage = describeBackupError(error);
-      store.setState({ failure: { at: clock.getNowMs(), userMessage } });
       reportFailure('Backup failed.', error);
-      return false;
-    } finally {
-      store.setState({ backupStep: null });
+      // The Backups screen shows the connection's state, and nothing was attempted.
+      if (getErrorReason(error) !== 'offline') {
+        await enqueueSettingsTask(() => recordFailure(error));
+      }
+      return null;
     }
   }
 
   async function runBackupIfDue(): Promise<void> {
-    await history.waitForIndex();
-    const { settings, failure } = store.getState();
-    const isDue = isAutomaticBackupDue({
-      settings,
-      data: {
-        sessions: sessions.store.getState().summaries,
-        runs: history.store.getState().entries,
-      },
-      lastFailureAt: failure?.at ?? null,
-      nowMs: clock.getNowMs(),
-    });
-    if (isDue) await runBackup();
+    const data = await getListedData(dependencies);
+    const nowMs = services.clock.getNowMs();
+    if (isAutomaticBackupDue(getSettings(), data, nowMs)) await runBackup();
   }
 
-  async function downloadAndApply(
-    secret: Uint8Array,
-    backupId: string,
-  ): Promise<void> {
-    const startStorage = currentStorage;
-    function assertCanSwitch(): void {
-      if (isRunActive(playback.store.getState().run)) {
-        throw new BackupError('runActive', 'a run is active');
-      }
-      if (startStorage.isRevoked()) {
-        throw new BackupError('unexpected', 'the data was deleted meanwhile');
-      }
-    }
-
-    assertCanSwitch();
-    const keys = deriveBackupKeys(secret);
-    const api = createBackupApi(services, keys);
-    const fileText = await api.downloadBackup(backupId);
-
-    store.setState({ restoreStep: 'verifying' });
-    const snapshot = await runInSlices(
-      decodeBackupFile(fileText, keys.encryptionKey),
-    ).catch(rethrowAs('corrupted'));
-
-    assertCanSwitch();
-    store.setState({ restoreStep: 'replacing' });
-    await applySnapshot(dependencies, { snapshot, secret, assertCanSwitch });
+  async function deleteAndTurnOff(): Promise<void> {
+    const secret = await secretRepository.readSecret();
+    if (secret === null) return;
+    await createBackupApi(services, deriveBackupKeys(secret)).deleteBackups();
+    logEvent('backup', 'Stored backups deleted');
+    markListChanged();
+    await enqueueSettingsTask(() => saveSettings(defaultBackupSettings));
+    // A backup can have joined the queue during the request.
+    cancelTransfer('backup');
   }
 
   return {
     store,
+    getSecret: secretRepository.readSecret,
+    settleStagedSecret: secretRepository.settleStagedSecret,
+    cancelRestore: () => cancelTransfer('restore'),
 
     async load() {
-      currentStorage.revoke();
-      currentStorage = createRevocableStorage(storage);
-      const settings = await enqueueWrite(() => readSettings(storage)).catch(
-        (error: unknown) => {
-          reportError('Your backup settings can’t be read.', error, 'backup');
-          return defaultBackupSettings;
-        },
-      );
-      store.setState({ settings, failure: null });
+      cancelTransfer('backup');
+      const settings = await readSettings(storage).catch((error: unknown) => {
+        reportFailure('Backups are off.', error);
+        return defaultBackupSettings;
+      });
+      store.setState({ settings });
+      markListChanged();
+      // Until this succeeds, `readSecret` answers from the staged secret.
+      await secretRepository
+        .settleStagedSecret()
+        .catch((error: unknown) =>
+          diagnostics.logError('The keychain wasn’t updated', error),
+        );
     },
 
     start() {
@@ -216,21 +163,30 @@ export function createBackups(dependencies: BackupDependencies): Backups {
 
     stop: () => unsubscribeFromTriggers?.(),
 
-    setBackupsEnabled(backupsEnabled) {
-      const startStorage = currentStorage;
-      return enqueueWrite(async () => {
-        if (backupsEnabled) await readOrCreateSecret(services);
-        await updateSettings(startStorage, { backupsEnabled });
+    setBackupsEnabled: backupsEnabled =>
+      enqueueSettingsTask(async () => {
+        const isSecretNew =
+          backupsEnabled && (await secretRepository.createSecretIfMissing());
+        const settings = isSecretNew ? defaultBackupSettings : getSettings();
+        await saveSettings({ ...settings, backupsEnabled });
+        if (!backupsEnabled) cancelTransfer('backup');
         logEvent('backup', `Backups turned ${backupsEnabled ? 'on' : 'off'}`);
       }).catch((error: unknown) =>
         reportFailure('The setting wasn’t changed.', error),
-      );
-    },
+      ),
 
     async backUpNow() {
-      if (await runBackup()) {
-        toasts.showToast({ kind: 'success', text: 'Backup complete' });
-      }
+      const settings = await runBackup();
+      if (settings === null) return;
+      const omittedCount = settings.omittedRecordNames.length;
+      toasts.showToast(
+        omittedCount === 0
+          ? { kind: 'success', text: 'Backup complete' }
+          : {
+              kind: 'info',
+              text: `Backed up, except ${formatCount(omittedCount, 'unreadable item')}`,
+            },
+      );
     },
 
     listBackups: secret =>
@@ -242,28 +198,40 @@ export function createBackups(dependencies: BackupDependencies): Backups {
         }),
 
     async restoreBackup(secret, backupId) {
-      if (store.getState().restoreStep) return false;
-      store.setState({ restoreStep: 'downloading' });
       try {
-        await enqueueTransfer(() => downloadAndApply(secret, backupId));
-        logEvent('backup', 'Backup restored', { backupId });
+        const result = await runTransfer('restore', transfer =>
+          restoreSnapshot(
+            dependencies,
+            secretRepository,
+            { secret, backupId },
+            transfer,
+          ),
+        );
+        if (result === null) return 'cancelled';
         toasts.showToast({ kind: 'success', text: 'Backup restored' });
-        return true;
+        return 'restored';
       } catch (error) {
         reportFailure('Nothing was restored.', error);
-        return false;
-      } finally {
-        store.setState({ restoreStep: null });
+        return getErrorReason(error) === 'notFound' ? 'notFound' : 'failed';
       }
     },
 
-    getSecret: () => readSecret(secretStore),
-
-    async getRecoveryCode() {
-      const secret = await readSecret(secretStore);
-      return secret && formatRecoveryCode(secret);
+    async deleteStoredBackups() {
+      cancelTransfer('backup');
+      try {
+        return (await runTransfer('deletion', deleteAndTurnOff)) !== null;
+      } catch (error) {
+        reportFailure('Your backups weren’t deleted.', error);
+        return false;
+      }
     },
 
-    deleteSecret: () => enqueueWrite(() => writeSecret(secretStore, null)),
+    stageSecretDeletion(generationId) {
+      cancelTransfer('backup');
+      cancelTransfer('restore');
+      return enqueueSettingsTask(() =>
+        secretRepository.stageSecret(generationId, null),
+      );
+    },
   };
 }

@@ -20,6 +20,7 @@ export type RootStackParamList = {
   Settings: undefined;
   Diagnostics: undefined;
   Backups: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> =

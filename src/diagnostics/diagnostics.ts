@@ -4,7 +4,6 @@ import type { Toasts } from '../components/toastStore';
 import type { Unsubscribe } from '../utils/emitter';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import type { Services } from '../services/services';
-import { runInSlices } from '../utils/timeSlices';
 import type { RecordStorage } from '../storage/recordStorage';
 import { createRevocableStorage } from '../storage/revocableStorage';
 import type {
@@ -209,9 +208,7 @@ export function createDiagnostics({
         const events = await readAllEvents();
         const exportedAt = clock.getNowMs();
         const { appVersion, files, shareSheet } = services;
-        const json = await runInSlices(
-          serializeExport({ appVersion, exportedAt, events }),
-        );
+        const json = serializeExport({ appVersion, exportedAt, events });
         await shareSheet.shareJsonFile(
           await files.writeTextFile(getExportFileName(exportedAt), json),
         );

@@ -28,6 +28,7 @@ import { NewSessionScreen } from '../screens/NewSessionScreen';
 import { NowPlayingScreen } from '../screens/NowPlayingScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { PreviewScreen } from '../screens/PreviewScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { SessionEditorScreen } from '../screens/SessionEditorScreen';
 import { SessionsScreen } from '../screens/SessionsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
@@ -110,6 +111,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
             <Stack.Screen name="Backups" component={BackupsScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Group
               screenLayout={renderModalLayout}
               screenOptions={isMotionReduced ? {} : slideUpOptions}

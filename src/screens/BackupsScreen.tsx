@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { BackupBanner } from '../backups/components/BackupBanner';
@@ -10,7 +10,7 @@ import { StoredBackups } from '../backups/components/StoredBackups';
 import { useRestore } from '../backups/hooks/useRestore';
 import { useSecret } from '../backups/hooks/useSecret';
 import { EmptyState } from '../components/EmptyState';
-import { ListGroup } from '../components/ListRow';
+import { ListGroup, ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
 import { Toggle } from '../components/Toggle';
@@ -25,6 +25,9 @@ export function BackupsScreen(): ReactElement {
   );
   const secret = useSecret();
   const confirmRestore = useRestore(secret);
+  // While backups are off, the service is contacted only on request.
+  const [isListRequested, setIsListRequested] = useState(false);
+  const showsList = isEnabled || isListRequested;
 
   if (services.backupEndpoint === null) {
     return (
@@ -34,7 +37,7 @@ export function BackupsScreen(): ReactElement {
           illustration="backups"
           tint={colors.warning}
           title="Backups aren’t available"
-          message="This version of Splitbeat has no backup service, so your data stays on this phone."
+          message="This version of Splitbeat has no backup service, but your iPhone’s own backup includes your sessions and history."
         />
       </Screen>
     );
@@ -61,15 +64,24 @@ export function BackupsScreen(): ReactElement {
           icon="cloud-lock-outline"
           illustration="backups"
           title="Backups are off"
-          message="Turn them on to keep your sessions and history if you lose this phone. They’re encrypted, and need no account."
+          message="Your iPhone’s own backup includes Splitbeat. Turn these on for daily copies that you can restore any time. They’re encrypted, and need no account."
         />
       )}
       {secret && <RecoveryCodeCard secret={secret} />}
-      {isEnabled && (
+      {showsList && (
         <>
           <SectionTitle title="Your backups" />
           <StoredBackups confirmRestore={confirmRestore} />
         </>
+      )}
+      {secret && !showsList && (
+        <ListGroup>
+          <ListRow
+            icon="history"
+            label="Show stored backups"
+            onPress={() => setIsListRequested(true)}
+          />
+        </ListGroup>
       )}
       <RestoreFromCode confirmRestore={confirmRestore} />
       <RestoreProgressSheet />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
 import { ListGroup, ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
 import { endRules } from '../constants/endRules';
@@ -10,17 +9,12 @@ import { useServices } from '../contexts/ServicesContext';
 import type { ScreenProps } from '../contexts/routes';
 import { BackupsRow } from '../settings/components/BackupsRow';
 import { ConnectionStatuses } from '../settings/components/ConnectionStatuses';
-import { useDeleteAllData } from '../settings/hooks/useDeleteAllData';
+import { DeleteAllDataButton } from '../settings/components/DeleteAllDataButton';
 
 export function SettingsScreen({
   navigation,
 }: ScreenProps<'Settings'>): ReactElement {
   const { appVersion } = useServices();
-  const deleteAllData = useDeleteAllData();
-
-  async function handleDeletePress(): Promise<void> {
-    if (await deleteAllData()) navigation.popTo('Sessions');
-  }
 
   return (
     <Screen largeTitle="Settings">
@@ -33,14 +27,14 @@ export function SettingsScreen({
           label="Diagnostics"
           onPress={() => navigation.navigate('Diagnostics')}
         />
+        <ListRow
+          detail="What is stored, and where"
+          icon="shield-lock-outline"
+          label="Privacy"
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </ListGroup>
-      <Button
-        icon="trash-can-outline"
-        label="Delete all data"
-        onPress={handleDeletePress}
-        style={styles.deleteButton}
-        variant="destructive"
-      />
+      <DeleteAllDataButton onDeleted={() => navigation.popTo('Sessions')} />
       <AppText variant="secondary" style={styles.version}>
         Splitbeat {appVersion}
       </AppText>
@@ -49,6 +43,5 @@ export function SettingsScreen({
 }
 
 const styles = StyleSheet.create({
-  deleteButton: { marginTop: 12 },
   version: { marginTop: 12, textAlign: 'center' },
 });

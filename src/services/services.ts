@@ -1,5 +1,6 @@
 import type { Clock } from '../utils/clock';
 import type { Unsubscribe } from '../utils/emitter';
+import type { SendHttpRequest } from './http';
 import type { Locale } from './locale';
 import type { MusicProvider } from './musicProvider';
 import type { WatchBridge } from './watchBridge';
@@ -78,7 +79,7 @@ export interface UncaughtErrorSource {
 
 export interface BackupEndpoint {
   baseUrl: string;
-  fetch: typeof fetch;
+  sendRequest: SendHttpRequest;
 }
 
 /** Everything that the app needs from the device. The entry point supplies it. */

@@ -32,10 +32,9 @@ export interface GenerationStorage extends RecordStorage {
    * before that write, the current records are unchanged.
    */
   replaceAllRecords(
-    writeRecords: (staging: RecordStorage) => Promise<void>,
+    writeRecords: (staging: Generation) => Promise<void>,
   ): Promise<void>;
-  /** Switches to an empty generation. Rejects if any old record remains. */
-  deleteAllRecords(): Promise<void>;
+  getGenerationId(): Promise<string>;
   /** Removes the records that an interrupted replacement or deletion left. */
   removeUnusedGenerations(): Promise<void>;
 }
@@ -112,12 +111,7 @@ export function createGenerationStorage(
         await removeUnusedGenerations().catch(() => undefined);
       }),
 
-    deleteAllRecords: () =>
-      enqueueTask(async () => {
-        await switchGeneration(openGeneration(random.createId()));
-        await removeUnusedGenerations();
-      }),
-
+    getGenerationId: async () => (await getGeneration()).id,
     removeUnusedGenerations: () => enqueueTask(removeUnusedGenerations),
   };
 }

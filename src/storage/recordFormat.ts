@@ -17,6 +17,14 @@ export class NewerVersionError extends Error {
   }
 }
 
+/** Whether a record was refused, by its format or by the storage, because a newer app wrote it. */
+export function isNewerVersionError(error: unknown): boolean {
+  return (
+    error instanceof NewerVersionError ||
+    (error instanceof Error && error.cause instanceof NewerVersionError)
+  );
+}
+
 /** `migrations[0]` converts version 1 to 2, and so on. A released migration never changes. */
 export function defineRecordFormat<Data>(
   schema: z.ZodType<Data>,

@@ -34,7 +34,7 @@ export function createRecordStorage(
   namespace: string,
 ): RecordStorage {
   const lastOperationsByKey = new Map<string, Promise<unknown>>();
-  const newerRecordKeys = new Set<string>();
+  const newerVersionErrorsByKey = new Map<string, NewerVersionError>();
   const getStoreKey = (key: string): string => `${namespace}/${key}`;
 
   /** Runs `operation` after the earlier operations on any of `keys` have settled. */
@@ -67,7 +67,9 @@ export function createRecordStorage(
           );
           return format.parseRecord(data, schemaVersion);
         } catch (cause) {
-          if (cause instanceof NewerVersionError) newerRecordKeys.add(key);
+          if (cause instanceof NewerVersionError) {
+            newerVersionErrorsByKey.set(key, cause);
+          }
           throw new Error(
             `Cannot read record "${getStoreKey(key)}": ${getErrorMessage(cause)}`,
             { cause },
@@ -77,9 +79,11 @@ export function createRecordStorage(
 
     writeRecord: (key, format, data) =>
       enqueueOperation([key], async () => {
-        if (newerRecordKeys.has(key)) {
+        const cause = newerVersionErrorsByKey.get(key);
+        if (cause) {
           throw new Error(
             `Record "${getStoreKey(key)}" has a newer version than ${format.version}`,
+            { cause },
           );
         }
         await keyValueStore.setItem(
@@ -91,7 +95,7 @@ export function createRecordStorage(
     removeRecords: keys =>
       enqueueOperation(keys, async () => {
         await keyValueStore.multiRemove(keys.map(getStoreKey));
-        keys.forEach(key => newerRecordKeys.delete(key));
+        keys.forEach(key => newerVersionErrorsByKey.delete(key));
       }),
 
     async listKeys(keyPrefix) {

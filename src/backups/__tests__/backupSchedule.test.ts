@@ -5,45 +5,67 @@ import {
   computeDataChecksum,
   isAutomaticBackupDue,
 } from '../models/backupSchedule';
+import { defaultBackupSettings } from '../models/backupSettings';
 
-const sessions = [{ updatedAt: 100 }, { updatedAt: 200 }];
-const runs = [{ startedAt: 300 }];
+const session = { updatedAt: 100, isPinned: false };
+const sessions = [session, { updatedAt: 200, isPinned: false }];
+const run = { startedAt: 300, isStarred: false };
+const runs = [run];
 const settings = {
+  ...defaultBackupSettings,
   backupsEnabled: true,
   lastBackupAt: TEST_START_MS,
   lastBackupChecksum: computeDataChecksum({ sessions, runs }),
 };
-const dueInput = {
-  settings,
-  data: { sessions, runs: [] },
-  lastFailureAt: null,
-  nowMs: TEST_START_MS + millisecondsInDay,
-};
+const changedData = { sessions, runs: [] };
+const NEXT_DAY_MS = TEST_START_MS + millisecondsInDay;
 
 test.each([
-  ['an edited session', { sessions: [sessions[0]!, { updatedAt: 201 }], runs }],
-  ['a deleted session', { sessions: sessions.slice(1), runs }],
-  ['a new run', { sessions, runs: [...runs, { startedAt: 400 }] }],
-  ['one run deleted and one added', { sessions, runs: [{ startedAt: 400 }] }],
+  [
+    'an edited session',
+    { sessions: [{ ...session, updatedAt: 101 }, sessions[1]!], runs },
+  ],
+  [
+    'a pinned session',
+    { sessions: [{ ...session, isPinned: true }, sessions[1]!], runs },
+  ],
+  ['a deleted session', { sessions: [session], runs }],
+  ['a new run', { sessions, runs: [run, { ...run, startedAt: 400 }] }],
+  ['a starred run', { sessions, runs: [{ ...run, isStarred: true }] }],
+  [
+    'one run deleted and one added',
+    { sessions, runs: [{ ...run, startedAt: 400 }] },
+  ],
 ])('a backup is due a day after the last one for %s', (_description, data) => {
-  expect(isAutomaticBackupDue({ ...dueInput, data })).toBe(true);
+  expect(isAutomaticBackupDue(settings, data, NEXT_DAY_MS)).toBe(true);
 });
 
 test.each([
-  ['backups are off', { settings: { ...settings, backupsEnabled: false } }],
-  ['less than a day has passed', { nowMs: dueInput.nowMs - 1 }],
-  ['nothing changed', { data: { sessions: [...sessions].reverse(), runs } }],
-  ['the phone is empty', { data: { sessions: [], runs: [] } }],
+  ['backups are off', { backupsEnabled: false }],
+  ['less than a day has passed', { lastBackupAt: TEST_START_MS + 1 }],
   [
     'one failed within the hour',
-    { lastFailureAt: dueInput.nowMs - millisecondsInHour + 1 },
+    { failure: { at: NEXT_DAY_MS - millisecondsInHour + 1, userMessage: '' } },
   ],
 ])('no backup is due if %s', (_description, overrides) => {
-  expect(isAutomaticBackupDue({ ...dueInput, ...overrides })).toBe(false);
+  expect(
+    isAutomaticBackupDue(
+      { ...settings, ...overrides },
+      changedData,
+      NEXT_DAY_MS,
+    ),
+  ).toBe(false);
+});
+
+test.each([
+  ['nothing changed', { sessions: [...sessions].reverse(), runs }],
+  ['the phone has no sessions and no runs', { sessions: [], runs: [] }],
+])('no backup is due if %s', (_description, data) => {
+  expect(isAutomaticBackupDue(settings, data, NEXT_DAY_MS)).toBe(false);
 });
 
 test('a last backup dated in the far future does not suspend backups', () => {
   const nowMs = TEST_START_MS - 365 * millisecondsInDay;
 
-  expect(isAutomaticBackupDue({ ...dueInput, nowMs })).toBe(true);
+  expect(isAutomaticBackupDue(settings, changedData, nowMs)).toBe(true);
 });

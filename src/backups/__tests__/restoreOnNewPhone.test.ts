@@ -120,7 +120,7 @@ test('the first sync matches the songs although a playlist is unreadable', async
   expect(phone.library.store.getState().lookup.getTrack('A')?.id).toBe('new-A');
 });
 
-test('D1: a backup has the songs of an invalid library chunk', async () => {
+test('a backup has the songs of an invalid library chunk', async () => {
   const oldPhone = await startEnabledPhone(service, backedUpData, {
     catalog: createCatalog(''),
   });
@@ -153,6 +153,6 @@ test('a restore alone starts no automatic backup', async () => {
   services.lifecycle.setForeground(true);
   await services.clock.advanceBy(0);
 
-  expect(phone.backups.store.getState().backupStep).toBeNull();
+  expect(phone.backups.store.getState().progressByKind.backup).toBeNull();
   expect(service.countUploads()).toBe(1);
 });

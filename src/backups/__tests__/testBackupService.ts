@@ -1,52 +1,72 @@
 import { createFakeBackupService } from '../../../dev/backups/fakeBackupService';
 import { createMemoryBackupStore } from '../../../dev/backups/memoryBackupStore';
-import type { Catalog } from '../../../dev/catalog';
 import {
   startTestModules,
   type InitialData,
 } from '../../../dev/testing/startTestModules';
 import { TEST_START_MS } from '../../../dev/testing/testData';
-import { createTestServices } from '../../../dev/testing/testServices';
+import {
+  createTestServices,
+  type TestServiceOptions,
+} from '../../../dev/testing/testServices';
 import type { AppModules } from '../../appModules';
+import type { HttpRequest, SendHttpRequest } from '../../services/http';
 
-type SendRequest = () => Promise<Response>;
+type Interceptor = (
+  forwardRequest: () => ReturnType<SendHttpRequest>,
+  request: HttpRequest,
+) => ReturnType<SendHttpRequest>;
 
-/** The real Fastify app on the memory store, reached through `fetch` without a socket. */
-export function createTestBackupService() {
-  const store = createMemoryBackupStore(() => TEST_START_MS);
-  const app = createFakeBackupService(store);
-  let intercept = (sendRequest: SendRequest) => sendRequest();
-
-  const fetch = jest.fn((url: string, request: RequestInit) =>
-    intercept(async () => {
-      const { body, statusCode } = await app.inject({
-        url,
-        method: request.method as 'GET' | 'PUT',
-        headers: request.headers as Record<string, string>,
-        body: request.body as string | undefined,
-      });
-      return new Response(body, { status: statusCode });
-    }),
+const rejectOnAbort = (signal: AbortSignal) =>
+  new Promise<never>((_resolve, reject) =>
+    signal.addEventListener('abort', () => reject(new Error('Aborted'))),
   );
 
+/** The real Fastify app on the memory store, reached without a socket. */
+export function createTestBackupService() {
+  let nowMs = TEST_START_MS;
+  const store = createMemoryBackupStore(() => nowMs);
+  const app = createFakeBackupService(store);
+  const requests: HttpRequest[] = [];
+  let intercept: Interceptor = forwardRequest => forwardRequest();
+
+  const sendRequest: SendHttpRequest = request => {
+    const { method, url, headers, body, signal } = request;
+    requests.push(request);
+    async function forwardRequest() {
+      const response = await app.inject({ method, url, headers, body });
+      return { status: response.statusCode, body: response.body };
+    }
+    return Promise.race([
+      rejectOnAbort(signal),
+      intercept(forwardRequest, request),
+    ]);
+  };
+  const getUploads = () => requests.filter(({ method }) => method === 'PUT');
+
   return {
-    fetch,
+    requests,
     store,
-    countUploads: () =>
-      fetch.mock.calls.filter(([, { method }]) => method === 'PUT').length,
-    interceptRequests(interceptor: typeof intercept) {
+    getUploads,
+    countUploads: () => getUploads().length,
+    setNowMs: (nextNowMs: number) => void (nowMs = nextNowMs),
+    interceptRequests(interceptor: Interceptor) {
       intercept = interceptor;
+    },
+    /** As `interceptRequests`, for uploads and downloads only. */
+    interceptTransfers(interceptor: Interceptor) {
+      intercept = (forwardRequest, request) =>
+        request.method === 'PUT' || !/[0-9a-f]{64}$/.test(request.url)
+          ? interceptor(forwardRequest, request)
+          : forwardRequest();
     },
     async setFailing(isFailing: boolean) {
       await app.inject({ method: 'PUT', url: '/failure', body: { isFailing } });
     },
     /** The services of a phone. Another `seed` gives it another secret. */
-    createPhoneServices: (options?: { seed?: number; catalog?: Catalog }) => ({
+    createPhoneServices: (options?: TestServiceOptions) => ({
       ...createTestServices(options),
-      backupEndpoint: {
-        baseUrl: 'https://backups.test',
-        fetch: fetch as unknown as typeof globalThis.fetch,
-      },
+      backupEndpoint: { baseUrl: 'https://backups.test', sendRequest },
     }),
   };
 }
@@ -57,12 +77,33 @@ export type TestBackupService = ReturnType<typeof createTestBackupService>;
 export async function startEnabledPhone(
   service: TestBackupService,
   initialData: InitialData = {},
-  options?: { seed?: number; catalog?: Catalog },
+  options?: TestServiceOptions,
 ) {
   const services = service.createPhoneServices(options);
   const modules = await startTestModules(services, initialData);
   await modules.backups.setBackupsEnabled(true);
   return { ...modules, services };
+}
+
+export type TestPhone = Awaited<ReturnType<typeof startEnabledPhone>>;
+
+export async function relaunchPhone({
+  services,
+  stop,
+}: TestPhone): Promise<TestPhone> {
+  stop();
+  const modules = await startTestModules(services);
+  await waitForBackup({ ...modules, services });
+  return { ...modules, services };
+}
+
+/** Resolves once a backup that a trigger has just started is over. */
+export async function waitForBackup({ backups, services }: TestPhone) {
+  await services.clock.advanceBy(0);
+  while (backups.store.getState().progressByKind.backup !== null) {
+    await new Promise(resolve => setTimeout(resolve, 0));
+  }
+  await services.clock.advanceBy(0);
 }
 
 /** Backs up, and resolves to the arguments that restore that backup. */
@@ -73,6 +114,11 @@ export async function createBackup({ backups }: Pick<AppModules, 'backups'>) {
   return { secret, backupId: record!.id };
 }
 
+export const createPendingPromise = () => new Promise<never>(() => undefined);
+
+export const getSettings = ({ backups }: Pick<AppModules, 'backups'>) =>
+  backups.store.getState().settings;
+
 export const getToast = ({ toasts }: Pick<AppModules, 'toasts'>) =>
   toasts.store.getState().toast;
 
@@ -81,4 +127,41 @@ export async function readUserData({ history, sessions }: AppModules) {
     sessions: await sessions.readAllSessions(),
     runs: await history.readAllRuns(),
   };
+}
+
+/**
+ * Runs `task`, and terminates the app before its write number `writeIndex` to
+ * the storage, the keychain or the files. Resolves to false if `task` ends first.
+ */
+export async function terminateAtWrite(
+  { services }: TestPhone,
+  writeIndex: number,
+  task: () => Promise<unknown>,
+) {
+  const writeMethods = [
+    [services.keyValueStore, 'setItem'],
+    [services.keyValueStore, 'multiRemove'],
+    [services.secretStore, 'setSecret'],
+    [services.secretStore, 'deleteSecret'],
+    [services.files, 'deleteAllFiles'],
+  ] as unknown as [Record<string, (...args: unknown[]) => unknown>, string][];
+  let writeCount = 0;
+  let spies: jest.SpyInstance[] = [];
+  const termination = new Promise<boolean>(resolve => {
+    spies = writeMethods.map(([service, name]) => {
+      const write = service[name]!;
+      return jest.spyOn(service, name).mockImplementation((...args) => {
+        if (writeCount++ < writeIndex) return write(...args);
+        resolve(true);
+        return createPendingPromise();
+      });
+    });
+  });
+  const isTerminated = await Promise.race([
+    termination,
+    task().then(() => false),
+  ]);
+  await services.clock.advanceBy(0);
+  spies.forEach(spy => spy.mockRestore());
+  return isTerminated;
 }

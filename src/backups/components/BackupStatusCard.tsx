@@ -15,7 +15,8 @@ import { TransferProgress } from './TransferProgress';
 export function BackupStatusCard(): ReactElement {
   const { backups, services } = useAppModules();
   const conventions = useDateConventions();
-  const { backupStep, settings } = useStore(backups.store);
+  const { progressByKind, settings } = useStore(backups.store);
+  const progress = progressByKind.backup;
   const { lastBackupAt } = settings;
   const lastBackup =
     lastBackupAt === null
@@ -43,10 +44,10 @@ export function BackupStatusCard(): ReactElement {
           />
         </View>
       </View>
-      {backupStep && <TransferProgress step={backupStep} />}
+      {progress && <TransferProgress {...progress} />}
       <Button
         icon="cloud-upload-outline"
-        isLoading={backupStep !== null}
+        isLoading={progress !== null}
         label="Back up now"
         onPress={backups.backUpNow}
       />

@@ -35,6 +35,7 @@ export function RecoveryCode({ code }: { code: string }): ReactElement {
             key={index}
             isTabular
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.4}
             numberOfLines={1}
             variant="headline"
             color={colors.elapsedTime}

@@ -21,7 +21,8 @@ export function RestoreFromCode({
   confirmRestore: ConfirmRestore;
 }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const { input, result, setInput, findBackups } = useCodeLookup();
+  const { input, result, setInput, findBackups, removeRecord } =
+    useCodeLookup();
 
   function closeSheet(): void {
     setIsOpen(false);
@@ -32,7 +33,9 @@ export function RestoreFromCode({
     secret: Uint8Array,
     record: BackupRecord,
   ): Promise<void> {
-    if (await confirmRestore(secret, record)) {
+    const restoreResult = await confirmRestore(secret, record);
+    if (restoreResult === 'notFound') removeRecord(record.id);
+    if (restoreResult === 'restored') {
       setIsOpen(false);
       setInput('');
     }

@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ListGroup, ListRow } from '../../components/ListRow';
 import { SkeletonGroup, SkeletonRow } from '../../components/Skeleton';
 import { colors } from '../../constants/theme';
+import { useAppModules } from '../../contexts/AppModulesContext';
 import type { ConfirmRestore } from '../hooks/useRestore';
 import { useStoredBackups } from '../hooks/useStoredBackups';
+import type { BackupRecord } from '../models/backupRecord';
 import { BackupRows } from './BackupRows';
+import { DeleteBackupsButton } from './DeleteBackupsButton';
 
 /** This phone's backups, in each state of the request for them. */
 export function StoredBackups({
@@ -16,6 +20,18 @@ export function StoredBackups({
   confirmRestore: ConfirmRestore;
 }): ReactElement {
   const { list, reloadList } = useStoredBackups();
+  const { backups } = useAppModules();
+  const isEnabled = useStore(
+    backups.store,
+    state => state.settings.backupsEnabled,
+  );
+
+  async function restoreRecord(
+    secret: Uint8Array,
+    record: BackupRecord,
+  ): Promise<void> {
+    if ((await confirmRestore(secret, record)) === 'notFound') reloadList();
+  }
 
   switch (list.status) {
     case 'loading':
@@ -53,17 +69,24 @@ export function StoredBackups({
           <ListRow
             icon="cloud-outline"
             iconColor={colors.secondaryText}
-            label="No backups yet"
-            detail="Tap Back up now to make your first."
+            label={isEnabled ? 'No backups yet' : 'No stored backups'}
+            detail={
+              isEnabled
+                ? 'Tap Back up now to make your first.'
+                : 'Turn backups on to make one.'
+            }
           />
         </ListGroup>
       );
     case 'loaded':
       return (
-        <BackupRows
-          records={list.records}
-          onRestore={record => confirmRestore(list.secret, record)}
-        />
+        <>
+          <BackupRows
+            records={list.records}
+            onRestore={record => restoreRecord(list.secret, record)}
+          />
+          <DeleteBackupsButton />
+        </>
       );
   }
 }

@@ -4,32 +4,37 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ProgressBar } from '../../components/ProgressBar';
 import { colors } from '../../constants/theme';
-import type { BackupStep, RestoreStep } from '../backups';
+import type { TransferProgress as Progress } from '../backupStore';
 
-const progressByStep = {
-  reading: { fraction: 0.15, label: 'Collecting your data…' },
-  encrypting: { fraction: 0.45, label: 'Encrypting…' },
-  uploading: { fraction: 0.8, label: 'Uploading…' },
-  downloading: { fraction: 0.15, label: 'Downloading…' },
-  verifying: { fraction: 0.45, label: 'Checking the backup…' },
-  replacing: { fraction: 0.8, label: 'Replacing your data…' },
+/** Each step fills the bar from `start` to `end`. */
+const steps = {
+  connecting: { start: 0.03, end: 0.03, label: 'Connecting…' },
+  reading: { start: 0.08, end: 0.08, label: 'Collecting your data…' },
+  encrypting: { start: 0.15, end: 0.15, label: 'Encrypting…' },
+  uploading: { start: 0.2, end: 1, label: 'Uploading…' },
+  downloading: { start: 0.05, end: 0.8, label: 'Downloading…' },
+  verifying: { start: 0.85, end: 0.85, label: 'Checking the backup…' },
+  replacing: { start: 0.95, end: 0.95, label: 'Replacing your data…' },
 };
 
-export function TransferProgress({
-  step,
-}: {
-  step: BackupStep | RestoreStep;
-}): ReactElement {
-  const { fraction, label } = progressByStep[step];
+export function TransferProgress({ step, fraction }: Progress): ReactElement {
+  const { start, end, label } = steps[step];
+  const text =
+    fraction === null ? label : `${label} ${Math.floor(fraction * 100)}%`;
   return (
     <View style={styles.container}>
-      <ProgressBar fraction={fraction} height={8} label={label} />
+      <ProgressBar
+        fraction={start + (end - start) * (fraction ?? 0)}
+        height={8}
+        label={text}
+      />
       <AppText
         aria-hidden
+        isTabular
         variant="secondary"
         color={colors.secondaryTextOnTint}
       >
-        {label}
+        {text}
       </AppText>
     </View>
   );

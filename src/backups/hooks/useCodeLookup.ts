@@ -16,6 +16,8 @@ interface CodeLookup {
   /** Also discards the result of the previous input. */
   setInput(input: string): void;
   findBackups(): Promise<void>;
+  /** Removes a backup that the service no longer has from the result. */
+  removeRecord(backupId: string): void;
 }
 
 /** Finds the backups of a typed recovery code, without adopting the code. */
@@ -34,22 +36,31 @@ export function useCodeLookup(): CodeLookup {
   const setFailure = (userMessage: string): void =>
     setResult({ status: 'failed', userMessage });
 
+  function setRecords(secret: Uint8Array, records: BackupRecord[]): void {
+    if (records.length > 0) setResult({ status: 'found', secret, records });
+    else setFailure('The code is valid, but it has no backups.');
+  }
+
   return {
     input,
     result,
     setInput: nextInput =>
       setState({ input: nextInput, result: { status: 'idle' } }),
 
+    removeRecord(backupId) {
+      if (result.status !== 'found') return;
+      setRecords(
+        result.secret,
+        result.records.filter(({ id }) => id !== backupId),
+      );
+    },
+
     async findBackups() {
       const code = parseRecoveryCode(input);
       if (!code.isValid) return setFailure(code.userMessage);
       setResult({ status: 'loading' });
       try {
-        const records = await backups.listBackups(code.secret);
-        if (records.length === 0) {
-          return setFailure('The code is valid, but it has no backups.');
-        }
-        setResult({ status: 'found', secret: code.secret, records });
+        setRecords(code.secret, await backups.listBackups(code.secret));
       } catch (error) {
         setFailure(describeBackupError(error));
       }

@@ -24,10 +24,10 @@ async function loadList(backups: Backups): Promise<BackupList> {
   }
 }
 
-/** Loads the list again after each backup, restore and reconnection. */
+/** Loads the list again after each backup, restore, deletion and reconnection. */
 export function useStoredBackups(): { list: BackupList; reloadList(): void } {
   const { backups } = useAppModules();
-  const settings = useStore(backups.store, state => state.settings);
+  const listRevision = useStore(backups.store, state => state.listRevision);
   const isOnline = useIsOnline();
   const [list, setList] = useState<BackupList>({ status: 'loading' });
   const [retryCount, setRetryCount] = useState(0);
@@ -41,7 +41,7 @@ export function useStoredBackups(): { list: BackupList; reloadList(): void } {
     return () => {
       isCurrent = false;
     };
-  }, [backups, isOnline, retryCount, settings]);
+  }, [backups, isOnline, listRevision, retryCount]);
 
   return {
     list: isOnline ? list : { status: 'offline' },

@@ -5,6 +5,7 @@ export const userMessagesByReason = {
   offline: 'You’re offline. Connect to the internet and try again.',
   unreachable: 'The backup service can’t be reached. Try again later.',
   timeout: 'The backup service didn’t answer within 15 seconds.',
+  slowTransfer: 'The transfer took too long. Try a faster connection.',
   serviceFailure: 'The backup service is unavailable. Try again later.',
   rateLimited: 'Too many requests. Try again in a minute.',
   tooLarge: 'Your data is over the 32 MB limit. Delete some old runs.',
@@ -13,7 +14,12 @@ export const userMessagesByReason = {
   newerVersion: 'Update Splitbeat to restore that backup.',
   runActive: 'End your run before you restore a backup.',
   keychain: 'The recovery code isn’t accessible. Unlock your phone.',
-  unreadableData: 'A session or run can’t be read. Check Sessions and History.',
+  missingSecret:
+    'This phone has no recovery code. Restore with your old code, or turn backups off and on for a new one.',
+  unreadableData: 'Your sessions and history can’t be read. Try again.',
+  unreadableSettings: 'Your backup settings can’t be read.',
+  newerSettings:
+    'Your backup settings are from a newer Splitbeat. Update the app.',
   unwritableData: 'This phone can’t save data. Check its free space.',
   unexpected: 'Something went wrong. Try again.',
 } as const;
@@ -38,8 +44,10 @@ export function rethrowAs(
   };
 }
 
+export function getErrorReason(error: unknown): BackupErrorReason {
+  return error instanceof BackupError ? error.reason : 'unexpected';
+}
+
 export function describeBackupError(error: unknown): string {
-  return userMessagesByReason[
-    error instanceof BackupError ? error.reason : 'unexpected'
-  ];
+  return userMessagesByReason[getErrorReason(error)];
 }

@@ -1,58 +1,78 @@
-import { utf8ToBytes } from '@noble/ciphers/utils.js';
+import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { bytesToUtf8, utf8ToBytes } from '@noble/ciphers/utils.js';
 import { base64 } from '@scure/base';
 import { z } from 'zod';
 
-import type { SlicedTask } from '../../utils/timeSlices';
+import { NewerVersionError } from '../../storage/recordFormat';
 import { BackupError } from './backupError';
-import { parseSnapshot } from './parseSnapshot';
-import { serializeSnapshot } from './serializeSnapshot';
-import { decodeBase64, encodeBase64 } from './slicedEncoding';
-import { decryptInSlices, encryptInSlices } from './slicedEncryption';
-import { SNAPSHOT_SCHEMA_VERSION, type Snapshot } from './snapshot';
+import { unpackVersion1Snapshot } from './migrations/snapshotVersion1';
+import { parseSnapshot, type Snapshot } from './snapshot';
+import { packSnapshot, unpackSnapshot } from './snapshotPacking';
 
 export const NONCE_BYTE_COUNT = 24;
 
-const versionSchema = z.object({ schemaVersion: z.number().int().positive() });
-const contentSchema = z.object({ nonce: z.string(), ciphertext: z.string() });
+/** The version of the file's layout. Each list inside has a version of its own. */
+const FILE_VERSION = 2;
+const MAX_FILE_BYTE_COUNT = 32 * 1024 * 1024;
+/** An upper bound for the tag, the nonce and the JSON around the ciphertext. */
+const FILE_OVERHEAD_BYTE_COUNT = 128;
 
-function getAssociatedData(schemaVersion: number): Uint8Array {
-  return utf8ToBytes(String(schemaVersion));
+const versionSchema = z.object({ schemaVersion: z.int().positive() });
+const fileSchema = z.object({ nonce: z.string(), ciphertext: z.string() });
+
+/** The tag also authenticates `schemaVersion`. */
+const createCipher = (
+  key: Uint8Array,
+  nonce: Uint8Array,
+  schemaVersion: number,
+) => xchacha20poly1305(key, nonce, utf8ToBytes(String(schemaVersion)));
+
+/** The size of the file that holds `contentByteCount` bytes in base64. */
+export function estimateFileByteCount(contentByteCount: number): number {
+  return 4 * Math.ceil(contentByteCount / 3) + FILE_OVERHEAD_BYTE_COUNT;
 }
 
 /** Returns the JSON text `{ schemaVersion, nonce, ciphertext }` that the service stores. */
-export function* encodeBackupFile(
+export function encodeBackupFile(
   snapshot: Snapshot,
   key: Uint8Array,
   nonce: Uint8Array,
-): SlicedTask<string> {
-  const plaintext = yield* serializeSnapshot(snapshot);
-  const associatedData = getAssociatedData(SNAPSHOT_SCHEMA_VERSION);
-  const ciphertext = yield* encodeBase64(
-    yield* encryptInSlices(plaintext, { key, nonce, associatedData }),
-  );
-  // Base64 needs no escaping, and JSON.stringify would scan all of it in one slice.
-  return `{"schemaVersion":${SNAPSHOT_SCHEMA_VERSION},"nonce":"${base64.encode(nonce)}","ciphertext":"${ciphertext}"}`;
-}
-
-/** Authenticates, decrypts and validates `fileText`. Throws unless all of it is intact. */
-export function* decodeBackupFile(
-  fileText: string,
-  key: Uint8Array,
-): SlicedTask<Snapshot> {
-  const file: unknown = JSON.parse(fileText);
-  const { schemaVersion } = versionSchema.parse(file);
-  if (schemaVersion > SNAPSHOT_SCHEMA_VERSION) {
+): string {
+  const plaintext = utf8ToBytes(JSON.stringify(packSnapshot(snapshot)));
+  const fileByteCount = estimateFileByteCount(plaintext.length);
+  if (fileByteCount > MAX_FILE_BYTE_COUNT) {
     throw new BackupError(
-      'newerVersion',
-      `schemaVersion must be at most ${SNAPSHOT_SCHEMA_VERSION}, received ${schemaVersion}`,
+      'tooLarge',
+      `fileByteCount must be at most ${MAX_FILE_BYTE_COUNT}, received ${fileByteCount}`,
     );
   }
-  const { nonce, ciphertext } = contentSchema.parse(file);
-  yield;
-  const plaintext = yield* decryptInSlices(yield* decodeBase64(ciphertext), {
-    key,
-    nonce: base64.decode(nonce),
-    associatedData: getAssociatedData(schemaVersion),
+  const ciphertext = createCipher(key, nonce, FILE_VERSION).encrypt(plaintext);
+  return JSON.stringify({
+    schemaVersion: FILE_VERSION,
+    nonce: base64.encode(nonce),
+    ciphertext: base64.encode(ciphertext),
   });
-  return yield* parseSnapshot(plaintext, schemaVersion);
+}
+
+function decryptSnapshot(file: unknown, key: Uint8Array): Snapshot {
+  const { schemaVersion } = versionSchema.parse(file);
+  if (schemaVersion > FILE_VERSION) {
+    throw new NewerVersionError(schemaVersion, FILE_VERSION);
+  }
+  const { nonce, ciphertext } = fileSchema.parse(file);
+  const cipher = createCipher(key, base64.decode(nonce), schemaVersion);
+  const plaintext = cipher.decrypt(base64.decode(ciphertext));
+  const unpack = schemaVersion === 1 ? unpackVersion1Snapshot : unpackSnapshot;
+  return parseSnapshot(unpack(JSON.parse(bytesToUtf8(plaintext))));
+}
+
+/** Authenticates, decrypts and validates `fileText`. Throws a `BackupError` unless all of it is intact. */
+export function decodeBackupFile(fileText: string, key: Uint8Array): Snapshot {
+  try {
+    return decryptSnapshot(JSON.parse(fileText), key);
+  } catch (cause) {
+    if (cause instanceof BackupError) throw cause;
+    const isNewer = cause instanceof NewerVersionError;
+    throw new BackupError(isNewer ? 'newerVersion' : 'corrupted', cause);
+  }
 }

@@ -1,85 +1,68 @@
-import type { DiagnosticEvent } from '../../diagnostics/models/diagnosticEvent';
-import type { RunRecord } from '../../history/models/runRecord';
-import type { CachedPlaylist, LibraryLookup } from '../../library/models/track';
-import type { Track } from '../../services/musicProvider';
-import type { SlicedTask } from '../../utils/timeSlices';
-import type { Session } from '../../sessions/models/session';
-import type { BackupSettings } from './backupSettings';
+import { z } from 'zod';
 
-export const SNAPSHOT_SCHEMA_VERSION = 2;
+import { diagnosticEventSchema } from '../../diagnostics/models/diagnosticEvent';
+import { runRecordFormat } from '../../history/models/runRecord';
+import { cachedPlaylistSchema, trackSchema } from '../../library/models/track';
+import { sessionFormat } from '../../sessions/models/session';
+import { defineRecordFormat } from '../../storage/recordFormat';
+import { BackupError } from './backupError';
+import { backupSettingsFormat } from './backupSettings';
 
-/** The bits of a serialized play event's `flags`. */
-export const playEventFlags = { skipped: 1, unavailable: 2, estimated: 4 };
+/** The lists of a backup. A new one needs no new file version: older backups have it empty. */
+const formatsByListName = {
+  /** One record. */
+  settings: backupSettingsFormat,
+  /** The library entries that `sessions` refer to. Runs hold their own tracks. */
+  tracks: defineRecordFormat(trackSchema),
+  playlists: defineRecordFormat(cachedPlaylistSchema),
+  sessions: sessionFormat,
+  runs: runRecordFormat,
+  diagnosticEvents: defineRecordFormat(diagnosticEventSchema),
+};
 
-/** The lists of a serialized snapshot. Runs refer to `tracks` and `blockLists` by index. */
-export const snapshotListNames = [
-  'settings',
-  'tracks',
-  'playlists',
-  'sessions',
-  'blockLists',
-  'runs',
-  'diagnosticEvents',
-] as const;
+type ListFormats = typeof formatsByListName;
+type ListName = keyof ListFormats;
 
-export type SnapshotLists = Record<
-  (typeof snapshotListNames)[number],
-  unknown[]
->;
-
-interface LibraryEntries {
-  tracks: Track[];
-  playlists: CachedPlaylist[];
-}
+const listNames = Object.keys(formatsByListName) as ListName[];
 
 /** Everything that a backup holds. */
-export interface Snapshot extends LibraryEntries {
-  settings: BackupSettings;
-  sessions: Session[];
-  runs: RunRecord[];
-  diagnosticEvents: DiagnosticEvent[];
+export type Snapshot = {
+  [Name in ListName]: ReturnType<ListFormats[Name]['parseRecord']>[];
+};
+
+export const versionedListsSchema = z.record(
+  z.string(),
+  z.object({ version: z.int().positive(), records: z.array(z.unknown()) }),
+);
+
+/** Each list with the version of its record format. */
+export type VersionedLists = z.infer<typeof versionedListsSchema>;
+
+export function addListVersions(
+  lists: Record<ListName, unknown[]>,
+): VersionedLists {
+  return Object.fromEntries(
+    listNames.map(name => [
+      name,
+      { version: formatsByListName[name].version, records: lists[name] },
+    ]),
+  );
 }
 
-/**
- * Collects one entry for each track and playlist id that `sessions` and `runs`
- * refer to. An entry keeps the id that refers to it, because `lookup` can
- * answer with a match that has another id.
- */
-export function* collectLibraryEntries(
-  sessions: Session[],
-  runs: RunRecord[],
-  lookup: LibraryLookup,
-): SlicedTask<LibraryEntries> {
-  const tracksById = new Map<string, Track>();
-  const playlistsById = new Map<string, CachedPlaylist>();
-
-  function* addTracks(trackIds: string[]): SlicedTask<void> {
-    for (const id of trackIds) {
-      if (tracksById.has(id)) continue;
-      const track = lookup.getTrack(id);
-      if (track) tracksById.set(id, { ...track, id });
-      yield;
+/** Migrates and validates every record. Throws at the first one that is invalid or newer. */
+export function parseSnapshot(lists: VersionedLists): Snapshot {
+  for (const [name, { records }] of Object.entries(lists)) {
+    if (!(name in formatsByListName) && records.length > 0) {
+      throw new BackupError('newerVersion', `the list "${name}" is unknown`);
     }
   }
-
-  for (const { trackIds, playlistId } of sessions.flatMap(
-    session => session.blocks,
-  )) {
-    yield* addTracks(trackIds);
-    if (playlistId === null || playlistsById.has(playlistId)) continue;
-    const playlist = lookup.getPlaylist(playlistId);
-    if (!playlist) continue;
-    playlistsById.set(playlistId, { ...playlist, id: playlistId });
-    yield* addTracks(playlist.trackIds);
+  function parseList(name: ListName): unknown[] {
+    const { version, records } = lists[name] ?? { version: 1, records: [] };
+    return records.map(record =>
+      formatsByListName[name].parseRecord(record, version),
+    );
   }
-  for (const run of runs) {
-    for (const { track } of run.playEvents) {
-      if (!tracksById.has(track.id)) tracksById.set(track.id, track);
-    }
-    yield;
-  }
-  return {
-    tracks: [...tracksById.values()],
-    playlists: [...playlistsById.values()],
-  };
+  return Object.fromEntries(
+    listNames.map(name => [name, parseList(name)]),
+  ) as Snapshot;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { HttpRequest } from '../../services/http';
 import type { Services } from '../../services/services';
 import { withTimeout } from '../../utils/withTimeout';
 import {
@@ -7,29 +8,43 @@ import {
   rethrowAs,
   type BackupErrorReason,
 } from '../models/backupError';
+import { estimateFileByteCount } from '../models/backupFile';
 import type { BackupKeys } from '../models/backupKeys';
 import { backupRecordSchema, type BackupRecord } from '../models/backupRecord';
 
-const REQUEST_TIMEOUT_MS = 15_000;
-const MAX_BODY_BYTE_COUNT = 32 * 1024 * 1024;
+const BASE_TIMEOUT_SEC = 15;
+/** 256 kbit/s. A transfer gets the time that its file needs at this speed. */
+const MIN_BYTES_PER_SEC = 32_000;
 
 const errorReasonsByStatus: Partial<Record<number, BackupErrorReason>> = {
   413: 'tooLarge',
   429: 'rateLimited',
 };
 
+/** Receives the transferred part of the file, from 0 to 1. */
+type ProgressListener = (fraction: number) => void;
+
 interface ApiRequest {
-  method: 'GET' | 'PUT';
+  method: HttpRequest['method'];
   backupId?: string;
   body?: string;
+  fileByteCount?: number;
+  onProgress?: ProgressListener;
 }
 
 /** The client of the backup service. Every method rejects with a `BackupError`. */
 interface BackupApi {
-  uploadBackup(fileText: string): Promise<BackupRecord>;
   /** Newest first. */
   listBackups(): Promise<BackupRecord[]>;
-  downloadBackup(backupId: string): Promise<string>;
+  deleteBackups(): Promise<void>;
+  uploadBackup(
+    fileText: string,
+    onProgress: ProgressListener,
+  ): Promise<BackupRecord>;
+  downloadBackup(
+    record: BackupRecord,
+    onProgress: ProgressListener,
+  ): Promise<string>;
 }
 
 function parseResponse<Data>(text: string, schema: z.ZodType<Data>): Data {
@@ -40,12 +55,14 @@ function parseResponse<Data>(text: string, schema: z.ZodType<Data>): Data {
   }
 }
 
+/** `cancelSignal` aborts the request that is in progress. */
 export function createBackupApi(
   { backupEndpoint, clock, network }: Services,
   { accessToken, deviceBackupId }: BackupKeys,
+  cancelSignal?: AbortSignal,
 ): BackupApi {
-  async function fetchText(
-    { method, backupId, body }: ApiRequest,
+  async function requestText(
+    { method, backupId, body, fileByteCount = 0, onProgress }: ApiRequest,
     signal: AbortSignal,
   ): Promise<string> {
     if (backupEndpoint === null) {
@@ -54,21 +71,21 @@ export function createBackupApi(
     if (!network.isOnline()) {
       throw new BackupError('offline', 'no network connection');
     }
-    const { baseUrl, fetch } = backupEndpoint;
-    const collectionUrl = `${baseUrl.replace(/\/+$/, '')}/backups/${deviceBackupId}`;
-    const response = await fetch(
-      backupId ? `${collectionUrl}/${backupId}` : collectionUrl,
-      {
-        method,
-        body,
-        signal,
-        headers: {
-          Authorization: `Bearer ${accessToken}`,
-          ...(body && { 'Content-Type': 'application/json' }),
-        },
+    const baseUrl = backupEndpoint.baseUrl.replace(/\/+$/, '');
+    const collectionUrl = `${baseUrl}/backups/${deviceBackupId}`;
+    const response = await backupEndpoint.sendRequest({
+      method,
+      url: backupId ? `${collectionUrl}/${backupId}` : collectionUrl,
+      headers: {
+        Authorization: `Bearer ${accessToken}`,
+        ...(body && { 'Content-Type': 'application/json' }),
       },
-    );
-    if (response.ok) return response.text();
+      body,
+      signal,
+      onProgress: byteCount =>
+        onProgress?.(Math.min(1, byteCount / fileByteCount)),
+    });
+    if (response.status >= 200 && response.status < 300) return response.body;
     throw new BackupError(
       response.status === 404 && backupId
         ? 'notFound'
@@ -77,36 +94,50 @@ export function createBackupApi(
     );
   }
 
-  /** The timeout covers the response body as well as the headers. */
-  function sendRequest(request: ApiRequest): Promise<string> {
-    const abortController = new AbortController();
-    const response = fetchText(request, abortController.signal).catch(
-      rethrowAs('unreachable'),
+  async function sendRequest(request: ApiRequest): Promise<string> {
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    const transferSec = Math.floor(
+      (request.fileByteCount ?? 0) / MIN_BYTES_PER_SEC,
     );
-    return withTimeout(clock, response, REQUEST_TIMEOUT_MS).catch(
-      (error: unknown) => {
-        abortController.abort();
-        return rethrowAs('timeout')(error);
-      },
-    );
+    cancelSignal?.addEventListener('abort', abortRequest);
+    try {
+      return await withTimeout(
+        clock,
+        requestText(request, controller.signal).catch(rethrowAs('unreachable')),
+        (BASE_TIMEOUT_SEC + transferSec) * 1000,
+      );
+    } catch (error) {
+      abortRequest();
+      return rethrowAs(transferSec > 0 ? 'slowTransfer' : 'timeout')(error);
+    } finally {
+      cancelSignal?.removeEventListener('abort', abortRequest);
+    }
   }
 
   return {
-    async uploadBackup(fileText) {
-      // The service closes the connection on an oversized upload, which fetch reports as a network error.
-      if (fileText.length > MAX_BODY_BYTE_COUNT) {
-        throw new BackupError(
-          'tooLarge',
-          `fileText must have at most ${MAX_BODY_BYTE_COUNT} bytes, received ${fileText.length}`,
-        );
-      }
-      const text = await sendRequest({ method: 'PUT', body: fileText });
-      return parseResponse(text, backupRecordSchema);
-    },
     async listBackups() {
       const text = await sendRequest({ method: 'GET' });
       return parseResponse(text, z.array(backupRecordSchema));
     },
-    downloadBackup: backupId => sendRequest({ method: 'GET', backupId }),
+    async deleteBackups() {
+      await sendRequest({ method: 'DELETE' });
+    },
+    async uploadBackup(fileText, onProgress) {
+      const text = await sendRequest({
+        method: 'PUT',
+        body: fileText,
+        fileByteCount: fileText.length,
+        onProgress,
+      });
+      return parseResponse(text, backupRecordSchema);
+    },
+    downloadBackup: ({ id, sizeBytes }, onProgress) =>
+      sendRequest({
+        method: 'GET',
+        backupId: id,
+        fileByteCount: estimateFileByteCount(sizeBytes),
+        onProgress,
+      }),
   };
 }

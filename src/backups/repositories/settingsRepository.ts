@@ -1,18 +1,27 @@
-import { defineRecordFormat } from '../../storage/recordFormat';
+import { isNewerVersionError } from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
+import { BackupError, type BackupErrorReason } from '../models/backupError';
 import {
-  backupSettingsSchema,
+  backupSettingsFormat,
   defaultBackupSettings,
   type BackupSettings,
 } from '../models/backupSettings';
 
 const SETTINGS_KEY = 'settings';
-const settingsFormat = defineRecordFormat(backupSettingsSchema);
+
+const rethrowSettingsError =
+  (reason: BackupErrorReason) =>
+  (cause: unknown): never => {
+    const isNewer = isNewerVersionError(cause);
+    throw new BackupError(isNewer ? 'newerSettings' : reason, cause);
+  };
 
 export async function readSettings(
   storage: RecordStorage,
 ): Promise<BackupSettings> {
-  const settings = await storage.readRecord(SETTINGS_KEY, settingsFormat);
+  const settings = await storage
+    .readRecord(SETTINGS_KEY, backupSettingsFormat)
+    .catch(rethrowSettingsError('unreadableSettings'));
   return settings ?? defaultBackupSettings;
 }
 
@@ -20,5 +29,7 @@ export function writeSettings(
   storage: RecordStorage,
   settings: BackupSettings,
 ): Promise<void> {
-  return storage.writeRecord(SETTINGS_KEY, settingsFormat, settings);
+  return storage
+    .writeRecord(SETTINGS_KEY, backupSettingsFormat, settings)
+    .catch(rethrowSettingsError('unwritableData'));
 }

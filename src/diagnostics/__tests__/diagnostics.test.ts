@@ -40,7 +40,7 @@ const getStoredText = (services: TestServices) =>
   [...services.keyValueStore.items.values()].join('');
 
 describe('appending', () => {
-  it('keeps the events in order across chunks and launches', async () => {
+  test('keeps the events in order across chunks and launches', async () => {
     const services = createTestServices();
     await logMessages(await launchDiagnostics(services), createMessages(120));
     services.clock.jumpBy(1000);
@@ -52,7 +52,7 @@ describe('appending', () => {
     );
   });
 
-  it('lists an event that was logged before load once', async () => {
+  test('lists an event that was logged before load once', async () => {
     const diagnostics = createTestDiagnostics(createTestServices());
     await logMessages(diagnostics, ['early']);
 
@@ -61,7 +61,7 @@ describe('appending', () => {
     expect(await readMessages(diagnostics)).toEqual(['early']);
   });
 
-  it('writes no older event when the log is full', async () => {
+  test('writes no older event when the log is full', async () => {
     const services = createTestServices();
     const diagnostics = await launchDiagnostics(services);
     await logMessages(diagnostics, createMessages(5000));
@@ -73,7 +73,7 @@ describe('appending', () => {
     expect(JSON.parse(setItem.mock.calls[0][1]).data).toHaveLength(1);
   });
 
-  it('logs an uncaught error with its stack', async () => {
+  test('logs an uncaught error with its stack', async () => {
     const services = createTestServices();
     const diagnostics = await launchDiagnostics(services);
     const error = new TypeError('run is undefined');
@@ -91,7 +91,7 @@ describe('appending', () => {
     ]);
   });
 
-  it('redacts a hexadecimal key before it is stored', async () => {
+  test('redacts a hexadecimal key before it is stored', async () => {
     const services = createTestServices();
     const diagnostics = await launchDiagnostics(services);
 
@@ -105,7 +105,7 @@ describe('appending', () => {
 });
 
 describe('retention', () => {
-  it('keeps the newest 5,000 events', async () => {
+  test('keeps the newest 5,000 events', async () => {
     const diagnostics = await launchDiagnostics(createTestServices());
 
     await logMessages(diagnostics, createMessages(5007));
@@ -113,7 +113,7 @@ describe('retention', () => {
     expect(await readMessages(diagnostics)).toEqual(createMessages(5000, 8));
   });
 
-  it('removes the chunks beyond 5,000 events from storage', async () => {
+  test('removes the chunks beyond 5,000 events from storage', async () => {
     const services = createTestServices();
 
     await logMessages(await launchDiagnostics(services), createMessages(6000));
@@ -121,7 +121,7 @@ describe('retention', () => {
     expect(services.keyValueStore.items.size).toBe(100);
   });
 
-  it('keeps an event for exactly 14 days', async () => {
+  test('keeps an event for exactly 14 days', async () => {
     const services = createTestServices();
     const diagnostics = await launchDiagnostics(services);
     await logMessages(diagnostics, ['expired']);
@@ -133,7 +133,7 @@ describe('retention', () => {
     expect(await readMessages(diagnostics)).toEqual(['retained']);
   });
 
-  it('removes expired chunks from storage at launch', async () => {
+  test('removes expired chunks from storage at launch', async () => {
     const services = createTestServices();
     await logMessages(await launchDiagnostics(services), createMessages(70));
     services.clock.jumpBy(15 * millisecondsInDay);
@@ -144,7 +144,7 @@ describe('retention', () => {
     expect(services.keyValueStore.items.size).toBe(0);
   });
 
-  it('matches a plain list after any sequence of bursts, delays and launches', async () => {
+  test('matches a plain list after any sequence of bursts, delays and launches', async () => {
     const bursts = fc.array(
       fc.record({
         eventCount: fc.oneof(fc.nat(60), fc.integer({ min: 1900, max: 2600 })),
@@ -179,7 +179,7 @@ describe('retention', () => {
 });
 
 describe('loading', () => {
-  it('resolves before storage answers', async () => {
+  test('resolves before storage answers', async () => {
     const services = createTestServices();
     services.keyValueStore.getAllKeys = () => new Promise(() => {});
     const diagnostics = createTestDiagnostics(services);
@@ -189,7 +189,7 @@ describe('loading', () => {
     expect(diagnostics.store.getState().isLoaded).toBe(false);
   });
 
-  it('reads back the events of writeAllEvents', async () => {
+  test('reads back the events of writeAllEvents', async () => {
     const source = await launchDiagnostics(createTestServices());
     await logMessages(source, createMessages(120));
     const events = await source.readAllEvents();
@@ -205,7 +205,7 @@ describe('loading', () => {
     );
   });
 
-  it('writes no old event after the data is replaced', async () => {
+  test('writes no old event after the data is replaced', async () => {
     const services = createTestServices();
     const diagnostics = await launchDiagnostics(services);
     diagnostics.logEvent('playback', 'old');
@@ -229,7 +229,7 @@ describe('storage failures', () => {
     return { services, invalidKey };
   }
 
-  it('logs a write failure once and does not retry by itself', async () => {
+  test('logs a write failure once and does not retry by itself', async () => {
     const services = createTestServices();
     const diagnostics = await launchDiagnostics(services);
     services.keyValueStore.failWrites(() => true);
@@ -246,7 +246,7 @@ describe('storage failures', () => {
     ]);
   });
 
-  it('stores the unsaved events with the next successful write', async () => {
+  test('stores the unsaved events with the next successful write', async () => {
     const services = createTestServices();
     const diagnostics = await launchDiagnostics(services);
     services.keyValueStore.failWrites(() => true);
@@ -262,7 +262,7 @@ describe('storage failures', () => {
     ]);
   });
 
-  it('D1: logs an invalid chunk and loads the others', async () => {
+  test('logs an invalid chunk and loads the others', async () => {
     const { services } = await createServicesWithInvalidChunk();
 
     expect(await readMessages(await launchDiagnostics(services))).toEqual([
@@ -271,7 +271,7 @@ describe('storage failures', () => {
     ]);
   });
 
-  it('D1: leaves an invalid chunk in storage unchanged', async () => {
+  test('leaves an invalid chunk in storage unchanged', async () => {
     const { services, invalidKey } = await createServicesWithInvalidChunk();
 
     await logMessages(await launchDiagnostics(services), createMessages(60));
@@ -279,7 +279,7 @@ describe('storage failures', () => {
     expect(services.keyValueStore.items.get(invalidKey)).toBe('{');
   });
 
-  it('removes an invalid chunk once a later chunk expires', async () => {
+  test('removes an invalid chunk once a later chunk expires', async () => {
     const { services, invalidKey } = await createServicesWithInvalidChunk();
     services.clock.jumpBy(15 * millisecondsInDay);
 

@@ -3,11 +3,12 @@ import fc from 'fast-check';
 import { startTestModules } from '../../../dev/testing/startTestModules';
 import { createTestServices } from '../../../dev/testing/testServices';
 import { deriveBackupKeys } from '../../backups/models/backupKeys';
-import { runInSlices } from '../../utils/timeSlices';
+import { formatRecoveryCode } from '../../backups/models/recoveryCode';
+import type { SendHttpRequest } from '../../services/http';
 import { diagnosticKinds } from '../models/diagnosticEvent';
 import { serializeExport } from '../models/diagnosticsExport';
 
-it('is valid JSON that preserves any events', async () => {
+test('is valid JSON that preserves any events', () => {
   const event = fc.record(
     {
       id: fc.string(),
@@ -18,11 +19,13 @@ it('is valid JSON that preserves any events', async () => {
     },
     { noNullPrototype: true },
   );
-  await fc.assert(
-    fc.asyncProperty(fc.array(event), async events => {
-      const json = await runInSlices(
-        serializeExport({ appVersion: '1.0.0', exportedAt: 0, events }),
-      );
+  fc.assert(
+    fc.property(fc.array(event), events => {
+      const json = serializeExport({
+        appVersion: '1.0.0',
+        exportedAt: 0,
+        events,
+      });
 
       const parseTime = (key: string, value: string) =>
         key === 'at' ? Date.parse(value) : value;
@@ -32,24 +35,28 @@ it('is valid JSON that preserves any events', async () => {
   );
 });
 
-it('contains no backup secret, even if an error quotes the request', async () => {
+test('contains no backup secret, even if an error quotes the request', async () => {
   const services = createTestServices();
-  const failWithRequest: typeof fetch = (url, request) =>
-    Promise.reject(new Error(`${url} ${JSON.stringify(request?.headers)}`));
+  const failWithRequest: SendHttpRequest = ({ url, headers }) =>
+    Promise.reject(new Error(`${url} ${JSON.stringify(headers)}`));
   const { backups, diagnostics } = await startTestModules({
     ...services,
-    backupEndpoint: { baseUrl: 'http://127.0.0.1', fetch: failWithRequest },
+    backupEndpoint: {
+      baseUrl: 'https://backups.test',
+      sendRequest: failWithRequest,
+    },
   });
   await backups.setBackupsEnabled(true);
   await backups.backUpNow();
 
   await diagnostics.exportEvents();
 
-  const keys = deriveBackupKeys((await backups.getSecret())!);
+  const backupSecret = (await backups.getSecret())!;
+  const keys = deriveBackupKeys(backupSecret);
   const secrets = [
     keys.accessToken,
     keys.deviceBackupId,
-    await backups.getRecoveryCode(),
+    formatRecoveryCode(backupSecret),
     ...services.secretStore.secretsByKey.values(),
   ];
   const [{ content }] = services.shareSheet.sharedItems;

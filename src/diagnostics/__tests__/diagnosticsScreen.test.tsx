@@ -23,7 +23,7 @@ async function openDiagnostics(services = createTestServices()) {
   return services;
 }
 
-it('shows the time, kind and message of an event', async () => {
+test('shows the time, kind and message of an event', async () => {
   await openDiagnostics(await createServicesWithEvents());
 
   expect(
@@ -31,7 +31,7 @@ it('shows the time, kind and message of an event', async () => {
   ).toBeOnTheScreen();
 });
 
-it('adds an event that is logged while it is open', async () => {
+test('adds an event that is logged while it is open', async () => {
   const services = await openDiagnostics();
 
   await act(async () => services.uncaughtErrors.emit(new Error('Failure')));
@@ -39,7 +39,7 @@ it('adds an event that is logged while it is open', async () => {
   expect(screen.getByText('Uncaught error')).toBeOnTheScreen();
 });
 
-it('filters the timeline by kind', async () => {
+test('filters the timeline by kind', async () => {
   await openDiagnostics(await createServicesWithEvents());
 
   fireEvent.press(screen.getByLabelText('Playback'));
@@ -48,7 +48,7 @@ it('filters the timeline by kind', async () => {
   expect(screen.queryByText('Command ignored')).toBeNull();
 });
 
-it('offers to clear a filter that matches nothing', async () => {
+test('offers to clear a filter that matches nothing', async () => {
   await openDiagnostics(await createServicesWithEvents());
   fireEvent.press(screen.getByLabelText('Backup'));
 
@@ -57,7 +57,7 @@ it('offers to clear a filter that matches nothing', async () => {
   expect(screen.getByText('Run started')).toBeOnTheScreen();
 });
 
-it('expands the context of an event', async () => {
+test('expands the context of an event', async () => {
   await openDiagnostics(await createServicesWithEvents());
   expect(screen.queryByText('blockCount')).toBeNull();
 
@@ -66,7 +66,7 @@ it('expands the context of an event', async () => {
   expect(screen.getByText('blockCount')).toBeOnTheScreen();
 });
 
-it('D1: shows that stored events could not be read', async () => {
+test('shows that stored events could not be read', async () => {
   const services = await createServicesWithEvents();
   services.keyValueStore.failReads(key => key.includes('/diagnostics/'));
 
@@ -75,7 +75,7 @@ it('D1: shows that stored events could not be read', async () => {
   expect(screen.getByText('Some events couldn’t be read')).toBeOnTheScreen();
 });
 
-it('shows that new events cannot be saved', async () => {
+test('shows that new events cannot be saved', async () => {
   const services = createTestServices();
   services.keyValueStore.failWrites(key => key.includes('/diagnostics/'));
 
@@ -84,7 +84,7 @@ it('shows that new events cannot be saved', async () => {
   expect(screen.getByText('New events aren’t being saved')).toBeOnTheScreen();
 });
 
-it('acceptance check 10: Export opens a JSON file of the events in the share sheet', async () => {
+test('acceptance check 10: Export opens a JSON file of the events in the share sheet', async () => {
   const { shareSheet } = await openDiagnostics(
     await createServicesWithEvents(),
   );
@@ -108,7 +108,7 @@ it('acceptance check 10: Export opens a JSON file of the events in the share she
   });
 });
 
-it('shows and logs a failed export', async () => {
+test('shows and logs a failed export', async () => {
   const services = await openDiagnostics();
   services.files.writeTextFile = () => Promise.reject(new Error('Disk full'));
 

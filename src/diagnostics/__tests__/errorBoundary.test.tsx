@@ -32,7 +32,7 @@ async function renderFailingContent() {
   return { fault, services };
 }
 
-it('exports the logged render error from the recovery screen', async () => {
+test('exports the logged render error from the recovery screen', async () => {
   const { services } = await renderFailingContent();
 
   await pressButton('Export diagnostics');
@@ -48,7 +48,7 @@ it('exports the logged render error from the recovery screen', async () => {
   });
 });
 
-it('renders the content again on Retry', async () => {
+test('renders the content again on Retry', async () => {
   const { fault } = await renderFailingContent();
   fault.isActive = false;
 

@@ -15,6 +15,7 @@ import { createNativeWatchBridge } from './nativeWatchBridge';
 import { createNetworkMonitor } from './networkMonitor';
 import { randomSource } from './randomSource';
 import { secretStore } from './secretStore';
+import { sendHttpRequest } from './sendHttpRequest';
 import { shareSheet } from './shareSheet';
 import { systemLinks } from './systemLinks';
 import { createUncaughtErrorSource } from './uncaughtErrorSource';
@@ -29,7 +30,10 @@ export function createProductionServices(): Services {
   return {
     appVersion,
     audioSession: createAudioSession(),
-    backupEndpoint: backupUrl === null ? null : { baseUrl: backupUrl, fetch },
+    backupEndpoint:
+      backupUrl === null
+        ? null
+        : { baseUrl: backupUrl, sendRequest: sendHttpRequest },
     clock: systemClock,
     files: createFileStore(),
     haptics,

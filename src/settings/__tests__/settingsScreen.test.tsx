@@ -3,6 +3,11 @@ import { act, screen } from '@testing-library/react-native';
 import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { createTestServices } from '../../../dev/testing/testServices';
+import { createTestSession } from '../../../dev/testing/testData';
+import {
+  createTestBackupService,
+  startEnabledPhone,
+} from '../../backups/__tests__/testBackupService';
 
 async function openSettings(services = createTestServices()) {
   await renderApp({ services });
@@ -10,7 +15,7 @@ async function openSettings(services = createTestServices()) {
   return services;
 }
 
-it('shows the statuses, the backup state and the version', async () => {
+test('shows the statuses, the backup state and the version', async () => {
   await openSettings();
 
   expect(screen.getByLabelText('Subscription: Active')).toBeOnTheScreen();
@@ -19,7 +24,7 @@ it('shows the statuses, the backup state and the version', async () => {
   expect(screen.getByText('Splitbeat 1.0.0')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['notPaired', 'Not paired', 'Pair an Apple Watch'],
   ['appNotInstalled', 'Not installed', 'Install Splitbeat on your watch'],
   ['notReachable', 'Not reachable', 'Open Splitbeat on your watch'],
@@ -35,7 +40,7 @@ it.each([
   },
 );
 
-it('links to Music after the subscription is lost', async () => {
+test('links to Music after the subscription is lost', async () => {
   const { music, systemLinks } = await openSettings();
   await act(async () => music.configure({ subscriptionStatus: 'inactive' }));
 
@@ -45,7 +50,7 @@ it('links to Music after the subscription is lost', async () => {
   expect(systemLinks.openedLinks).toEqual(['musicApp']);
 });
 
-it('checks an unknown subscription again', async () => {
+test('checks an unknown subscription again', async () => {
   const services = createTestServices();
   services.music.configure({ subscriptionStatus: 'unknown' });
   await openSettings(services);
@@ -56,7 +61,7 @@ it('checks an unknown subscription again', async () => {
   expect(screen.getByLabelText('Subscription: Active')).toBeOnTheScreen();
 });
 
-it('says so when a repeated subscription check gets no answer', async () => {
+test('says so when a repeated subscription check gets no answer', async () => {
   const services = createTestServices();
   services.music.configure({ subscriptionStatus: 'unknown' });
   await openSettings(services);
@@ -66,7 +71,7 @@ it('says so when a repeated subscription check gets no answer', async () => {
   expect(screen.getByText(/^Still no answer/)).toBeOnTheScreen();
 });
 
-it('links to the system settings after library access is withdrawn', async () => {
+test('links to the system settings after library access is withdrawn', async () => {
   const { lifecycle, music, systemLinks } = await openSettings();
   await act(async () => {
     lifecycle.setForeground(false);
@@ -77,4 +82,53 @@ it('links to the system settings after library access is withdrawn', async () =>
   await pressButton(/^Open iPhone Settings/);
 
   expect(systemLinks.openedLinks).toEqual(['appSettings']);
+});
+
+describe('the Backups row', () => {
+  async function openSettingsAfterBackup(isServiceFailing: boolean) {
+    const service = createTestBackupService();
+    const phone = await startEnabledPhone(service, {
+      sessions: [createTestSession([{}])],
+    });
+    await service.setFailing(isServiceFailing);
+    await phone.backups.backUpNow();
+    phone.stop();
+    await renderApp({ services: phone.services });
+    await pressButton('Settings');
+  }
+
+  test('shows the time of the last backup', async () => {
+    await openSettingsAfterBackup(false);
+
+    expect(
+      screen.getByRole('button', { name: 'Backups, Today, 06:42' }),
+    ).toBeEnabled();
+  });
+
+  test('shows a failure from before the launch', async () => {
+    await openSettingsAfterBackup(true);
+
+    expect(
+      screen.getByRole('button', { name: 'Backups, The last backup failed' }),
+    ).toBeEnabled();
+  });
+});
+
+describe('Privacy', () => {
+  test('says that the iPhone’s own backup includes the data', async () => {
+    await openSettings();
+
+    await pressButton(/^Privacy/);
+
+    expect(screen.getByText(/own backup includes them/)).toBeOnTheScreen();
+  });
+
+  test('links to the privacy policy', async () => {
+    const { privacyPolicyUrl, systemLinks } = await openSettings();
+    await pressButton(/^Privacy/);
+
+    await pressButton('Privacy policy');
+
+    expect(systemLinks.openedLinks).toEqual([privacyPolicyUrl]);
+  });
 });

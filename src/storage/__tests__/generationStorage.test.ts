@@ -47,7 +47,7 @@ test.each(['/new', '/generation'])(
   },
 );
 
-test('D1: rejects while the pointer is unreadable, and recovers afterwards', async () => {
+test('rejects while the pointer is unreadable, and recovers afterwards', async () => {
   const { keyValueStore, storage, openStorage } =
     await createStorageWithOldRecord();
   await storage.replaceAllRecords(writeNewRecord);
@@ -70,7 +70,7 @@ test('removes the records of a replacement that failed', async () => {
   expect([...keyValueStore.items.keys()]).toEqual(['user/initial/old']);
 });
 
-test('D1: removes no generation while the pointer is invalid', async () => {
+test('removes no generation while the pointer is invalid', async () => {
   const { keyValueStore, storage, openStorage } =
     await createStorageWithOldRecord();
   await storage.replaceAllRecords(writeNewRecord);

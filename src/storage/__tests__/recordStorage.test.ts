@@ -21,7 +21,7 @@ test.each([
   ['invalid JSON', '{"schemaVersion'],
   ['data of another shape', '{"schemaVersion":1,"data":7}'],
   ['a newer schemaVersion', '{"schemaVersion":2,"data":"text"}'],
-])('D1: rejects a record with %s, naming its key', async (_, storedValue) => {
+])('rejects a record with %s, naming its key', async (_, storedValue) => {
   const { keyValueStore, storage } = createStorage();
   keyValueStore.items.set('test/key', storedValue);
   await expect(storage.readRecord('key', textFormat)).rejects.toThrow(

@@ -62,8 +62,20 @@ test('settings', async ({ page, preview }) => {
   await page.getByRole('switch', { name: 'Enable backups' }).click();
   await page.getByRole('button', { name: 'Back', exact: true }).last().click();
   await pressButton(page, 'Delete all data');
-  await expect(page.getByLabel(/^Recovery code/)).toBeVisible();
   await preview.capture('settings-delete-with-backups');
+  const backupsSwitch = page.getByRole('switch', {
+    name: 'Delete stored backups too',
+  });
+  await backupsSwitch.click();
+  await preview.capture('settings-delete-including-backups');
+  await backupsSwitch.click();
+  await pressButton(page, 'Continue');
+  await expect(page.getByLabel(/^Recovery code/)).toBeVisible();
+  await preview.capture('settings-delete-code');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, /^Privacy/);
+  await preview.capture('privacy');
 
   await openScreen(page, preview, 'Settings', {
     settings: {

@@ -1,0 +1,145 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
+import { createTestSession } from '../../../dev/testing/testData';
+import { createTestRun } from '../../../dev/testing/testRuns';
+import {
+  createTestBackupService,
+  getToast,
+  relaunchPhone,
+  startEnabledPhone,
+  waitForBackup,
+  type TestBackupService,
+  type TestPhone,
+} from './testBackupService';
+
+let service: TestBackupService;
+let phone: TestPhone;
+
+beforeEach(async () => {
+  service = createTestBackupService();
+  phone = await startEnabledPhone(service, {
+    sessions: [createTestSession([{ trackIds: ['A', 'B'] }])],
+    runs: [createTestRun()],
+  });
+});
+
+async function returnToForeground(delayMs = 0) {
+  await phone.services.clock.advanceBy(delayMs);
+  phone.services.lifecycle.setForeground(false);
+  phone.services.lifecycle.setForeground(true);
+  await waitForBackup(phone);
+}
+
+async function backUpAndEdit() {
+  await phone.backups.backUpNow();
+  await phone.services.clock.advanceBy(1000);
+  phone.sessions.editSession('session', session => ({ ...session, name: 'B' }));
+}
+
+test('starts when the app returns to the foreground', async () => {
+  await returnToForeground();
+
+  expect(service.countUploads()).toBe(1);
+});
+
+test('starts at launch', async () => {
+  await relaunchPhone(phone);
+
+  expect(service.countUploads()).toBe(1);
+});
+
+test('does not start while backups are off', async () => {
+  await phone.backups.setBackupsEnabled(false);
+
+  await returnToForeground();
+
+  expect(service.requests).toEqual([]);
+});
+
+test('does not start during a run', async () => {
+  await phone.playback.startSession('session');
+
+  await returnToForeground(10_000);
+
+  expect(service.requests).toEqual([]);
+});
+
+describe('after a run', () => {
+  beforeEach(async () => {
+    await phone.playback.startSession('session');
+    await phone.services.clock.advanceBy(10_000);
+    await phone.playback.sendCommand({ action: 'end' });
+    await waitForBackup(phone);
+  });
+
+  test('starts', () => {
+    expect(service.countUploads()).toBe(1);
+  });
+
+  test('includes that run, so the next day needs no backup', async () => {
+    await returnToForeground(millisecondsInDay);
+
+    expect(service.countUploads()).toBe(1);
+  });
+});
+
+test('does not follow an edit within a day', async () => {
+  await backUpAndEdit();
+
+  await returnToForeground();
+
+  expect(service.countUploads()).toBe(1);
+});
+
+test('follows an edit once a day has passed', async () => {
+  await backUpAndEdit();
+
+  await returnToForeground(millisecondsInDay);
+
+  expect(service.countUploads()).toBe(2);
+});
+
+test('is skipped if nothing changed', async () => {
+  await phone.backups.backUpNow();
+
+  await returnToForeground(millisecondsInDay);
+
+  expect(service.countUploads()).toBe(1);
+});
+
+test('is not repeated for a run that stays unreadable', async () => {
+  phone.services.keyValueStore.failReads(key => key.endsWith('runs/run'));
+  await phone.backups.backUpNow();
+
+  await returnToForeground(millisecondsInDay);
+
+  expect(service.countUploads()).toBe(1);
+});
+
+test('is skipped without an error while offline', async () => {
+  phone.services.network.setOnline(false);
+
+  await returnToForeground();
+
+  expect(getToast(phone)).toBeNull();
+});
+
+describe('after a failure', () => {
+  beforeEach(async () => {
+    await service.setFailing(true);
+    await returnToForeground();
+    await service.setFailing(false);
+  });
+
+  test('is not repeated at once', async () => {
+    await returnToForeground();
+
+    expect(service.countUploads()).toBe(0);
+  });
+
+  test('is repeated an hour later', async () => {
+    await returnToForeground(millisecondsInHour);
+
+    expect(service.countUploads()).toBe(1);
+  });
+});

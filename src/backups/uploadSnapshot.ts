@@ -1,0 +1,46 @@
+import type { BackupDependencies } from './backupDependencies';
+import { encodeBackupFile, NONCE_BYTE_COUNT } from './models/backupFile';
+import { deriveBackupKeys } from './models/backupKeys';
+import type { BackupSettings } from './models/backupSettings';
+import { readSnapshot } from './readSnapshot';
+import { createBackupApi } from './repositories/backupApi';
+import type { Transfer } from './transferQueue';
+
+const BACKUP_FILE_NAME = 'splitbeat-backup.json';
+
+/** Stores a backup on the service, and resolves to the settings that record it. */
+export async function uploadSnapshot(
+  dependencies: BackupDependencies,
+  secret: Uint8Array,
+  transfer: Transfer,
+): Promise<BackupSettings> {
+  const { diagnostics, logEvent, services } = dependencies;
+  const keys = deriveBackupKeys(secret);
+  const api = createBackupApi(services, keys, transfer.signal);
+
+  // A large upload has a long timeout, so a small request detects a silent service first.
+  await transfer.beginStep('connecting');
+  await api.listBackups();
+
+  await transfer.beginStep('reading');
+  const { snapshot, settings } = await readSnapshot(dependencies);
+
+  await transfer.beginStep('encrypting');
+  const nonce = services.random.getRandomBytes(NONCE_BYTE_COUNT);
+  const fileText = encodeBackupFile(snapshot, keys.encryptionKey, nonce);
+
+  await transfer.beginStep('uploading');
+  const { sizeBytes } = await api.uploadBackup(fileText, fraction =>
+    transfer.setProgress({ step: 'uploading', fraction }),
+  );
+
+  transfer.throwIfCancelled();
+  logEvent('backup', 'Backup stored', { sizeBytes });
+  // The service has the backup, so a missing local copy is no failure.
+  await services.files
+    .writeTextFile(BACKUP_FILE_NAME, fileText)
+    .catch((error: unknown) =>
+      diagnostics.logError('The backup file wasn’t written', error),
+    );
+  return settings;
+}
