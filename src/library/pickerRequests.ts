@@ -1,12 +1,12 @@
-export interface SongRequest {
-  /** How many more songs the block can hold. */
+export interface TrackRequest {
+  /** How many more tracks the block can hold. */
   maxCount: number;
-  /** Songs that the block already has and cannot hold twice. */
+  /** Tracks that the block already has and cannot hold twice. */
   excludedTrackIds: readonly string[];
 }
 
 export type PickerRequest =
-  | ({ kind: 'songs' } & SongRequest)
+  | ({ kind: 'tracks' } & TrackRequest)
   | { kind: 'playlist'; selectedPlaylistId: string | null };
 
 /**

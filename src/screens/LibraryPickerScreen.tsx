@@ -1,26 +1,17 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
-import { useAppModules } from '../contexts/AppModulesContext';
-import { AccessRequired } from '../library/components/picker/AccessRequired';
+import { AccessGate } from '../library/components/picker/AccessGate';
 import { PlaylistPicker } from '../library/components/picker/PlaylistPicker';
-import { SongPicker } from '../library/components/picker/SongPicker';
+import { TrackPicker } from '../library/components/picker/TrackPicker';
 import { usePickerRequest } from '../library/hooks/usePickerRequest';
 
 export function LibraryPickerScreen(): ReactElement {
-  const { musicAccess } = useAppModules();
   const request = usePickerRequest();
-  const authorization = useStore(
-    musicAccess.store,
-    state => state.authorization,
-  );
-
-  if (authorization !== 'authorized') {
-    return <AccessRequired isDenied={authorization === 'denied'} />;
-  }
-  return request.kind === 'songs' ? (
-    <SongPicker request={request} />
-  ) : (
-    <PlaylistPicker request={request} />
+  // `TrackPicker` has its own gate, so that its selection outlasts a loss of access.
+  if (request.kind === 'tracks') return <TrackPicker request={request} />;
+  return (
+    <AccessGate>
+      <PlaylistPicker request={request} />
+    </AccessGate>
   );
 }

@@ -19,7 +19,7 @@ interface MediaRowProps {
   trailing?: ReactNode;
 }
 
-/** The layout that song rows and playlist rows share. */
+/** The layout that the rows of tracks, playlists, artists and albums share. */
 export function MediaRow({
   artwork,
   subtitle,

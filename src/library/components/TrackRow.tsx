@@ -13,7 +13,7 @@ interface TrackRowProps {
   trailing?: ReactNode;
 }
 
-/** The artwork, title and artist of a song, in every list of songs. */
+/** The artwork, title and artist of a track, in every list of tracks. */
 export function TrackRow({ track, ...rowProps }: TrackRowProps): ReactElement {
   return (
     <MediaRow

@@ -1,155 +1,117 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsOnline } from '../../components/useIsOnline';
 import { useAppModules } from '../../contexts/AppModulesContext';
-import { getErrorMessage } from '../../utils/getErrorMessage';
-import type { Page } from '../../services/musicProvider';
-import { withTimeout } from '../../utils/withTimeout';
+import type { Track } from '../../services/musicProvider';
+import type { LibraryState } from '../libraryStore';
 import {
   appendNewItems,
+  PAGE_SIZE,
+  type PickerGroup,
   type PickerItem,
-  type PickerTab,
+  type PickerSection,
 } from '../models/pickerResults';
+import { isTextMatch } from '../search/matchQuery';
 import type { SearchIndex } from '../search/searchIndex';
-
-const PAGE_SIZE = 50;
-const DEBOUNCE_MS = 250;
-const REQUEST_TIMEOUT_MS = 15_000;
+import { findTopGroups } from '../search/trackGroups';
+import { useServiceSearch } from './useServiceSearch';
 
 export interface SearchResults {
   /** The pages so far: the local results, and then those of the music service. */
   items: readonly PickerItem[];
+  /** The artists and albums that a search for tracks also finds. */
+  topGroups: readonly PickerGroup[];
   /** Includes the results that no page shows yet, as far as they are known. */
   totalCount: number;
   serviceStatus: 'idle' | 'loading' | 'failed';
   isIndexReady: boolean;
+  /** The first sync is still adding results. */
+  isPartial: boolean;
   /** The first `count` known results, whether or not a page shows them. */
   listItems(count: number): readonly PickerItem[];
+  /** Whether `track` is a result, however far down the list. */
+  hasTrack(track: Track): boolean;
   showNextPage(): void;
   retryService(): void;
 }
 
-interface Search {
-  tab: PickerTab;
-  query: string;
-  index: SearchIndex<PickerItem> | null;
-  pageCount: number;
-  serviceItems: readonly PickerItem[];
-  serviceOffset: number;
-  serviceState: 'hasMore' | 'exhausted' | 'failed';
+function selectIndex(
+  { groupIndexes, playlistIndex, trackIndex }: LibraryState,
+  section: PickerSection,
+): SearchIndex<PickerItem> | null {
+  if (section === 'tracks') return trackIndex;
+  if (section === 'playlists') return playlistIndex;
+  return groupIndexes?.[section] ?? null;
 }
 
-function createSearch(
-  tab: PickerTab,
-  query: string,
-  index: Search['index'],
-): Search {
-  return {
-    tab,
-    query,
-    index,
-    pageCount: 1,
-    serviceItems: [],
-    serviceOffset: 0,
-    serviceState: query === '' ? 'exhausted' : 'hasMore',
-  };
+function selectIsPartial(state: LibraryState): boolean {
+  const isWorking = state.syncStatus === 'syncing' || state.isIndexing;
+  return isWorking && !state.isIndexComplete;
 }
 
-function findItems(
-  { index, query, serviceItems }: Search,
-  count: number,
-): { items: readonly PickerItem[]; totalCount: number } {
-  const local = index?.searchTracks(query, 0, count);
-  const items = appendNewItems(local?.tracks ?? [], serviceItems);
-  return {
-    items: items.slice(0, count),
-    totalCount: Math.max(local?.totalCount ?? 0, items.length),
-  };
-}
-
-/** Asks the music service only once the local results run out, so no row ever moves. */
-export function useSearchResults(tab: PickerTab, text: string): SearchResults {
-  const { diagnostics, library, services } = useAppModules();
-  const isOnline = useIsOnline();
-  const latestIndex = useStore(library.store, state =>
-    tab === 'songs' ? state.trackIndex : state.playlistIndex,
-  );
+/** Asks the music service only once the local results run out, so that its answer moves no row. */
+export function useSearchResults(
+  section: PickerSection,
+  text: string,
+): SearchResults {
+  const { store } = useAppModules().library;
+  const index = useStore(store, state => selectIndex(state, section));
+  const groupIndexes = useStore(store, state => state.groupIndexes);
+  const isPartial = useStore(store, selectIsPartial);
   const query = text.trim();
-  const [storedSearch, setSearch] = useState(() =>
-    createSearch(tab, query, latestIndex),
+  const searchKey = `${section}/${query}`;
+  const [paging, setPaging] = useState({ searchKey, itemCount: PAGE_SIZE });
+  if (paging.searchKey !== searchKey)
+    setPaging({ searchKey, itemCount: PAGE_SIZE });
+  const itemCount =
+    paging.searchKey === searchKey ? paging.itemCount : PAGE_SIZE;
+
+  const local = useMemo(
+    () => index?.searchTracks(query, 0, itemCount),
+    [index, itemCount, query],
   );
-  const search =
-    storedSearch.tab === tab && storedSearch.query === query
-      ? storedSearch
-      : createSearch(tab, query, latestIndex);
-  const { pageCount, serviceOffset, serviceState } = search;
-  const { items, totalCount } = useMemo(
-    () => findItems(search, search.pageCount * PAGE_SIZE),
-    [search],
+  const topGroups = useMemo(
+    () =>
+      section === 'tracks' && groupIndexes && local?.readings
+        ? findTopGroups(groupIndexes, local.readings)
+        : [],
+    [groupIndexes, local, section],
+  );
+  const service = useServiceSearch(
+    section,
+    query,
+    serviceItems =>
+      appendNewItems(local?.tracks ?? [], serviceItems).length < itemCount,
+  );
+  const knownItems = useMemo(
+    () => appendNewItems(local?.tracks ?? [], service.items),
+    [local, service.items],
+  );
+  const items = useMemo(
+    () => knownItems.slice(0, itemCount),
+    [itemCount, knownItems],
   );
 
-  // A newer index would reorder the results on screen, so it waits for the next query.
-  const takesLatestIndex =
-    search.index !== latestIndex && (query === '' || items.length === 0);
-  if (takesLatestIndex) setSearch({ ...search, index: latestIndex });
-  else if (search !== storedSearch) setSearch(search);
-
-  const isPageFull = items.length === pageCount * PAGE_SIZE;
-  const isLoading = isOnline && serviceState === 'hasMore' && !isPageFull;
-
-  useEffect(() => {
-    if (!isLoading) return;
-    const { clock, music } = services;
-
-    /** Drops the answer to a request that the current search did not make. */
-    function updateSearch(
-      getChanges: (current: Search) => Partial<Search>,
-    ): void {
-      setSearch(current =>
-        current.tab === tab &&
-        current.query === query &&
-        current.serviceOffset === serviceOffset
-          ? { ...current, ...getChanges(current) }
-          : current,
-      );
-    }
-
-    async function requestPage(): Promise<void> {
-      const request: Promise<Page<PickerItem>> =
-        tab === 'songs'
-          ? music.searchSongs(query, serviceOffset, PAGE_SIZE)
-          : music.searchPlaylists(query, serviceOffset, PAGE_SIZE);
-      try {
-        const page = await withTimeout(clock, request, REQUEST_TIMEOUT_MS);
-        updateSearch(current => ({
-          serviceItems: [...current.serviceItems, ...page.items],
-          serviceOffset: serviceOffset + PAGE_SIZE,
-          serviceState: page.hasMore ? 'hasMore' : 'exhausted',
-        }));
-      } catch (error) {
-        diagnostics.logEvent('sync', 'Library search failed', {
-          error: getErrorMessage(error),
-        });
-        updateSearch(() => ({ serviceState: 'failed' }));
-      }
-    }
-
-    const delayMs = serviceOffset === 0 ? DEBOUNCE_MS : 0;
-    const timerId = setTimeout(() => void requestPage(), delayMs);
-    return () => clearTimeout(timerId);
-  }, [diagnostics, isLoading, query, serviceOffset, services, tab]);
-
-  const hasFailed = isOnline && serviceState === 'failed';
   return {
     items,
-    totalCount,
-    serviceStatus: isLoading ? 'loading' : hasFailed ? 'failed' : 'idle',
-    isIndexReady: latestIndex !== null,
-    listItems: count => findItems(search, count).items,
+    topGroups,
+    totalCount: Math.max(local?.totalCount ?? 0, knownItems.length),
+    serviceStatus: service.status,
+    isIndexReady: index !== null,
+    isPartial,
+    listItems: count =>
+      appendNewItems(
+        index?.searchTracks(query, 0, count).tracks ?? [],
+        service.items,
+      ),
+    hasTrack: ({ id, title, artist, album }) =>
+      query === '' ||
+      service.items.some(item => item.id === id) ||
+      isTextMatch(`${title} ${artist} ${album}`, local?.readings ?? []),
     showNextPage() {
-      if (isPageFull) setSearch({ ...search, pageCount: pageCount + 1 });
+      if (items.length < itemCount) return;
+      setPaging({ searchKey, itemCount: itemCount + PAGE_SIZE });
     },
-    retryService: () => setSearch({ ...search, serviceState: 'hasMore' }),
+    retryService: service.retry,
   };
 }

@@ -1,10 +1,11 @@
 import { collapseWhitespace } from '../../formatting/collapseWhitespace';
-import type { SlicedTask } from '../../utils/timeSlices';
+import { runToCompletion, type SlicedTask } from '../../utils/timeSlices';
 import { forEachInBatches } from './batches';
-import type { SearchableTrack } from './indexData';
+import { getTitleKey, type SearchableTrack } from './indexData';
 import type { Reading } from './matchQuery';
 import { buildSearchIndex, type SearchIndex } from './searchIndex';
 import { getNameKey } from './searchText';
+import { sortIndexes } from './sorting';
 
 const TRACK_BATCH_SIZE = 250;
 const GROUP_BATCH_SIZE = 50;
@@ -141,5 +142,31 @@ export function findTopGroups<Item>(
 ): TrackGroup<Item>[] {
   return [artists, albums].flatMap(index =>
     index.searchReadings(readings, TOP_MATCH_COUNT),
+  );
+}
+
+/** `group` as `indexes` has it, which can be newer than the index that found it. */
+export function findCurrentGroup<Item>(
+  { artists, albums }: GroupIndexes<Item>,
+  group: TrackGroup<Item>,
+): TrackGroup<Item> {
+  const index = group.kind === 'artist' ? artists : albums;
+  const { tracks: groups } = index.searchTracks(
+    `${group.title} ${group.artist}`,
+    0,
+    Infinity,
+  );
+  return groups.find(({ id }) => id === group.id) ?? group;
+}
+
+/** An artist's tracks by title, and an album's in the order of the library. */
+export function listGroupTracks<Item extends SearchableTrack>({
+  kind,
+  tracks,
+}: TrackGroup<Item>): Item[] {
+  if (kind === 'album') return tracks;
+  const keys = tracks.map(track => getTitleKey(track.title));
+  return runToCompletion(sortIndexes(keys)).flatMap(
+    index => tracks[index] ?? [],
   );
 }

@@ -5,7 +5,7 @@ import { useIsOnline } from '../../../components/useIsOnline';
 import { colors } from '../../../constants/theme';
 import { useAppModules } from '../../../contexts/AppModulesContext';
 import type { SearchResults } from '../../hooks/useSearchResults';
-import type { PickerTab } from '../../models/pickerResults';
+import { nounsBySection, type PickerSection } from '../../models/pickerResults';
 import { EmptyList } from './EmptyList';
 import { RowSkeletons } from './RowSkeletons';
 
@@ -35,7 +35,7 @@ interface EmptyResultsProps {
   isSearching: boolean;
   onClearSearch: () => void;
   results: SearchResults;
-  tab: PickerTab;
+  section: PickerSection;
 }
 
 /** Says why the list has no row. */
@@ -43,38 +43,49 @@ export function EmptyResults({
   isSearching,
   onClearSearch,
   results,
-  tab,
+  section,
 }: EmptyResultsProps): ReactElement {
   const { library } = useAppModules();
   const isOnline = useIsOnline();
   const syncStatus = useStore(library.store, state => state.syncStatus);
   const hasSynced = useStore(library.store, state => state.hasSynced);
   const isIndexing = useStore(library.store, state => state.isIndexing);
+  const pluralNoun = `${nounsBySection[section]}s`;
   const isIndexPending = !results.isIndexReady && syncStatus !== 'failed';
 
   if (results.serviceStatus === 'loading' || isIndexPending) {
-    return <RowSkeletons label={`Loading ${tab}`} />;
+    return <RowSkeletons label={`Loading ${pluralNoun}`} />;
   }
   if (results.serviceStatus === 'failed') {
     return <ServiceError onRetry={results.retryService} />;
   }
+  if (isSearching && results.isPartial) {
+    return (
+      <EmptyList
+        icon="magnify"
+        illustration="tracks"
+        message="Your library is still being read. Matches appear as they load."
+        title={`No ${pluralNoun} found yet`}
+      />
+    );
+  }
   if (isSearching) {
     return (
       <EmptyList
-        action={{ label: `Show all ${tab}`, onPress: onClearSearch }}
+        action={{ label: `Show all ${pluralNoun}`, onPress: onClearSearch }}
         icon="magnify"
         illustration="tracks"
         message={
           isOnline
             ? 'Check the spelling, or try fewer words.'
-            : `While you’re offline, only ${tab} loaded earlier are searched.`
+            : `While you’re offline, only ${pluralNoun} loaded earlier are searched.`
         }
-        title={`No ${tab} found`}
+        title={`No ${pluralNoun} found`}
       />
     );
   }
   if (syncStatus === 'syncing' || isIndexing)
-    return <RowSkeletons label={`Loading ${tab}`} />;
+    return <RowSkeletons label={`Loading ${pluralNoun}`} />;
   if (syncStatus === 'failed' && !hasSynced) {
     return <ServiceError onRetry={library.syncLibrary} />;
   }
@@ -85,10 +96,10 @@ export function EmptyResults({
         icon: 'refresh',
         onPress: library.syncLibrary,
       }}
-      icon={tab === 'songs' ? 'music-box-multiple' : 'playlist-music'}
+      icon={section === 'playlists' ? 'playlist-music' : 'music-box-multiple'}
       illustration="covers"
-      message={`Add ${tab} to your library in the Music app, and they appear here.`}
-      title={`No ${tab} in your library`}
+      message={`Add ${pluralNoun} to your library in the Music app, and they appear here.`}
+      title={`No ${pluralNoun} in your library`}
     />
   );
 }

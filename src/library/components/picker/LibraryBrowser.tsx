@@ -13,81 +13,138 @@ import { ListScreen } from '../../../components/ListScreen';
 import { SearchField } from '../../../components/SearchField';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useIsKeyboardVisible } from '../../../components/useIsKeyboardVisible';
-import { useIsLargeText } from '../../../components/useIsLargeText';
 import { spacing } from '../../../constants/theme';
 import { formatCount } from '../../../formatting/formatCount';
 import type { Playlist } from '../../../services/musicProvider';
 import { useSearchResults } from '../../hooks/useSearchResults';
-import type { SongSelection } from '../../hooks/useSongSelection';
+import type { TrackSelection } from '../../hooks/useTrackSelection';
 import {
+  isGroup,
   isTrack,
+  nounsBySection,
+  type PickerGroup,
   type PickerItem,
-  type PickerTab,
+  type PickerSection,
 } from '../../models/pickerResults';
 import { EmptyResults } from './EmptyResults';
+import { GroupOption } from './GroupOption';
 import { ResultsBar } from './ResultsBar';
+import { SectionChips } from './SectionChips';
 import { SelectAllButton } from './SelectAllButton';
-import { SongOption } from './SongOption';
 import { SyncStatus } from './SyncStatus';
+import { TopGroups } from './TopGroups';
+import { TrackOption } from './TrackOption';
 
-/** Enough to fill a block after leaving out added, selected and unavailable songs. */
+/** Enough to fill a block after leaving out added, selected and unavailable tracks. */
 const SELECT_ALL_RESULT_COUNT = 2_000;
 
 const tabOptions = [
-  { value: 'songs', label: 'Songs' },
+  { value: 'tracks', label: 'Songs' },
   { value: 'playlists', label: 'Playlists' },
 ] as const;
 
 interface LibraryBrowserProps {
-  footer: ReactNode;
   renderPlaylist: (playlist: Playlist) => ReactElement;
-  /** Null lists only playlists. */
-  selection: SongSelection | null;
   title: string;
+  footer?: ReactNode;
+  /** Without it, the browser lists only playlists. */
+  tracksTab?: {
+    selection: TrackSelection;
+    onOpenGroup: (group: PickerGroup) => void;
+  };
 }
 
 /** The tabs, search field and results of the Library Picker. */
 export function LibraryBrowser({
-  footer,
   renderPlaylist,
-  selection,
   title,
+  footer,
+  tracksTab,
 }: LibraryBrowserProps): ReactElement {
   const listRef = useRef<FlashListRef<PickerItem>>(null);
-  const [tab, setTab] = useState<PickerTab>(selection ? 'songs' : 'playlists');
+  const [section, setSection] = useState<PickerSection>(
+    tracksTab ? 'tracks' : 'playlists',
+  );
   const [typedQuery, setTypedQuery] = useState('');
   // The field shows a keystroke at once, and the rows follow in a later render.
   const query = useDeferredValue(typedQuery);
-  const results = useSearchResults(tab, query);
+  const results = useSearchResults(section, query);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isLargeText = useIsLargeText();
   const hasResults = results.items.length > 0;
-  const noun = tab === 'songs' ? 'song' : 'playlist';
-  const syncStatus = query === '' && <SyncStatus hasResults={hasResults} />;
+  const isSearching = query.trim() !== '';
+  const noun = nounsBySection[section];
+  const countText = formatCount(results.totalCount, noun);
 
-  function changeSearch(nextTab: PickerTab, nextQuery: string): void {
-    setTab(nextTab);
+  function changeSearch(nextSection: PickerSection, nextQuery: string): void {
+    setSection(nextSection);
     setTypedQuery(nextQuery);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+  const changeSection = (next: PickerSection): void =>
+    changeSearch(next, typedQuery);
+
+  function renderItem(item: PickerItem): ReactElement | null {
+    if (!isTrack(item) && !isGroup(item)) return renderPlaylist(item);
+    if (!tracksTab) return null;
+    return isTrack(item) ? (
+      <TrackOption selection={tracksTab.selection} track={item} />
+    ) : (
+      <GroupOption group={item} onOpen={tracksTab.onOpenGroup} />
+    );
+  }
+
+  function renderGroupLinks(): ReactNode {
+    if (!tracksTab || section === 'playlists') return null;
+    return section === 'tracks' && isSearching ? (
+      <TopGroups groups={results.topGroups} onOpen={tracksTab.onOpenGroup} />
+    ) : (
+      (hasResults || section !== 'tracks') && (
+        <SectionChips onChange={changeSection} value={section} />
+      )
+    );
   }
 
   return (
     <ListScreen
       // On a small phone, the panel above the keyboard would leave room for one row.
       footer={isKeyboardVisible ? null : footer}
-      // With large text, a pinned status would leave no room for the rows.
-      header={isLargeText && syncStatus}
+      header={
+        <>
+          <SyncStatus hasResults={hasResults} isSearching={isSearching} />
+          {renderGroupLinks()}
+          <ResultsBar
+            action={
+              tracksTab && (
+                <SelectAllButton
+                  hasTrack={results.hasTrack}
+                  listAllTracks={() =>
+                    results.listItems(SELECT_ALL_RESULT_COUNT).filter(isTrack)
+                  }
+                  selection={tracksTab.selection}
+                  shownTracks={results.items.filter(isTrack)}
+                />
+              )
+            }
+            isSearching={hasResults && results.serviceStatus === 'loading'}
+            summary={
+              hasResults
+                ? `${countText}${results.isPartial ? ' so far' : ''}`
+                : ''
+            }
+          />
+        </>
+      }
       leading={<BackButton icon="close" label="Close" />}
       list={{
         data: results.items,
-        getItemType: item => (isTrack(item) ? 'song' : 'playlist'),
+        getItemType: () => section,
         keyExtractor: item => item.id,
         ListEmptyComponent: (
           <EmptyResults
-            isSearching={query.trim() !== ''}
-            onClearSearch={() => changeSearch(tab, '')}
+            isSearching={isSearching}
+            onClearSearch={() => changeSearch(section, '')}
             results={results}
-            tab={tab}
+            section={section}
           />
         ),
         ListFooterComponent:
@@ -102,42 +159,23 @@ export function LibraryBrowser({
         ListFooterComponentStyle: { paddingTop: spacing.cardGap },
         onEndReached: results.showNextPage,
         onEndReachedThreshold: 2,
-        renderItem: ({ item }) =>
-          isTrack(item)
-            ? selection && <SongOption selection={selection} track={item} />
-            : renderPlaylist(item),
+        renderItem: ({ item }) => renderItem(item),
       }}
       listRef={listRef}
       pinnedContent={
         <>
-          {selection && (
+          {tracksTab && (
             <SegmentedControl
               label="Library section"
-              onChange={nextTab => changeSearch(nextTab, typedQuery)}
+              onChange={changeSection}
               options={tabOptions}
-              value={tab}
+              value={section === 'playlists' ? 'playlists' : 'tracks'}
             />
           )}
           <SearchField
-            label={`Search ${tab}`}
-            onChangeText={nextQuery => changeSearch(tab, nextQuery)}
+            label={`Search ${noun}s`}
+            onChangeText={nextQuery => changeSearch(section, nextQuery)}
             value={typedQuery}
-          />
-          {!isLargeText && syncStatus}
-          <ResultsBar
-            action={
-              selection && (
-                <SelectAllButton
-                  listAllTracks={() =>
-                    results.listItems(SELECT_ALL_RESULT_COUNT).filter(isTrack)
-                  }
-                  selection={selection}
-                  shownTracks={results.items.filter(isTrack)}
-                />
-              )
-            }
-            isSearching={hasResults && results.serviceStatus === 'loading'}
-            summary={hasResults ? formatCount(results.totalCount, noun) : ''}
           />
         </>
       }

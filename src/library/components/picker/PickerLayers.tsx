@@ -6,32 +6,32 @@ import { durationsMs } from '../../../constants/theme';
 
 interface PickerLayersProps {
   browser: ReactNode;
-  onClosePlaylist: () => void;
   /** Covers `browser`, which keeps its query and scroll position. */
-  playlistSongs: ReactElement | null;
+  layer: ReactElement | null;
+  onCloseLayer: () => void;
 }
 
 export function PickerLayers({
   browser,
-  onClosePlaylist,
-  playlistSongs,
+  layer,
+  onCloseLayer,
 }: PickerLayersProps): ReactElement {
   return (
     <View style={styles.fill}>
       <View
-        aria-hidden={playlistSongs !== null}
+        aria-hidden={layer !== null}
         collapsable={false}
         style={styles.fill}
       >
         {browser}
       </View>
-      {playlistSongs && (
+      {layer && (
         <Animated.View
           entering={FadeIn.duration(durationsMs.transition)}
-          onAccessibilityEscape={onClosePlaylist}
+          onAccessibilityEscape={onCloseLayer}
           style={StyleSheet.absoluteFill}
         >
-          {playlistSongs}
+          {layer}
         </Animated.View>
       )}
     </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { ArtworkMosaic } from '../../../components/ArtworkMosaic';
 import { Icon } from '../../../components/Icon';
@@ -20,7 +20,7 @@ interface PlaylistOptionProps {
   onOpen: () => void;
   playlist: Playlist;
   /** Makes the row a radio button, and moves `onOpen` to a button beside it. */
-  choice?: { isSelected: boolean; onSelect: () => void };
+  choice?: { isLoading: boolean; isSelected: boolean; onSelect: () => unknown };
 }
 
 export function PlaylistOption({
@@ -39,6 +39,14 @@ export function PlaylistOption({
   function openPlaylist(): void {
     Keyboard.dismiss();
     onOpen();
+  }
+
+  function renderTrailing(): ReactElement | null {
+    if (!choice)
+      return <Icon name="chevron-right" color={colors.secondaryText} />;
+    if (choice.isLoading)
+      return <ActivityIndicator aria-label="Loading" color={colors.accent} />;
+    return <SelectionMark isSelected={choice.isSelected} />;
   }
 
   return (
@@ -61,13 +69,7 @@ export function PlaylistOption({
           isDimmed={trackIds?.length === 0}
           subtitle={subtitle}
           title={name}
-          trailing={
-            choice ? (
-              <SelectionMark isSelected={choice.isSelected} />
-            ) : (
-              <Icon name="chevron-right" color={colors.secondaryText} />
-            )
-          }
+          trailing={renderTrailing()}
         />
       </PressableSurface>
       {choice && (

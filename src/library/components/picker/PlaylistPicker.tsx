@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
+import { Button } from '../../../components/Button';
+import { FloatingPanel } from '../../../components/FloatingPanel';
 import { useAppModules } from '../../../contexts/AppModulesContext';
-import { formatCount } from '../../../formatting/formatCount';
 import type { Playlist } from '../../../services/musicProvider';
 import { useLibraryLookup } from '../../hooks/useLibraryLookup';
-import { getPlaylistName } from '../../models/track';
 import type { PickerRequest } from '../../pickerRequests';
 import { LibraryBrowser } from './LibraryBrowser';
 import { PickerLayers } from './PickerLayers';
-import { PickerPanel } from './PickerPanel';
 import { PlaylistOption } from './PlaylistOption';
-import { PlaylistSongs } from './PlaylistSongs';
+import { PlaylistTracks } from './PlaylistTracks';
 
+/** One tap chooses a playlist and closes the picker. */
 export function PlaylistPicker({
   request,
 }: {
@@ -21,17 +21,21 @@ export function PlaylistPicker({
   const navigation = useNavigation();
   const { library, reportError, toasts } = useAppModules();
   const lookup = useLibraryLookup();
-  const [tappedPlaylist, setTappedPlaylist] = useState<Playlist | null>(null);
+  const [loadingId, setLoadingId] = useState<string | null>(null);
   const [openPlaylist, setOpenPlaylist] = useState<Playlist | null>(null);
   const closePlaylist = (): void => setOpenPlaylist(null);
-  const selectedPlaylist =
-    tappedPlaylist ?? lookup.getPlaylist(request.selectedPlaylistId ?? '');
+  const selectedId = lookup.getPlaylist(request.selectedPlaylistId ?? '')?.id;
 
   async function submitPlaylist(playlist: Playlist): Promise<void> {
     try {
-      if (!lookup.getPlaylist(playlist.id)) await library.addPlaylist(playlist);
+      if (!lookup.getPlaylist(playlist.id)) {
+        setLoadingId(playlist.id);
+        await library.addPlaylist(playlist);
+      }
     } catch (error) {
       return reportError('Couldn’t load this playlist.', error, 'sync');
+    } finally {
+      setLoadingId(null);
     }
     if (!library.store.getState().lookup.getPlaylist(playlist.id)) {
       return toasts.showToast({
@@ -43,56 +47,42 @@ export function PlaylistPicker({
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  function renderPanel(playlist: Playlist | undefined): ReactElement {
-    if (!playlist) {
-      return (
-        <PickerPanel
-          onDone={null}
-          subtitle="Tap one to pick"
-          title="No playlist"
-        />
-      );
-    }
-    const trackIds = lookup.getPlaylist(playlist.id)?.trackIds;
-    return (
-      <PickerPanel
-        onDone={() => submitPlaylist(playlist)}
-        subtitle={trackIds ? formatCount(trackIds.length, 'song') : 'Playlist'}
-        title={getPlaylistName(playlist)}
-      />
-    );
-  }
-
   return (
     <PickerLayers
       browser={
         <LibraryBrowser
-          footer={renderPanel(selectedPlaylist)}
           renderPlaylist={playlist => (
             <PlaylistOption
               choice={{
-                isSelected: playlist.id === selectedPlaylist?.id,
-                onSelect: () => setTappedPlaylist(playlist),
+                isLoading: playlist.id === loadingId,
+                isSelected: playlist.id === selectedId,
+                onSelect: () => submitPlaylist(playlist),
               }}
               onOpen={() => setOpenPlaylist(playlist)}
               playlist={playlist}
             />
           )}
-          selection={null}
           title="Playlists"
         />
       }
-      onClosePlaylist={closePlaylist}
-      playlistSongs={
+      layer={
         openPlaylist && (
-          <PlaylistSongs
-            footer={renderPanel(openPlaylist)}
+          <PlaylistTracks
+            footer={
+              <FloatingPanel>
+                <Button
+                  label="Use this playlist"
+                  onPress={() => submitPlaylist(openPlaylist)}
+                />
+              </FloatingPanel>
+            }
             onBack={closePlaylist}
             playlist={openPlaylist}
             selection={null}
           />
         )
       }
+      onCloseLayer={closePlaylist}
     />
   );
 }

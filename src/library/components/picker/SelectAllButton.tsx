@@ -2,16 +2,19 @@ import type { ReactElement } from 'react';
 
 import { Button } from '../../../components/Button';
 import type { Track } from '../../../services/musicProvider';
-import type { SongSelection } from '../../hooks/useSongSelection';
+import type { TrackSelection } from '../../hooks/useTrackSelection';
 
 interface SelectAllButtonProps {
+  /** Whether a track is in the list, loaded or not. */
+  hasTrack: (track: Track) => boolean;
   /** Includes the tracks that the list has not loaded yet. */
   listAllTracks: () => readonly Track[];
-  selection: SongSelection;
+  selection: TrackSelection;
   shownTracks: readonly Track[];
 }
 
 export function SelectAllButton({
+  hasTrack,
   listAllTracks,
   selection,
   shownTracks,
@@ -21,15 +24,16 @@ export function SelectAllButton({
     (selection.isFull || !canSelect) &&
     shownTracks.some(track => selection.getPosition(track) !== undefined);
   if (!canSelect && !canDeselect) return null;
-  const applyToTracks = canDeselect
-    ? selection.deselectTracks
-    : selection.selectTracks;
 
   return (
     <Button
       isCompact
       label={canDeselect ? 'Deselect all' : 'Select all'}
-      onPress={() => applyToTracks(listAllTracks())}
+      onPress={() =>
+        canDeselect
+          ? selection.deselectTracks(selection.tracks.filter(hasTrack))
+          : selection.selectTracks(listAllTracks())
+      }
       variant="plain"
     />
   );

@@ -7,23 +7,23 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Sheet } from '../../../components/Sheet';
 import { colors } from '../../../constants/theme';
-import type { SongSelection } from '../../hooks/useSongSelection';
+import type { TrackSelection } from '../../hooks/useTrackSelection';
 import { getTrackTitle } from '../../models/track';
 import { TrackRow } from '../TrackRow';
-import { getTrackDetail } from './SongOption';
+import { getTrackDetail } from './TrackOption';
 
 interface SelectionSheetProps {
   isOpen: boolean;
   onClose: () => void;
-  selection: SongSelection;
+  selection: TrackSelection;
   summary: string;
 }
 
-/** Lists the selected songs in order, and removes them. */
+/** Lists the selected tracks in order, and removes them. */
 export function SelectionSheet({
   isOpen,
   onClose,
-  selection: { tracks, deselectTracks },
+  selection: { tracks, clearSelection, deselectTracks },
   summary,
 }: SelectionSheetProps): ReactElement {
   const positionWidth = 10 * String(tracks.length).length + 10;
@@ -33,7 +33,7 @@ export function SelectionSheet({
         <View style={styles.buttons}>
           <Button
             label="Remove all"
-            onPress={() => deselectTracks(tracks)}
+            onPress={clearSelection}
             style={styles.fill}
             variant="destructive"
           />

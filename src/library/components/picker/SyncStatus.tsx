@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,6 +11,7 @@ import { colors } from '../../../constants/theme';
 import { useAppModules } from '../../../contexts/AppModulesContext';
 import { formatCount } from '../../../formatting/formatCount';
 import type { SyncProgress } from '../../librarySync';
+import { ROW_INSET } from '../MediaRow';
 
 function describeProgress(progress: SyncProgress): string {
   if (progress.phase === 'playlists') {
@@ -44,18 +45,33 @@ function FirstSyncProgress(): ReactElement {
   );
 }
 
-/** The progress of the first sync, or a failure that leaves `hasResults` incomplete. */
+interface SyncStatusProps {
+  hasResults: boolean;
+  isSearching: boolean;
+}
+
+/** The progress of the first sync, or a failure that leaves the results incomplete. */
 export function SyncStatus({
   hasResults,
-}: {
-  hasResults: boolean;
-}): ReactElement | null {
+  isSearching,
+}: SyncStatusProps): ReactNode {
   const { library } = useAppModules();
   const isOnline = useIsOnline();
   const syncStatus = useStore(library.store, state => state.syncStatus);
   const hasSynced = useStore(library.store, state => state.hasSynced);
 
-  if (syncStatus === 'syncing' && !hasSynced) return <FirstSyncProgress />;
+  if (syncStatus === 'syncing' && !hasSynced) {
+    // Above the keyboard, the card would leave no room for the results.
+    return isSearching ? (
+      hasResults && (
+        <AppText variant="secondary" color={colors.accent} style={styles.note}>
+          Still reading your library. More may appear.
+        </AppText>
+      )
+    ) : (
+      <FirstSyncProgress />
+    );
+  }
   if (syncStatus !== 'failed' || !isOnline || !hasResults) return null;
   return (
     <Banner
@@ -75,5 +91,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 13,
   },
+  note: { paddingHorizontal: ROW_INSET },
   text: { flex: 1, gap: 3 },
 });

@@ -7,33 +7,36 @@ import { formatDuration } from '../../../formatting/formatDuration';
 import type { Playlist } from '../../../services/musicProvider';
 import { useDiscardGuard } from '../../../components/useDiscardGuard';
 import { MAX_PICKED_TRACK_COUNT } from '../../../constants/limits';
-import { useSongSelection } from '../../hooks/useSongSelection';
+import { useTrackSelection } from '../../hooks/useTrackSelection';
+import { isGroup, type PickerGroup } from '../../models/pickerResults';
 import { getTotalDurationSec } from '../../models/track';
 import type { PickerRequest } from '../../pickerRequests';
+import { AccessGate } from './AccessGate';
+import { GroupTracks } from './GroupTracks';
 import { LibraryBrowser } from './LibraryBrowser';
 import { PickerLayers } from './PickerLayers';
 import { PickerPanel } from './PickerPanel';
 import { PlaylistOption } from './PlaylistOption';
-import { PlaylistSongs } from './PlaylistSongs';
+import { PlaylistTracks } from './PlaylistTracks';
 import { SelectionSheet } from './SelectionSheet';
 
 const LIMIT_NOTICE = `That fills this block, which holds up to ${MAX_PICKED_TRACK_COUNT} songs. A Playlist block has no limit.`;
 
-export function SongPicker({
+export function TrackPicker({
   request,
 }: {
-  request: Extract<PickerRequest, { kind: 'songs' }>;
+  request: Extract<PickerRequest, { kind: 'tracks' }>;
 }): ReactElement {
   const { library, reportError } = useAppModules();
-  const selection = useSongSelection(request);
+  const selection = useTrackSelection(request);
   const { tracks } = selection;
   const hasTracks = tracks.length > 0;
   const leaveScreen = useDiscardGuard(
     hasTracks,
     'The songs you selected won’t be added.',
   );
-  const [openPlaylist, setOpenPlaylist] = useState<Playlist | null>(null);
-  const closePlaylist = (): void => setOpenPlaylist(null);
+  const [openItem, setOpenItem] = useState<PickerGroup | Playlist | null>(null);
+  const closeLayer = (): void => setOpenItem(null);
   const [isReviewing, setIsReviewing] = useState(false);
   if (isReviewing && !hasTracks) setIsReviewing(false);
 
@@ -64,34 +67,42 @@ export function SongPicker({
     />
   );
 
+  function openGroup(group: PickerGroup): void {
+    Keyboard.dismiss();
+    setOpenItem(group);
+  }
+
+  function renderLayer(): ReactElement | null {
+    if (!openItem) return null;
+    const layerProps = { footer, onBack: closeLayer, selection };
+    return isGroup(openItem) ? (
+      <GroupTracks {...layerProps} group={openItem} />
+    ) : (
+      <PlaylistTracks {...layerProps} playlist={openItem} />
+    );
+  }
+
   return (
     <>
-      <PickerLayers
-        browser={
-          <LibraryBrowser
-            footer={footer}
-            renderPlaylist={playlist => (
-              <PlaylistOption
-                onOpen={() => setOpenPlaylist(playlist)}
-                playlist={playlist}
-              />
-            )}
-            selection={selection}
-            title="Library"
-          />
-        }
-        onClosePlaylist={closePlaylist}
-        playlistSongs={
-          openPlaylist && (
-            <PlaylistSongs
+      <AccessGate footer={hasTracks && footer}>
+        <PickerLayers
+          browser={
+            <LibraryBrowser
               footer={footer}
-              onBack={closePlaylist}
-              playlist={openPlaylist}
-              selection={selection}
+              renderPlaylist={playlist => (
+                <PlaylistOption
+                  onOpen={() => setOpenItem(playlist)}
+                  playlist={playlist}
+                />
+              )}
+              title="Library"
+              tracksTab={{ selection, onOpenGroup: openGroup }}
             />
-          )
-        }
-      />
+          }
+          layer={renderLayer()}
+          onCloseLayer={closeLayer}
+        />
+      </AccessGate>
       <SelectionSheet
         isOpen={isReviewing}
         onClose={() => setIsReviewing(false)}

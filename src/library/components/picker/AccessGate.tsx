@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
 
 import { BackButton } from '../../../components/BackButton';
 import { EmptyState } from '../../../components/EmptyState';
@@ -7,16 +8,33 @@ import { colors } from '../../../constants/theme';
 import { useAppModules } from '../../../contexts/AppModulesContext';
 import { useOpenAppSettings } from '../../access/useOpenAppSettings';
 
-/** The Library Picker without library access. iOS does not prompt again once `isDenied`. */
-export function AccessRequired({
-  isDenied,
-}: {
-  isDenied: boolean;
-}): ReactElement {
+interface AccessGateProps {
+  children: ReactElement;
+  /** Stays on screen without access, such as the tracks selected so far. */
+  footer?: ReactNode;
+}
+
+/** Shows `children` with library access, and otherwise the way to allow it. */
+export function AccessGate({
+  children,
+  footer,
+}: AccessGateProps): ReactElement {
   const { musicAccess } = useAppModules();
   const openAppSettings = useOpenAppSettings();
+  const authorization = useStore(
+    musicAccess.store,
+    state => state.authorization,
+  );
+  if (authorization === 'authorized') return children;
+
+  // iOS does not prompt again after a refusal.
+  const isDenied = authorization === 'denied';
   return (
-    <Screen leading={<BackButton icon="close" label="Close" />} title="Library">
+    <Screen
+      footer={footer}
+      leading={<BackButton icon="close" label="Close" />}
+      title="Library"
+    >
       <EmptyState
         action={
           isDenied

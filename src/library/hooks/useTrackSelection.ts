@@ -1,13 +1,15 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
+import type { ToastMessage } from '../../components/toastStore';
 import { useAppModules } from '../../contexts/AppModulesContext';
+import { formatCount } from '../../formatting/formatCount';
 import type { Track } from '../../services/musicProvider';
 import { MAX_PICKED_TRACK_COUNT } from '../../constants/limits';
 import { appendNewItems } from '../models/pickerResults';
-import type { SongRequest } from '../pickerRequests';
+import type { TrackRequest } from '../pickerRequests';
 import { useLibraryLookup } from './useLibraryLookup';
 
-export interface SongSelection {
+export interface TrackSelection {
   /** In the order of their selection. */
   tracks: readonly Track[];
   isFull: boolean;
@@ -21,15 +23,18 @@ export interface SongSelection {
   /** Leaves out unavailable tracks, which only `toggleTrack` selects. */
   selectTracks(tracks: readonly Track[]): void;
   deselectTracks(tracks: readonly Track[]): void;
+  /** Deselects every track, and offers Undo while the picker is open. */
+  clearSelection(): void;
 }
 
-export function useSongSelection({
+export function useTrackSelection({
   maxCount,
   excludedTrackIds,
-}: SongRequest): SongSelection {
+}: TrackRequest): TrackSelection {
   const { toasts } = useAppModules();
   const lookup = useLibraryLookup();
   const [tracks, setTracks] = useState<readonly Track[]>([]);
+  const undoToastRef = useRef<ToastMessage | null>(null);
   const positionsById = useMemo(
     () => new Map(tracks.map((track, index) => [track.id, index + 1])),
     [tracks],
@@ -58,8 +63,34 @@ export function useSongSelection({
     setTracks(current => current.filter(track => !ids.has(track.id)));
   }
 
+  function clearSelection(): void {
+    setTracks([]);
+    undoToastRef.current = {
+      kind: 'info',
+      text: `Removed ${formatCount(tracks.length, 'song')}`,
+      action: {
+        label: 'Undo',
+        onPress: () =>
+          setTracks(current =>
+            appendNewItems(tracks, current).slice(0, maxCount),
+          ),
+      },
+    };
+    toasts.showToast(undoToastRef.current);
+  }
+
+  useEffect(
+    () => () => {
+      const isUndoShown =
+        toasts.store.getState().toast === undoToastRef.current;
+      if (isUndoShown) toasts.dismissToast();
+    },
+    [toasts],
+  );
+
   return {
     tracks,
+    clearSelection,
     isFull: tracks.length >= maxCount,
     getPosition: track => positionsById.get(track.id),
     isExcluded: track => excludedIds.has(track.id),

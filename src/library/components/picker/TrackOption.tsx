@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { formatClock } from '../../../formatting/formatClock';
 import type { Track } from '../../../services/musicProvider';
-import type { SongSelection } from '../../hooks/useSongSelection';
+import type { TrackSelection } from '../../hooks/useTrackSelection';
 import { getTrackArtist, getTrackTitle } from '../../models/track';
 import { ROW_INSET } from '../MediaRow';
 import { TrackRow } from '../TrackRow';
@@ -15,19 +15,27 @@ export function getTrackDetail(track: Track): string {
   return track.playable ? formatClock(track.durationSec) : 'Unavailable';
 }
 
-interface SongOptionProps {
-  selection: SongSelection;
+interface TrackOptionProps {
+  /** Null only shows the track. */
+  selection: TrackSelection | null;
   track: Track;
 }
 
-export const SongOption = memo(function SongOption({
+export const TrackOption = memo(function TrackOption({
   selection,
   track,
-}: SongOptionProps): ReactElement {
+}: TrackOptionProps): ReactElement {
+  const detail = getTrackDetail(track);
+  if (!selection) {
+    return (
+      <View accessible style={styles.option}>
+        <TrackRow detail={detail} isDimmed={!track.playable} track={track} />
+      </View>
+    );
+  }
   const position = selection.getPosition(track);
   const isSelected = position !== undefined;
   const isExcluded = selection.isExcluded(track);
-  const detail = getTrackDetail(track);
   const labelParts = [getTrackTitle(track), getTrackArtist(track), detail];
   if (isSelected) labelParts.push(`number ${position}`);
   if (isExcluded) labelParts.push('already added');

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { PressableSurface } from '../../../components/PressableSurface';
+import { colors } from '../../../constants/theme';
+import { formatCount } from '../../../formatting/formatCount';
+import { describeGroup, type PickerGroup } from '../../models/pickerResults';
+import { getTrackArtist } from '../../models/track';
+import { GroupArtwork } from './GroupArtwork';
+import { Shelf } from './Shelf';
+
+interface TopGroupsProps {
+  groups: readonly PickerGroup[];
+  onOpen: (group: PickerGroup) => void;
+}
+
+/** Matching artists and albums in one row, so that tracks stay in view above the keyboard. */
+export function TopGroups({
+  groups,
+  onOpen,
+}: TopGroupsProps): ReactElement | null {
+  if (groups.length === 0) return null;
+  return (
+    // A new best match starts the row at its left end again.
+    <Shelf key={groups[0]?.id}>
+      {groups.map(group => (
+        <PressableSurface
+          key={group.id}
+          aria-label={describeGroup(group)}
+          onPress={() => onOpen(group)}
+          style={styles.card}
+        >
+          <GroupArtwork group={group} size={44} />
+          <View style={styles.text}>
+            <AppText
+              variant="label"
+              maxFontSizeMultiplier={1.5}
+              numberOfLines={1}
+            >
+              {group.title}
+            </AppText>
+            <AppText
+              variant="secondary"
+              maxFontSizeMultiplier={1.5}
+              numberOfLines={1}
+            >
+              {group.kind === 'artist'
+                ? `Artist · ${formatCount(group.tracks.length, 'song')}`
+                : `Album · ${getTrackArtist(group)}`}
+            </AppText>
+          </View>
+        </PressableSurface>
+      ))}
+    </Shelf>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    backgroundColor: colors.card,
+    borderCurve: 'continuous',
+    borderRadius: 18,
+    flexDirection: 'row',
+    gap: 10,
+    maxWidth: 270,
+    padding: 8,
+    paddingRight: 16,
+  },
+  text: { flexShrink: 1, gap: 1 },
+});
