@@ -22,7 +22,6 @@ async function pickSongs(page: Page, titles: string[]): Promise<void> {
 async function pickPlaylist(page: Page, name: string): Promise<void> {
   await findButton(page, /^Choose a playlist/).click();
   await page.getByRole('radio', { name: `${name},` }).click();
-  await findButton(page, 'Done').click();
 }
 
 async function saveBlock(

@@ -42,7 +42,9 @@ test('picking songs', async ({ page, preview }) => {
 
   await clickButton(page, /^Review selection/);
   await preview.capture('library-review');
-  await clickButton(page, 'Keep picking');
+  await clickButton(page, 'Remove all');
+  await preview.capture('library-undo');
+  await clickButton(page, 'Undo');
 
   await clickButton(page, 'Clear search');
   await page.getByRole('tab', { name: 'Playlists' }).click();
@@ -52,9 +54,44 @@ test('picking songs', async ({ page, preview }) => {
   await page.getByRole('checkbox').nth(1).click();
   await preview.capture('library-playlist-songs');
 
-  await clickButton(page, 'Back to playlists');
+  await clickButton(page, 'Back to library');
   await clickButton(page, 'Close');
   await preview.capture('library-discard');
+});
+
+test('artists and albums', async ({ page, preview }) => {
+  await openPicker(page, preview);
+  await clickButton(page, 'Artists');
+  await preview.capture('library-artists');
+
+  await clickButton(page, 'Albums');
+  await preview.capture('library-albums');
+
+  await page
+    .getByRole('button', { name: /, album by / })
+    .first()
+    .click();
+  await clickButton(page, 'Select all');
+  await preview.capture('library-album-songs');
+
+  await clickButton(page, 'Back to library');
+  await clickButton(page, 'All songs');
+  await page
+    .getByRole('searchbox')
+    .fill(defaultCatalog.tracks[0]?.artist ?? '');
+  await preview.capture('library-top-matches');
+
+  await page
+    .getByRole('button', { name: /, artist, / })
+    .first()
+    .click();
+  await preview.capture('library-artist-songs');
+
+  await preview.configure({ authorizationStatus: 'denied' });
+  await preview.configure({ isOnline: false });
+  await preview.configure({ isOnline: true });
+  await expect(page.getByText('Library access is off')).toBeVisible();
+  await preview.capture('library-no-access-selection');
 });
 
 test('long names and the song limit', async ({ page, preview }) => {
@@ -74,6 +111,9 @@ test('long names and the song limit', async ({ page, preview }) => {
   await expect(page.getByText('600 songs')).toBeVisible();
   await clickButton(page, 'Select all');
   await preview.capture('library-limit');
+
+  await page.getByRole('searchbox').fill('wednesday');
+  await preview.capture('library-top-matches-long');
 });
 
 test('picking a playlist', async ({ page, preview }) => {
@@ -89,12 +129,13 @@ test('picking a playlist', async ({ page, preview }) => {
   };
   await openPicker(page, preview, { catalog }, { type: 'playlist' });
   await page.getByRole('radio', { name: LONG_NAME }).click();
+  await clickButton(page, /Change$/);
   await preview.capture('library-playlist-choice');
 
   await clickButton(page, `Show songs in ${LONG_NAME}`);
   await preview.capture('library-playlist-preview');
 
-  await clickButton(page, 'Back to playlists');
+  await clickButton(page, 'Back to library');
   await clickButton(page, 'Show songs in Someday');
   await preview.capture('library-playlist-empty');
 });
@@ -127,6 +168,12 @@ test('first sync', async ({ page, preview }) => {
   }
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await preview.capture('library-first-sync');
+
+  await page.getByRole('searchbox').fill('run');
+  await expect(page.getByText(/songs so far$/)).toBeVisible();
+  await preview.capture('library-first-sync-search');
+
+  await page.getByRole('searchbox').fill('');
 
   await preview.configure({ failsRequests: true, responseDelayMs: 0 });
   await preview.advanceClock(10_000);

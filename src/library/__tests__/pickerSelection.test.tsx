@@ -169,12 +169,13 @@ test('Undo brings back the selection after Remove all, in its order', async () =
 });
 
 test('keeps the selection while access is revoked', async () => {
-  const { modules, services } = await openTrackPicker();
+  const { services } = await openTrackPicker();
   await pressOption('checkbox', 'Song A');
 
   for (const authorizationStatus of ['denied', 'authorized'] as const) {
     services.music.configure({ authorizationStatus });
-    await act(modules.musicAccess.refreshStatus);
+    services.lifecycle.setForeground(false);
+    await act(async () => services.lifecycle.setForeground(true));
   }
 
   expect(

@@ -48,7 +48,6 @@ describe('music', () => {
     await pressControl('switch', 'Shuffle');
     await pressButton(/^Choose a playlist/);
     await pressControl('radio', /^Climb,/);
-    await pressButton('Done');
 
     await pressButton('Save');
 

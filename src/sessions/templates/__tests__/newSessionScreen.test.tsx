@@ -40,7 +40,6 @@ async function choosePlaylist(
 ): Promise<void> {
   await pressButton(new RegExp(`^${part} parts,`));
   await pressOption('radio', new RegExp(`^${name},`));
-  await pressButton('Done');
 }
 
 afterEach(() => jest.restoreAllMocks());
