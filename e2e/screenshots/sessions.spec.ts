@@ -1,9 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import { subDays } from 'date-fns/subDays';
 
 import { defaultCatalog } from '../../dev/samples/defaultCatalog';
 import { createSampleData } from '../../dev/samples/sampleData';
 import { tuesdayTempo } from '../../dev/samples/sampleSessions';
 import { createTestSession } from '../../dev/testing/testData';
+import { findButton } from '../flows/locators';
 import { expect, test } from '../preview';
 
 const LONG_NAME =
@@ -15,6 +16,11 @@ const incompleteSession = createTestSession([
   ...tuesdayTempo.blocks.slice(0, 3),
   { name: 'Cool-down', trackIds: [] },
 ]);
+const unbrokenNameSession = createTestSession(tuesdayTempo.blocks, {
+  id: 'unbroken',
+  name: 'W'.repeat(60),
+  isPinned: true,
+});
 const largestSession = createTestSession(
   Array.from({ length: 50 }, (_, index) => ({
     name: index === 0 ? LONG_NAME : `Interval ${index}`,
@@ -25,9 +31,6 @@ const largestSession = createTestSession(
   { id: 'largest', name: LONG_NAME },
 );
 
-const getButton = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
-
 test('onboarding', async ({ page, preview }) => {
   await preview.open({
     settings: {
@@ -36,17 +39,17 @@ test('onboarding', async ({ page, preview }) => {
     },
     sessions,
   });
-  await expect(getButton(page, 'Allow library access')).toBeVisible();
+  await expect(findButton(page, 'Allow library access')).toBeVisible();
   await preview.capture('onboarding');
 
-  await getButton(page, 'Allow library access').click();
+  await findButton(page, 'Allow library access').click();
   await expect(page.getByText('Library access is off')).toBeVisible();
   await preview.capture('onboarding-denied');
 
-  await getButton(page, 'Continue without music').click();
+  await findButton(page, 'Continue without music').click();
   await preview.capture('sessions-no-access');
 
-  await getButton(page, /^Tuesday Tempo,/).click();
+  await findButton(page, /^Tuesday Tempo,/).click();
   await preview.capture('editor-waiting-for-library');
 });
 
@@ -56,13 +59,19 @@ test('session list', async ({ page, preview }) => {
   await preview.capture('sessions-empty');
 
   await preview.open({ sessions });
-  await getButton(page, 'Run Tuesday Tempo').click();
-  await getButton(page, /^Minimize|^Close|^Back/).click();
+  await findButton(page, 'Run Tuesday Tempo').click();
+  await findButton(page, /^Minimize|^Close|^Back/).click();
   await preview.capture('sessions');
 
-  await getButton(page, 'Options for Leg Day').click();
+  await findButton(page, 'Options for Leg Day').click();
   await preview.capture('sessions-menu');
-  await getButton(page, 'Delete').click();
+  await findButton(page, 'Share plan').click();
+  await preview.capture('sessions-share');
+  await findButton(page, 'As text').click();
+  await preview.capture('sessions-shared-text');
+  await findButton(page, 'Close system screen').click();
+  await findButton(page, 'Options for Leg Day').click();
+  await findButton(page, 'Delete').click();
   await preview.capture('sessions-delete');
 
   await preview.open({
@@ -77,7 +86,52 @@ test('session list', async ({ page, preview }) => {
   await preview.configure({ isOnline: false });
   await preview.capture('sessions-offline-long-name');
 
+  await preview.open({ sessions: [unbrokenNameSession, incompleteSession] });
+  await expect(page.getByText(/^4 blocks · ≈/).first()).toBeVisible();
+  await preview.capture('sessions-unbroken-name');
+  await findButton(page, 'Options for Tuesday Tempo').click();
+  await preview.capture('sessions-menu-incomplete');
+
   await preview.open({ sessions, settings: { failingReadKey: 'leg-day' } });
   await expect(page.getByText('Unknown session')).toBeVisible();
   await preview.capture('sessions-unreadable');
+});
+
+test('long session list', async ({ page, preview }) => {
+  const olderSessions = [
+    'Hill Repeats',
+    'Recovery Jog',
+    'Upper Body',
+    'Row 5k',
+    'Core',
+    'Fartlek',
+    'Easy Spin',
+  ].map((name, index) => ({
+    ...sessions[index % sessions.length],
+    id: name,
+    name,
+    isPinned: false,
+    lastRunAt: subDays(Date.now(), index + 1).getTime(),
+  }));
+  await preview.open({ sessions: [...sessions, ...olderSessions] });
+  await expect(page.getByText(/^≈ 39 min/).first()).toBeVisible();
+  await preview.capture('sessions-compact');
+
+  await findButton(page, 'Options for Track Night').click();
+  await findButton(page, 'Duplicate').click();
+  await expect(findButton(page, /^Run Track Night ./)).toBeInViewport();
+  await preview.capture('sessions-compact-new-copy');
+
+  await preview.open({
+    sessions: [
+      ...olderSessions,
+      unbrokenNameSession,
+      largestSession,
+      incompleteSession,
+    ],
+  });
+  await page.getByRole('searchbox').fill('w');
+  await preview.capture('sessions-search');
+  await page.getByRole('searchbox').fill('squash');
+  await preview.capture('sessions-no-match');
 });

@@ -4,6 +4,7 @@ import { Button } from '../components/Button';
 import { FloatingPanel } from '../components/FloatingPanel';
 import { Screen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
+import { useIsLargeText } from '../components/useIsLargeText';
 import type { ScreenProps } from '../contexts/routes';
 import { useLibraryLookup } from '../library/hooks/useLibraryLookup';
 import { validateBlock } from '../sessions/models/validation';
@@ -20,6 +21,7 @@ export function TemplateScreen({
   route,
 }: ScreenProps<'Template'>): ReactElement {
   const { addSession } = useAddSession();
+  const isLargeText = useIsLargeText();
   const lookup = useLibraryLookup();
   const [music, setMusic] = useState<TemplateMusic>({});
   const template = templates[route.params.templateId];
@@ -27,6 +29,8 @@ export function TemplateScreen({
   const isValid = content.blocks.every(
     block => validateBlock(block, lookup) === null,
   );
+  // With large text, the overview would push the choices out of view.
+  const overview = <TemplateOverview template={template} />;
 
   return (
     <Screen
@@ -41,7 +45,7 @@ export function TemplateScreen({
         </FloatingPanel>
       }
     >
-      <TemplateOverview template={template} />
+      {!isLargeText && overview}
       <SectionTitle title="Add your music" />
       <TemplateMusicForm
         music={music}
@@ -50,6 +54,7 @@ export function TemplateScreen({
         }
         template={template}
       />
+      {isLargeText && overview}
     </Screen>
   );
 }

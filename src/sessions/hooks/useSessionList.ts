@@ -8,7 +8,7 @@ import {
   filterSessionRows,
   type SessionRow,
 } from '../models/sessionRows';
-import { hasSummary } from '../models/sessionsState';
+import type { SessionSummary } from '../models/sessionSummary';
 
 const MIN_COMPACT_ROW_COUNT = 7;
 
@@ -27,7 +27,7 @@ export function useSessionList(): SessionList {
   const summaries = useStore(sessions.store, state => state.summaries);
   const unreadableIds = useStore(sessions.store, state => state.unreadableIds);
   const [query, setQuery] = useState('');
-  const [revealedId, setRevealedId] = useState<string | null>(null);
+  const [scrollTarget, setScrollTarget] = useState<SessionSummary>();
   const listRef = useRef<FlashListRef<SessionRow>>(null);
 
   const allRows = useMemo(
@@ -44,15 +44,18 @@ export function useSessionList(): SessionList {
     () =>
       sessions.store.subscribe((state, previousState) => {
         if (previousState.status !== 'loaded') return;
-        const addedSummary = state.summaries.find(
-          ({ id }) => !hasSummary(previousState, id),
+        const previousIds = new Set(
+          previousState.summaries.map(({ id }) => id),
         );
-        const firstId = state.summaries[0]?.id;
+        const addedSummary = state.summaries.find(
+          ({ id }) => !previousIds.has(id),
+        );
+        const [firstSummary] = state.summaries;
         if (addedSummary) {
           setQuery('');
-          setRevealedId(addedSummary.id);
-        } else if (firstId !== previousState.summaries[0]?.id) {
-          setRevealedId(firstId ?? null);
+          setScrollTarget(addedSummary);
+        } else if (firstSummary?.id !== previousState.summaries[0]?.id) {
+          setScrollTarget(firstSummary);
         }
       }),
     [sessions],
@@ -61,7 +64,7 @@ export function useSessionList(): SessionList {
   useEffect(() => {
     const index = sessions.store
       .getState()
-      .summaries.findIndex(({ id }) => id === revealedId);
+      .summaries.findIndex(({ id }) => id === scrollTarget?.id);
     if (index === 0) listRef.current?.scrollToTop({ animated: true });
     if (index > 0) {
       void listRef.current?.scrollToIndex({
@@ -70,7 +73,7 @@ export function useSessionList(): SessionList {
         viewPosition: 0.5,
       });
     }
-  }, [revealedId, sessions]);
+  }, [scrollTarget, sessions]);
 
   return { isCompact, listRef, query, rows, setQuery };
 }

@@ -36,8 +36,16 @@ function findUnusedName(
 }
 
 export function createSessionName(existingNames: readonly string[]): string {
+  return createNumberedName('New Session', existingNames);
+}
+
+/** `name`, or else `<name> 2`, `<name> 3`. */
+export function createNumberedName(
+  name: string,
+  existingNames: readonly string[],
+): string {
   return findUnusedName(existingNames, number =>
-    number === 1 ? 'New Session' : `New Session ${number}`,
+    shortenName(name, number === 1 ? '' : ` ${number}`),
   );
 }
 

@@ -1,5 +1,4 @@
-import { MAX_NAME_LENGTH } from './limits';
-import { normalizeName } from './names';
+import { createNumberedName } from './names';
 import type { Session } from './session';
 import {
   copySession,
@@ -11,20 +10,6 @@ import {
 export type SessionContent = Pick<Session, 'name' | 'blocks'> &
   Partial<Pick<Session, 'repeatGroups' | 'cueMode' | 'continuesAfterEnd'>>;
 
-/** `name`, or else `<name> 2`, `<name> 3`. Shortens `name` to keep the number. */
-function createUnusedName(
-  name: string,
-  existingNames: readonly string[],
-): string {
-  const codePoints = [...normalizeName(name)];
-  for (let number = 1; ; number += 1) {
-    const suffix = number === 1 ? '' : ` ${number}`;
-    const stem = codePoints.slice(0, MAX_NAME_LENGTH - suffix.length).join('');
-    const candidate = stem.trimEnd() + suffix;
-    if (!existingNames.includes(candidate)) return candidate;
-  }
-}
-
 /** The session, its blocks and its groups get new ids. */
 export function createSessionFromContent(
   content: SessionContent,
@@ -32,6 +17,6 @@ export function createSessionFromContent(
 ): Session {
   return {
     ...copySession({ ...createEmptySession(context), ...content }, context),
-    name: createUnusedName(content.name, context.existingNames),
+    name: createNumberedName(content.name, context.existingNames),
   };
 }

@@ -56,8 +56,8 @@ function formatLastRun(day: string | null): string {
 interface SessionDescription {
   sizeText: string;
   statusText: string;
-  /** One line, such as `≈ 48 min · Yesterday`. */
-  compactText: string;
+  /** For example `≈ 48 min` and `Yesterday`. */
+  compactFacts: string[];
   /** For screen readers. */
   label: string;
 }
@@ -78,9 +78,9 @@ export function describeSession(
   return {
     sizeText,
     statusText,
-    compactText:
-      problemText ??
-      `${formatKnownEstimate(summary) ?? sizeText} · ${lastRunDay ?? 'Not run yet'}`,
+    compactFacts: problemText
+      ? [problemText]
+      : [formatKnownEstimate(summary) ?? sizeText, lastRunDay ?? 'Not run yet'],
     label: `${name}, ${isPinned ? 'pinned, ' : ''}${sizeText}, ${statusText}`,
   };
 }

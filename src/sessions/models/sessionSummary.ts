@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { formatCount } from '../../formatting/formatCount';
+import type { LibraryLookup } from '../../library/models/track';
 import { selectCoverTracks } from '../../utils/coverTracks';
 import { getBlockStatus, type LibrarySnapshot } from './blockStatus';
 import { getTrackTotals } from './blockTracks';
@@ -10,8 +11,12 @@ import {
   estimateSession,
   formatEstimate,
 } from './estimate';
-import { createPlannedSegment, profileSegmentSchema } from './profile';
-import { expandBlocks } from './rounds';
+import {
+  createPlannedSegment,
+  profileSegmentSchema,
+  type ProfileSegment,
+} from './profile';
+import { expandBlocks, type SessionStructure } from './rounds';
 import { sessionSchema, type Session } from './session';
 import { validateSessionStructure } from './validation';
 
@@ -37,6 +42,21 @@ export const sessionSummarySchema = sessionSchema
   });
 
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;
+
+/** A Duration block has its width also while it lacks music. */
+export function listPlannedSegments(
+  session: SessionStructure,
+  lookup: LibraryLookup,
+): ProfileSegment[] {
+  return expandBlocks(session).map(block =>
+    createPlannedSegment(
+      block,
+      block.endRule === 'duration'
+        ? block.endValue
+        : estimateBlock(block, lookup).durationSec,
+    ),
+  );
+}
 
 export function summarizeSession(
   session: Session,
@@ -65,9 +85,7 @@ export function summarizeSession(
       validateSessionStructure(session) === null && invalidBlockCount === 0,
     estimate: estimateSession(session, lookup),
     isEstimatePending: statusKinds.includes('pending'),
-    segments: expandBlocks(session).map(block =>
-      createPlannedSegment(block, estimateBlock(block, lookup).durationSec),
-    ),
+    segments: listPlannedSegments(session, lookup),
     // Each block's first cover takes precedence, so the mosaic spans the session.
     coverTracks: selectCoverTracks([
       ...coversByBlock.flatMap(covers => covers.slice(0, 1)),

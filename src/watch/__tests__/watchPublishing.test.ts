@@ -132,6 +132,17 @@ describe('session list', () => {
     ]);
   });
 
+  test('starts with a pinned session', async () => {
+    const sessions = [
+      createTestSession([{}], { id: 'recent', lastRunAt: 2 }),
+      createTestSession([{}], { id: 'pinned', lastRunAt: 1, isPinned: true }),
+    ];
+
+    const { getPublishedSnapshot } = await startPhone({ sessions });
+
+    expect(getPublishedSnapshot().sessions[0].id).toBe('pinned');
+  });
+
   test('is never published empty while the sessions reload', async () => {
     const { modules, services } = await startPhone();
     const expectedCount = services.watchBridge.publishedStates.length;

@@ -16,20 +16,13 @@ function toWatchSession(summary: SessionSummary): WatchSession {
   return { id, name, estimate: isValid ? estimate : null };
 }
 
-function getLastUsedAt({ lastRunAt, createdAt }: SessionSummary): number {
-  return lastRunAt ?? createdAt;
-}
-
-/** The most recently run or created sessions, as many as fit into one message. */
+/** The first sessions of the phone's list, as many as fit into one message. */
 export function createSessionList(
   summaries: readonly SessionSummary[],
 ): Pick<WatchSnapshot, 'sessions' | 'omittedSessionCount'> {
-  const sortedSummaries = [...summaries].sort(
-    (first, second) => getLastUsedAt(second) - getLastUsedAt(first),
-  );
   const sessions: WatchSession[] = [];
   let byteCount = 0;
-  for (const summary of sortedSummaries) {
+  for (const summary of summaries) {
     const session = toWatchSession(summary);
     byteCount += utf8ToBytes(`${JSON.stringify(session)},`).length;
     if (byteCount > MAX_LIST_BYTES) break;

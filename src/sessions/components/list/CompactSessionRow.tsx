@@ -24,7 +24,7 @@ export const CompactSessionRow = memo(function CompactSessionRow(
   const { clock } = useServices();
   const conventions = useDateConventions();
   const isLargeText = useIsLargeText();
-  const { label, compactText } = describeSession(
+  const { label, compactFacts } = describeSession(
     summary,
     clock.getNowMs(),
     conventions,
@@ -51,7 +51,7 @@ export const CompactSessionRow = memo(function CompactSessionRow(
                 : colors.secondaryTextOnTint
             }
           >
-            {compactText}
+            {compactFacts.join(isLargeText ? '\n' : ' · ')}
           </AppText>
           <EffortProfile height={PROFILE_HEIGHT} segments={summary.segments} />
         </View>
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 12,
     paddingLeft: 13,
-    paddingVertical: 11,
+    paddingVertical: 10,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: 3 },
 });

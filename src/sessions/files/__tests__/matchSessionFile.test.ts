@@ -146,6 +146,20 @@ describe('a Playlist block', () => {
     },
   );
 
+  test('continues after an earlier block if their playlist is missing', async () => {
+    const importSession = await startReceiver({ playlists: [] });
+    const block = {
+      type: 'playlist',
+      playlistId: 'sender-calm',
+      endRule: 'songCount',
+      endValue: 2,
+    } as const;
+
+    const { content } = importSession(createTestSession([block, block]));
+
+    expect(content.blocks[1].trackIds).toEqual(['mine-Z', 'mine-X', 'mine-Y']);
+  });
+
   test('becomes a pool if it is shuffled and the playlist is missing', async () => {
     const importSession = await startReceiver({ playlists: [] });
     const session = createTestSession([

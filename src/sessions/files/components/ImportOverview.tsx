@@ -11,13 +11,8 @@ import { colors } from '../../../constants/theme';
 import { formatCount, formatInteger } from '../../../formatting/formatCount';
 import { useLibraryLookup } from '../../../library/hooks/useLibraryLookup';
 import { getPlaylistName } from '../../../library/models/track';
-import {
-  estimateBlock,
-  estimateSession,
-  formatEstimate,
-} from '../../models/estimate';
-import { createPlannedSegment } from '../../models/profile';
-import { expandBlocks } from '../../models/rounds';
+import { estimateSession, formatEstimate } from '../../models/estimate';
+import { listPlannedSegments } from '../../models/sessionSummary';
 import { validateBlock } from '../../models/validation';
 import type { PlaylistMatch, SessionMatch } from '../models/matchSessionFile';
 
@@ -29,15 +24,7 @@ function PlanCard({ content }: Pick<SessionMatch, 'content'>): ReactElement {
   const invalidBlockCount = content.blocks.filter(
     block => validateBlock(block, lookup) !== null,
   ).length;
-  // A Duration block has its length also without music.
-  const segments = expandBlocks(content).map(block =>
-    createPlannedSegment(
-      block,
-      block.endRule === 'duration'
-        ? block.endValue
-        : estimateBlock(block, lookup).durationSec,
-    ),
-  );
+  const segments = listPlannedSegments(content, lookup);
   return (
     <>
       <Card style={styles.card}>
@@ -51,7 +38,7 @@ function PlanCard({ content }: Pick<SessionMatch, 'content'>): ReactElement {
       {invalidBlockCount > 0 && (
         <Banner
           icon="music-note-off"
-          message="You can pick your own songs after the import."
+          message="Pick your own after the import."
           title={`${formatCount(invalidBlockCount, 'block')} without music`}
         />
       )}
@@ -74,7 +61,7 @@ function TrackMatchCard({
       <ProgressBar fraction={matchedCount / totalCount} height={6} />
       <AppText variant="secondary">
         {matchedCount === totalCount
-          ? 'Your library has every song of this plan.'
+          ? 'Your library has them all.'
           : 'The others are left out. To keep them, add them in the Music app, then check again.'}
       </AppText>
     </Card>

@@ -40,3 +40,10 @@ export function createLimitProblem(
     message: `Ask the sender to fix ${subject}: “${reason}”.`,
   };
 }
+
+export function createFieldProblem(fieldName: string): FileProblem {
+  return {
+    ...fileProblems.damaged,
+    message: `Its “${fieldName}” is missing or changed. Ask the sender to share it again.`,
+  };
+}

@@ -3,6 +3,7 @@ import type {
   CachedPlaylist,
   LibraryLookup,
 } from '../../../library/models/track';
+import { estimateSession } from '../../models/estimate';
 import type { Block } from '../../models/session';
 import type { SessionContent } from '../../models/sessionContent';
 import {
@@ -46,19 +47,49 @@ function matchPlaylist(
   };
 }
 
+/** Estimates where an unshuffled block continues the playlist of the earlier ones. */
+function getStartIndex(
+  { session, tracks }: SessionFile,
+  block: Block,
+  filePlaylist: FilePlaylist,
+): number {
+  const earlierBlocks = session.blocks
+    .slice(0, session.blocks.indexOf(block))
+    .filter(
+      ({ playlistId, shuffle, type }) =>
+        type === 'playlist' && playlistId === filePlaylist.id && !shuffle,
+    );
+  const tracksById = new Map(
+    tracks.map(track => [track.id, { ...track, playable: true }]),
+  );
+  const { trackCount } = estimateSession(
+    { ...session, blocks: earlierBlocks },
+    {
+      getTrack: trackId => tracksById.get(trackId),
+      getPlaylist: () => filePlaylist,
+    },
+  );
+  return trackCount % filePlaylist.trackIds.length;
+}
+
 /** Without a playlist in the library, the block picks the tracks of the file's playlist. */
 function applyPlaylistMatch(
+  file: SessionFile,
   block: Block,
   { filePlaylist, playlist }: PlaylistMatch,
 ): Block {
   if (playlist) return { ...block, playlistId: playlist.id, trackIds: [] };
+  const { trackIds } = filePlaylist;
+  const startIndex = block.shuffle
+    ? 0
+    : getStartIndex(file, block, filePlaylist);
   return {
     ...block,
     type: block.shuffle ? 'pool' : 'fixed',
     shuffle: false,
     allowRepeats: false,
     playlistId: null,
-    trackIds: filePlaylist.trackIds,
+    trackIds: [...trackIds.slice(startIndex), ...trackIds.slice(0, startIndex)],
   };
 }
 
@@ -78,9 +109,10 @@ function applyTrackMatches(
 
 /** Replaces the file's ids with those of `library`, and leaves out the tracks that it lacks. */
 export function matchSessionFile(
-  { session, playlists, tracks }: SessionFile,
+  file: SessionFile,
   library: LibraryFinder,
 ): SessionMatch {
+  const { session, playlists, tracks } = file;
   const playlistMatches = playlists
     .filter(({ id }) =>
       session.blocks.some(
@@ -93,7 +125,7 @@ export function matchSessionFile(
       ({ filePlaylist }) => filePlaylist.id === block.playlistId,
     );
     return block.type === 'playlist' && match
-      ? applyPlaylistMatch(block, match)
+      ? applyPlaylistMatch(file, block, match)
       : { ...block, playlistId: null };
   });
 

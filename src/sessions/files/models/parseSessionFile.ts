@@ -9,6 +9,7 @@ import {
   validateSessionStructure,
 } from '../../models/validation';
 import {
+  createFieldProblem,
   createLimitProblem,
   fileProblems,
   type FileProblem,
@@ -20,6 +21,7 @@ import {
 } from './sessionFile';
 
 const BYTE_ORDER_MARK_PATTERN = /^\uFEFF/;
+const CONTROL_CHARACTER_PATTERN = /\p{Cc}/gu;
 
 const headerSchema = z.looseObject({
   type: z.literal(SESSION_FILE_TYPE),
@@ -37,8 +39,12 @@ const PHONE_FIELDS = {
 
 export type ParseResult = { file: SessionFile } | { problem: FileProblem };
 
+function cleanName(name: string): string {
+  return normalizeName(name.replace(CONTROL_CHARACTER_PATTERN, ' '));
+}
+
 function normalizeBlock(block: Block): Block {
-  const name = normalizeName(block.name);
+  const name = cleanName(block.name);
   return block.endRule === 'duration' && block.intervalTimer
     ? { ...block, name, isExact: true }
     : { ...block, name };
@@ -60,7 +66,7 @@ function parseRecords(text: string): SessionFile {
     );
   return {
     session: {
-      name: normalizeName(name),
+      name: cleanName(name),
       blocks: blocks.map(normalizeBlock),
       repeatGroups,
       cueMode,
@@ -69,6 +75,15 @@ function parseRecords(text: string): SessionFile {
     playlists,
     tracks,
   };
+}
+
+function describeParseError(error: unknown): FileProblem {
+  if (error instanceof NewerVersionError) return fileProblems.newerVersion;
+  const fieldPath = error instanceof z.ZodError ? error.issues[0]?.path : [];
+  const fieldName = fieldPath?.findLast(key => typeof key === 'string');
+  return fieldName === undefined
+    ? fileProblems.damaged
+    : createFieldProblem(fieldName);
 }
 
 /** Whether each id is unique, and each reference names an entry of the file. */
@@ -124,12 +139,7 @@ export function parseSessionFile(text: string): ParseResult {
   try {
     file = parseRecords(text);
   } catch (error) {
-    return {
-      problem:
-        error instanceof NewerVersionError
-          ? fileProblems.newerVersion
-          : fileProblems.damaged,
-    };
+    return { problem: describeParseError(error) };
   }
   const problem = hasConsistentIds(file)
     ? findLimitProblem(file)

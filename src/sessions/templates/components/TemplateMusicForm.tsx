@@ -17,7 +17,10 @@ import {
 import type { Template } from '../models/templates';
 import { TemplateMusicCard } from './TemplateMusicCard';
 
-const partNames = { easy: 'Easy parts', hard: 'Hard parts' };
+const partLabels = {
+  easy: { name: 'Easy parts', purpose: 'To warm up and recover' },
+  hard: { name: 'Hard parts', purpose: 'To carry you through' },
+};
 const sourceOptions = [
   { value: 'playlist', label: 'Playlists' },
   { value: 'pool', label: 'Songs' },
@@ -76,23 +79,24 @@ export function TemplateMusicForm({
     const blocks = template.blocks.filter(
       block => getTemplatePart(block) === part,
     );
-    const [firstBlock] = blocks;
-    if (!firstBlock) return null;
+    const typicalBlock =
+      blocks.find(({ effort }) => effort === part) ?? blocks[0];
+    if (!typicalBlock) return null;
     const source = music[part];
     const hasOtherMusic = Boolean(music.easy ?? music.hard);
     return (
       <TemplateMusicCard
-        block={source ? createTemplateBlock(firstBlock, source) : null}
-        effort={firstBlock.effort}
+        block={source ? createTemplateBlock(typicalBlock, source) : null}
+        effort={typicalBlock.effort}
         key={part}
         onPress={() => chooseMusic(part)}
-        partName={partNames[part]}
+        partName={partLabels[part].name}
         placeholder={{
           title:
             sourceType === 'playlist' ? 'Choose a playlist' : 'Choose songs',
           detail: hasOtherMusic
-            ? 'Or use the same music throughout'
-            : blocks.map(({ name }) => name).join(', '),
+            ? 'Or use the same music'
+            : partLabels[part].purpose,
         }}
       />
     );

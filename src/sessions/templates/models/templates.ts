@@ -64,7 +64,7 @@ export const templates = {
     icon: 'run-fast',
     outline: '8 × 1:00 · 39 min',
     description:
-      'Eight hard minutes with 1:30 to recover between them. The song changes with each effort.',
+      'Eight hard minutes, each with a new song, and 1:30 to recover between them.',
     blocks: [
       createBlock('Warm-up', 'easy', endExactlyAfterMinutes(10)),
       skipIntros(createBlock('Hard', 'hard', endExactlyAfterMinutes(1))),
