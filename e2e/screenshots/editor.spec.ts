@@ -154,6 +154,7 @@ test('times', async ({ page, preview }) => {
     .first()
     .click();
   await findButton(page, 'Start position…').click();
+  await preview.capture('block-start-default');
   await page.getByRole('textbox', { name: 'Start position' }).fill('0:48');
   await preview.capture('block-start-position');
 });

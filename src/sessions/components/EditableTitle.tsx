@@ -50,7 +50,7 @@ export function EditableTitle({
         onPress={() => setIsEditing(true)}
         style={styles.title}
       >
-        <AppText variant={variant} style={styles.text}>
+        <AppText variant={variant} numberOfLines={3} style={styles.text}>
           {title}
         </AppText>
         <Icon name="pencil-outline" size={21} color={colors.secondaryText} />
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     gap: 10,
     minHeight: sizes.touchTarget,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   field: { gap: 6 },
   input: {
     borderBottomColor: colors.accent,

@@ -27,6 +27,9 @@ import { parseCount } from '../../models/timeInput';
 import { validateSessionLimits } from '../../models/validation';
 import { CountStepper } from '../stepper/CountStepper';
 
+/** With more, the group itself could start below the fold. */
+const MAX_PRECEDING_BLOCK_COUNT = 2;
+
 interface BlockOptionProps {
   block: Block;
   isChecked: boolean;
@@ -87,7 +90,14 @@ export function GroupSheet({
   const group = { ...draftGroup, roundCount: parseCount(countText) ?? 0 };
   const error = validateSessionLimits(upsertGroup(session, group));
   const candidates = listGroupCandidates(session, initialGroup);
+  const firstIndex = candidates.findIndex(
+    ({ id }) => id === initialGroup.blockIds[0],
+  );
+  const visibleCandidates = candidates.slice(
+    Math.max(0, firstIndex - MAX_PRECEDING_BLOCK_COUNT),
+  );
   const groupBlocks = listGroupBlocks(session.blocks, group);
+  const hasOneBlock = groupBlocks.length === 1;
   const structure = { blocks: groupBlocks, repeatGroups: [group] };
 
   function saveGroup(): void {
@@ -134,7 +144,22 @@ export function GroupSheet({
         unit="round"
       />
       <View style={styles.options}>
-        {candidates.map(block => (
+        <View style={styles.toggle}>
+          <Toggle
+            detail={
+              hasOneBlock
+                ? 'Needs two blocks or more.'
+                : 'The last round ends one block early.'
+            }
+            isDisabled={hasOneBlock}
+            label="Skip the last block"
+            onChange={skipsLastBlock =>
+              setDraftGroup({ ...draftGroup, skipsLastBlock })
+            }
+            value={group.skipsLastBlock}
+          />
+        </View>
+        {visibleCandidates.map(block => (
           <BlockOption
             key={block.id}
             block={block}
@@ -144,18 +169,6 @@ export function GroupSheet({
             }
           />
         ))}
-        {groupBlocks.length > 1 && (
-          <View style={styles.toggle}>
-            <Toggle
-              detail={`The last round leaves out “${groupBlocks.at(-1)?.name}”.`}
-              label="Skip the last block"
-              onChange={skipsLastBlock =>
-                setDraftGroup({ ...draftGroup, skipsLastBlock })
-              }
-              value={group.skipsLastBlock}
-            />
-          </View>
-        )}
       </View>
     </Sheet>
   );
