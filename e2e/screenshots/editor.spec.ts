@@ -45,8 +45,9 @@ test('session editor', async ({ page, preview }) => {
   await preview.capture('editor-block-menu');
   await findButton(page, 'Delete').click();
   await preview.capture('editor-delete-block');
-  await findButton(page, 'Cancel').last().click();
 
+  await preview.open({ sessions: [incompleteSession] });
+  await findButton(page, /^Tuesday Tempo,/).click();
   await preview.configure({ failsWrites: true });
   await findButton(page, /^Session name/).click();
   await page.getByRole('textbox', { name: 'Session name' }).fill('Tempo');
@@ -153,6 +154,7 @@ test('times', async ({ page, preview }) => {
   await findButton(page, /, from 0:30$/)
     .first()
     .click();
+  await preview.capture('block-pool-song-menu');
   await findButton(page, 'Start position…').click();
   await preview.capture('block-start-default');
   await page.getByRole('textbox', { name: 'Start position' }).fill('0:48');

@@ -89,7 +89,7 @@ export const blockTypeDescriptions: Record<BlockType, string> = {
 
 export const endingDescriptions: Record<EndRule, string> = {
   songCount: 'Skipped songs count too.',
-  duration: 'The last song gets up to a minute to finish.',
+  duration: 'The last song can run a minute over.',
   manual: 'Plays until you tap Next block.',
   finishSignal: 'Plays until you tap Finish on phone or watch.',
 };

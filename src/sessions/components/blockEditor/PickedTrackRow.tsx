@@ -81,6 +81,7 @@ export const PickedTrackRow = memo(function PickedTrackRow({
         icon="minus-circle-outline"
         isDisabled={actions.movingIndex !== null}
         label={`Remove ${title}`}
+        meaning={pick.key}
         onPress={() => actions.removeTrack(pick)}
         size={sizes.touchTarget}
         tint={colors.destructive}
