@@ -18,7 +18,6 @@ test('a session from a template is in view in a long list', async ({
   await findButton(page, /^Intervals,/).click();
   await findButton(page, /^Easy parts/).click();
   await page.getByRole('radio', { name: 'Easy Miles,' }).click();
-  await findButton(page, 'Done').click();
   await findButton(page, 'Create session').click();
   await expect(findButton(page, 'Run')).toBeEnabled();
 

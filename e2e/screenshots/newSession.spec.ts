@@ -32,7 +32,6 @@ async function choosePlaylist(
 ): Promise<void> {
   await findButton(page, part).click();
   await page.getByRole('radio', { name: `${name},` }).click();
-  await findButton(page, 'Done').click();
 }
 
 test('templates', async ({ page, preview }) => {

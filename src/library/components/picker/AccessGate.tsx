@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useStore } from 'zustand';
 
 import { BackButton } from '../../../components/BackButton';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { colors } from '../../../constants/theme';
-import { useAppModules } from '../../../contexts/AppModulesContext';
-import { useOpenAppSettings } from '../../access/useOpenAppSettings';
+import { useAccessAction } from '../../access/useAccessAction';
 
 interface AccessGateProps {
   children: ReactElement;
@@ -19,16 +17,9 @@ export function AccessGate({
   children,
   footer,
 }: AccessGateProps): ReactElement {
-  const { musicAccess } = useAppModules();
-  const openAppSettings = useOpenAppSettings();
-  const authorization = useStore(
-    musicAccess.store,
-    state => state.authorization,
-  );
-  if (authorization === 'authorized') return children;
+  const accessAction = useAccessAction();
+  if (accessAction === null) return children;
 
-  // iOS does not prompt again after a refusal.
-  const isDenied = authorization === 'denied';
   return (
     <Screen
       footer={footer}
@@ -36,14 +27,7 @@ export function AccessGate({
       title="Library"
     >
       <EmptyState
-        action={
-          isDenied
-            ? { label: 'Open Settings', onPress: openAppSettings }
-            : {
-                label: 'Allow library access',
-                onPress: musicAccess.requestAuthorization,
-              }
-        }
+        action={accessAction}
         icon="music-note-off"
         illustration="covers"
         message="Turn on Media & Apple Music to pick from your songs and playlists."

@@ -10,7 +10,7 @@ import {
 } from '../../../components/Skeleton';
 import { colors } from '../../../constants/theme';
 import { useAppModules } from '../../../contexts/AppModulesContext';
-import { useOpenAppSettings } from '../../../library/access/useOpenAppSettings';
+import { useAccessAction } from '../../../library/access/useAccessAction';
 import type { FileProblem } from '../models/fileProblems';
 
 const CARD_HEIGHT = 112;
@@ -25,16 +25,12 @@ export function ImportPlaceholder({
   onPickFile,
   problem,
 }: ImportPlaceholderProps): ReactElement {
-  const { library, musicAccess } = useAppModules();
-  const authorization = useStore(
-    musicAccess.store,
-    state => state.authorization,
-  );
+  const { library } = useAppModules();
   const hasSyncFailed = useStore(
     library.store,
     state => state.syncStatus === 'failed',
   );
-  const openAppSettings = useOpenAppSettings();
+  const accessAction = useAccessAction();
 
   if (problem) {
     return (
@@ -47,17 +43,10 @@ export function ImportPlaceholder({
       />
     );
   }
-  if (authorization !== 'authorized') {
+  if (accessAction) {
     return (
       <EmptyState
-        action={
-          authorization === 'denied'
-            ? { label: 'Open Settings', onPress: openAppSettings }
-            : {
-                label: 'Allow library access',
-                onPress: musicAccess.requestAuthorization,
-              }
-        }
+        action={accessAction}
         icon="playlist-music"
         illustration="covers"
         message="Splitbeat needs access to your library to find this plan’s songs."

@@ -50,6 +50,7 @@ test('from a fresh install with three playlists, music plays within 10 taps', as
 
   await pressButton(/^Steady run,/);
   await choosePlaylist('Easy', 'Calm');
+  await choosePlaylist('Hard', 'Loud');
   await pressButton('Create session');
   await pressButton('Run');
   await advanceClock(0);

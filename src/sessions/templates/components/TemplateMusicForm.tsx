@@ -33,14 +33,11 @@ interface TemplateMusicFormProps {
 }
 
 function selectHasNoPlaylists({
-  hasSynced,
-  isIndexing,
+  isIndexComplete,
   playlistIndex,
 }: LibraryState): boolean {
   return (
-    hasSynced &&
-    !isIndexing &&
-    playlistIndex?.searchTracks('', 0, 0).totalCount === 0
+    isIndexComplete && playlistIndex?.searchTracks('', 0, 0).totalCount === 0
   );
 }
 
