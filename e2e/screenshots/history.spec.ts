@@ -118,14 +118,13 @@ const overnightRun = {
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).first().click();
 
-async function openScreen(
+async function openHistory(
   page: Page,
   preview: PreviewDriver,
-  buttonName: 'History' | 'Settings',
   scenario: Scenario,
 ) {
   await preview.open({ nowMs: NOW_MS, ...scenario });
-  await pressButton(page, buttonName);
+  await pressButton(page, 'History');
 }
 
 async function scrollToEnd(page: Page) {
@@ -134,10 +133,10 @@ async function scrollToEnd(page: Page) {
 }
 
 test('history', async ({ page, preview }) => {
-  await openScreen(page, preview, 'History', {});
+  await openHistory(page, preview, {});
   await preview.capture('history-empty');
 
-  await openScreen(page, preview, 'History', sampleData);
+  await openHistory(page, preview, sampleData);
   await preview.capture('history');
   await page
     .getByRole('button', { name: /January/ })
@@ -145,27 +144,27 @@ test('history', async ({ page, preview }) => {
     .click({ delay: 800 });
   await preview.capture('history-delete');
 
-  await openScreen(page, preview, 'History', {
+  await openHistory(page, preview, {
     runs: [longRun, overnightRun, failedRun, intervalRun],
     settings: { regionCode: 'US' },
   });
   await preview.capture('history-long-names');
 
-  await openScreen(page, preview, 'History', {
+  await openHistory(page, preview, {
     ...sampleData,
     settings: { stalledReadKey: 'runIndex' },
   });
   await preview.capture('history-loading');
 
   // The failing key matches the index, and then the record of one run.
-  await openScreen(page, preview, 'History', {
+  await openHistory(page, preview, {
     runs: [{ ...failedRun, id: 'runIndex' }, ...sampleData.runs],
     settings: { failingReadKey: 'runIndex' },
   });
   await expect(page.getByText('1 run couldn’t be read')).toBeVisible();
   await preview.capture('history-unreadable');
 
-  await openScreen(page, preview, 'History', {
+  await openHistory(page, preview, {
     runs: [failedRun, intervalRun],
     settings: { failingReadKey: 'runs/intervals' },
   });
@@ -182,7 +181,7 @@ test('history', async ({ page, preview }) => {
 });
 
 test('history filters and weeks', async ({ page, preview }) => {
-  await openScreen(page, preview, 'History', {
+  await openHistory(page, preview, {
     runs: [longRun, intervalRun, ...sampleData.runs],
   });
   await pressButton(page, 'Previous week');
@@ -193,20 +192,20 @@ test('history filters and weeks', async ({ page, preview }) => {
   await page.getByRole('button', { name: LONG_NAME, exact: true }).click();
   await preview.capture('history-filtered');
 
-  await openScreen(page, preview, 'History', { runs: [failedRun] });
+  await openHistory(page, preview, { runs: [failedRun] });
   await pressButton(page, 'Starred');
   await preview.capture('history-no-match');
 });
 
 test('summary of rounds and visits', async ({ page, preview }) => {
-  await openScreen(page, preview, 'History', {
+  await openHistory(page, preview, {
     runs: [overnightRun],
     settings: { regionCode: 'US' },
   });
   await pressButton(page, /January/);
   await preview.capture('summary-visits');
 
-  await openScreen(page, preview, 'History', { runs: [intervalRun] });
+  await openHistory(page, preview, { runs: [intervalRun] });
   await pressButton(page, /January/);
   await preview.capture('summary-rounds');
   await pressButton(page, 'Show 15 songs');
@@ -219,7 +218,7 @@ test('summary of rounds and visits', async ({ page, preview }) => {
 
 test('summary', async ({ page, preview }) => {
   const openSummary = async (scenario: Scenario) => {
-    await openScreen(page, preview, 'History', scenario);
+    await openHistory(page, preview, scenario);
     await pressButton(page, /January/);
   };
 
@@ -229,7 +228,7 @@ test('summary', async ({ page, preview }) => {
   await openSummary({ runs: [failedRun] });
   await preview.capture('summary-failed');
   await scrollToEnd(page);
-  await preview.capture('summary-failed-end');
+  await preview.captureElement('summary-failed-end', page);
 
   await openSummary({ runs: [longRun] });
   await preview.capture('summary-50-blocks');
@@ -249,7 +248,7 @@ test('summary', async ({ page, preview }) => {
   await openSummary({ ...sampleData, settings: { failingReadKey: 'runs/' } });
   await preview.capture('summary-unreadable');
 
-  await openScreen(page, preview, 'History', sampleData);
+  await openHistory(page, preview, sampleData);
   await preview.evaluate(async ({ services: { keyValueStore } }) => {
     const keys = await keyValueStore.getAllKeys();
     await keyValueStore.multiRemove(keys.filter(key => key.includes('/runs/')));

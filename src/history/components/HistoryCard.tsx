@@ -16,7 +16,7 @@ import type { HistoryEntry } from '../models/historyEntry';
 import { formatPlayedTime } from '../models/playedTime';
 import { RunBadges } from './RunBadges';
 
-export const HISTORY_CARD_HEIGHT = 86;
+export const HISTORY_CARD_HEIGHT = 94;
 
 const accessibilityActions = [{ name: 'delete', label: 'Delete' }];
 
@@ -86,7 +86,7 @@ export const HistoryCard = memo(function HistoryCard({
             </AppText>
           </View>
           {entry.segments.length > 0 && (
-            <EffortProfile height={14} segments={entry.segments} />
+            <EffortProfile height={18} segments={entry.segments} />
           )}
         </View>
       </Card>

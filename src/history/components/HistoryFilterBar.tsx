@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { useMenu } from '../../components/useMenu';
-import { colors, spacing } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import type { HistoryEntry } from '../models/historyEntry';
 import { listSessionNames, type HistoryFilter } from '../models/historyFilter';
 
@@ -36,12 +36,7 @@ export function HistoryFilterBar({
     });
 
   return (
-    <ScrollView
-      horizontal
-      contentContainerStyle={styles.chips}
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-    >
+    <View style={styles.chips}>
       <Chip
         icon="star"
         isSelected={isStarredOnly}
@@ -55,11 +50,15 @@ export function HistoryFilterBar({
         label={formatChoice(filter.sessionName)}
         onPress={chooseSession}
       />
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { marginHorizontal: -spacing.cardInset, marginVertical: -4 },
-  chips: { gap: 8, paddingHorizontal: spacing.cardInset },
+  chips: {
+    columnGap: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginVertical: -4,
+  },
 });

@@ -26,6 +26,8 @@ export function HistoryList(): ReactElement {
     () => filterEntries(entries, filter),
     [entries, filter],
   );
+  // Another filter starts the chart at the current week again.
+  const filterKey = `${filter.isStarredOnly}:${filter.sessionName}`;
   const rows = useMemo(() => groupEntriesByMonth(matches), [matches]);
   const openRun = useCallback(
     (runId: string) => navigation.navigate('Summary', { runId }),
@@ -59,7 +61,7 @@ export function HistoryList(): ReactElement {
             filter={filter}
             onChange={setFilter}
           />
-          {matches.length > 0 && <WeekCard entries={matches} />}
+          {matches.length > 0 && <WeekCard key={filterKey} entries={matches} />}
         </>
       }
       list={{

@@ -2,17 +2,32 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { colors, radii } from '../../constants/theme';
 
-interface BadgeProps {
-  color: string;
-  fill: string;
-  icon: IconName;
-  label: string;
-}
+const badges = {
+  replay: {
+    color: colors.text,
+    fill: colors.control,
+    icon: 'replay',
+    label: 'Replay',
+  },
+  failed: {
+    color: colors.destructive,
+    fill: colors.destructiveCard,
+    icon: 'alert-circle',
+    label: 'Failed',
+  },
+  unreadable: {
+    color: colors.warning,
+    fill: colors.warningCard,
+    icon: 'alert',
+    label: 'Unreadable',
+  },
+} as const;
 
-function Badge({ color, fill, icon, label }: BadgeProps): ReactElement {
+function Badge({ kind }: { kind: keyof typeof badges }): ReactElement {
+  const { color, fill, icon, label } = badges[kind];
   return (
     <View style={[styles.badge, { backgroundColor: fill }]}>
       <Icon name={icon} size={13} color={color} />
@@ -36,30 +51,9 @@ export function RunBadges({
 }: RunBadgesProps): ReactElement {
   return (
     <>
-      {isReplay && (
-        <Badge
-          color={colors.text}
-          fill={colors.control}
-          icon="replay"
-          label="Replay"
-        />
-      )}
-      {isFailed && (
-        <Badge
-          color={colors.destructive}
-          fill={colors.destructiveCard}
-          icon="alert-circle"
-          label="Failed"
-        />
-      )}
-      {isUnreadable && (
-        <Badge
-          color={colors.warning}
-          fill={colors.warningCard}
-          icon="alert"
-          label="Unreadable"
-        />
-      )}
+      {isReplay && <Badge kind="replay" />}
+      {isFailed && <Badge kind="failed" />}
+      {isUnreadable && <Badge kind="unreadable" />}
     </>
   );
 }

@@ -51,9 +51,7 @@ export function SummaryLine({
           {title}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="secondary" style={styles.fixed}>
-            {detail}
-          </AppText>
+          <AppText variant="secondary">{detail}</AppText>
         )}
       </View>
       <AppText
@@ -61,7 +59,7 @@ export function SummaryLine({
         color={color}
         isTabular
         maxFontSizeMultiplier={1.4}
-        style={styles.fixed}
+        style={styles.result}
       >
         {result}
       </AppText>
@@ -79,7 +77,12 @@ const styles = StyleSheet.create({
   heading: { paddingBottom: 5, paddingTop: 15 },
   marker: { alignItems: 'center', width: 20 },
   text: { flex: 1 },
-  inlineText: { alignItems: 'baseline', flexDirection: 'row', gap: 8 },
-  title: { flexShrink: 1 },
-  fixed: { flexShrink: 0 },
+  inlineText: {
+    alignItems: 'baseline',
+    columnGap: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+  title: { maxWidth: '100%' },
+  result: { flexShrink: 0 },
 });

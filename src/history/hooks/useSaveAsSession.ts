@@ -15,6 +15,8 @@ export function useSaveAsSession(run: RunRecord): () => Promise<void> {
 
   return async () => {
     await library.waitForCache();
+    const source =
+      run.sessionId === null ? null : await sessions.getSession(run.sessionId);
     const keptCount = countKeptTracks(run);
     const content = createSessionContent(run, {
       conventions: services.locale.getDateConventions(),
@@ -31,7 +33,10 @@ export function useSaveAsSession(run: RunRecord): () => Promise<void> {
       });
       return;
     }
-    const session = sessions.addSession(content);
+    const session = sessions.addSession({
+      ...content,
+      cueMode: source?.cueMode,
+    });
     const omittedCount =
       keptCount - session.blocks.flatMap(block => block.trackIds).length;
     navigation.navigate('SessionEditor', { sessionId: session.id });
