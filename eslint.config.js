@@ -86,6 +86,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**'],
+    ignores: ['src/components/**', ...testFiles],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Button', 'Pressable', 'Switch', 'TouchableOpacity'],
+          message: 'Use PressableSurface, which applies the double-tap rule.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/**/models/**'],
     rules: {
       'no-restricted-imports': [

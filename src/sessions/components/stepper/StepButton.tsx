@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getControlColors } from '../../../components/controlColors';
 import { Icon, type IconName } from '../../../components/Icon';
+import { PressableSurface } from '../../../components/PressableSurface';
 import { radii } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
 
@@ -49,23 +50,22 @@ export function StepButton({
   }
 
   return (
-    <Pressable
-      role="button"
+    <PressableSurface
       aria-label={label}
       delayLongPress={HOLD_DELAY_MS}
       // A held button stays enabled, so that it receives the release.
-      disabled={isAtLimit && !isHeld}
+      isDisabled={isAtLimit && !isHeld}
       onLongPress={beginHold}
-      onPress={applyStep}
+      onPress={onStep}
       onPressOut={() => setIsHeld(false)}
-      style={({ pressed }) => [
+      pressedScale={0.92}
+      style={[
         styles.button,
         { backgroundColor: fill, height: size, width: size },
-        pressed && styles.pressed,
       ]}
     >
       <Icon name={icon} size={Math.round(size * 0.56)} color={content} />
-    </Pressable>
+    </PressableSurface>
   );
 }
 
@@ -75,5 +75,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     justifyContent: 'center',
   },
-  pressed: { opacity: 0.75, transform: [{ scale: 0.92 }] },
 });
