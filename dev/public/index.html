@@ -30,9 +30,10 @@
         outline: none;
         scrollbar-width: none;
       }
-      /* As on iOS, a text in a row shrinks only if its style says so. */
+      /* As on iOS, a text in a row shrinks only if its style says so, and then below its longest word. */
       :where([dir='auto']) {
         flex-shrink: 0;
+        min-width: 0;
         max-width: 100%;
       }
       /* As on iOS, a covered screen keeps its layout, which its list measures. */

@@ -13,6 +13,8 @@ import {
 
 const UPCOMING_OPACITY = 0.35;
 const MAX_GAP = 2;
+/** Narrower bars touch, because a gap would only darken their colors. */
+const MIN_SEPARATED_WIDTH = 2.5;
 const MAX_RADIUS = 5;
 
 interface EffortProfileProps {
@@ -24,7 +26,8 @@ interface EffortProfileProps {
 
 /** The SVG path of a rounded rectangle that stands on the baseline. */
 function createBarPath(bar: ProfileBar, profileHeight: number): string {
-  const gap = Math.min(MAX_GAP, bar.width / 4);
+  const gap =
+    bar.width < MIN_SEPARATED_WIDTH ? 0 : Math.min(MAX_GAP, bar.width / 4);
   const width = bar.width - gap;
   const height = profileHeight * efforts[bar.effort].barHeight;
   const radius = Math.min(MAX_RADIUS, width / 2, height / 2);
