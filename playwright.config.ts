@@ -14,7 +14,7 @@ export default defineConfig({
   globalSetup: './e2e/buildBundle.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 1,
+  workers: 2,
   timeout: 240_000,
   expect: { timeout: 30_000 },
   use: {
@@ -33,6 +33,7 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       use: { deviceScaleFactor: 2 },
+      workers: 1,
     },
   ],
   webServer: {

@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 
-/** Chromium logs each failed request, also one that the app handles. */
-const FAILED_REQUEST_PREFIX = 'Failed to load resource';
+const IGNORED_PREFIXES = [
+  // Chromium logs each failed request, also one that the app handles.
+  'Failed to load resource',
+  '[Reanimated] Reduced motion setting is enabled',
+];
 
 /** Returns a list that receives each console warning, error and uncaught exception of `page`. */
 export function collectConsoleProblems(page: Page): string[] {
@@ -9,7 +12,7 @@ export function collectConsoleProblems(page: Page): string[] {
   page.on('console', message => {
     const text = message.text();
     const isProblem = ['warning', 'error'].includes(message.type());
-    if (isProblem && !text.startsWith(FAILED_REQUEST_PREFIX))
+    if (isProblem && !IGNORED_PREFIXES.some(prefix => text.startsWith(prefix)))
       problems.push(text);
   });
   page.on('pageerror', error => problems.push(error.stack ?? error.message));

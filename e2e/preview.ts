@@ -18,6 +18,7 @@ import { waitForStableLayout } from './waitForStableLayout';
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../screenshots');
 const PHONE_SIZE = { width: 393, height: 852 };
 const SMALL_PHONE_SIZE = { width: 375, height: 667 };
+export const PHONE_SIZES = [PHONE_SIZE, SMALL_PHONE_SIZE];
 const WORKBENCH_SIZE = { width: 1440, height: 920 };
 const LARGE_FONT_SCALE = 2;
 const PAGE_LOAD_TIMEOUT_MS = 120_000;
@@ -35,9 +36,9 @@ class PreviewDriver {
   }
 
   /** Shows the phone's screen alone. A second call reuses the loaded page. */
-  async open(scenario: Scenario = {}): Promise<void> {
+  async open(scenario: Scenario = {}, size = PHONE_SIZE): Promise<void> {
     this.phone = this.page.locator('body');
-    await this.page.setViewportSize(PHONE_SIZE);
+    await this.page.setViewportSize(size);
     await this.loadScenario(`/${PHONE_PAGE_QUERY}`, scenario);
   }
 
@@ -90,7 +91,7 @@ class PreviewDriver {
    * sizes, and `<name>-large-text.png` for the small one with text at 200%.
    */
   async capture(name: string): Promise<void> {
-    for (const size of [PHONE_SIZE, SMALL_PHONE_SIZE]) {
+    for (const size of PHONE_SIZES) {
       await this.page.setViewportSize(size);
       await this.captureElement(
         `${name}-${size.width}x${size.height}`,

@@ -1,0 +1,61 @@
+export interface Control {
+  name: string;
+  /** The checked state or the text of a field. */
+  state: string;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+declare global {
+  interface Window {
+    pageControls: {
+      /** The enabled controls of the frontmost screen or sheet. */
+      listControls(): Control[];
+      /** Scrolls the control into view, and returns a point at which a tap hits it. */
+      revealControl(index: number): Point | null;
+    };
+  }
+}
+
+/** Runs in the browser. It is much faster than a locator for each control. */
+export function installPageControls(): void {
+  const selector =
+    'input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
+
+  const listElements = (): HTMLElement[] =>
+    [...document.querySelectorAll<HTMLElement>(selector)].filter(
+      element =>
+        !element.closest('[aria-hidden=true], [aria-disabled=true]') &&
+        element.checkVisibility({ visibilityProperty: true }),
+    );
+
+  function findHitPoint(element: HTMLElement): Point | null {
+    const { height, left, top, width } = element.getBoundingClientRect();
+    const x = left + width / 2;
+    // The center of a backdrop can be behind its sheet.
+    const y = [top + height / 2, top + 10].find(y =>
+      element.contains(document.elementFromPoint(x, y)),
+    );
+    return y === undefined ? null : { x, y };
+  }
+
+  window.pageControls = {
+    listControls: () =>
+      listElements().map(element => ({
+        name: element.ariaLabel ?? element.textContent,
+        state: element.matches('input, textarea')
+          ? (element as HTMLInputElement).value
+          : `${element.ariaChecked} ${element.ariaSelected}`,
+      })),
+
+    revealControl(index) {
+      const element = listElements()[index];
+      if (!element) return null;
+      if (!findHitPoint(element)) element.scrollIntoView({ block: 'center' });
+      return findHitPoint(element);
+    },
+  };
+}
