@@ -84,5 +84,6 @@ test('a new user plans a session and plays it through all four endings', async (
 
   await expect(findButton(page, 'Replay')).toBeVisible();
   await expect(page.getByLabel(/^Total time/)).toContainText('2:00');
-  await expect(page.getByLabel(/^Tracks played/)).toContainText('5');
+  // The two tracks of block 1 were skipped before they made sound.
+  await expect(page.getByLabel(/^Tracks played/)).toContainText('3');
 });

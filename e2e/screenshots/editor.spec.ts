@@ -1,28 +1,15 @@
-import { defaultCatalog } from '../../dev/samples/defaultCatalog';
 import { createSampleData } from '../../dev/samples/sampleData';
-import { trackNight, tuesdayTempo } from '../../dev/samples/sampleSessions';
+import { trackNight } from '../../dev/samples/sampleSessions';
 import { createTestSession } from '../../dev/testing/testData';
 import { findButton } from '../flows/locators';
 import { expect, test } from '../preview';
+import {
+  incompleteSession,
+  largestSession,
+  LONG_NAME,
+} from './edgeCaseSessions';
 
-const LONG_NAME =
-  'Wednesday morning threshold intervals with the harbour crew!';
-const trackIds = defaultCatalog.tracks.map(({ id }) => id);
 const { sessions } = createSampleData(Date.now());
-
-const incompleteSession = createTestSession([
-  ...tuesdayTempo.blocks.slice(0, 3),
-  { name: 'Cool-down', trackIds: [] },
-]);
-const largestSession = createTestSession(
-  Array.from({ length: 50 }, (_, index) => ({
-    name: index === 0 ? LONG_NAME : `Interval ${index}`,
-    endRule: index % 2 === 0 ? 'duration' : 'songCount',
-    endValue: index % 2 === 0 ? 240 * 60 : 40,
-    trackIds: [...trackIds, ...trackIds].slice(index, index + 500),
-  })),
-  { id: 'largest', name: LONG_NAME },
-);
 
 const unbrokenNameSession = createTestSession(
   trackNight.blocks.map(block => ({
@@ -149,6 +136,10 @@ test('times', async ({ page, preview }) => {
   await page.getByRole('switch', { name: 'Interval timer' }).click();
   await page.getByRole('textbox', { name: 'Work' }).fill('45');
   await preview.capture('block-interval-timer');
+  await preview.configure({ fontScale: 2 });
+  await findButton(page, 'Increase rest').click();
+  await preview.captureElement('block-interval-rows-large-text', page);
+  await preview.configure({ fontScale: 1 });
 
   await findButton(page, /songs,.*Edit$/).click();
   await findButton(page, /, from 0:30$/)

@@ -1,35 +1,19 @@
 import { subDays } from 'date-fns/subDays';
 
-import { defaultCatalog } from '../../dev/samples/defaultCatalog';
 import { createSampleData } from '../../dev/samples/sampleData';
 import { tuesdayTempo } from '../../dev/samples/sampleSessions';
 import { createTestSession } from '../../dev/testing/testData';
 import { findButton } from '../flows/locators';
 import { expect, test } from '../preview';
+import { incompleteSession, largestSession } from './edgeCaseSessions';
 
-const LONG_NAME =
-  'Wednesday morning threshold intervals with the harbour crew!';
-const trackIds = defaultCatalog.tracks.map(({ id }) => id);
 const { sessions } = createSampleData(Date.now());
 
-const incompleteSession = createTestSession([
-  ...tuesdayTempo.blocks.slice(0, 3),
-  { name: 'Cool-down', trackIds: [] },
-]);
 const unbrokenNameSession = createTestSession(tuesdayTempo.blocks, {
   id: 'unbroken',
   name: 'W'.repeat(60),
   isPinned: true,
 });
-const largestSession = createTestSession(
-  Array.from({ length: 50 }, (_, index) => ({
-    name: index === 0 ? LONG_NAME : `Interval ${index}`,
-    endRule: index % 2 === 0 ? 'duration' : 'songCount',
-    endValue: index % 2 === 0 ? 240 * 60 : 40,
-    trackIds: [...trackIds, ...trackIds].slice(index, index + 500),
-  })),
-  { id: 'largest', name: LONG_NAME },
-);
 
 test('onboarding', async ({ page, preview }) => {
   await preview.open({

@@ -123,6 +123,14 @@ test.each([
   },
 );
 
+test('a new Fixed block plays all its songs, whatever the count of the previous block', () => {
+  const session = createTestSession([{ endRule: 'songCount', endValue: 2 }]);
+
+  const draft = insertTracks(createBlockDraft(session, 'new'), ['A', 'B', 'C']);
+
+  expect(convertDraftToBlock(draft).endValue).toBe(3);
+});
+
 test('a typed name takes precedence over the name of the playlist', () => {
   const draft: BlockDraft = {
     ...newDraft,

@@ -40,14 +40,17 @@ function createNewDraft(
   numberedName: string,
   previousBlock: Block | undefined,
 ): BlockDraft {
+  const type = previousBlock?.type ?? 'fixed';
+  const ending = previousBlock
+    ? createEndingDraft(previousBlock)
+    : defaultEndingDraft;
   return {
     id,
     name: '',
     numberedName,
-    type: previousBlock?.type ?? 'fixed',
-    ending: previousBlock
-      ? createEndingDraft(previousBlock)
-      : defaultEndingDraft,
+    type,
+    // The count of a Fixed block belongs to its own tracks, so it is not inherited.
+    ending: type === 'fixed' ? { ...ending, songCountText: null } : ending,
     effort: 'steady',
     skipsIntros: false,
     startSecByTrackId: {},
