@@ -98,6 +98,11 @@ test('import', async ({ page, preview }) => {
   await expect(page.getByText('Find the songs')).toBeVisible();
   await preview.capture('import-no-access');
 
+  await preview.open({ settings: { failsRequests: true } });
+  await openFile(preview, createFileText(trackNight));
+  await expect(page.getByText('Couldn’t read your library')).toBeVisible();
+  await preview.capture('import-library-failed');
+
   await preview.open({ settings: { stalledReadKey: 'library' } });
   await openFile(preview, createFileText(trackNight));
   await expect(page.getByLabel('Finding the songs')).toBeVisible();

@@ -76,7 +76,10 @@ test('session list', async ({ page, preview }) => {
   await findButton(page, 'Options for Tuesday Tempo').click();
   await preview.capture('sessions-menu-incomplete');
 
-  await preview.open({ sessions, settings: { failingReadKey: 'leg-day' } });
+  await preview.open({
+    sessions: sessions.slice(0, 2),
+    settings: { failingReadKey: 'leg-day' },
+  });
   await expect(page.getByText('Unknown session')).toBeVisible();
   await preview.capture('sessions-unreadable');
 });
@@ -117,5 +120,6 @@ test('long session list', async ({ page, preview }) => {
   await page.getByRole('searchbox').fill('w');
   await preview.capture('sessions-search');
   await page.getByRole('searchbox').fill('squash');
+  await expect(page.getByRole('searchbox')).toBeFocused();
   await preview.capture('sessions-no-match');
 });

@@ -5,6 +5,7 @@ import { FloatingPanel } from '../components/FloatingPanel';
 import { Screen } from '../components/Screen';
 import { SectionTitle } from '../components/SectionTitle';
 import { useIsLargeText } from '../components/useIsLargeText';
+import { useIsShortScreen } from '../components/useIsShortScreen';
 import type { ScreenProps } from '../contexts/routes';
 import { useLibraryLookup } from '../library/hooks/useLibraryLookup';
 import { validateBlock } from '../sessions/models/validation';
@@ -22,6 +23,9 @@ export function TemplateScreen({
 }: ScreenProps<'Template'>): ReactElement {
   const { addSession } = useAddSession();
   const isLargeText = useIsLargeText();
+  const isShortScreen = useIsShortScreen();
+  // With little room, the overview would push the choices out of view.
+  const isOverviewLast = isLargeText || isShortScreen;
   const lookup = useLibraryLookup();
   const [music, setMusic] = useState<TemplateMusic>({});
   const template = templates[route.params.templateId];
@@ -29,7 +33,6 @@ export function TemplateScreen({
   const isValid = content.blocks.every(
     block => validateBlock(block, lookup) === null,
   );
-  // With large text, the overview would push the choices out of view.
   const overview = <TemplateOverview template={template} />;
 
   return (
@@ -45,7 +48,7 @@ export function TemplateScreen({
         </FloatingPanel>
       }
     >
-      {!isLargeText && overview}
+      {!isOverviewLast && overview}
       <SectionTitle title="Add your music" />
       <TemplateMusicForm
         music={music}
@@ -54,7 +57,7 @@ export function TemplateScreen({
         }
         template={template}
       />
-      {isLargeText && overview}
+      {isOverviewLast && overview}
     </Screen>
   );
 }

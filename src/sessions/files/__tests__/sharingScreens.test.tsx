@@ -178,6 +178,19 @@ describe('Import', () => {
     ).toBeOnTheScreen();
   });
 
+  test('waits for a library that could not be read, instead of leaving out its songs', async () => {
+    const services = createTestServices({ catalog: receiverCatalog });
+    services.music.configure({ failsRequests: true });
+    services.files.openFile(planFile);
+    await renderApp({ services });
+    await screen.findByText('Couldn’t read your library');
+    services.music.configure({ failsRequests: false });
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('4 of 4 songs found')).toBeOnTheScreen();
+  });
+
   test('a file that launches a fresh install is imported after access is allowed', async () => {
     const services = createTestServices({ catalog: receiverCatalog });
     services.music.configure({ authorizationStatus: 'notDetermined' });

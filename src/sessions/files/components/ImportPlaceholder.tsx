@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { EmptyState } from '../../../components/EmptyState';
 import type { PressHandler } from '../../../components/PressableSurface';
+import { SectionTitle } from '../../../components/SectionTitle';
 import {
   Skeleton,
   SkeletonGroup,
@@ -72,6 +73,7 @@ export function ImportPlaceholder({
   }
   return (
     <SkeletonGroup label="Finding the songs">
+      <SectionTitle title="Finding the songs…" />
       <Skeleton height={CARD_HEIGHT} />
       <Skeleton height={CARD_HEIGHT} />
       <SkeletonRow />

@@ -9,11 +9,14 @@ import {
   PressableSurface,
   type PressHandler,
 } from '../../../components/PressableSurface';
+import { useIsShortScreen } from '../../../components/useIsShortScreen';
 import { colors } from '../../../constants/theme';
 import { listTemplateSegments } from '../models/templateMusic';
 import type { Template } from '../models/templates';
 
 const PROFILE_HEIGHT = 34;
+/** Leaves room for "Start from scratch" below the templates. */
+const SHORT_PROFILE_HEIGHT = 22;
 
 interface TemplateCardProps {
   onPress: PressHandler;
@@ -25,6 +28,7 @@ export function TemplateCard({
   template,
 }: TemplateCardProps): ReactElement {
   const { icon, name, outline } = template;
+  const isShortScreen = useIsShortScreen();
   const segments = useMemo(() => listTemplateSegments(template), [template]);
   return (
     <PressableSurface
@@ -32,7 +36,7 @@ export function TemplateCard({
       accessibilityHint={template.description}
       onPress={onPress}
     >
-      <Card style={styles.card}>
+      <Card style={[styles.card, isShortScreen && styles.shortCard]}>
         <View style={styles.heading}>
           <View style={styles.title}>
             <Icon name={icon} color={colors.accent} />
@@ -40,7 +44,10 @@ export function TemplateCard({
           </View>
           <AppText variant="secondary">{outline}</AppText>
         </View>
-        <EffortProfile height={PROFILE_HEIGHT} segments={segments} />
+        <EffortProfile
+          height={isShortScreen ? SHORT_PROFILE_HEIGHT : PROFILE_HEIGHT}
+          segments={segments}
+        />
       </Card>
     </PressableSurface>
   );
@@ -48,6 +55,7 @@ export function TemplateCard({
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingVertical: 14 },
+  shortCard: { gap: 6, paddingVertical: 12 },
   heading: {
     alignItems: 'center',
     columnGap: 12,
