@@ -15,7 +15,7 @@ function shouldReplace(summary: SessionSummary, next: SessionSummary): boolean {
 export async function refreshSummaries(
   store: StoreApi<SessionsState>,
   persistence: SessionPersistence,
-  summarize: (session: Session) => SessionSummary,
+  createSummary: (session: Session) => SessionSummary,
 ): Promise<void> {
   for (const { id } of store.getState().summaries) {
     if (!store.getState().unreadableIds.includes(id)) {
@@ -26,7 +26,7 @@ export async function refreshSummaries(
   const { summaries, sessionsById } = store.getState();
   const changedSummaries = summaries.flatMap(summary => {
     const session = sessionsById[summary.id];
-    const nextSummary = session && summarize(session);
+    const nextSummary = session && createSummary(session);
     return nextSummary && shouldReplace(summary, nextSummary)
       ? [nextSummary]
       : [];

@@ -10,9 +10,9 @@ import {
 import { createRevocableStorage } from '../storage/revocableStorage';
 import type { Session } from './models/session';
 import {
-  dropSession,
+  removeSessionFromState,
   hasSummary,
-  markUnreadable,
+  addUnreadableId,
   putSession,
   putSummaries,
   type SessionsState,
@@ -25,18 +25,18 @@ export interface SessionPersistence {
   loadSummaries(): Promise<void>;
   getSession(sessionId: string): Promise<Session | null>;
   readAllSessions(onUnreadable?: UnreadableRecordHandler): Promise<Session[]>;
-  markChanged(sessionId: string): void;
+  addChangedId(sessionId: string): void;
   /** Writes each changed session as it is by then, and the index. */
   writeChanges(): Promise<void>;
   removeSession(sessionId: string): Promise<boolean>;
   /** Stops work in progress from changing the store or the storage. */
-  revoke(): void;
+  revokeAccess(): void;
 }
 
 export function createSessionPersistence(
   { storage, logEvent, reportError }: ModuleDependencies,
   store: StoreApi<SessionsState>,
-  summarize: (session: Session) => SessionSummary,
+  createSummary: (session: Session) => SessionSummary,
 ): SessionPersistence {
   const revocableStorage = createRevocableStorage(storage);
   const repository = createSessionRepository(revocableStorage);
@@ -61,7 +61,7 @@ export function createSessionPersistence(
     const nextState = putSession(state, session);
     return hasSummary(state, session.id)
       ? nextState
-      : putSummaries(nextState, [summarize(session)]);
+      : putSummaries(nextState, [createSummary(session)]);
   }
 
   async function getSession(sessionId: string): Promise<Session | null> {
@@ -70,7 +70,7 @@ export function createSessionPersistence(
         const session = await repository.readSession(sessionId);
         updateState(state => (session ? cacheSession(state, session) : state));
       } catch (error) {
-        updateState(state => markUnreadable(state, sessionId));
+        updateState(state => addUnreadableId(state, sessionId));
         reportError('A session couldn’t be read.', error);
       }
     }
@@ -141,8 +141,8 @@ export function createSessionPersistence(
   return {
     getSession,
     writeChanges,
-    markChanged: sessionId => void changedIds.add(sessionId),
-    revoke: revocableStorage.revoke,
+    addChangedId: sessionId => void changedIds.add(sessionId),
+    revokeAccess: revocableStorage.revoke,
 
     loadSummaries: () =>
       enqueueTask(async () => {
@@ -174,7 +174,7 @@ export function createSessionPersistence(
           return false;
         }
         changedIds.delete(sessionId);
-        updateState(state => dropSession(state, sessionId));
+        updateState(state => removeSessionFromState(state, sessionId));
         void writeChanges();
         return true;
       }),

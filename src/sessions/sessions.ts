@@ -21,7 +21,7 @@ import {
   type SessionEdit,
 } from './models/sessionEdits';
 import {
-  dropSession,
+  removeSessionFromState,
   hasSummary,
   initialSessionsState,
   putSession,
@@ -72,21 +72,25 @@ export function createSessions(
   const store = createStore(() => initialSessionsState);
   let unsubscribers: Unsubscribe[] = [];
 
-  const summarize = (session: Session): SessionSummary =>
+  const createSummary = (session: Session): SessionSummary =>
     summarizeSession(session, selectLibrarySnapshot(library.store.getState()));
-  let persistence = createSessionPersistence(dependencies, store, summarize);
+  let persistence = createSessionPersistence(
+    dependencies,
+    store,
+    createSummary,
+  );
 
   const requestRefresh = createCoalescedTask(createTaskQueue(), async () => {
     const isStarted = unsubscribers.length > 0;
     if (isStarted && library.store.getState().isCacheLoaded) {
-      await refreshSummaries(store, persistence, summarize);
+      await refreshSummaries(store, persistence, createSummary);
     }
   });
 
   function saveSession(session: Session): Promise<void> {
-    persistence.markChanged(session.id);
+    persistence.addChangedId(session.id);
     store.setState(state =>
-      putSummaries(putSession(state, session), [summarize(session)]),
+      putSummaries(putSession(state, session), [createSummary(session)]),
     );
     return persistence.writeChanges();
   }
@@ -123,8 +127,12 @@ export function createSessions(
       }),
 
     async load() {
-      persistence.revoke();
-      persistence = createSessionPersistence(dependencies, store, summarize);
+      persistence.revokeAccess();
+      persistence = createSessionPersistence(
+        dependencies,
+        store,
+        createSummary,
+      );
       store.setState(initialSessionsState);
       await persistence.loadSummaries();
       void requestRefresh();
@@ -174,7 +182,7 @@ export function createSessions(
     discardDraft(sessionId) {
       const state = store.getState();
       if (state.sessionsById[sessionId] && !hasSummary(state, sessionId)) {
-        store.setState(dropSession(state, sessionId));
+        store.setState(removeSessionFromState(state, sessionId));
       }
     },
 

@@ -49,7 +49,7 @@ export function putSummaries(
   };
 }
 
-export function markUnreadable(
+export function addUnreadableId(
   state: SessionsState,
   sessionId: string,
 ): SessionsState {
@@ -57,7 +57,7 @@ export function markUnreadable(
   return { ...state, unreadableIds };
 }
 
-export function dropSession(
+export function removeSessionFromState(
   state: SessionsState,
   sessionId: string,
 ): SessionsState {

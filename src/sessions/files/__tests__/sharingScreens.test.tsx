@@ -5,11 +5,7 @@ import { pressButton } from '../../../../dev/testing/pressButton';
 import { renderApp } from '../../../../dev/testing/renderApp';
 import { createTestSession } from '../../../../dev/testing/testData';
 import { createTestServices } from '../../../../dev/testing/testServices';
-import {
-  doubleTapButton,
-  getButton,
-  getButtonTitles,
-} from '../../__tests__/editorSteps';
+import { doubleTapButton, getButtonTitles } from '../../__tests__/editorSteps';
 import { createCatalog, senderFileText, senderSession } from './testPlans';
 
 const planFile = { name: 'Track Night.splitbeat', content: senderFileText };
