@@ -40,6 +40,7 @@ export function Chip({
         <AppText
           variant="callout"
           color={isSelected ? colors.textOnAccent : colors.text}
+          numberOfLines={1}
           style={styles.label}
         >
           {label}

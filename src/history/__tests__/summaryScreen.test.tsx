@@ -16,6 +16,7 @@ import {
 } from '../../../dev/testing/testRuns';
 import { createTestServices } from '../../../dev/testing/testServices';
 import type { RunRecord } from '../models/runRecord';
+import { RETRY_DELAY_MS } from '../repositories/runWriter';
 
 const TRACK_DURATION_MS = 240_000;
 const RUN_BUTTON_NAME = /^Tuesday Tempo,.* January/;
@@ -189,6 +190,23 @@ describe('rounds', () => {
 });
 
 describe('keeping a run', () => {
+  test('lists a run that ended while writes failed, after they recover and a relaunch', async () => {
+    const { modules, services } = await playFirstTrack();
+    services.keyValueStore.failWrites(() => true);
+    await modules.playback.sendCommand({ action: 'end' });
+    await services.clock.advanceBy(RETRY_DELAY_MS);
+    services.keyValueStore.failWrites(() => false);
+    await services.clock.advanceBy(RETRY_DELAY_MS);
+    modules.stop();
+
+    await renderApp({ services });
+    await pressButton('History');
+
+    expect(
+      screen.getByRole('button', { name: RUN_BUTTON_NAME }),
+    ).toBeOnTheScreen();
+  });
+
   test('keeps a star after a relaunch', async () => {
     const { relaunch } = await openSummary(tempoRun);
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Stat } from '../../components/Stat';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors, sizes } from '../../constants/theme';
 import { useServices } from '../../contexts/ServicesContext';
 import { formatDuration } from '../../formatting/formatDuration';
@@ -22,6 +23,7 @@ export function WeekCard({
 }): ReactElement {
   const { clock } = useServices();
   const conventions = useDateConventions();
+  const isLargeText = useIsLargeText();
   const [weeksAgo, setWeeksAgo] = useState(0);
   const week = getWeekActivity(
     entries,
@@ -29,6 +31,25 @@ export function WeekCard({
     clock.getNowMs(),
     conventions,
   );
+  const weekButtons = (
+    <View style={styles.buttons}>
+      <IconButton
+        icon="chevron-left"
+        isDisabled={!week.hasEarlierRuns}
+        label="Previous week"
+        onPress={() => setWeeksAgo(weeksAgo + 1)}
+        size={sizes.touchTarget}
+      />
+      <IconButton
+        icon="chevron-right"
+        isDisabled={weeksAgo === 0}
+        label="Next week"
+        onPress={() => setWeeksAgo(weeksAgo - 1)}
+        size={sizes.touchTarget}
+      />
+    </View>
+  );
+
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
@@ -37,22 +58,10 @@ export function WeekCard({
           label={week.title}
           value={formatDuration(week.minuteCount * 60)}
         />
-        <IconButton
-          icon="chevron-left"
-          isDisabled={!week.hasEarlierRuns}
-          label="Previous week"
-          onPress={() => setWeeksAgo(weeksAgo + 1)}
-          size={sizes.touchTarget}
-        />
-        <IconButton
-          icon="chevron-right"
-          isDisabled={weeksAgo === 0}
-          label="Next week"
-          onPress={() => setWeeksAgo(weeksAgo - 1)}
-          size={sizes.touchTarget}
-        />
+        {!isLargeText && weekButtons}
       </View>
       <WeekChart days={week.days} />
+      {isLargeText && weekButtons}
     </Card>
   );
 }
@@ -60,4 +69,5 @@ export function WeekCard({
 const styles = StyleSheet.create({
   card: { gap: 10, paddingBottom: 10, paddingTop: 15 },
   heading: { flexDirection: 'row', gap: 8 },
+  buttons: { flexDirection: 'row', gap: 8, justifyContent: 'space-between' },
 });
