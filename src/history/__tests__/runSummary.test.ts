@@ -9,6 +9,7 @@ import {
   replaceVisits,
 } from '../../../dev/testing/testRuns';
 import { createHistoryEntry } from '../models/historyEntry';
+import { OVERTIME_BLOCK_ID } from '../models/runBlocks';
 import type { RunRecord } from '../models/runRecord';
 import { summarizeRun } from '../models/runSummary';
 
@@ -141,7 +142,7 @@ describe('visits', () => {
   test('leaves out an Overtime block that did not play', () => {
     const run = createTestRun([
       { plays: ['A'] },
-      { name: 'Overtime', plays: [] },
+      { id: OVERTIME_BLOCK_ID, plays: [] },
     ]);
 
     expect(describeSections(run)).toEqual(['Block 1: played']);

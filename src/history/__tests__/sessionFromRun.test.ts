@@ -16,6 +16,7 @@ import { validateName } from '../../sessions/models/names';
 import { expandBlocks } from '../../sessions/models/rounds';
 import { createSessionFromContent } from '../../sessions/models/sessionContent';
 import { isSessionValid } from '../../sessions/models/validation';
+import { OVERTIME_BLOCK_ID } from '../models/runBlocks';
 import type { RunRecord } from '../models/runRecord';
 import { createSessionContent } from '../models/sessionFromRun';
 
@@ -33,7 +34,11 @@ function convertRun(run: RunRecord, lookup = testLookup) {
   let idCount = 0;
   const createId = () => `id-${(idCount += 1)}`;
   const conventions = dateConventionsByRegion.GB;
-  const content = createSessionContent(run, { conventions, createId, lookup });
+  const content = createSessionContent(run, {
+    conventions,
+    createId,
+    findLibraryTrack: ({ id }) => lookup.getTrack(id),
+  });
   return (
     content &&
     createSessionFromContent(content, { createId, existingNames: [], nowMs: 0 })
@@ -171,7 +176,7 @@ describe('rounds', () => {
 });
 
 describe('Overtime', () => {
-  const overtime = { name: 'Overtime', plays: ['B'] };
+  const overtime = { id: OVERTIME_BLOCK_ID, plays: ['B'] };
 
   test('continues the last block after its ending', () => {
     const run = createTestRun([
@@ -198,7 +203,7 @@ describe('Overtime', () => {
 describe('limits', () => {
   const largestRun = createTestRun([
     ...createTestRounds(4, Array(50).fill(exactMinute), () => ['A']),
-    { name: 'Overtime', plays: ['B'] },
+    { id: OVERTIME_BLOCK_ID, plays: ['B'] },
   ]);
 
   test('keeps all 200 played blocks of the largest session', () => {
@@ -232,7 +237,7 @@ describe('limits', () => {
         [exactMinute, { endRule: 'duration', endValue: 300 }],
         () => [],
       ),
-      { name: 'Overtime', plays: [] },
+      { id: OVERTIME_BLOCK_ID, plays: [] },
     ]);
     const play = fc.constantFrom<TestPlay>('A', 'B', createSkippedPlay('C', 9));
     const visits = fc.array(fc.tuple(fc.nat(7), fc.array(play)));

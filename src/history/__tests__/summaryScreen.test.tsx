@@ -242,6 +242,20 @@ describe('keeping a run', () => {
     ]);
   });
 
+  test('saves the recorded song when its id names another one', async () => {
+    const track = { ...createTestTrack('B'), id: 'A' };
+    const { services } = await openSummary(
+      createTestRun([{ plays: [{ track }] }]),
+    );
+
+    await pressButton('Save as session');
+    await pressButton('Run');
+
+    expect(services.music.getPlayLog().map(play => play.trackId)).toEqual([
+      'B',
+    ]);
+  });
+
   test('says why a run of skipped songs makes no session', async () => {
     await openSummary(createTestRun([{ plays: [createSkippedPlay('A', 9)] }]));
 

@@ -17,11 +17,14 @@ export function useSaveAsSession(run: RunRecord): () => Promise<void> {
     await library.waitForCache();
     const source =
       run.sessionId === null ? null : await sessions.getSession(run.sessionId);
+    const { lookup } = library.store.getState();
     const keptCount = countKeptTracks(run);
     const content = createSessionContent(run, {
       conventions: services.locale.getDateConventions(),
       createId: services.random.createId,
-      lookup: library.store.getState().lookup,
+      // A recorded id can name another track after a restore.
+      findLibraryTrack: track =>
+        lookup.getTrack(library.resolveTrack(track).id),
     });
     if (!content) {
       toasts.showToast({

@@ -1,16 +1,10 @@
 import type { RunBlock, RunRecord } from './runRecord';
 
-const OVERTIME_NAME = 'Overtime';
-
 /** The block that "Keep playing at the end" adds after the session's blocks. */
-export function isOvertimeBlock(run: RunRecord, block: RunBlock): boolean {
-  return (
-    run.blocks.length > 1 &&
-    block === run.blocks.at(-1) &&
-    block.name === OVERTIME_NAME &&
-    block.endRule === 'manual' &&
-    block.round === null
-  );
+export const OVERTIME_BLOCK_ID = 'overtime';
+
+export function isOvertimeBlock({ id }: Pick<RunBlock, 'id'>): boolean {
+  return id === OVERTIME_BLOCK_ID;
 }
 
 /** The id of the block's repeat group, or its own id outside a group. */

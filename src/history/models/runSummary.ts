@@ -89,8 +89,7 @@ function listSections(run: RunRecord, visits: Visit[]): SummarySection[] {
   const sections = listPlayedSections(run, visits);
   const visitedIds = new Set(visits.map(visit => getSectionId(visit.block)));
   for (const block of listSectionStarts(run)) {
-    if (visitedIds.has(getSectionId(block)) || isOvertimeBlock(run, block))
-      continue;
+    if (visitedIds.has(getSectionId(block)) || isOvertimeBlock(block)) continue;
     const blockIndex = run.blocks.indexOf(block);
     const nextIndex = sections.findIndex(section =>
       section.visits.some(visit => visit.blockIndex > blockIndex),

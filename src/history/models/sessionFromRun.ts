@@ -1,7 +1,7 @@
 import { MAX_PICKED_TRACK_COUNT } from '../../constants/limits';
 import { formatDate } from '../../formatting/formatDate';
-import type { LibraryLookup } from '../../library/models/track';
 import type { DateConventions } from '../../services/locale';
+import type { Track } from '../../services/musicProvider';
 import { getTrackLengthSec } from '../../services/trackLength';
 import {
   clampToRange,
@@ -32,7 +32,8 @@ const TRACK_END_TOLERANCE_SEC = 2;
 interface ConversionContext {
   conventions: DateConventions;
   createId(): string;
-  lookup: LibraryLookup;
+  /** The library's current version of a recorded `track`. */
+  findLibraryTrack(track: Track): Track | undefined;
 }
 
 /** A block of the session, with what played in it over all its rounds. */
@@ -74,10 +75,10 @@ function listKeptEvents(visits: readonly Visit[]): PlayEvent[] {
 /** Gives each event the library's current track, and leaves out those that cannot play. */
 function resolveEvents(
   events: readonly PlayEvent[],
-  lookup: LibraryLookup,
+  findLibraryTrack: ConversionContext['findLibraryTrack'],
 ): PlayEvent[] {
   return events.flatMap(event => {
-    const track = lookup.getTrack(event.track.id);
+    const track = findLibraryTrack(event.track);
     return track?.playable ? [{ ...event, track }] : [];
   });
 }
@@ -172,13 +173,13 @@ export function countKeptTracks(run: RunRecord): number {
  */
 export function createSessionContent(
   run: RunRecord,
-  { conventions, createId, lookup }: ConversionContext,
+  { conventions, createId, findLibraryTrack }: ConversionContext,
 ): SessionContent | null {
   const allVisits = listVisits(run);
   const selectEvents = (visits: readonly Visit[]): PlayEvent[] =>
-    resolveEvents(listKeptEvents(visits), lookup);
+    resolveEvents(listKeptEvents(visits), findLibraryTrack);
   const plannedVisits = allVisits.filter(
-    ({ block }) => !isOvertimeBlock(run, block),
+    ({ block }) => !isOvertimeBlock(block),
   );
   // Without another block to continue, Overtime stays an ordinary block.
   const blockVisits =
