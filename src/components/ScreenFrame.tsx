@@ -23,6 +23,8 @@ import { ToastSlot } from './Toast';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const COLLAPSE_OFFSET = 36;
+/** Below it the footer is opaque, so no text shows between its panels. */
+const MAX_FADE_HEIGHT = 72;
 const MAX_LARGE_TITLE_LENGTH = 32;
 const transparentBackground = applyOpacity(colors.background, 0);
 
@@ -147,7 +149,7 @@ export function ScreenFrame({
         >
           <LinearGradient
             colors={[transparentBackground, colors.background]}
-            locations={[0, 0.8]}
+            locations={[0, Math.min(0.8, MAX_FADE_HEIGHT / footerHeight)]}
             style={styles.bottomFade}
           />
           <ToastSlot />

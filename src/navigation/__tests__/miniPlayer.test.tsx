@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
@@ -26,6 +27,17 @@ test.each([
 
 test('the Block Editor has no mini player', async () => {
   await browseDuringRun([/^Tuesday Tempo,/, /^Block 1,/]);
+
+  expect(queryMiniPlayer()).toBeNull();
+});
+
+test('the mini player leaves its space to the keyboard', async () => {
+  await browseDuringRun([]);
+  const endCoordinates = { height: 300, screenX: 0, screenY: 552, width: 393 };
+
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates }),
+  );
 
   expect(queryMiniPlayer()).toBeNull();
 });
