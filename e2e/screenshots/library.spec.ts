@@ -42,9 +42,7 @@ test('picking songs', async ({ page, preview }) => {
 
   await clickButton(page, /^Review selection/);
   await preview.capture('library-review');
-  await clickButton(page, 'Remove all');
-  await preview.capture('library-undo');
-  await clickButton(page, 'Undo');
+  await clickButton(page, 'Keep picking');
 
   await clickButton(page, 'Clear search');
   await page.getByRole('tab', { name: 'Playlists' }).click();
@@ -57,6 +55,11 @@ test('picking songs', async ({ page, preview }) => {
   await clickButton(page, 'Back to library');
   await clickButton(page, 'Close');
   await preview.capture('library-discard');
+
+  await clickButton(page, 'Keep editing');
+  await clickButton(page, /^Review selection/);
+  await clickButton(page, 'Remove all');
+  await preview.capture('library-undo');
 });
 
 test('artists and albums', async ({ page, preview }) => {

@@ -46,8 +46,13 @@ export async function pressOption(
   await act(async () => fireEvent.press(option));
 }
 
-export const typeQuery = (query: string): Promise<void> =>
-  act(async () => fireEvent.changeText(screen.getByRole('searchbox'), query));
+/** Resolves once the local results follow `query`. */
+export async function typeQuery(query: string): Promise<void> {
+  await act(async () =>
+    fireEvent.changeText(screen.getByRole('searchbox'), query),
+  );
+  await act(() => new Promise(resolve => setTimeout(resolve, 0)));
+}
 
 export const getTitles = (role: 'checkbox' | 'radio'): string[] =>
   screen

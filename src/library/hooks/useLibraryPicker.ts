@@ -7,7 +7,7 @@ import type { PickerRequest, TrackRequest } from '../pickerRequests';
 /** Each method resolves to null if the picker is dismissed. Every id resolves through `lookup`. */
 interface LibraryPicker {
   /** Resolves to the tracks to add, in the order of their selection. */
-  pickSongs(request: TrackRequest): Promise<string[] | null>;
+  pickTracks(request: TrackRequest): Promise<string[] | null>;
   pickPlaylist(selectedPlaylistId: string | null): Promise<string | null>;
 }
 
@@ -25,7 +25,7 @@ export function useLibraryPicker(): LibraryPicker {
     }
 
     return {
-      pickSongs: request => openPicker({ kind: 'tracks', ...request }),
+      pickTracks: request => openPicker({ kind: 'tracks', ...request }),
       pickPlaylist: async selectedPlaylistId =>
         (await openPicker({ kind: 'playlist', selectedPlaylistId }))?.[0] ??
         null,

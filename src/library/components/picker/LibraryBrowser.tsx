@@ -1,11 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import {
-  useDeferredValue,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 
 import { BackButton } from '../../../components/BackButton';
 import { Banner } from '../../../components/Banner';
@@ -16,6 +10,7 @@ import { useIsKeyboardVisible } from '../../../components/useIsKeyboardVisible';
 import { spacing } from '../../../constants/theme';
 import { formatCount } from '../../../formatting/formatCount';
 import type { Playlist } from '../../../services/musicProvider';
+import { useDelayedQuery } from '../../hooks/useDelayedQuery';
 import { useSearchResults } from '../../hooks/useSearchResults';
 import type { TrackSelection } from '../../hooks/useTrackSelection';
 import {
@@ -66,8 +61,7 @@ export function LibraryBrowser({
     tracksTab ? 'tracks' : 'playlists',
   );
   const [typedQuery, setTypedQuery] = useState('');
-  // The field shows a keystroke at once, and the rows follow in a later render.
-  const query = useDeferredValue(typedQuery);
+  const query = useDelayedQuery(typedQuery);
   const results = useSearchResults(section, query);
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasResults = results.items.length > 0;

@@ -40,7 +40,7 @@ export function PickedTrackSource({
   onEdit,
 }: PickedTrackSourceProps): ReactElement {
   const { lookup, isComplete } = useLibrarySnapshot();
-  const { pickSongs } = useLibraryPicker();
+  const { pickTracks } = useLibraryPicker();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [startTrackId, setStartTrackId] = useState<string | null>(null);
   const startTrack =
@@ -51,7 +51,7 @@ export function PickedTrackSource({
   async function addTracks(): Promise<void> {
     // A sheet is drawn above every screen, so it would cover the picker.
     setIsSheetOpen(false);
-    const trackIds = await pickSongs({
+    const trackIds = await pickTracks({
       maxCount: getFreeTrackCount(draft),
       excludedTrackIds: isPool
         ? getBlockTracks(block, lookup).map(({ id }) => id)

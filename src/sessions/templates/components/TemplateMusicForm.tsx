@@ -51,7 +51,7 @@ export function TemplateMusicForm({
     useAppModules().library.store,
     selectHasNoPlaylists,
   );
-  const { pickPlaylist, pickSongs } = useLibraryPicker();
+  const { pickPlaylist, pickTracks } = useLibraryPicker();
   const [selectedType, setSelectedType] =
     useState<MusicSource['type']>('playlist');
   const sourceType = hasNoPlaylists ? 'pool' : selectedType;
@@ -64,7 +64,7 @@ export function TemplateMusicForm({
       );
       if (playlistId !== null) onChoose(part, { type: 'playlist', playlistId });
     } else {
-      const trackIds = await pickSongs({
+      const trackIds = await pickTracks({
         maxCount: MAX_PICKED_TRACK_COUNT,
         excludedTrackIds: [],
       });
