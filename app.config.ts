@@ -5,8 +5,10 @@ const BACKGROUND_COLOR = '#000000';
 const SESSION_FILE_UTI = 'app.splitbeat.session';
 
 /** Backup requests carry the access token, so an address without HTTPS fails the build. */
-function readHttpsUrl(variableName: string): string | undefined {
-  const value = process.env[variableName];
+function parseHttpsUrl(
+  variableName: string,
+  value: string | undefined,
+): string | undefined {
   if (!value) return undefined;
   if (!URL.canParse(value) || new URL(value).protocol !== 'https:') {
     throw new Error(
@@ -79,8 +81,11 @@ export default function createConfig(): ExpoConfig {
       ],
     ],
     extra: {
-      backupUrl: readHttpsUrl('BACKUP_URL'),
-      privacyPolicyUrl: readHttpsUrl('PRIVACY_POLICY_URL'),
+      backupUrl: parseHttpsUrl('BACKUP_URL', process.env.BACKUP_URL),
+      privacyPolicyUrl: parseHttpsUrl(
+        'PRIVACY_POLICY_URL',
+        process.env.PRIVACY_POLICY_URL,
+      ),
     },
   };
 }

@@ -30,14 +30,13 @@ const events = eventDetails.map((details, index) => ({
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).first().click();
 
-async function openScreen(
+async function openSettings(
   page: Page,
   preview: PreviewDriver,
-  buttonName: 'History' | 'Settings',
   scenario: Scenario,
 ) {
   await preview.open({ nowMs: NOW_MS, ...scenario });
-  await pressButton(page, buttonName);
+  await pressButton(page, 'Settings');
 }
 
 test('recovery from a render error', async ({ page, preview }) => {
@@ -52,7 +51,7 @@ test('recovery from a render error', async ({ page, preview }) => {
 });
 
 test('settings', async ({ page, preview }) => {
-  await openScreen(page, preview, 'Settings', sampleData);
+  await openSettings(page, preview, sampleData);
   await preview.capture('settings');
   await pressButton(page, 'Delete all data');
   await preview.capture('settings-delete');
@@ -77,7 +76,7 @@ test('settings', async ({ page, preview }) => {
   await pressButton(page, /^Privacy/);
   await preview.capture('privacy');
 
-  await openScreen(page, preview, 'Settings', {
+  await openSettings(page, preview, {
     settings: {
       subscriptionStatus: 'inactive',
       watchStatus: 'appNotInstalled',
@@ -85,7 +84,7 @@ test('settings', async ({ page, preview }) => {
   });
   await preview.capture('settings-no-subscription');
 
-  await openScreen(page, preview, 'Settings', {
+  await openSettings(page, preview, {
     settings: { subscriptionStatus: 'unknown', watchStatus: 'notReachable' },
   });
   await preview.capture('settings-unknown');
@@ -100,7 +99,7 @@ test('settings', async ({ page, preview }) => {
 
 test('diagnostics', async ({ page, preview }) => {
   const openDiagnostics = async (scenario: Scenario) => {
-    await openScreen(page, preview, 'Settings', scenario);
+    await openSettings(page, preview, scenario);
     await pressButton(page, 'Diagnostics');
   };
 

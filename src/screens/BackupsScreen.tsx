@@ -64,7 +64,7 @@ export function BackupsScreen(): ReactElement {
           icon="cloud-lock-outline"
           illustration="backups"
           title="Backups are off"
-          message="Your iPhone’s own backup includes Splitbeat. Turn these on for daily copies that you can restore any time. They’re encrypted, and need no account."
+          message="Add a daily encrypted copy to what your iPhone’s own backup keeps. It needs no account."
         />
       )}
       {secret && <RecoveryCodeCard secret={secret} />}

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ListGroup, ListRow } from '../components/ListRow';
+import { NoteCard } from '../components/NoteCard';
 import { Screen } from '../components/Screen';
 import { colors } from '../constants/theme';
 import { useAppModules } from '../contexts/AppModulesContext';
-import { PrivacyCard } from '../settings/components/PrivacyCard';
 
 export function PrivacyScreen(): ReactElement {
   const { backups, reportError, services } = useAppModules();
@@ -24,20 +24,20 @@ export function PrivacyScreen(): ReactElement {
 
   return (
     <Screen largeTitle="Privacy">
-      <PrivacyCard
+      <NoteCard
         icon="account-off-outline"
         iconColor={colors.accent}
         title="No account, no tracking"
-        text="Splitbeat has no sign-in, ads or analytics. Diagnostics are never sent to us."
+        text="Splitbeat has no sign-in, ads or analytics. Nobody sees your diagnostics unless you export them."
       />
-      <PrivacyCard
+      <NoteCard
         icon="cellphone"
         iconColor={colors.elapsedTime}
         title="On this iPhone"
         text="Your sessions, history, diagnostics and a list of your songs and playlists. Your iPhone’s own backup includes them, and your watch shows your sessions and the current run."
       />
       {backupEndpoint && (
-        <PrivacyCard
+        <NoteCard
           icon="cloud-lock-outline"
           iconColor={colors.trackCount}
           title={

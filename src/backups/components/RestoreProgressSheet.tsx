@@ -37,5 +37,5 @@ export function RestoreProgressSheet(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  progress: { paddingHorizontal: 12, paddingTop: 4 },
+  progress: { paddingHorizontal: 7, paddingTop: 4 },
 });

@@ -39,5 +39,5 @@ export function useCodeReminder(): (
 }
 
 const styles = StyleSheet.create({
-  message: { paddingHorizontal: 12, textAlign: 'center' },
+  message: { paddingHorizontal: 7 },
 });

@@ -7,7 +7,7 @@ const CHECKSUM_MODULUS = 2 ** 48;
 
 export interface ListedData {
   sessions: readonly { updatedAt: number; isPinned: boolean }[];
-  runs: readonly { startedAt: number; isStarred?: boolean }[];
+  runs: readonly { startedAt: number; isStarred: boolean }[];
 }
 
 function sumTimestamps(timestamps: number[]): number {

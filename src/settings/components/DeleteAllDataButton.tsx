@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useCodeReminder } from '../../backups/hooks/useCodeReminder';
 import { describeBackupError } from '../../backups/models/backupError';
 import { Button } from '../../components/Button';
-import { ListGroup } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { Toggle } from '../../components/Toggle';
 import { colors } from '../../constants/theme';
 import { useAppModules } from '../../contexts/AppModulesContext';
 
+const CONSEQUENCE =
+  'This ends any run and removes your sessions, history and diagnostics from this iPhone and your watch. Your music isn’t affected.';
 const CONFIRM_LABEL = 'Delete everything';
 
 interface DeletionRequest {
@@ -64,7 +65,7 @@ export function DeleteAllDataButton({
     const isConfirmed = await remindOfCode({
       secret: keptSecret,
       message:
-        'Your backups stay stored, and only this recovery code opens them. It’s deleted from this phone.',
+        'Only this recovery code opens your stored backups, and this phone is about to forget it.',
       confirmLabel: CONFIRM_LABEL,
     });
     if (isConfirmed) await deleteData(false);
@@ -84,7 +85,9 @@ export function DeleteAllDataButton({
         isOpen={request !== null}
         onClose={closeSheet}
         title="Delete all data?"
-        message="This ends any run and removes your sessions, history and diagnostics from this iPhone and your watch. Your music isn’t affected."
+        message={
+          request?.secret ? CONSEQUENCE : `${CONSEQUENCE} This can’t be undone.`
+        }
         footer={
           <>
             <Button
@@ -97,13 +100,13 @@ export function DeleteAllDataButton({
         }
       >
         {request?.secret && (
-          <ListGroup>
+          <View style={styles.option}>
             <Toggle
               label="Delete stored backups too"
               detail={
                 request.includesBackups
-                  ? 'Nothing can be restored afterwards'
-                  : 'They stay, and you get their code'
+                  ? 'Nothing can be restored later'
+                  : 'Off keeps them for a restore'
               }
               onChange={includesBackups =>
                 setRequest({ ...request, includesBackups })
@@ -111,11 +114,14 @@ export function DeleteAllDataButton({
               tint={colors.destructive}
               value={request.includesBackups}
             />
-          </ListGroup>
+          </View>
         )}
       </Sheet>
     </>
   );
 }
 
-const styles = StyleSheet.create({ button: { marginTop: 12 } });
+const styles = StyleSheet.create({
+  button: { marginTop: 12 },
+  option: { paddingHorizontal: 7 },
+});

@@ -13,17 +13,17 @@ function buildAppConfig(backupUrl: string) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('the app configuration', () => {
-  it('has no backup service while BACKUP_URL is empty', () => {
+  test('has no backup service while BACKUP_URL is empty', () => {
     expect(buildAppConfig('').backupUrl).toBeNull();
   });
 
-  it('passes an HTTPS BACKUP_URL to the app in normalized form', () => {
+  test('passes an HTTPS BACKUP_URL to the app in normalized form', () => {
     expect(buildAppConfig(' HTTPS://Backups.example.com/v1 ').backupUrl).toBe(
       'https://backups.example.com/v1',
     );
   });
 
-  it.each(['http://backups.example.com', 'backups.example.com'])(
+  test.each(['http://backups.example.com', 'backups.example.com'])(
     'rejects the BACKUP_URL %s',
     backupUrl => {
       expect(() => buildAppConfig(backupUrl)).toThrow(

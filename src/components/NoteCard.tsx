@@ -1,24 +1,28 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
-import { colors } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { colors } from '../constants/theme';
 
-interface PrivacyCardProps {
+interface NoteCardProps {
   icon: IconName;
   iconColor: string;
   title: string;
   text: string;
+  /** Drawn below `text`. */
+  children?: ReactNode;
 }
 
-export function PrivacyCard({
+/** A card with an icon, a title and a paragraph. */
+export function NoteCard({
   icon,
   iconColor,
   title,
   text,
-}: PrivacyCardProps): ReactElement {
+  children,
+}: NoteCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -30,6 +34,7 @@ export function PrivacyCard({
       <AppText variant="callout" color={colors.secondaryTextOnTint}>
         {text}
       </AppText>
+      {children && <View style={styles.content}>{children}</View>}
     </Card>
   );
 }
@@ -38,4 +43,5 @@ const styles = StyleSheet.create({
   card: { gap: 6 },
   header: { alignItems: 'center', flexDirection: 'row', gap: 10 },
   title: { flex: 1 },
+  content: { paddingTop: 6 },
 });
