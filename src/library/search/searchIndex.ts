@@ -51,9 +51,14 @@ export function* openSearchIndex<Item extends SearchableTrack>(
   const allDocuments = createBitset(tracks.length).fill(-1);
   const openTables = (...tables: PostingTable[]): SlicedTask<TermIndex> =>
     openTermIndex(terms, tables, allDocuments);
+  // Successive keystrokes search the same titles.
+  const titleKeys: Record<number, string> = {};
   const source: RankingSource = {
     documentCount: tracks.length,
-    getTitleKey: document => getTitleKey(sortedTracks[document]?.title ?? ''),
+    getTitleKey: document =>
+      (titleKeys[document] ??= getTitleKey(
+        sortedTracks[document]?.title ?? '',
+      )),
     titleIndex: yield* openTables(titleTable),
     nameIndex: yield* openTables(titleTable, artistTable),
     textIndex: yield* openTables(titleTable, artistTable, albumTable),

@@ -88,21 +88,18 @@ export function listPhoneticMatches(index: TermIndex, word: string): string[] {
 
   /** `range` covers the first `matchedCount` letters of `skeleton`. */
   function findWords(range: TermRange, matchedCount: number): string[] {
-    if (range.start === range.end) return [];
-    const nextLetter = skeleton[matchedCount];
-    if (nextLetter === undefined) return [range.prefix];
-    const extendRange = (letter: string): TermRange =>
-      index.findRange(range.prefix + letter, range);
-    const skippedLetters = new Set([
-      ...UNCERTAIN_LETTERS,
-      range.prefix.slice(-1),
-    ]);
-    return [
-      ...findWords(extendRange(nextLetter), matchedCount + 1),
-      ...[...skippedLetters].flatMap(letter =>
-        findWords(extendRange(letter), matchedCount),
-      ),
-    ];
+    if (matchedCount === skeleton.length) return [range.prefix];
+    return index.listChildren(range).flatMap(child => {
+      const letter = child.prefix.slice(-1);
+      const isSkippable =
+        UNCERTAIN_LETTERS.includes(letter) || range.prefix.endsWith(letter);
+      return [
+        ...(letter === skeleton[matchedCount]
+          ? findWords(child, matchedCount + 1)
+          : []),
+        ...(isSkippable ? findWords(child, matchedCount) : []),
+      ];
+    });
   }
   return findWords(index.findRange(word.charAt(0)), 1);
 }
