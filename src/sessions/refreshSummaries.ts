@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { runInSlices, type SlicedTask } from '../utils/timeSlices';
 import type { Session } from './models/session';
 import { putSummaries, type SessionsState } from './models/sessionsState';
 import type { SessionSummary } from './models/sessionSummary';
@@ -9,6 +10,24 @@ function shouldReplace(summary: SessionSummary, next: SessionSummary): boolean {
   // A stored estimate is better than one from a library that is still loading.
   if (next.isEstimatePending && !summary.isEstimatePending) return false;
   return JSON.stringify(next) !== JSON.stringify(summary);
+}
+
+/** Yields after each session, because 30 sessions of 600 tracks take more than a frame. */
+function* updateSummaries(
+  store: StoreApi<SessionsState>,
+  createSummary: (session: Session) => SessionSummary,
+): SlicedTask<void> {
+  for (const { id } of store.getState().summaries) {
+    const { summaries, sessionsById } = store.getState();
+    const summary = summaries.find(item => item.id === id);
+    const session = sessionsById[id];
+    if (!summary || !session) continue;
+    const nextSummary = createSummary(session);
+    if (shouldReplace(summary, nextSummary)) {
+      store.setState(state => putSummaries(state, [nextSummary]));
+    }
+    yield;
+  }
 }
 
 /** Reads every session, and stores the summaries that a library change has outdated. */
@@ -23,15 +42,6 @@ export async function refreshSummaries(
     }
   }
 
-  const { summaries, sessionsById } = store.getState();
-  const changedSummaries = summaries.flatMap(summary => {
-    const session = sessionsById[summary.id];
-    const nextSummary = session && createSummary(session);
-    return nextSummary && shouldReplace(summary, nextSummary)
-      ? [nextSummary]
-      : [];
-  });
-  if (changedSummaries.length === 0) return;
-  store.setState(state => putSummaries(state, changedSummaries));
+  await runInSlices(updateSummaries(store, createSummary));
   await persistence.writeChanges();
 }
