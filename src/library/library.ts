@@ -26,7 +26,10 @@ export interface Library {
   pickerRequests: PickerRequests;
   start(): void;
   stop(): void;
-  /** Starts the load if needed. Never rejects, and waits for no sync or index. */
+  /**
+   * Starts the load if needed. Never rejects, and waits for no index. It waits
+   * for a sync only while that replaces most ids, as on a new phone.
+   */
   waitForCache(): Promise<void>;
   /** Resolves when the current sync, or else a new one, is over. Never rejects. */
   syncLibrary(): Promise<void>;
@@ -111,6 +114,7 @@ export function createLibrary(
   async function waitForCache(): Promise<void> {
     // The controller has reported the error.
     await getCache().catch(() => undefined);
+    await syncScheduler.waitForCurrentIds();
   }
 
   return {

@@ -1,8 +1,14 @@
 import type { Clock } from '../utils/clock';
-import type { MusicLibrary, Page, Playlist } from '../services/musicProvider';
+import type {
+  MusicLibrary,
+  Page,
+  Playlist,
+  Track,
+} from '../services/musicProvider';
 import { runInSlices } from '../utils/timeSlices';
 import { withTimeout } from '../utils/withTimeout';
 import type { CacheUpdater } from './cacheUpdater';
+import { isSameRecording } from './models/trackMatching';
 import type { LibraryCache } from './repositories/cacheRepository';
 
 const PAGE_SIZE = 500;
@@ -23,6 +29,8 @@ interface RequestOptions {
 
 interface SyncOptions extends RequestOptions {
   onProgress(progress: SyncProgress): void;
+  /** The first page shows that the cached ids are those of another phone, or outdated. */
+  onIdsChanged(): void;
 }
 
 async function awaitResponse<Result>(
@@ -58,6 +66,14 @@ async function readPages<Item extends { id: string }>(
   }
 }
 
+function areMostIdsNew(cache: LibraryCache, tracks: readonly Track[]): boolean {
+  const cachedTracks = tracks.filter(track => {
+    const cached = cache.tracks.getTrack(track.id);
+    return cached !== undefined && isSameRecording(cached, track);
+  });
+  return cachedTracks.length < tracks.length / 2;
+}
+
 /** Resolves to whether the service has listed every track. */
 async function syncTracks(options: SyncOptions): Promise<boolean> {
   const { cache, music, updater, onProgress } = options;
@@ -67,6 +83,9 @@ async function syncTracks(options: SyncOptions): Promise<boolean> {
     resumeOffset ?? 0,
     offset => awaitResponse(options, music.searchSongs('', offset, PAGE_SIZE)),
     async (tracks, endOffset) => {
+      const isFirstPageOfUpdate = resumeOffset === null && trackCount === 0;
+      if (isFirstPageOfUpdate && areMostIdsNew(cache, tracks))
+        options.onIdsChanged();
       await updater.putTracks(cache, tracks);
       trackCount = endOffset;
       onProgress({ phase: 'tracks', trackCount });

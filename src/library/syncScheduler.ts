@@ -14,6 +14,8 @@ const REQUEST_TIMEOUT_MS = 60_000;
 interface SyncScheduler {
   /** Resolves when the current sync, or else a new one, is over. Never rejects. */
   syncLibrary(): Promise<void>;
+  /** Waits for the current sync only if the cached ids are known to be outdated. */
+  waitForCurrentIds(): Promise<void>;
   cancelSync(): void;
   /** Syncs now, after authorization, and on foreground or reconnect when due. */
   start(): void;
@@ -30,6 +32,7 @@ export function createSyncScheduler(
   const { clock, lifecycle, music, network } = services;
   let currentSync: Promise<void> | null = null;
   let syncId = 0;
+  let hasOutdatedIds = false;
   let lastSyncAtMs = -Infinity;
   let unsubscribers: Unsubscribe[] = [];
 
@@ -45,6 +48,9 @@ export function createSyncScheduler(
       timeoutMs: REQUEST_TIMEOUT_MS,
       updater,
       isCancelled,
+      onIdsChanged() {
+        hasOutdatedIds = true;
+      },
       onProgress(syncProgress) {
         publishChanges(cache);
         if (!isCancelled()) store.setState({ syncProgress });
@@ -70,6 +76,7 @@ export function createSyncScheduler(
       () => {
         if (isCancelled()) return;
         currentSync = null;
+        hasOutdatedIds = false;
         lastSyncAtMs = clock.getNowMs();
         store.setState({ syncStatus: 'idle', hasSynced: true });
       },
@@ -107,6 +114,10 @@ export function createSyncScheduler(
   return {
     syncLibrary,
     cancelSync,
+
+    async waitForCurrentIds() {
+      if (hasOutdatedIds) await currentSync;
+    },
 
     start() {
       unsubscribers = [

@@ -209,6 +209,22 @@ test.each(['library/tracks/', 'library/playlists/', '/sessions/'])(
   },
 );
 
+test('a run that starts while a sync replaces the ids plays the right track', async () => {
+  const { phone, services, syncCatalog } = await startOldPhone();
+  const tracksOnly = createTestSession([{ trackIds: ['A'] }], { id: 'tracks' });
+  await phone.sessions.saveSession(tracksOnly);
+  services.music.configure({ responseDelayMs: 1_000 });
+  void syncCatalog(createCatalog('XYZ'));
+  await services.clock.advanceBy(1_000);
+  services.music.configure({ responseDelayMs: 0 });
+
+  const start = phone.playback.startSession('tracks');
+  await services.clock.advanceBy(2_000);
+  await start;
+
+  expect(services.music.getCurrentTrack()?.title).toBe('Song A');
+});
+
 test('a session keeps its music through any series of id changes', async () => {
   const createIds = (characters: string, count: number) =>
     fc
