@@ -113,7 +113,7 @@ export class DoubleTapDriver {
     return point;
   }
 
-  /** Resolves once nothing is loading and the state has not changed for two frames. */
+  /** Resolves once the app accepts taps, nothing is loading, and the state has lasted for two frames. */
   private readStableState(): Promise<AppState> {
     return this.page.evaluate(async () => {
       const { music, store } = window.splitbeatPreview!;
@@ -133,7 +133,9 @@ export class DoubleTapDriver {
         await new Promise(requestAnimationFrame);
         const json = JSON.stringify(readState());
         const isStable =
-          json === previousJson && !document.querySelector(loadingSelector);
+          json === previousJson &&
+          window.pageControls.isInteractive() &&
+          !document.querySelector(loadingSelector);
         stableCount = isStable ? stableCount + 1 : 0;
         previousJson = json;
       }

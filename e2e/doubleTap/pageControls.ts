@@ -14,6 +14,8 @@ declare global {
     pageControls: {
       /** The enabled controls of the frontmost screen or sheet. */
       listControls(): Control[];
+      /** False while a closing screen still covers the one below it. */
+      isInteractive(): boolean;
       /** Scrolls the control into view, and returns a point at which a tap hits it. */
       revealControl(index: number): Point | null;
     };
@@ -50,6 +52,8 @@ export function installPageControls(): void {
           ? (element as HTMLInputElement).value
           : `${element.ariaChecked} ${element.ariaSelected}`,
       })),
+
+    isInteractive: () => listElements().some(findHitPoint),
 
     revealControl(index) {
       const element = listElements()[index];
