@@ -1,196 +1,72 @@
-import type { Clock } from '../src/utils/clock';
-import type {
-  AuthorizationStatus,
-  MusicProvider,
-  Page,
-  SubscriptionStatus,
-  Track,
-} from '../src/services/musicProvider';
-import type { NetworkMonitor } from '../src/services/services';
-import type { Catalog, CatalogTrack } from './catalog';
+import { createNativeMusicProvider } from '../src/services/adapters/music/nativeMusicProvider';
+import type { MusicProvider } from '../src/services/musicProvider';
+import type { CatalogTrack } from './catalog';
 import {
-  createFakeMusicPlayer,
-  type FakePlayerControls,
-} from './fakeMusicPlayer';
+  createScriptedMusicModule,
+  type ScriptedModuleOptions,
+  type ScriptedMusicModule,
+} from './music/scriptedModule';
+import { createForeignEntry, type PlayLogEntry } from './music/scriptedPlayer';
 
-interface FakeLibrarySettings {
-  authorizationStatus: AuthorizationStatus;
-  refusesAuthorization: boolean;
-  subscriptionStatus: SubscriptionStatus;
-  /** Tracks that the library lists as unavailable. */
-  unavailableTrackIds: readonly string[];
-  /** Tracks that the library lists as playable, and that fail in the player. */
-  unplayableTrackIds: readonly string[];
-  /** Delay of library requests and queue loads, on the injected clock. */
-  responseDelayMs: number;
-  /** Library requests reject although the phone is online. */
-  failsRequests: boolean;
+/** The production adapter, with controls for what happens to the player outside the app. */
+export interface FakeMusicProvider
+  extends MusicProvider, Pick<ScriptedMusicModule, 'configure' | 'setCatalog'> {
+  nativeModule: ScriptedMusicModule;
+  pressSystemNext(): void;
+  pressSystemPrevious(): void;
+  /** Also stands for an interruption, such as a call. */
+  pressSystemPause(): void;
+  pressSystemPlay(): void;
+  seekTo(positionSec: number): void;
+  playExternalTrack(title: string): void;
+  /** Empties the player, as the termination of the app does. */
+  terminatePlayer(): void;
+  getPlayLog(): PlayLogEntry[];
+  /** Null while the player is stopped. */
+  getCurrentTrack(): CatalogTrack | null;
+  getPositionSec(): number;
+  getStatus(): 'playing' | 'paused' | 'stopped';
 }
 
-export interface FakeMusicProvider extends MusicProvider, FakePlayerControls {
-  configure(settings: Partial<FakeLibrarySettings>): void;
-  setCatalog(catalog: Catalog): void;
-}
+export function createFakeMusicProvider(
+  options: ScriptedModuleOptions,
+): FakeMusicProvider {
+  const nativeModule = createScriptedMusicModule(options);
+  const { player } = nativeModule;
 
-interface FakeMusicProviderOptions {
-  catalog: Catalog;
-  clock: Clock;
-  network: NetworkMonitor;
-  createArtworkUri?: (track: CatalogTrack) => string | null;
-}
-
-function searchItems<Item>(
-  items: Item[],
-  getText: (item: Item) => string,
-  query: string,
-  offset: number,
-  limit: number,
-): Page<Item> {
-  const words = query.toLowerCase().split(/\s+/).filter(Boolean);
-  const isMatch = (item: Item): boolean => {
-    const text = ` ${getText(item).toLowerCase()}`;
-    return words.every(word => text.includes(` ${word}`));
-  };
-  const matches = words.length === 0 ? items : items.filter(isMatch);
-  return {
-    items: matches.slice(offset, offset + limit),
-    hasMore: offset + limit < matches.length,
-  };
-}
-
-export function createFakeMusicProvider({
-  clock,
-  network,
-  createArtworkUri,
-  ...options
-}: FakeMusicProviderOptions): FakeMusicProvider {
-  const indexTracks = ({ tracks }: Catalog): Map<string, CatalogTrack> =>
-    new Map(tracks.map(track => [track.id, track]));
-  let { catalog } = options;
-  let tracksById = indexTracks(catalog);
-  const settings: FakeLibrarySettings = {
-    authorizationStatus: 'notDetermined',
-    refusesAuthorization: false,
-    subscriptionStatus: 'active',
-    unavailableTrackIds: [],
-    unplayableTrackIds: [],
-    responseDelayMs: 0,
-    failsRequests: false,
-  };
-
-  const player = createFakeMusicPlayer(
-    clock,
-    ({ id }) =>
-      network.isOnline() &&
-      tracksById.has(id) &&
-      !settings.unavailableTrackIds.includes(id) &&
-      !settings.unplayableTrackIds.includes(id),
-  );
-
-  const toTrack = ({
-    id,
-    title,
-    artist,
-    album,
-    durationSec,
-  }: CatalogTrack): Track => ({
-    id,
-    title,
-    artist,
-    album,
-    durationSec,
-    playable: !settings.unavailableTrackIds.includes(id),
-  });
-
-  async function waitForResponse(): Promise<void> {
-    if (settings.responseDelayMs === 0) return;
-    await new Promise<void>(resolve =>
-      clock.setTimeout(resolve, settings.responseDelayMs),
-    );
-  }
-
-  async function requestLibrary(): Promise<void> {
-    await waitForResponse();
-    if (settings.authorizationStatus !== 'authorized') {
-      throw new Error(
-        `authorizationStatus is "${settings.authorizationStatus}"`,
-      );
-    }
-    if (!network.isOnline() || settings.failsRequests)
-      throw new Error('The music service is unreachable');
+  function getStatus(): ReturnType<FakeMusicProvider['getStatus']> {
+    const { status } = player.getState();
+    return status === 'interrupted' ? 'paused' : status;
   }
 
   return {
-    ...player,
-    getAuthorizationStatus: async () => settings.authorizationStatus,
-    async requestAuthorization() {
-      settings.authorizationStatus = settings.refusesAuthorization
-        ? 'denied'
-        : 'authorized';
-      return settings.authorizationStatus;
+    ...createNativeMusicProvider({
+      nativeModule,
+      clock: options.appClock,
+      network: options.network,
+    }),
+    nativeModule,
+    configure: nativeModule.configure,
+    setCatalog: nativeModule.setCatalog,
+    pressSystemNext: () => player.moveToNext(),
+    pressSystemPrevious: () => player.moveToPrevious(),
+    pressSystemPause() {
+      if (getStatus() === 'playing') player.setStatus('paused');
     },
-    getSubscriptionStatus: async () =>
-      network.isOnline() && settings.authorizationStatus === 'authorized'
-        ? settings.subscriptionStatus
-        : 'unknown',
-    async searchSongs(query, offset, limit) {
-      await requestLibrary();
-      const page = searchItems(
-        catalog.tracks,
-        track => `${track.title} ${track.artist} ${track.album}`,
-        query,
-        offset,
-        limit,
-      );
-      return { ...page, items: page.items.map(toTrack) };
+    pressSystemPlay() {
+      if (player.currentEntry) player.setStatus('playing');
     },
-    async searchPlaylists(query, offset, limit) {
-      await requestLibrary();
-      const page = searchItems(
-        catalog.playlists,
-        playlist => playlist.name,
-        query,
-        offset,
-        limit,
-      );
-      return {
-        ...page,
-        items: page.items.map(({ id, name }) => ({ id, name })),
-      };
+    seekTo: player.seekTo,
+    playExternalTrack(title) {
+      player.replaceQueue([createForeignEntry(title)]);
+      player.setStatus('playing');
+      player.startEntry(0);
     },
-    async getPlaylistTracks(playlistId) {
-      await requestLibrary();
-      const playlist = catalog.playlists.find(({ id }) => id === playlistId);
-      return (
-        playlist?.trackIds
-          .flatMap(trackId => tracksById.get(trackId) ?? [])
-          .map(toTrack) ?? null
-      );
-    },
-    async resolveArtwork(trackId) {
-      const track = tracksById.get(trackId);
-      return (track && createArtworkUri?.(track)) ?? null;
-    },
-    async playTracks(entries, startPositionSec) {
-      await waitForResponse();
-      if (settings.subscriptionStatus === 'inactive')
-        throw new Error('subscriptionStatus is "inactive"');
-      await player.playTracks(entries, startPositionSec);
-    },
-
-    configure(changes) {
-      const losesSubscription =
-        changes.subscriptionStatus === 'inactive' &&
-        settings.subscriptionStatus !== 'inactive';
-      Object.assign(settings, changes);
-      if (losesSubscription) {
-        player.emitEvent({ type: 'subscriptionLost' });
-        player.pressSystemPause();
-      }
-    },
-    setCatalog(nextCatalog) {
-      catalog = nextCatalog;
-      tracksById = indexTracks(catalog);
-    },
+    terminatePlayer: () => player.replaceQueue([]),
+    getPlayLog: player.getPlayLog,
+    getCurrentTrack: () =>
+      getStatus() === 'stopped' ? null : (player.currentEntry?.track ?? null),
+    getPositionSec: () => player.getState().positionSec,
+    getStatus,
   };
 }

@@ -5,6 +5,8 @@ const MICROTASK_TURN_COUNT = 500;
 export interface ManualClock extends Clock {
   /** Runs each timer that falls due, in order, and the promises that it starts. */
   advanceBy(durationMs: number): Promise<void>;
+  /** Advances in steps of 10 ms until `promise` settles. It must not wait for a real timer. */
+  advanceUntilSettled<Result>(promise: Promise<Result>): Promise<Result>;
   /** Moves the time without running a timer, as a suspension of the app does. */
   jumpBy(durationMs: number): void;
 }
@@ -14,7 +16,7 @@ interface Timer {
   callback: () => void;
 }
 
-async function flushMicrotasks(): Promise<void> {
+export async function flushMicrotasks(): Promise<void> {
   for (let turn = 0; turn < MICROTASK_TURN_COUNT; turn += 1) await undefined;
 }
 
@@ -28,7 +30,7 @@ export function createManualClock(startMs: number): ManualClock {
       .filter(timer => timer.dueAtMs <= limitMs)
       .sort((first, second) => first.dueAtMs - second.dueAtMs)[0];
 
-  return {
+  const clock: ManualClock = {
     getNowMs: () => nowMs,
     setTimeout(callback, delayMs) {
       const timer = { dueAtMs: nowMs + delayMs, callback };
@@ -50,8 +52,17 @@ export function createManualClock(startMs: number): ManualClock {
       }
       nowMs = targetMs;
     },
+    async advanceUntilSettled(promise) {
+      let isSettled = false;
+      const markSettled = (): boolean => (isSettled = true);
+      promise.then(markSettled, markSettled);
+      await clock.advanceBy(0);
+      while (!isSettled) await clock.advanceBy(10);
+      return promise;
+    },
     jumpBy(durationMs) {
       nowMs += durationMs;
     },
   };
+  return clock;
 }

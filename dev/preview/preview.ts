@@ -79,11 +79,11 @@ export function createPreview(keyValueStore: KeyValueStore): Preview {
       store.getState().appProcess?.terminate();
       store.setState({ appProcess: null, errorMessage: null });
       sheetStore.setState({ sheet: null });
-      // A terminated app receives no event from the player that stops with it.
-      music.setSuspended(true);
-      await music.stopPlayback();
+      music.terminatePlayer();
       await changePhone?.();
       settingsStore.setState({ isSuspended: false });
+      // The new launch starts with an adapter that tracks no queue.
+      await music.stopPlayback();
       store.setState({ appProcess: createAppProcess(services, settingsStore) });
     }).catch(reportFailure('The app could not be launched.'));
 

@@ -1,13 +1,16 @@
 import type { Clock } from '../../src/utils/clock';
+import { flushMicrotasks } from '../manualClock';
 
-/** Bounds how late a timer fires during `advanceBy`, and the number of renders. */
-const ADVANCE_STEP_MS = 5000;
+/** `advanceBy` returns to the event loop, and so lets the app render, this often. */
+const RENDER_INTERVAL_MS = 20_000;
+/** A fast clock waits for a timer that is this late, which the app would otherwise take for a suspension. */
+const MAX_TIMER_DELAY_MS = 1000;
 
 export interface ScaledClock extends Clock {
   /** Clock milliseconds per real millisecond. 0 stops the clock. */
   setSpeed(speed: number): void;
   setNowMs(nowMs: number): void;
-  /** Moves forward in steps, and fires the due timers after each step. */
+  /** Moves forward, and fires each timer at its due time. */
   advanceBy(durationMs: number): Promise<void>;
 }
 
@@ -24,11 +27,20 @@ export function createScaledClock(): ScaledClock {
   let clockAnchorMs = realAnchorMs;
   let realTimerId: ReturnType<typeof setTimeout> | undefined;
 
-  const getNowMs = (): number =>
-    Math.round(clockAnchorMs + (Date.now() - realAnchorMs) * speed);
-
   const sortTimers = (): Timer[] =>
     [...timers].sort((first, second) => first.dueAtMs - second.dueAtMs);
+
+  function getNowMs(): number {
+    const nowMs = Math.round(
+      clockAnchorMs + (Date.now() - realAnchorMs) * speed,
+    );
+    const maxNowMs =
+      (sortTimers()[0]?.dueAtMs ?? Infinity) + MAX_TIMER_DELAY_MS;
+    if (speed <= 1 || nowMs <= maxNowMs) return nowMs;
+    clockAnchorMs = Math.max(clockAnchorMs, maxNowMs);
+    realAnchorMs = Date.now();
+    return clockAnchorMs;
+  }
 
   function scheduleNextTimer(): void {
     clearTimeout(realTimerId);
@@ -73,9 +85,14 @@ export function createScaledClock(): ScaledClock {
     },
     async advanceBy(durationMs) {
       const targetMs = getNowMs() + durationMs;
+      let renderedAtMs = getNowMs();
       while (getNowMs() < targetMs) {
-        setNowMs(Math.min(targetMs, getNowMs() + ADVANCE_STEP_MS));
+        const nextDueAtMs = sortTimers()[0]?.dueAtMs ?? Infinity;
+        setNowMs(Math.max(getNowMs(), Math.min(targetMs, nextDueAtMs)));
         fireDueTimers();
+        await flushMicrotasks();
+        if (getNowMs() - renderedAtMs < RENDER_INTERVAL_MS) continue;
+        renderedAtMs = getNowMs();
         await new Promise(resolve => setTimeout(resolve, 0));
       }
     },

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { version } from '../../package.json';
 import { sendHttpRequest } from '../../src/services/adapters/sendHttpRequest';
+import { createBackgroundTasks } from '../../src/services/adapters/backgroundTasks';
 import type { KeyValueStore, Services } from '../../src/services/services';
 import { defineRecordFormat } from '../../src/storage/recordFormat';
 import { createRecordStorage } from '../../src/storage/recordStorage';
@@ -17,6 +18,7 @@ import {
 import { createFakeWatchBridge } from '../fakeWatchBridge';
 import { createCoverUri } from '../samples/coverArt';
 import { defaultCatalog } from '../samples/defaultCatalog';
+import { createSuspendableClock } from '../suspendableClock';
 import { defaultSettings, type PreviewSettings } from './previewSettings';
 import { createScaledClock, type ScaledClock } from './scaledClock';
 
@@ -49,12 +51,15 @@ export function createSimulatedPhone(
     sheet: null as SystemSheet | null,
   }));
   const clock = createScaledClock();
+  // The music adapter outlives a launch of the app, so it has a clock of its own.
+  const adapterClock = createSuspendableClock(clock);
   const device = createFakeDeviceServices(Math.random() * 2 ** 32);
   const keychain = createRecordStorage(keyValueStore, 'keychain');
   const watchBridge = createFakeWatchBridge({ clock });
   const music = createFakeMusicProvider({
     catalog: defaultCatalog,
     clock,
+    appClock: adapterClock,
     network: device.network,
     createArtworkUri: createCoverUri,
   });
@@ -65,7 +70,7 @@ export function createSimulatedPhone(
   ): void {
     clock.setSpeed(settings.clockSpeed);
     music.configure(settings);
-    music.setSuspended(settings.isSuspended);
+    adapterClock.setSuspended(settings.isSuspended);
     device.locale.setRegion(settings.regionCode);
     device.network.setOnline(settings.isOnline);
     watchBridge.configure({
@@ -98,6 +103,7 @@ export function createSimulatedPhone(
   const services: Services = {
     ...device,
     appVersion: version,
+    backgroundTasks: createBackgroundTasks(music.nativeModule),
     backupEndpoint: backupUrl
       ? { baseUrl: backupUrl, sendRequest: sendHttpRequest }
       : null,

@@ -3,11 +3,11 @@ import {
   type PlayEvent,
   type RunRecord,
 } from '../../src/history/models/runRecord';
-import type { LibraryLookup } from '../../src/library/models/track';
-import { previewBlock } from '../../src/playback/models/queuePlan';
-import { createSessionPlan } from '../../src/playback/models/runPlan';
+import { listPlannedEntries } from '../../src/playback/models/planning/runDraft';
+import { getEntryLengthSec } from '../../src/services/trackLength';
 import { createSeededRandom } from '../../src/utils/seededRandom';
 import type { Session } from '../../src/sessions/models/session';
+import { createCatalogLookup, draftSession } from '../draftSession';
 import { defaultCatalog } from './defaultCatalog';
 import { hashText } from './hashText';
 
@@ -15,14 +15,7 @@ const SKIP_PROBABILITY = 0.12;
 const PLAY_COUNT_BEFORE_FAILURE = 4;
 const UNPLAYABLE_COUNT_AT_FAILURE = 3;
 
-const tracksById = new Map(
-  defaultCatalog.tracks.map(track => [track.id, { ...track, playable: true }]),
-);
-const lookup: LibraryLookup = {
-  getTrack: trackId => tracksById.get(trackId),
-  getPlaylist: playlistId =>
-    defaultCatalog.playlists.find(({ id }) => id === playlistId),
-};
+const lookup = createCatalogLookup(defaultCatalog);
 
 type Play = Omit<PlayEvent, 'startedAt'>;
 
@@ -51,16 +44,18 @@ export function createSampleRun(
   startedAt: number,
 ): RunRecord {
   const random = createSeededRandom(hashText(id));
-  const plan = createSessionPlan(session, lookup, hashText(id));
+  const draft = draftSession(session, lookup, hashText(id));
+  const { plan } = draft;
   const plays = plan.blocks.flatMap(({ endRule }, blockIndex) =>
-    previewBlock(plan, blockIndex).map(({ track, endTimeSec }): Play => {
+    listPlannedEntries(draft, blockIndex).map((entry): Play => {
+      const { startSec, track } = entry;
       // A skip would leave a Duration block short of its time.
       const skipped = endRule !== 'duration' && random() < SKIP_PROBABILITY;
-      const fullSec = endTimeSec ?? track.durationSec;
+      const fullSec = getEntryLengthSec(entry);
       return {
         blockIndex,
         visitIndex: blockIndex,
-        startSec: 0,
+        startSec,
         track,
         playedSec: skipped
           ? Math.round(fullSec * (0.1 + random() / 2))
@@ -91,7 +86,7 @@ export function createSampleReplay(
 ): RunRecord {
   const plays = source.playEvents.map(play => ({
     ...play,
-    playedSec: play.track.durationSec,
+    playedSec: play.track.durationSec - play.startSec,
     skipped: false,
   }));
   return {

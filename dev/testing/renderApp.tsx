@@ -44,7 +44,7 @@ export async function renderApp({
     /** Terminates the app, which also stops its player, and launches it again. */
     async relaunch() {
       screen.unmount();
-      await services.music.stopPlayback();
+      services.music.terminatePlayer();
       await launchApp(services);
     },
   };

@@ -1,9 +1,11 @@
+import { createBackgroundTasks } from '../../src/services/adapters/backgroundTasks';
 import type { Catalog } from '../catalog';
 import { createFakeDeviceServices } from '../fakeDeviceServices';
 import { createFakeMusicProvider } from '../fakeMusicProvider';
 import { createFakeWatchBridge } from '../fakeWatchBridge';
 import { createManualClock } from '../manualClock';
 import { createMemoryKeyValueStore } from '../memoryKeyValueStore';
+import { createSuspendableClock } from '../suspendableClock';
 import { TEST_START_MS, testTracks } from './testData';
 
 export interface TestServiceOptions {
@@ -16,23 +18,26 @@ export function createTestServices({
   catalog = { tracks: testTracks, playlists: [] },
   seed = 1,
 }: TestServiceOptions = {}) {
-  const clock = createManualClock(TEST_START_MS);
+  const systemClock = createManualClock(TEST_START_MS);
+  const clock = { ...systemClock, ...createSuspendableClock(systemClock) };
   const device = createFakeDeviceServices(seed);
   const music = createFakeMusicProvider({
     catalog,
-    clock,
+    clock: systemClock,
+    appClock: clock,
     network: device.network,
   });
   music.configure({ authorizationStatus: 'authorized' });
   return {
     ...device,
     appVersion: '1.0.0',
+    backgroundTasks: createBackgroundTasks(music.nativeModule),
     backupEndpoint: null,
     clock,
     keyValueStore: createMemoryKeyValueStore(),
     music,
     privacyPolicyUrl: 'https://splitbeat.test/privacy',
-    watchBridge: createFakeWatchBridge({ clock }),
+    watchBridge: createFakeWatchBridge({ clock: systemClock }),
   };
 }
 

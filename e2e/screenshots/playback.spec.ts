@@ -147,7 +147,8 @@ test('Now Playing interruptions', async ({ page, preview }) => {
   await preview.capture('now-playing-external-track');
   await pressButton(page, 'Play');
 
-  await preview.evaluate(({ music }) => music.stopPlayback());
+  await preview.evaluate(({ music }) => music.terminatePlayer());
+  await preview.advanceClock(1000);
   await expect(page.getByText('The player isn’t responding')).toBeVisible();
   await preview.capture('now-playing-player-error');
   await pressButton(page, 'Play');

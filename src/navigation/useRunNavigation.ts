@@ -1,9 +1,12 @@
-import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
+import {
+  StackActions,
+  type NavigationContainerRefWithCurrent,
+} from '@react-navigation/native';
 import { useEffect, type RefObject } from 'react';
 
 import type { OverlayHostRef } from '../components/OverlayHost';
 import { useAppModules } from '../contexts/AppModulesContext';
-import { isRunActive } from '../playback/models/runState';
+import { hasRunRecord, isRunActive } from '../playback/models/runState';
 import type { RootStackParamList } from '../contexts/routes';
 import {
   createNowPlayingAction,
@@ -30,10 +33,12 @@ export function useRunNavigation(
       if (run.id !== previousRun?.id) {
         openScreen(createNowPlayingAction());
       } else if (isRunActive(previousRun) && !isRunActive(run)) {
-        const showsFailure =
-          run.status === 'failed' &&
-          isNowPlayingOpen(navigationRef.getRootState());
-        if (!showsFailure) openScreen(createSummaryAction(run.id));
+        const isOpen = isNowPlayingOpen(navigationRef.getRootState());
+        if (!hasRunRecord(run)) {
+          if (isOpen) openScreen(StackActions.pop());
+        } else if (run.status !== 'failed' || !isOpen) {
+          openScreen(createSummaryAction(run.id));
+        }
       }
     });
   }, [navigationRef, overlayRef, playback]);

@@ -1,229 +1,219 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { History } from '../history/history';
-import type { Library } from '../library/library';
-import type { LibraryLookup } from '../library/models/track';
 import type { MusicAccess } from '../library/musicAccess';
 import type { ModuleDependencies } from '../moduleDependencies';
+import type { Unsubscribe } from '../utils/emitter';
 import { createTaskQueue } from '../utils/taskQueue';
-import { runInSlices } from '../utils/timeSlices';
-import {
-  getBlockTracks,
-  listPlaylistIds,
-} from '../sessions/models/blockTracks';
-import { isSessionValid } from '../sessions/models/validation';
-import type { Sessions } from '../sessions/sessions';
-import { prepareBlocks } from './models/cursor';
-import {
-  createReplayPlan,
-  createSessionPlan,
-  type RunPlan,
-} from './models/runPlan';
+import { createAudition, type Audition } from './audition';
+import type { RunDraft } from './models/planning/runDraft';
+import { isWorthPublishing } from './models/runChanges';
 import {
   createRunState,
+  hasMadeSound,
   isRunActive,
   type RunCommand,
   type RunState,
 } from './models/runState';
 import { createRunArchive } from './runArchive';
 import { createRunController, type RunController } from './runController';
+import { createRunFeedback } from './runFeedback';
+import {
+  createRunPlanner,
+  type RunPlanner,
+  type RunPlannerDependencies,
+} from './runPlanner';
 
-type StartRefusal =
-  'runActive' | 'noLibraryAccess' | 'noSubscription' | 'invalidSession';
+export type StartResult =
+  | 'started'
+  | 'runActive'
+  | 'noLibraryAccess'
+  | 'noSubscription'
+  | 'invalidSession'
+  | 'expired';
 
-export type StartResult = 'started' | StartRefusal;
+export interface StartOptions {
+  /** Asked once the new run is known to be valid. Without it, an active run refuses the start. */
+  confirmEndingRun?: (run: RunState) => Promise<boolean>;
+  /** Nothing starts if the preparation lasts until this time. */
+  deadlineMs?: number;
+}
 
 export interface Playback {
   /** The active run, or the one that finished last. */
   store: StoreApi<{ run: RunState | null }>;
+  audition: Audition;
+  planner: RunPlanner;
   load(): Promise<void>;
   start(): void;
   stop(): void;
-  /** Resolves once the run is preparing. The `seed` of a preview plays the order that it showed. */
-  startSession(sessionId: string, seed?: number): Promise<StartResult>;
-  /** Like `startSession`, but starts nothing if the preparation lasts until `deadlineMs`. */
-  startSessionBefore(
-    sessionId: string,
-    deadlineMs: number,
-  ): Promise<StartResult | 'expired'>;
-  startReplay(runId: string): Promise<StartResult>;
-  sendCommand(command: RunCommand): Promise<void>;
+  /** Each of the three resolves once the run is preparing. */
+  startSession(sessionId: string, options?: StartOptions): Promise<StartResult>;
+  /** Plays exactly the tracks of `draft`, which Preview has shown. */
+  startDraft(draft: RunDraft, options?: StartOptions): Promise<StartResult>;
+  startReplay(runId: string, options?: StartOptions): Promise<StartResult>;
+  /** Resolves, once the player has followed, to whether the command changed the run. */
+  sendCommand(command: RunCommand): Promise<boolean>;
   /** Brings the store up to date with the player. */
   reconcileRun(): Promise<void>;
   /** Stops the music and removes the run without recording it. */
   discardRun(): Promise<void>;
 }
 
-interface PlaybackDependencies extends ModuleDependencies {
-  history: History;
-  library: Library;
+interface PlaybackDependencies
+  extends ModuleDependencies, RunPlannerDependencies {
   musicAccess: MusicAccess;
-  sessions: Sessions;
 }
 
+/** Checks what is to be started. Resolves to null if it cannot play, and otherwise to a function that draws it. */
+type PrepareStart = () => Promise<(() => Promise<RunDraft>) | null>;
+
 export function createPlayback(dependencies: PlaybackDependencies): Playback {
-  const {
-    services,
-    logEvent,
-    reportError,
-    history,
-    library,
-    musicAccess,
-    sessions,
-  } = dependencies;
+  const { services, logEvent, reportError, musicAccess, sessions } =
+    dependencies;
+  const { clock, lifecycle, music, random } = services;
   const store: Playback['store'] = createStore(() => ({ run: null }));
   const archive = createRunArchive(dependencies);
-  // Starts run one at a time, so a double tap finds the first run active.
+  const planner = createRunPlanner(dependencies);
+  const updateFeedback = createRunFeedback(dependencies);
+  // Starts run one at a time, so a second one finds the first run active.
   const enqueueStart = createTaskQueue();
   let controller: RunController | null = null;
+  let unsubscribeFromLifecycle: Unsubscribe | undefined;
+
+  function getActiveRun(): RunState | null {
+    const { run } = store.getState();
+    return isRunActive(run) ? run : null;
+  }
+
+  const audition = createAudition(dependencies, () => getActiveRun() !== null);
 
   function publishRun(run: RunState): void {
     archive.storeRun(run);
     store.setState({ run });
   }
 
-  function attachController(run: RunState): RunController {
-    controller?.dispose();
-    controller = createRunController(run, {
-      ...dependencies,
-      onRunChange: publishRun,
-    });
-    return controller;
+  function handleRunChange(run: RunState): void {
+    updateFeedback(run);
+    const publishedRun = getActiveRun();
+    if (!publishedRun || !isWorthPublishing(publishedRun, run)) return;
+    const { sessionId, replayOfRunId } = run.plan;
+    const isFirstPlay = hasMadeSound(run) && !hasMadeSound(publishedRun);
+    if (isFirstPlay && sessionId !== null && replayOfRunId === null)
+      void sessions.setLastRunAt(sessionId, run.startedAt);
+    publishRun(run);
   }
 
   function detachController(): void {
     controller?.dispose();
     controller = null;
+    updateFeedback(null);
   }
 
-  /** Before the first sync is over, the cache can lack songs, and lists restored ones as unplayable. */
-  async function waitForFirstSyncUnless(
-    isCacheSufficient: (lookup: LibraryLookup) => boolean,
-  ): Promise<void> {
-    const { hasSynced, lookup } = library.store.getState();
-    if (!hasSynced && !isCacheSufficient(lookup)) await library.syncLibrary();
+  function attachController(run: RunState): RunController {
+    detachController();
+    controller = createRunController(run, {
+      ...dependencies,
+      onRunChange: handleRunChange,
+    });
+    return controller;
   }
 
-  async function prepareSessionPlan(
-    sessionId: string,
-    seed: number,
-  ): Promise<RunPlan | null> {
-    const [session] = await Promise.all([
-      sessions.getSession(sessionId),
-      library.waitForCache(),
-    ]);
-    if (!session) return null;
-    await Promise.all(
-      listPlaylistIds(session.blocks).map(playlistId =>
-        library.refreshPlaylist(playlistId),
-      ),
-    );
-    await waitForFirstSyncUnless(
-      lookup =>
-        isSessionValid(session, lookup) &&
-        session.blocks.every(block =>
-          getBlockTracks(block, lookup).every(({ playable }) => playable),
-        ),
-    );
-    const { lookup } = library.store.getState();
-    return isSessionValid(session, lookup)
-      ? createSessionPlan(session, lookup, seed)
-      : null;
-  }
-
-  async function prepareReplayPlan(runId: string): Promise<RunPlan | null> {
-    const [source] = await Promise.all([
-      history.getRun(runId),
-      library.waitForCache(),
-    ]);
-    if (!source?.playEvents.length) return null;
-    await waitForFirstSyncUnless(lookup =>
-      source.playEvents.every(
-        ({ track }) => lookup.getTrack(track.id)?.playable !== false,
-      ),
-    );
-    return createReplayPlan(source, library.store.getState().lookup);
-  }
-
-  async function prepareRun(
-    preparePlan: () => Promise<RunPlan | null>,
-  ): Promise<RunState | StartRefusal> {
-    // This also waits until the previous run has stopped the player.
+  async function runStart(
+    prepareStart: PrepareStart,
+    { confirmEndingRun, deadlineMs = Infinity }: StartOptions,
+  ): Promise<StartResult> {
     await controller?.reconcile();
-    if (isRunActive(store.getState().run)) return 'runActive';
+    if (getActiveRun() && !confirmEndingRun) return 'runActive';
     const { authorization, subscription } = musicAccess.store.getState();
     if (authorization !== 'authorized') return 'noLibraryAccess';
     if (subscription === 'inactive') return 'noSubscription';
 
-    const plan = await preparePlan().catch((error: unknown) =>
+    const createDraft = await prepareStart().catch((error: unknown) =>
       reportError('Couldn’t open this workout.', error),
     );
-    if (!plan) return 'invalidSession';
+    if (!createDraft) return 'invalidSession';
+    const activeRun = getActiveRun();
+    if (activeRun && !(await confirmEndingRun?.(activeRun))) return 'runActive';
+    // This also waits until the previous run has stopped the player.
+    await controller?.sendCommand({ action: 'end' });
 
-    const run = createRunState(
-      services.random.createId(),
-      plan,
-      services.clock.getNowMs(),
-    );
-    await runInSlices(prepareBlocks(run));
-    return run;
-  }
-
-  function launchRun(run: RunState): 'started' {
-    const { sessionId, sessionName, replayOfRunId, seed } = run.plan;
+    const draft = await createDraft();
+    await audition.stopTrack();
+    if (clock.getNowMs() >= deadlineMs) return 'expired';
+    const run = createRunState(random.createId(), draft, clock.getNowMs());
+    if (!run) return 'invalidSession';
+    const { sessionName, replayOfRunId, seed } = run.plan;
     logEvent('playback', 'Run started', {
       runId: run.id,
       sessionName,
       replayOfRunId,
       seed,
     });
-    void attachController(run).sendCommand({ action: 'play' });
+    void attachController(run).reconcile();
     publishRun(run);
-    if (sessionId !== null && replayOfRunId === null)
-      void sessions.setLastRunAt(sessionId, run.startedAt);
     return 'started';
   }
 
   function startRun(
-    preparePlan: () => Promise<RunPlan | null>,
+    prepareStart: PrepareStart,
+    options: StartOptions = {},
   ): Promise<StartResult> {
-    return enqueueStart(async () => {
-      const run = await prepareRun(preparePlan);
-      return typeof run === 'string' ? run : launchRun(run);
-    });
+    return enqueueStart(() => runStart(prepareStart, options));
+  }
+
+  /** A draft without an entry is refused before it can end another run. */
+  function offerDraft(
+    draft: RunDraft | null,
+  ): (() => Promise<RunDraft>) | null {
+    return draft?.schedule.some(entries => entries.length > 0)
+      ? async () => draft
+      : null;
   }
 
   return {
     store,
+    audition,
+    planner,
     load: async () =>
       store.setState({ run: await archive.loadInterruptedRun() }),
     start() {
-      const { run } = store.getState();
+      const run = getActiveRun();
       if (run) attachController(run);
+      // The next launch needs to know whether the app could have been suspended.
+      unsubscribeFromLifecycle = lifecycle.subscribe(() => {
+        const activeRun = getActiveRun();
+        if (activeRun) archive.storeRun(activeRun);
+      });
     },
-    stop: detachController,
-    startSession: (sessionId, seed = services.random.createSeed()) =>
-      startRun(() => prepareSessionPlan(sessionId, seed)),
-    startSessionBefore: (sessionId, deadlineMs) =>
-      enqueueStart(async () => {
-        const run = await prepareRun(() =>
-          prepareSessionPlan(sessionId, services.random.createSeed()),
+    stop() {
+      unsubscribeFromLifecycle?.();
+      detachController();
+    },
+    startSession: (sessionId, options) =>
+      startRun(async () => {
+        const session = await planner.loadValidSession(sessionId);
+        return (
+          session && (() => planner.draftSession(session, random.createSeed()))
         );
-        if (typeof run === 'string') return run;
-        return services.clock.getNowMs() < deadlineMs
-          ? launchRun(run)
-          : 'expired';
-      }),
-    startReplay: runId => startRun(() => prepareReplayPlan(runId)),
-    sendCommand: async command => controller?.sendCommand(command),
+      }, options),
+    startDraft: (draft, options) =>
+      startRun(async () => offerDraft(draft), options),
+    startReplay: (runId, options) =>
+      startRun(
+        async () => offerDraft(await planner.draftReplay(runId)),
+        options,
+      ),
+    sendCommand: async command =>
+      (await controller?.sendCommand(command)) ?? false,
     reconcileRun: async () => controller?.reconcile(),
     discardRun: () =>
       enqueueStart(async () => {
         await controller?.reconcile();
+        const activeRun = getActiveRun();
         const { run } = store.getState();
         detachController();
         store.setState({ run: null });
-        if (run?.queue) await services.music.stopPlayback();
+        if (activeRun?.queue) await music.stopPlayback();
         if (run) await archive.discardRun(run.id);
       }),
   };

@@ -1,8 +1,32 @@
 import type { History } from '../history/history';
 import type { ModuleDependencies } from '../moduleDependencies';
 import { applyCommand } from './models/applyCommand';
-import { createRunRecord, isRunActive, type RunState } from './models/runState';
-import { createActiveRunRepository } from './repositories/activeRunRepository';
+import {
+  createRunRecord,
+  hasRunRecord,
+  isRunActive,
+  type RunState,
+} from './models/runState';
+import { pauseRun } from './models/runTransitions';
+import { askForStop } from './models/unobservedStop';
+import {
+  createActiveRunRepository,
+  type StoredRun,
+} from './repositories/activeRunRepository';
+
+/** A launch this soon after the last save leaves no time for a suspension. */
+const MAX_OBSERVED_GAP_MS = 15_000;
+
+/** The run as a launch finds it: paused, with the reason that tells what to ask the user. */
+function pauseInterruptedRun(
+  { run, canPlayUnobserved }: StoredRun,
+  nowMs: number,
+): RunState {
+  if (!isRunActive(run) || run.unobservedStop) return run;
+  const isUnobserved =
+    canPlayUnobserved && nowMs - run.play.observedAtMs > MAX_OBSERVED_GAP_MS;
+  return isUnobserved ? askForStop(run, nowMs) : pauseRun(run, 'terminated');
+}
 
 /** Keeps a run in storage while it is active, and hands it to History when it is over. */
 interface RunArchive {
@@ -13,6 +37,7 @@ interface RunArchive {
 }
 
 export function createRunArchive({
+  services: { backgroundTasks, clock, lifecycle },
   storage,
   reportError,
   history,
@@ -23,7 +48,10 @@ export function createRunArchive({
 
   async function saveProgress(run: RunState): Promise<void> {
     try {
-      await repository.saveRun(run);
+      await repository.saveRun({
+        run,
+        canPlayUnobserved: run.queue !== null && !lifecycle.isForeground(),
+      });
       isFailureReported = false;
       // An unreadable run is kept for the next launch, until a newer run supersedes it.
       for (const runId of unreadableRunIds.splice(0))
@@ -40,6 +68,7 @@ export function createRunArchive({
   }
 
   async function moveToHistory(run: RunState): Promise<void> {
+    if (!hasRunRecord(run)) return repository.removeRun(run.id);
     const [isInHistory] = await Promise.all([
       history.saveRun(createRunRecord(run)),
       saveProgress(run),
@@ -51,9 +80,11 @@ export function createRunArchive({
   function storeRun(run: RunState): void {
     if (isRunActive(run)) void saveProgress(run);
     else
-      moveToHistory(run).catch((error: unknown) =>
-        reportError('Couldn’t finish saving your run.', error),
-      );
+      backgroundTasks
+        .runTask('End of a run', () => moveToHistory(run))
+        .catch((error: unknown) =>
+          reportError('Couldn’t finish saving your run.', error),
+        );
   }
 
   async function readRuns(): Promise<RunState[]> {
@@ -66,7 +97,13 @@ export function createRunArchive({
       try {
         // A crash can follow the write to History and precede the last write of the progress.
         if (await history.getRun(runId)) await repository.removeRun(runId);
-        else runs.push(await repository.readRun(runId));
+        else
+          runs.push(
+            pauseInterruptedRun(
+              await repository.readRun(runId),
+              clock.getNowMs(),
+            ),
+          );
       } catch (error) {
         reportFailure(error);
         unreadableRunIds.push(runId);
@@ -84,8 +121,14 @@ export function createRunArchive({
       for (const run of runs.filter(
         storedRun => storedRun !== interruptedRun,
       )) {
-        storeRun(isRunActive(run) ? applyCommand(run, { action: 'end' }) : run);
+        storeRun(
+          isRunActive(run)
+            ? applyCommand(run, { action: 'end' }, clock.getNowMs())
+            : run,
+        );
       }
+      // The estimate of where the run stopped then stays the same at the next launch.
+      if (interruptedRun?.unobservedStop) storeRun(interruptedRun);
       return interruptedRun;
     },
     storeRun,

@@ -1,25 +1,30 @@
 import type { MusicAccess } from '../library/musicAccess';
 import type { ModuleDependencies } from '../moduleDependencies';
+import {
+  UnplayableTrackError,
+  type MusicPlayer,
+} from '../services/musicProvider';
 import type { CancelTimeout } from '../utils/clock';
+import { createCoalescedTask } from '../utils/coalescedTask';
 import { getErrorMessage } from '../utils/getErrorMessage';
-import type { MusicEvent } from '../services/musicProvider';
 import { createTaskQueue } from '../utils/taskQueue';
-import { END_TIME_GRACE_SEC } from './models/applyObservation';
-import { FADE_SEC } from './models/cursor';
-import type { EntryOutcome } from './models/observation';
+import { END_GRACE_SEC } from './models/applyObservation';
+import { FADE_SEC } from './models/planning/blockTiming';
+import { getPlayerEffect, type PlayerEffect } from './models/playerEffect';
 import { reduceRun, type RunEvent } from './models/reduceRun';
 import { getSecondsUntilFade } from './models/runProgress';
 import { isRunActive, type RunCommand, type RunState } from './models/runState';
-import type { PlayerEffect } from './models/syncPlayer';
-import { applyPlayerEffect, describePlayerEffect } from './playerEffects';
-import { logRunChanges } from './runLog';
+import { createRunLog } from './runLog';
 
-/** While playing, the position is observed, and so saved, at least this often. */
-const OBSERVATION_INTERVAL_SEC = 5;
+/** The player has no event for a seek or a restart, so its position is polled. */
+const POLL_INTERVAL_SEC = 1;
+const MIN_POLL_DELAY_SEC = 0.05;
 
-/** Connects one run's reducer to the player. Its tasks run one at a time. */
+/** Connects one run's reducer to the player. */
 export interface RunController {
-  sendCommand(command: RunCommand): Promise<void>;
+  /** Resolves, once the player has followed, to whether the command changed the run. */
+  sendCommand(command: RunCommand): Promise<boolean>;
+  /** Brings the run up to date with the player, and the player with the run. */
   reconcile(): Promise<void>;
   /** Removes the listeners and the timer, and leaves the player as it is. */
   dispose(): void;
@@ -33,188 +38,163 @@ interface RunControllerDependencies extends Pick<
   onRunChange(run: RunState): void;
 }
 
+function callPlayer(player: MusicPlayer, effect: PlayerEffect): Promise<void> {
+  if (effect.type === 'loadQueue') return player.loadQueue(effect);
+  if (effect.type === 'replaceUpcomingEntries')
+    return player.replaceUpcomingEntries(effect.entries);
+  return player[effect.type]();
+}
+
+/** Until the next poll, the start of a fade, or the moment at which the app has to cut the track. */
+function getPollDelayMs(run: RunState): number {
+  const untilFadeSec = getSecondsUntilFade(run) ?? Infinity;
+  const untilDueSec =
+    untilFadeSec > 0 ? untilFadeSec : untilFadeSec + FADE_SEC + END_GRACE_SEC;
+  return Math.ceil(
+    Math.max(MIN_POLL_DELAY_SEC, Math.min(untilDueSec, POLL_INTERVAL_SEC)) *
+      1000,
+  );
+}
+
 export function createRunController(
   initialRun: RunState,
   dependencies: RunControllerDependencies,
 ): RunController {
-  const { services, logEvent, musicAccess, onRunChange } = dependencies;
-  const { audioSession, clock, haptics, lifecycle, music, network } = services;
-  const enqueue = createTaskQueue();
-  const outcomesByKey = new Map<string, EntryOutcome>();
+  const { services, musicAccess, onRunChange } = dependencies;
+  const { backgroundTasks, clock, lifecycle, music, network } = services;
+  const log = createRunLog(dependencies, initialRun.id);
+  /** Events that wait for the next observation, because the player can have moved on. */
+  const waitingEvents: (() => void)[] = [];
   let run = initialRun;
-  let cancelTimer: CancelTimeout | undefined;
-  let isReconcileQueued = false;
-  let isDucked = false;
+  let cancelPoll: CancelTimeout | undefined;
+  let isApplyingEffects = false;
   let isDisposed = false;
 
-  function logFailure(message: string, error: unknown): void {
-    logEvent('playback', message, {
-      runId: run.id,
-      error: getErrorMessage(error),
-    });
-  }
-
-  function setDucked(shouldDuck: boolean): void {
-    if (shouldDuck === isDucked) return;
-    isDucked = shouldDuck;
-    logEvent('playback', isDucked ? 'Fade started' : 'Fade ended', {
-      runId: run.id,
-    });
-    audioSession
-      .setDucked(isDucked)
-      .catch((error: unknown) => logFailure('Fade failed', error));
-  }
-
-  /** Wakes up for the next periodic observation, the start of a fade or its end. */
-  function updateTimer(): void {
-    cancelTimer?.();
-    const untilFadeSec = getSecondsUntilFade(run) ?? Infinity;
-    setDucked(untilFadeSec <= 0);
-    if (run.status !== 'playing') return;
-    const untilDueSec =
-      untilFadeSec > 0
-        ? untilFadeSec
-        : untilFadeSec + FADE_SEC + END_TIME_GRACE_SEC;
-    const delaySec = Math.max(
-      0.05,
-      Math.min(untilDueSec, OBSERVATION_INTERVAL_SEC),
-    );
-    cancelTimer = clock.setTimeout(
-      requestReconcile,
-      Math.ceil(delaySec * 1000),
-    );
-  }
-
-  async function applyEffects(effects: PlayerEffect[]): Promise<void> {
-    for (const effect of effects) {
-      const startMs = clock.getNowMs();
-      const context = { runId: run.id, ...describePlayerEffect(effect) };
-      try {
-        await applyPlayerEffect(music, effect);
-        logEvent('playback', 'Player command completed', {
-          ...context,
-          durationMs: clock.getNowMs() - startMs,
-        });
-      } catch (error) {
-        logEvent('playback', 'Player command failed', {
-          ...context,
-          error: getErrorMessage(error),
-        });
-        // The player names no cause. If it is the subscription, the refresh reveals that.
-        void musicAccess.refreshStatus();
-        return dispatch({
-          type: 'effectFailed',
-          effect,
-          isOnline: network.isOnline(),
-          nowMs: clock.getNowMs(),
-        });
-      }
-    }
-  }
-
-  async function dispatch(event: RunEvent): Promise<void> {
-    if (isDisposed || !isRunActive(run)) return;
+  /** Returns whether `event` changed the run. */
+  function dispatch(event: RunEvent): boolean {
     const previousRun = run;
-    const update = reduceRun(previousRun, event);
-    run = update.run;
+    if (!isDisposed) run = reduceRun(previousRun, event);
+    if (run === previousRun) return false;
+    log.logRunChanges(previousRun, run);
     onRunChange(run);
-    logRunChanges(logEvent, previousRun, run, lifecycle.isForeground());
-    if (
-      run.cursor.blockIndex !== previousRun.cursor.blockIndex &&
-      lifecycle.isForeground()
-    ) {
-      haptics.triggerHaptic('success');
-    }
-    updateTimer();
-    if (update.effects.length === 0) return;
-    await applyEffects(update.effects);
-    await observePlayer();
+    return true;
   }
+
+  const isPlayerObserved = (): boolean =>
+    !isDisposed &&
+    isRunActive(run) &&
+    (run.queue !== null || run.isAwaitingConnection);
 
   async function observePlayer(): Promise<void> {
-    if (isDisposed || !run.queue) return;
-    const snapshot = await music
-      .getPlayerSnapshot()
-      .catch((error: unknown) => logFailure('Player state unavailable', error));
-    if (!snapshot) return updateTimer();
-    await dispatch({
+    if (!isPlayerObserved()) return;
+    const observation = await music
+      .observePlayer()
+      .catch(log.logObservationFailure);
+    if (!observation) return;
+    log.logObservation(observation);
+    dispatch({
       type: 'playerObserved',
-      snapshot,
-      outcomesByKey,
+      ...observation,
       isOnline: network.isOnline(),
       nowMs: clock.getNowMs(),
     });
   }
 
-  /** Reconciles first and acts second, because the player may have moved on unobserved. */
-  function enqueueEvent(
-    createEvent: (nowMs: number) => RunEvent,
-  ): Promise<void> {
-    return enqueue(async () => {
-      await observePlayer();
-      await dispatch(createEvent(clock.getNowMs()));
-    });
+  async function applyEffect(effect: PlayerEffect): Promise<void> {
+    const startMs = clock.getNowMs();
+    try {
+      await callPlayer(music, effect);
+    } catch (error) {
+      log.logEffect(effect, clock.getNowMs() - startMs, getErrorMessage(error));
+      // The player names no cause. If it is the subscription, the refresh reveals that.
+      void musicAccess.refreshStatus();
+      const isUnplayable = error instanceof UnplayableTrackError;
+      dispatch({
+        type: 'effectFailed',
+        effect,
+        isUnplayable,
+        isOnline: network.isOnline(),
+        nowMs: clock.getNowMs(),
+      });
+      return;
+    }
+    log.logEffect(effect, clock.getNowMs() - startMs, null);
+    dispatch({ type: 'effectSucceeded', effect, nowMs: clock.getNowMs() });
   }
 
-  function requestReconcile(): void {
-    if (isReconcileQueued) return;
-    isReconcileQueued = true;
-    void enqueue(() => {
-      isReconcileQueued = false;
-      return observePlayer();
-    });
+  const getNextEffect = (): PlayerEffect | null =>
+    isDisposed ? null : getPlayerEffect(run);
+
+  async function applyEffects(): Promise<void> {
+    isApplyingEffects = true;
+    for (let effect = getNextEffect(); effect; effect = getNextEffect())
+      await applyEffect(effect);
+    isApplyingEffects = false;
   }
 
-  function failForSubscription(): void {
-    void enqueueEvent(nowMs => ({ type: 'subscriptionLost', nowMs }));
+  async function observeAndDispatch(): Promise<void> {
+    await observePlayer();
+    waitingEvents.splice(0).forEach(dispatchEvent => dispatchEvent());
   }
 
-  function handleMusicEvent(event: MusicEvent): void {
-    if (event.type === 'subscriptionLost') return failForSubscription();
-    if (event.type === 'trackEnded' || event.type === 'unplayable')
-      outcomesByKey.set(event.entryKey, event);
-    if (event.type === 'externalChange' && isRunActive(run)) {
-      logEvent('playback', 'A song outside the plan is playing', {
-        runId: run.id,
-        title: event.title,
+  const reconcile = createCoalescedTask(createTaskQueue(), async () => {
+    await observeAndDispatch();
+    if (getNextEffect()) {
+      // Without music playing, as during a load, iOS can suspend the app within seconds.
+      await backgroundTasks.runTask('Player commands', async () => {
+        while (getNextEffect()) {
+          await applyEffects();
+          await observeAndDispatch();
+        }
       });
     }
-    requestReconcile();
+    cancelPoll?.();
+    if (isPlayerObserved())
+      cancelPoll = clock.setTimeout(requestReconcile, getPollDelayMs(run));
+  });
+
+  function requestReconcile(): void {
+    void reconcile();
+  }
+
+  /** An event does not wait for a slow player command, so that Pause and End always answer at once. */
+  async function sendEvent(createEvent: () => RunEvent): Promise<boolean> {
+    let hasChangedRun = false;
+    const dispatchEvent = (): void =>
+      void (hasChangedRun = dispatch(createEvent()));
+    if (isApplyingEffects) dispatchEvent();
+    else waitingEvents.push(dispatchEvent);
+    await reconcile();
+    return hasChangedRun;
   }
 
   function checkSubscription(): void {
     if (musicAccess.store.getState().subscription === 'inactive')
-      failForSubscription();
+      void sendEvent(() => ({ type: 'subscriptionLost' }));
   }
 
   const unsubscribes = [
-    music.subscribe(handleMusicEvent),
+    music.subscribe(requestReconcile),
     musicAccess.store.subscribe(checkSubscription),
+    network.subscribe(requestReconcile),
     lifecycle.subscribe(isForeground => {
-      if (isRunActive(run)) {
-        logEvent(
-          'playback',
-          `App entered the ${isForeground ? 'foreground' : 'background'}`,
-          { runId: run.id },
-        );
-      }
+      if (isRunActive(run)) log.logLifecycleChange(isForeground);
       requestReconcile();
-    }),
-    network.subscribe(isOnline => {
-      if (isOnline)
-        void enqueueEvent(nowMs => ({ type: 'connectionRestored', nowMs }));
     }),
   ];
   checkSubscription();
 
   return {
     sendCommand: command =>
-      enqueueEvent(nowMs => ({ type: 'commandReceived', command, nowMs })),
-    reconcile: () => enqueue(observePlayer),
+      sendEvent(() => ({
+        type: 'commandReceived',
+        command,
+        nowMs: clock.getNowMs(),
+      })),
+    reconcile,
     dispose() {
       isDisposed = true;
-      cancelTimer?.();
-      setDucked(false);
+      cancelPoll?.();
       unsubscribes.forEach(unsubscribe => unsubscribe());
     },
   };

@@ -1,11 +1,25 @@
-import type {
-  DiagnosticContext,
-  LogEvent,
-} from '../diagnostics/models/diagnosticEvent';
+import type { DiagnosticContext } from '../diagnostics/models/diagnosticEvent';
 import type { PlayEvent } from '../history/models/runRecord';
-import { getEndTimeSec } from './models/cursor';
-import { getPlanBlock } from './models/runPlan';
+import type { ModuleDependencies } from '../moduleDependencies';
+import type { PlayerObservation } from '../services/musicProvider';
+import { getErrorMessage } from '../utils/getErrorMessage';
+import { getCurrentEntry } from './models/planning/runDraft';
+import { getPlanBlock } from './models/planning/runPlan';
+import type { PlayerEffect } from './models/playerEffect';
 import type { RunState } from './models/runState';
+
+/** Writes a run's events to the diagnostics timeline. */
+interface RunLog {
+  logRunChanges(previousRun: RunState, run: RunState): void;
+  logEffect(
+    effect: PlayerEffect,
+    durationMs: number,
+    error: string | null,
+  ): void;
+  logObservation(observation: PlayerObservation): void;
+  logObservationFailure(error: unknown): void;
+  logLifecycleChange(isForeground: boolean): void;
+}
 
 function describePlayEvent({
   unavailable,
@@ -17,46 +31,82 @@ function describePlayEvent({
   return skipped ? 'Song skipped' : 'Song ended';
 }
 
-/** Logs the songs, block change and status change between two states of a run. */
-export function logRunChanges(
-  logEvent: LogEvent,
-  previousRun: RunState,
-  run: RunState,
-  isForeground: boolean,
-): void {
-  const context: DiagnosticContext = { runId: run.id, isForeground };
+export function createRunLog(
+  { services, logEvent }: Pick<ModuleDependencies, 'services' | 'logEvent'>,
+  runId: string,
+): RunLog {
+  function log(
+    message: string,
+    context: DiagnosticContext = {},
+    kind: 'playback' | 'auth' = 'playback',
+  ): void {
+    logEvent(kind, message, {
+      runId,
+      isForeground: services.lifecycle.isForeground(),
+      ...context,
+    });
+  }
 
-  run.playEvents
-    .slice(previousRun.playEvents.length)
-    .forEach((playEvent, index) => {
-      logEvent('playback', describePlayEvent(playEvent), {
-        ...context,
-        blockIndex: playEvent.blockIndex,
-        trackId: playEvent.track.id,
-        title: playEvent.track.title,
-        durationSec: playEvent.track.durationSec,
-        endTimeSec:
-          index === 0 ? getEndTimeSec(run.plan, previousRun.cursor) : null,
-        playedSec: playEvent.playedSec,
+  return {
+    logRunChanges(previousRun, run) {
+      run.playEvents
+        .slice(previousRun.playEvents.length)
+        .forEach((playEvent, index) => {
+          const { blockIndex, playedSec, startSec, track } = playEvent;
+          log(describePlayEvent(playEvent), {
+            blockIndex,
+            trackId: track.id,
+            title: track.title,
+            durationSec: track.durationSec,
+            startSec,
+            endSec: index === 0 ? getCurrentEntry(previousRun).endSec : null,
+            playedSec,
+          });
+        });
+      for (const blockIndex of run.passedOverBlockIndexes.slice(
+        previousRun.passedOverBlockIndexes.length,
+      ))
+        log(`Block ${blockIndex + 1} has no playable song`);
+      if (run.visit.index !== previousRun.visit.index) {
+        const { name, endRule } = getPlanBlock(run.plan, run.cursor.blockIndex);
+        log(`Block ${run.cursor.blockIndex + 1} started`, { name, endRule });
+      }
+
+      if (
+        run.status === previousRun.status &&
+        run.pauseReason === previousRun.pauseReason
+      )
+        return;
+      if (run.failureReason === 'subscriptionLost')
+        log('Run failed: the subscription is inactive', {}, 'auth');
+      else
+        log(`Run ${run.status}`, {
+          reason: run.failureReason ?? run.pauseReason,
+        });
+    },
+
+    logEffect(effect, durationMs, error) {
+      log(`Player command ${error === null ? 'completed' : 'failed'}`, {
+        command: effect.type,
+        entryCount: 'entries' in effect ? effect.entries.length : null,
+        durationMs,
+        error,
       });
-    });
+    },
 
-  const { blockIndex } = run.cursor;
-  if (blockIndex !== previousRun.cursor.blockIndex) {
-    const { name, endRule } = getPlanBlock(run.plan, blockIndex);
-    logEvent('playback', `Block ${blockIndex + 1} started`, {
-      ...context,
-      name,
-      endRule,
-    });
-  }
+    logObservation({ isAfterSuspension, passedEntries, snapshot }) {
+      if (snapshot.kind === 'externalChange')
+        log('A song outside the plan is playing', { title: snapshot.title });
+      if (isAfterSuspension)
+        log('The app was suspended', {
+          player: snapshot.kind,
+          passedEntryCount: passedEntries.length,
+        });
+    },
 
-  if (run.failureReason === 'subscriptionLost') {
-    logEvent('auth', 'Run failed: the subscription is inactive', context);
-  } else if (run.status !== previousRun.status) {
-    logEvent('playback', `Run ${run.status}`, {
-      ...context,
-      reason: run.failureReason ?? run.pauseReason,
-    });
-  }
+    logObservationFailure: error =>
+      log('Player state unavailable', { error: getErrorMessage(error) }),
+    logLifecycleChange: isForeground =>
+      log(`App entered the ${isForeground ? 'foreground' : 'background'}`),
+  };
 }

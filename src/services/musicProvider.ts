@@ -24,46 +24,65 @@ export type AuthorizationStatus = 'notDetermined' | 'authorized' | 'denied';
 export type SubscriptionStatus = 'active' | 'inactive' | 'unknown';
 
 export interface QueueEntry {
-  /** Unique among all entries ever queued, also when a track repeats. */
+  /** Unique within a queue, also when a track repeats. */
   key: string;
   track: Track;
-  /** Position at which the player cuts the entry. Null plays it in full. */
-  endTimeSec: number | null;
+  startSec: number;
+  /** The position at which the player cuts the entry. Null plays it to its end. */
+  endSec: number | null;
 }
 
-export type PlayerStatus = 'playing' | 'paused' | 'stopped';
-
-export interface PlayerSnapshot {
-  status: PlayerStatus;
-  /** Null while stopped, and while a track from outside the queue is current. */
-  entryKey: string | null;
+export interface QueueLoad {
+  /** The entries that the system's "previous" control can return to. */
+  precedingEntries: QueueEntry[];
+  /** The current entry, and those after it. */
+  entries: QueueEntry[];
+  /** The position in the current entry. */
   positionSec: number;
-  /** `positionSec` plus the seconds rewound, minus the seconds seeked forward. */
-  playedSec: number;
-  /** The player stopped because it passed the last entry, and for no other cause. */
-  isQueueExhausted: boolean;
 }
 
-/**
- * Events can arrive twice, and are lost while the app is suspended. The
- * exception is `unplayable`, which the provider can infer afterwards.
- */
-export type MusicEvent =
-  | { type: 'trackStarted'; entryKey: string }
-  /** The player left the entry by itself or through a next or previous control. */
+/** An entry that the player has left. */
+export interface PassedEntry {
+  key: string;
+  /** `estimated` means that it played while the app was suspended. */
+  cause: 'completed' | 'skipped' | 'unplayable' | 'estimated';
+  /** Its playing time since the previous observation. */
+  addedSec: number;
+}
+
+export type PlayerSnapshot =
   | {
-      type: 'trackEnded';
-      entryKey: string;
-      playedSec: number;
-      skipped: boolean;
+      kind: 'atEntry';
+      key: string;
+      isPlaying: boolean;
+      positionSec: number;
+      /** The entry's playing time since the previous observation. A seek adds none. */
+      addedSec: number;
     }
-  /** The player passed over the entry without playing it. */
-  | { type: 'unplayable'; entryKey: string }
-  /** A track from outside the queue became current. */
-  | { type: 'externalChange'; title: string }
-  | { type: 'subscriptionLost' }
-  /** The status changed, or the position jumped within the current entry. */
-  | { type: 'statusChanged'; status: PlayerStatus };
+  /** The player passed its last entry. */
+  | { kind: 'queueEnded' }
+  /** Audio from outside the queue took over. */
+  | { kind: 'externalChange'; title: string | null }
+  /** The player holds no queue, or stopped in the middle of it. */
+  | { kind: 'stopped' }
+  /** The player's state does not show how far it got. */
+  | { kind: 'unknown' };
+
+/** What the player did since the previous observation or command. */
+export interface PlayerObservation {
+  /** In playing order, from the entry that was current. */
+  passedEntries: PassedEntry[];
+  snapshot: PlayerSnapshot;
+  isAfterSuspension: boolean;
+}
+
+/** `playerChanged` is a hint to observe the player. A seek has no event. */
+export interface MusicEvent {
+  type: 'playerChanged' | 'subscriptionLost';
+}
+
+/** The player cannot play the current entry, or cannot fetch it while offline. */
+export class UnplayableTrackError extends Error {}
 
 export interface MusicLibrary {
   getAuthorizationStatus(): Promise<AuthorizationStatus>;
@@ -87,30 +106,23 @@ export interface MusicLibrary {
   resolveArtwork(trackId: string, sizePx: number): Promise<string | null>;
 }
 
-/** Each command resolves once `getPlayerSnapshot` reflects it. */
+/**
+ * Calls run one at a time. After an observation whose snapshot is not
+ * `atEntry`, the player holds no queue.
+ */
 export interface MusicPlayer {
-  /**
-   * Replaces the queue and plays its first entry from `startPositionSec`, with
-   * the system's shuffle and repeat off. Unplayable entries are passed over
-   * and reported as events. Emits no `trackEnded` for the replaced entry.
-   */
-  playTracks(entries: QueueEntry[], startPositionSec: number): Promise<void>;
-  /**
-   * Replaces the entries after the current one without a gap. Rejects, and
-   * changes nothing, if the current entry is not `currentEntryKey`.
-   */
-  replaceUpcomingTracks(
-    currentEntryKey: string,
-    entries: QueueEntry[],
-  ): Promise<void>;
-  pausePlayback(): Promise<void>;
+  /** Replaces the queue, and leaves the player paused. Can reject with `UnplayableTrackError`. */
+  loadQueue(load: QueueLoad): Promise<void>;
+  /** Replaces the entries after the current one without a gap, or rejects and changes nothing. */
+  replaceUpcomingEntries(entries: QueueEntry[]): Promise<void>;
+  /** Can reject with `UnplayableTrackError`. */
   resumePlayback(): Promise<void>;
-  /** Moves to the next entry and keeps the playing or paused status. */
-  skipTrack(): Promise<void>;
+  pausePlayback(): Promise<void>;
+  /** Moves to the next entry, and does not report the one that it leaves. Rejects if the player ignores it. */
+  skipEntry(): Promise<void>;
   /** Stops and clears the queue. */
   stopPlayback(): Promise<void>;
-  /** Emits every event that precedes the snapshot before it resolves. */
-  getPlayerSnapshot(): Promise<PlayerSnapshot>;
+  observePlayer(): Promise<PlayerObservation>;
   subscribe(listener: (event: MusicEvent) => void): Unsubscribe;
 }
 

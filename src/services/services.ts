@@ -31,6 +31,14 @@ export interface AudioSession {
   setDucked(isDucked: boolean): Promise<void>;
 }
 
+export interface BackgroundTasks {
+  /** Runs `operation`, and keeps iOS from suspending the app for about 30 s of it. */
+  runTask<Result>(
+    name: string,
+    operation: () => Promise<Result>,
+  ): Promise<Result>;
+}
+
 export type HapticKind = 'selection' | 'impact' | 'success' | 'warning';
 
 export interface Haptics {
@@ -86,6 +94,7 @@ export interface BackupEndpoint {
 export interface Services {
   appVersion: string;
   audioSession: AudioSession;
+  backgroundTasks: BackgroundTasks;
   /** Null in a build that has no backup service configured. */
   backupEndpoint: BackupEndpoint | null;
   clock: Clock;

@@ -1,4 +1,4 @@
-import type { Track } from './musicProvider';
+import type { QueueEntry, Track } from './musicProvider';
 
 const ASSUMED_LENGTH_SEC = 240;
 
@@ -7,4 +7,13 @@ export function getTrackLengthSec({
   durationSec,
 }: Pick<Track, 'durationSec'>): number {
   return durationSec > 0 ? durationSec : ASSUMED_LENGTH_SEC;
+}
+
+/** The position at which the player leaves an entry. */
+export function getEntryEndSec({ endSec, track }: QueueEntry): number {
+  return Math.min(endSec ?? Infinity, getTrackLengthSec(track));
+}
+
+export function getEntryLengthSec(entry: QueueEntry): number {
+  return getEntryEndSec(entry) - entry.startSec;
 }

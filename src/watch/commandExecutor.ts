@@ -82,10 +82,9 @@ export function createCommandExecutor({
     if (!summaries.some(({ id }) => id === command.sessionId)) {
       return 'sessionNotFound';
     }
-    const result = await playback.startSessionBefore(
-      command.sessionId,
-      command.expiresAtMs,
-    );
+    const result = await playback.startSession(command.sessionId, {
+      deadlineMs: command.expiresAtMs,
+    });
     return result === 'started' ? 'accepted' : result;
   }
 

@@ -13,7 +13,7 @@ describe('previous', () => {
     expect(driver.getTrackId()).toBe('B');
     expect(driver.getProgress()).toMatchObject({
       positionSec: 0,
-      blockSongCount: 1,
+      blockTrackCount: 1,
       elapsedSec: 244,
     });
   });
@@ -22,10 +22,9 @@ describe('previous', () => {
     const driver = await startTestRun([createSongCountBlock('ABC', 3)]);
     await driver.advanceClock(242);
     await driver.sendCommand('previous');
-    expect([driver.getTrackId(), driver.getProgress().blockSongCount]).toEqual([
-      'A',
-      0,
-    ]);
+    expect([driver.getTrackId(), driver.getProgress().blockTrackCount]).toEqual(
+      ['A', 0],
+    );
   });
 
   test('records a new PlayEvent for the song that it returns to', async () => {
@@ -57,6 +56,14 @@ describe('previous', () => {
     await driver.sendCommand('previous');
     expect(driver.music.getCurrentTrack()?.id).toBe('A');
   });
+});
+
+test('a system previous after the app’s own goes back one more song', async () => {
+  const driver = await startTestRun([createSongCountBlock('ABC', 3)]);
+  await driver.advanceClock(481);
+  await driver.sendCommand('previous');
+  await driver.performExternally(driver.music.pressSystemPrevious);
+  expect(driver.getTrackId()).toBe('A');
 });
 
 describe('while paused', () => {
@@ -111,10 +118,9 @@ describe('system controls', () => {
     const driver = await startTestRun([createSongCountBlock('ABC', 3)]);
     await driver.advanceClock(242);
     await driver.performExternally(driver.music.pressSystemPrevious);
-    expect([driver.getTrackId(), driver.getProgress().blockSongCount]).toEqual([
-      'A',
-      0,
-    ]);
+    expect([driver.getTrackId(), driver.getProgress().blockTrackCount]).toEqual(
+      ['A', 0],
+    );
   });
 
   test("previous across a block boundary returns to the active block's first song", async () => {

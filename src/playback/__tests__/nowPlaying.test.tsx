@@ -258,7 +258,8 @@ describe('states', () => {
   test('explains a player that stopped by itself', async () => {
     const { services } = await startRun([twoSongBlock]);
 
-    await act(() => services.music.stopPlayback());
+    services.music.terminatePlayer();
+    await act(() => services.clock.advanceBy(1000));
 
     expect(
       await screen.findByText('The player isn’t responding'),

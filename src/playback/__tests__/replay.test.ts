@@ -87,7 +87,7 @@ test('waits for the first library sync when the cache lists a song as missing', 
   await driver.advanceClock(10);
   expect(driver.getRun()).toMatchObject({
     status: 'playing',
-    plan: { blocks: [{ tracks: [{ id: 'A', playable: true }] }] },
+    plan: { blocks: [{ tracks: [{ track: { id: 'A', playable: true } }] }] },
   });
 });
 

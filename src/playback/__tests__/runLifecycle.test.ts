@@ -3,8 +3,6 @@ import {
   testTracks,
   TEST_START_MS,
 } from '../../../dev/testing/testData';
-import { previewBlock } from '../models/queuePlan';
-import { createSessionPlan } from '../models/runPlan';
 import {
   createDurationBlock,
   createManualBlock,
@@ -82,23 +80,41 @@ describe('start', () => {
     );
   });
 
-  test('plays the order that a preview with the same seed showed', async () => {
+  test('plays the order of a draft', async () => {
     const blocks = [
       createSongCountBlock('ABCDEF', 8, { type: 'pool' }),
       createDurationBlock('GHIJKL', 900, { type: 'pool' }),
     ];
-    const driver = await startTestRun(blocks, { seed: 7 });
-    const plan = createSessionPlan(
+    const driver = await prepareTestRun(blocks);
+    const { playback } = driver.modules;
+    const draft = await playback.planner.draftSession(
       createTestSession(blocks),
-      driver.modules.library.store.getState().lookup,
       7,
     );
-    await driver.advanceClock(3600);
+    await playback.startDraft(draft);
+    await driver.advanceClock(3000);
     expect(driver.getRecordedTrackIds()).toEqual(
-      [0, 1].flatMap(index =>
-        previewBlock(plan, index).map(({ track }) => track.id),
-      ),
+      draft.schedule.flat().map(({ track }) => track.id),
     );
+  });
+
+  test('keeps the active run, and does not ask, if the new session’s playlist was deleted', async () => {
+    const driver = await startTestRun([createManualBlock('A')], {
+      catalog: createPlaylistCatalog('AB'),
+    });
+    await driver.modules.sessions.saveSession(
+      createTestSession([playlistBlock], { id: 'other' }),
+    );
+    driver.music.setCatalog({ tracks: testTracks, playlists: [] });
+    const confirmEndingRun = jest.fn(async () => true);
+    const result = await driver.modules.playback.startSession('other', {
+      confirmEndingRun,
+    });
+    expect([
+      result,
+      driver.getRun().status,
+      confirmEndingRun.mock.calls,
+    ]).toEqual(['invalidSession', 'playing', []]);
   });
 });
 
@@ -211,6 +227,19 @@ describe('storage failures', () => {
     expect(await driver.modules.history.readAllRuns()).toHaveLength(1);
   });
 
+  test('a run whose writes failed at its end is in History once they recover', async () => {
+    const driver = await startTestRun([createSongCountBlock('AB', 2)]);
+    driver.services.keyValueStore.failWrites(() => true);
+    await driver.advanceClock(481);
+    driver.services.keyValueStore.failWrites(() => false);
+    await driver.advanceClock(15);
+    await driver.relaunch();
+    expect([
+      driver.getRun(),
+      await driver.modules.history.readAllRuns(),
+    ]).toMatchObject([null, [{ playEvents: { length: 2 } }]]);
+  });
+
   test('a run that reached History just before a crash is not offered again', async () => {
     const driver = await startTestRun([createManualBlock('A')]);
     await driver.advanceClock(10);
@@ -221,7 +250,7 @@ describe('storage failures', () => {
     expect(driver.getRun()).toBeNull();
   });
 
-  test('D1: an unreadable active run is reported, and offered once it can be read', async () => {
+  test('an unreadable active run is reported, and offered once it can be read', async () => {
     const driver = await startTestRun([createManualBlock('A')]);
     driver.services.keyValueStore.failReads(key => key.includes('activeRun'));
     await driver.relaunch();

@@ -1,19 +1,23 @@
 import { startTestModules } from '../../../dev/testing/startTestModules';
-import { createTestSession } from '../../../dev/testing/testData';
+import {
+  createTestSession,
+  type TestBlockFields,
+} from '../../../dev/testing/testData';
 import {
   createTestServices,
   type TestServiceOptions,
   type TestServices,
 } from '../../../dev/testing/testServices';
 import type { AppModules } from '../../appModules';
-import type { Block } from '../../sessions/models/session';
-import { getCursorTrack } from '../models/cursor';
+import type { Session } from '../../sessions/models/session';
+import { getCurrentEntry } from '../models/planning/runDraft';
 import { getRunProgress } from '../models/runProgress';
 import type { RunCommand } from '../models/runState';
 
 interface TestRunOptions extends TestServiceOptions {
   /** Applied to the fake provider before the library is synced. */
   musicSettings?: Parameters<TestServices['music']['configure']>[0];
+  session?: Partial<Session>;
 }
 
 export function createRunDriver(
@@ -26,50 +30,59 @@ export function createRunDriver(
     music,
     modules: initialModules,
     getRun: () => driver.modules.playback.store.getState().run!,
-    getTrackId: () => getCursorTrack(driver.getRun().cursor).id,
+    getTrackId: () => getCurrentEntry(driver.getRun()).track.id,
     getBlockIndex: () => driver.getRun().cursor.blockIndex,
     getProgress: () => getRunProgress(driver.getRun(), clock.getNowMs()),
     getRecordedTrackIds: () =>
       driver.getRun().playEvents.map(({ track }) => track.id),
+    getPlayedTrackIds: () => music.getPlayLog().map(({ trackId }) => trackId),
     getDiagnostics: () => driver.modules.diagnostics.readAllEvents(),
     advanceClock: (durationSec: number) => clock.advanceBy(durationSec * 1000),
 
-    /** `nextBlock` and `finish` refer to the block that is active. */
-    async sendCommand(action: RunCommand['action']) {
-      await driver.modules.playback.sendCommand({
-        action,
-        blockIndex: driver.getBlockIndex(),
-      });
-      await clock.advanceBy(0);
-    },
+    runToCompletion: clock.advanceUntilSettled,
 
-    /** Performs `operation` outside the app, and lets the app react. */
+    /** A `blockIndex` defaults to the block that is active. */
+    sendCommand: (action: RunCommand['action'], fields = {}) =>
+      driver.runToCompletion(
+        driver.modules.playback.sendCommand({
+          action,
+          blockIndex: driver.getBlockIndex(),
+          ...fields,
+        }),
+      ),
+
+    /** Performs `operation` outside the app, and waits until the app has observed it. */
     async performExternally(operation: () => void) {
       operation();
-      await clock.advanceBy(0);
+      await driver.runToCompletion(driver.modules.playback.reconcileRun());
     },
 
-    /** No event or timer reaches the app while `operation` runs. */
-    async suspendDuring(operation: () => void) {
+    /** Locks the phone. No event or timer reaches the app until `unlockPhone`. */
+    async suspendApp() {
       lifecycle.setForeground(false);
       await clock.advanceBy(0);
-      music.setSuspended(true);
-      operation();
-      music.setSuspended(false);
-      lifecycle.setForeground(true);
-      await clock.advanceBy(0);
+      clock.setSuspended(true);
     },
 
-    suspendFor: (durationSec: number) =>
-      driver.suspendDuring(() => clock.jumpBy(durationSec * 1000)),
+    unlockPhone: () =>
+      driver.performExternally(() => {
+        clock.setSuspended(false);
+        lifecycle.setForeground(true);
+      }),
+
+    async suspendFor(durationSec: number) {
+      await driver.suspendApp();
+      await driver.advanceClock(durationSec);
+      await driver.unlockPhone();
+    },
 
     /** Terminates the app, which stops the player, and launches it again. */
     async relaunch(terminatedSec = 0) {
-      lifecycle.setForeground(false);
       await clock.advanceBy(0);
       driver.modules.stop();
-      await music.stopPlayback();
-      clock.jumpBy(terminatedSec * 1000);
+      music.terminatePlayer();
+      clock.setSuspended(false);
+      await driver.advanceClock(terminatedSec);
       lifecycle.setForeground(true);
       driver.modules = await startTestModules(services);
       await clock.advanceBy(0);
@@ -82,26 +95,26 @@ export type RunDriver = ReturnType<typeof createRunDriver>;
 
 /** Stores a session of `blocks`, with the id `session`, without starting it. */
 export async function prepareTestRun(
-  blocks: Partial<Block>[],
-  { musicSettings = {}, ...options }: TestRunOptions = {},
+  blocks: TestBlockFields[],
+  { musicSettings = {}, session, ...options }: TestRunOptions = {},
 ) {
   const services = createTestServices(options);
   services.music.configure(musicSettings);
   return createRunDriver(
     services,
-    await startTestModules(services, { sessions: [createTestSession(blocks)] }),
+    await startTestModules(services, {
+      sessions: [createTestSession(blocks, session)],
+    }),
   );
 }
 
 export async function startTestRun(
-  blocks: Partial<Block>[],
+  blocks: TestBlockFields[],
   options: TestRunOptions = {},
 ) {
   const driver = await prepareTestRun(blocks, options);
-  expect(
-    await driver.modules.playback.startSession('session', options.seed),
-  ).toBe('started');
-  await driver.advanceClock(0);
+  expect(await driver.modules.playback.startSession('session')).toBe('started');
+  await driver.runToCompletion(driver.modules.playback.reconcileRun());
   return driver;
 }
 
@@ -109,8 +122,8 @@ export async function startTestRun(
 export const createSongCountBlock = (
   trackIds: string,
   endValue: number,
-  overrides: Partial<Block> = {},
-): Partial<Block> => ({
+  overrides: TestBlockFields = {},
+): TestBlockFields => ({
   trackIds: [...trackIds],
   endRule: 'songCount',
   endValue,
@@ -120,20 +133,20 @@ export const createSongCountBlock = (
 export const createDurationBlock = (
   trackIds: string,
   endValue: number,
-  overrides: Partial<Block> = {},
-): Partial<Block> => ({
+  overrides: TestBlockFields = {},
+): TestBlockFields => ({
   trackIds: [...trackIds],
   endRule: 'duration',
   endValue,
   ...overrides,
 });
 
-export const createManualBlock = (trackIds: string): Partial<Block> => ({
+export const createManualBlock = (trackIds: string): TestBlockFields => ({
   trackIds: [...trackIds],
   endRule: 'manual',
 });
 
-export const createFinishSignalBlock = (trackIds: string): Partial<Block> => ({
+export const createFinishSignalBlock = (trackIds: string): TestBlockFields => ({
   trackIds: [...trackIds],
   endRule: 'finishSignal',
 });

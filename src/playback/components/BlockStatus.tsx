@@ -9,7 +9,6 @@ import { colors } from '../../constants/theme';
 import { createPlannedSegment } from '../../sessions/models/profile';
 import { useRunProgress } from '../hooks/useRunProgress';
 import type { RunView } from '../hooks/useRunView';
-import { getEnding } from '../models/runPlan';
 import { formatBlockProgress } from './blockProgressLabels';
 
 const MAX_SHORT_NAME_LENGTH = 20;
@@ -30,10 +29,7 @@ function RunTimeline({ run }: { run: RunView }): ReactElement {
 function BlockCounter({ run }: { run: RunView }): ReactElement | null {
   const progress = useRunProgress();
   if (progress === null) return null;
-  const { value, caption } = formatBlockProgress(
-    getEnding(run.plan, run.blockIndex),
-    progress,
-  );
+  const { value, caption } = formatBlockProgress(run.block, progress);
   return (
     <View accessible aria-label={`${value} ${caption}`} style={styles.counter}>
       <AppText

@@ -55,8 +55,8 @@ function ElapsedTime({ status }: { status: RunStatus }): ReactElement | null {
       </AppText>
       <View style={[styles.side, styles.ring]}>
         <ProgressRing
-          fraction={progress.runFraction}
-          label="Session progress"
+          fraction={progress.blockFraction}
+          label="Block progress"
         />
       </View>
     </View>

@@ -11,7 +11,6 @@ import { sizes } from '../../constants/theme';
 import { getTrackTitle } from '../../library/models/track';
 import { useRunProgress } from '../hooks/useRunProgress';
 import { useRunView, type RunView } from '../hooks/useRunView';
-import { getEnding } from '../models/runPlan';
 import { formatBlockProgress } from './blockProgressLabels';
 import { PlayPauseButton, SongButton } from './TransportButtons';
 
@@ -20,7 +19,6 @@ const ARTWORK_SIZE = 48;
 function BlockLine({ run }: { run: RunView }): ReactElement | null {
   const progress = useRunProgress();
   if (progress === null) return null;
-  const ending = getEnding(run.plan, run.blockIndex);
   const textProps = {
     color: endRules[run.block.endRule].color,
     maxFontSizeMultiplier: 1.3,
@@ -34,7 +32,7 @@ function BlockLine({ run }: { run: RunView }): ReactElement | null {
         {run.block.name}
       </AppText>
       <AppText {...textProps} isTabular style={styles.blockProgress}>
-        {`· ${formatBlockProgress(ending, progress).summary}`}
+        {`· ${formatBlockProgress(run.block, progress).summary}`}
       </AppText>
     </View>
   );

@@ -32,6 +32,16 @@ const pauseNotices: Record<PauseReason, Notice> = {
     title: 'The player isn’t responding',
     message: 'Press play to try again, or skip this song.',
   },
+  stoppedInBackground: {
+    icon: 'pause-circle-outline',
+    title: 'The music stopped here',
+    message: 'Splitbeat was in the background. Press play to go on.',
+  },
+  unknownStop: {
+    icon: 'help-circle-outline',
+    title: 'Where did you stop?',
+    message: 'The music stopped while Splitbeat was in the background.',
+  },
   terminated: {
     icon: 'history',
     title: 'Paused when Splitbeat closed',

@@ -12,10 +12,11 @@ import type { LibraryLookup } from '../../library/models/track';
 import type { Block, Session } from '../../sessions/models/session';
 import { isSessionValid } from '../../sessions/models/validation';
 import { usePlaylistRefresh } from '../hooks/usePlaylistRefresh';
-import { useSongOrder } from '../hooks/useSongOrder';
+import { useRunDraft } from '../hooks/useRunDraft';
 import { useStartRun } from '../hooks/useStartRun';
 import { BlockEstimateCard, SessionEstimateCard } from './PreviewCards';
-import type { SongListItem } from '../models/songListItems';
+import { isRandomBlock } from '../models/planning/runPlan';
+import { createListItems, type SongListItem } from '../models/songListItems';
 import { SongListRow } from './SongListRow';
 
 type PreviewItem =
@@ -34,12 +35,23 @@ export function SessionPreview({
   session,
 }: SessionPreviewProps): ReactElement {
   const isValid = isSessionValid(session, lookup);
-  const { order, reshuffleSongs } = useSongOrder(
+  const { draft, reshuffleTracks } = useRunDraft(
     isValid ? session : null,
     lookup,
   );
-  const { canRun, startSession } = useStartRun();
+  const { canRun, startDraft } = useStartRun();
   usePlaylistRefresh(session.blocks);
+  const order = useMemo(() => {
+    if (!draft) return null;
+    const items = createListItems(draft, 0);
+    return {
+      items,
+      canReshuffle: draft.plan.blocks.some(isRandomBlock),
+      unavailableCount: items.filter(
+        item => item.type === 'song' && !item.isAvailable,
+      ).length,
+    };
+  }, [draft]);
 
   const items = useMemo(() => {
     const blockItems = session.blocks.map((block): PreviewItem => ({
@@ -69,7 +81,7 @@ export function SessionPreview({
               icon="shuffle-variant"
               isCompact
               label="Reshuffle"
-              onPress={reshuffleSongs}
+              onPress={reshuffleTracks}
               variant="tinted"
             />
           )
@@ -113,9 +125,9 @@ export function SessionPreview({
         <FloatingPanel>
           <Button
             icon="play"
-            isDisabled={!canRun || !isValid}
+            isDisabled={!canRun || draft === null}
             label="Start"
-            onPress={() => startSession(session.id, order?.seed)}
+            onPress={() => (draft ? startDraft(draft) : undefined)}
           />
         </FloatingPanel>
       }

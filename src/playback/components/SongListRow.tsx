@@ -7,6 +7,7 @@ import { endRules } from '../../constants/endRules';
 import { colors, spacing } from '../../constants/theme';
 import { formatClock } from '../../formatting/formatClock';
 import { TrackRow } from '../../library/components/TrackRow';
+import { getEntryLengthSec } from '../../services/trackLength';
 import type { SongListItem } from '../models/songListItems';
 
 export const SongListRow = memo(function SongListRow({
@@ -34,17 +35,18 @@ export const SongListRow = memo(function SongListRow({
     );
   }
 
-  const { endTimeSec, isAvailable, track } = item;
+  const { entry, isAvailable } = item;
+  const { endSec, track } = entry;
   return (
     <View accessible style={styles.row}>
       <TrackRow
-        detail={isAvailable && endTimeSec !== null ? 'Fades out' : undefined}
+        detail={isAvailable && endSec !== null ? 'Fades out' : undefined}
         isDimmed={!isAvailable}
         track={track}
         trailing={
           isAvailable ? (
             <AppText variant="secondary" isTabular>
-              {formatClock(endTimeSec ?? track.durationSec)}
+              {formatClock(getEntryLengthSec(entry))}
             </AppText>
           ) : (
             <AppText

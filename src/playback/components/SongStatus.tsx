@@ -17,9 +17,9 @@ import { UpNextList } from './UpNextList';
 function SongProgress(): ReactElement | null {
   const progress = useRunProgress();
   if (progress === null) return null;
-  const { positionSec, songLengthSec } = progress;
+  const { positionSec, endSec } = progress;
   const position = formatClock(positionSec);
-  const remaining = formatClock(songLengthSec - Math.floor(positionSec));
+  const remaining = formatClock(endSec - Math.floor(positionSec));
   return (
     <View
       accessible
@@ -28,7 +28,7 @@ function SongProgress(): ReactElement | null {
     >
       <ProgressBar
         color={colors.text}
-        fraction={songLengthSec > 0 ? positionSec / songLengthSec : 0}
+        fraction={endSec > 0 ? positionSec / endSec : 0}
       />
       <View style={styles.times}>
         <AppText variant="caption" isTabular>

@@ -4,13 +4,13 @@ import { useStore } from 'zustand';
 
 import { EmptyState } from '../../components/EmptyState';
 import { useAppModules } from '../../contexts/AppModulesContext';
-import { createUpNextItems } from '../models/songListItems';
+import { createListItems } from '../models/songListItems';
 import { SongListRow } from './SongListRow';
 
 export function UpNextList(): ReactElement {
   const { playback } = useAppModules();
   const run = useStore(playback.store, state => state.run);
-  const items = run ? createUpNextItems(run) : [];
+  const items = run ? createListItems(run, run.cursor.entryIndex + 1) : [];
 
   if (items.length === 0) {
     return (

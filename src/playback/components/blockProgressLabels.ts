@@ -1,6 +1,6 @@
 import { formatClock } from '../../formatting/formatClock';
 import { formatEnding } from '../../sessions/models/blockLabels';
-import type { Ending } from '../models/runPlan';
+import type { Ending } from '../../sessions/models/session';
 import type { RunProgress } from '../models/runProgress';
 
 interface BlockProgressLabels {
@@ -14,7 +14,7 @@ interface BlockProgressLabels {
 
 export function formatBlockProgress(
   ending: Ending,
-  { blockElapsedSec, blockRemainingSec, blockSongCount }: RunProgress,
+  { blockElapsedSec, blockRemainingSec, blockTrackCount }: RunProgress,
 ): BlockProgressLabels {
   if (blockRemainingSec !== null) {
     const value = formatClock(Math.ceil(blockRemainingSec));
@@ -27,7 +27,7 @@ export function formatBlockProgress(
       : { value, caption: 'last song', summary: 'Last song' };
   }
   if (ending.endRule === 'songCount') {
-    const value = `${blockSongCount} of ${ending.endValue}`;
+    const value = `${blockTrackCount} of ${ending.endValue}`;
     return { value, caption: 'songs done', summary: `${value} done` };
   }
   const value = formatClock(blockElapsedSec);

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { announceText } from '../../components/announceText';
 import { useAppModules } from '../../contexts/AppModulesContext';
-import { getPlanBlock } from '../models/runPlan';
+import { getPlanBlock } from '../models/planning/runPlan';
 
 /** Tells VoiceOver of each block change, on whichever screen is open. */
 export function useBlockAnnouncements(): void {

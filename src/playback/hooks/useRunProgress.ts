@@ -26,7 +26,7 @@ export function useRunProgress(): RunProgress | null {
   useEffect(() => {
     if (!isVisible || run?.status !== 'playing') return;
     // Ticks fall on whole seconds of playing time, so that no digit is skipped.
-    const { observedAtMs } = run.song;
+    const { observedAtMs } = run.play;
     const originMs = Math.ceil(
       observedAtMs - getRunProgress(run, observedAtMs).elapsedSec * 1000,
     );

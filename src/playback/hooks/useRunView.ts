@@ -3,8 +3,8 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useAppModules } from '../../contexts/AppModulesContext';
 import type { Track } from '../../services/musicProvider';
-import { getCursorTrack } from '../models/cursor';
-import { getPlanBlock, type PlanBlock } from '../models/runPlan';
+import { getCurrentEntry } from '../models/planning/runDraft';
+import { getPlanBlock, type PlanBlock } from '../models/planning/runPlan';
 import { canFinishBlock } from '../models/runProgress';
 import { isRunActive, type RunState } from '../models/runState';
 
@@ -32,7 +32,7 @@ function createRunView(run: RunState): RunView {
     blockIndex: cursor.blockIndex,
     canFinish: canFinishBlock(run),
     isActive: isRunActive(run),
-    track: getCursorTrack(cursor),
+    track: getCurrentEntry(run).track,
   };
 }
 

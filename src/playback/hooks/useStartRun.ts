@@ -4,14 +4,16 @@ import { useStore } from 'zustand';
 import type { ToastMessage } from '../../components/toastStore';
 import { useConfirmation } from '../../components/useConfirmation';
 import { useAppModules } from '../../contexts/AppModulesContext';
-import { isRunActive } from '../models/runState';
-import type { Playback, StartResult } from '../playback';
+import type { RunDraft } from '../models/planning/runDraft';
+import type { RunState } from '../models/runState';
+import type { Playback, StartOptions, StartResult } from '../playback';
 
 interface RunStarter {
   /** False without library access or with an inactive subscription. */
   canRun: boolean;
   startReplay(runId: string): Promise<void>;
-  startSession(sessionId: string, seed?: number): Promise<void>;
+  startSession(sessionId: string): Promise<void>;
+  startDraft(draft: RunDraft): Promise<void>;
 }
 
 const refusalMessages: Partial<Record<StartResult, string>> = {
@@ -41,50 +43,55 @@ export function useStartRun(): RunStarter {
   );
 
   return useMemo(() => {
-    async function endActiveRun(): Promise<boolean> {
-      const { run } = playback.store.getState();
-      if (run === null || !isRunActive(run)) return true;
-      const isConfirmed = await requestConfirmation({
-        title: `End “${run.plan.sessionName}”?`,
-        message: 'It’s still in progress. What has played is saved to History.',
-        confirmLabel: 'End and start',
-        isDestructive: true,
-      });
-      if (isConfirmed) await playback.sendCommand({ action: 'end' });
-      return isConfirmed;
+    function dismissSlowStartToast(): void {
+      if (toasts.store.getState().toast === slowStartToast)
+        toasts.dismissToast();
     }
 
-    async function announceIfSlow(
-      pendingStart: Promise<StartResult>,
-    ): Promise<StartResult> {
+    async function startRun(
+      start: (options: StartOptions) => Promise<StartResult>,
+      messages = refusalMessages,
+    ): Promise<void> {
+      if (startingPlaybacks.has(playback)) return;
+      startingPlaybacks.add(playback);
       const timerId = setTimeout(
         () => toasts.showToast(slowStartToast),
         SLOW_START_MS,
       );
-      const result = await pendingStart.finally(() => clearTimeout(timerId));
-      if (toasts.store.getState().toast === slowStartToast) {
-        toasts.dismissToast();
-      }
-      return result;
-    }
 
-    async function startRun(start: () => Promise<StartResult>): Promise<void> {
-      if (startingPlaybacks.has(playback)) return;
-      startingPlaybacks.add(playback);
-      try {
-        if (!(await endActiveRun())) return;
-        const text = refusalMessages[await announceIfSlow(start())];
-        if (text) toasts.showToast({ kind: 'error', text });
-      } finally {
-        startingPlaybacks.delete(playback);
+      function confirmEndingRun({ plan }: RunState): Promise<boolean> {
+        clearTimeout(timerId);
+        dismissSlowStartToast();
+        return requestConfirmation({
+          title: `End “${plan.sessionName}”?`,
+          message:
+            'It’s still in progress. What has played is saved to History.',
+          confirmLabel: 'End and start',
+          isDestructive: true,
+        });
       }
+
+      const result = await start({ confirmEndingRun }).finally(() => {
+        clearTimeout(timerId);
+        dismissSlowStartToast();
+        startingPlaybacks.delete(playback);
+      });
+      const text = messages[result];
+      if (text) toasts.showToast({ kind: 'error', text });
     }
 
     return {
       canRun,
-      startReplay: runId => startRun(() => playback.startReplay(runId)),
-      startSession: (sessionId, seed) =>
-        startRun(() => playback.startSession(sessionId, seed)),
+      startDraft: draft =>
+        startRun(options => playback.startDraft(draft, options)),
+      startReplay: runId =>
+        startRun(options => playback.startReplay(runId, options), {
+          ...refusalMessages,
+          invalidSession:
+            'None of this run’s songs are in your library any more.',
+        }),
+      startSession: sessionId =>
+        startRun(options => playback.startSession(sessionId, options)),
     };
   }, [canRun, playback, requestConfirmation, toasts]);
 }

@@ -1,45 +1,180 @@
-import { enterNextBlock } from './cursor';
-import { canFinishBlock } from './runProgress';
-import type { RunCommand, RunState } from './runState';
 import {
-  moveTo,
-  moveToNextSong,
-  moveToPreviousSong,
+  correctCursorTime,
+  listEarlierEntries,
+  moveToBlock,
+  moveToEarlierEntry,
+  moveToNextEntry,
+  restartEntry,
+} from './moveCursor';
+import { convertToNeighbor, findNeighbors } from './planning/candidates';
+import { getCurrentEntry } from './planning/runDraft';
+import { getPlanBlock } from './planning/runPlan';
+import { updateSchedule } from './planning/schedule';
+import { setHiddenIdentities, swapEntry } from './planning/steerDraft';
+import { conflictsWithNeighbor } from './planning/trackOrder';
+import { canFinishBlock, canUndo } from './runProgress';
+import {
+  createCurrentPlay,
+  getPlayId,
+  isRunActive,
+  type RunCommand,
+  type RunState,
+} from './runState';
+import {
+  continueRun,
+  endRun,
   pauseRun,
-  recordSong,
-  recordSongIfStarted,
-  restartSong,
-  SONG_OPENING_SEC,
+  recordPlayIfStarted,
 } from './runTransitions';
+import { applyStopChoice, getDefaultStopChoice } from './unobservedStop';
 
-/** Every command that chooses a song also continues a paused run. */
-function continueRun(run: RunState): RunState {
-  return run.status === 'paused'
-    ? { ...run, status: 'playing', pauseReason: null }
-    : run;
+/** Within a track's first seconds, "previous" returns to the track before it. */
+const RESTART_THRESHOLD_SEC = 3;
+const ADDED_TIME_SEC = 60;
+
+function applyPrevious(run: RunState): RunState {
+  const previousEntry = listEarlierEntries(run).at(-1);
+  const secondsSinceStart =
+    run.play.positionSec - getCurrentEntry(run).startSec;
+  return previousEntry && secondsSinceStart <= RESTART_THRESHOLD_SEC
+    ? moveToEarlierEntry(run, previousEntry)
+    : restartEntry(run);
 }
 
-export function applyCommand(run: RunState, command: RunCommand): RunState {
+function followsSimilarTrack(run: RunState): boolean {
+  const { previous } = findNeighbors(run, run.cursor.blockIndex, []);
+  return (
+    previous !== undefined &&
+    conflictsWithNeighbor(convertToNeighbor(getCurrentEntry(run)), previous)
+  );
+}
+
+/** The user can leave a block at any track, so the next block's first draw is checked against that track. */
+function startBlock(run: RunState, blockIndex: number): RunState {
+  const moved = moveToBlock(recordPlayIfStarted(continueRun(run)), blockIndex);
+  if (!isRunActive(moved) || !followsSimilarTrack(moved)) return moved;
+  const swapped = swapEntry(moved, moved.cursor, run.plan.seed);
+  if (followsSimilarTrack(swapped)) return moved;
+  return {
+    ...swapped,
+    play: createCurrentPlay(
+      getCurrentEntry(swapped).startSec,
+      moved.play.observedAtMs,
+    ),
+  };
+}
+
+function leaveBlock(run: RunState, nowMs: number): RunState {
+  const { cursor, play, playEvents, schedule, visit } = run;
+  return {
+    ...startBlock(run, cursor.blockIndex + 1),
+    undoPoint: {
+      cursor,
+      play,
+      playEvents,
+      schedule,
+      visit,
+      createdAtMs: nowMs,
+    },
+  };
+}
+
+function undoLeavingBlock(run: RunState, nowMs: number): RunState {
+  if (!run.undoPoint || !canUndo(run, nowMs)) return run;
+  const { cursor, play, playEvents, schedule, visit } = run.undoPoint;
+  return updateSchedule({
+    ...continueRun(run),
+    cursor,
+    play: { ...play, isAdvancing: false },
+    playEvents,
+    schedule,
+    visit,
+    seekCount: run.seekCount + 1,
+    undoPoint: null,
+  });
+}
+
+function addTime(run: RunState): RunState {
+  if (getPlanBlock(run.plan, run.cursor.blockIndex).endRule !== 'duration')
+    return run;
+  return correctCursorTime({
+    ...run,
+    visit: { ...run.visit, extraSec: run.visit.extraSec + ADDED_TIME_SEC },
+  });
+}
+
+/** A command that does not apply returns `run` itself. One that chooses a track also continues a paused run. */
+function applyToKnownPosition(
+  run: RunState,
+  command: RunCommand,
+  nowMs: number,
+): RunState {
+  const { blockIndex, entryIndex } = run.cursor;
   switch (command.action) {
     case 'play':
       return continueRun(run);
     case 'pause':
-      return run.status === 'paused' ? run : pauseRun(run, null);
+      return run.status === 'paused' && !run.isAwaitingConnection
+        ? run
+        : pauseRun(run, null);
     case 'skip':
-      return moveToNextSong(recordSong(continueRun(run), { skipped: true }));
-    case 'previous':
-      return run.song.positionSec > SONG_OPENING_SEC
-        ? restartSong(continueRun(run))
-        : moveToPreviousSong(continueRun(run), 1);
-    case 'nextBlock':
-    case 'finish':
-      if (command.blockIndex !== run.cursor.blockIndex) return run;
-      if (command.action === 'finish' && !canFinishBlock(run)) return run;
-      return moveTo(
-        recordSongIfStarted(continueRun(run)),
-        enterNextBlock(run, run.cursor),
+      if (command.playId !== undefined && command.playId !== getPlayId(run))
+        return run;
+      return moveToNextEntry(
+        recordPlayIfStarted(continueRun(run), { skipped: true }),
       );
+    case 'previous':
+      return applyPrevious(continueRun(run));
+    case 'nextBlock':
+      return command.blockIndex === blockIndex ? leaveBlock(run, nowMs) : run;
+    case 'finish':
+      return command.blockIndex === blockIndex && canFinishBlock(run)
+        ? leaveBlock(run, nowMs)
+        : run;
+    case 'undo':
+      return undoLeavingBlock(run, nowMs);
+    case 'jumpToBlock':
+      return {
+        ...startBlock(run, command.blockIndex),
+        seekCount: run.seekCount + 1,
+        undoPoint: null,
+      };
+    case 'addMinute':
+      return command.blockIndex === blockIndex ? addTime(run) : run;
+    case 'swap': {
+      const isUpcoming =
+        command.blockIndex > blockIndex ||
+        (command.blockIndex === blockIndex && command.entryIndex > entryIndex);
+      return isUpcoming ? swapEntry(run, command, command.seed) : run;
+    }
+    case 'setHiddenTracks':
+      return setHiddenIdentities(run, command.identities, {
+        blockIndex,
+        entryIndex: entryIndex + 1,
+      });
+    case 'chooseStop':
+      return applyStopChoice(run, command.choice);
     case 'end':
-      return moveTo(recordSongIfStarted(run), null);
+      return endRun(run);
   }
+}
+
+/** While the run asks where it stopped, a command that needs the position takes the preselected answer. */
+export function applyCommand(
+  run: RunState,
+  command: RunCommand,
+  nowMs: number,
+): RunState {
+  const needsPosition = ![
+    'chooseStop',
+    'pause',
+    'setHiddenTracks',
+    'swap',
+  ].includes(command.action);
+  const located = needsPosition
+    ? applyStopChoice(run, getDefaultStopChoice(run))
+    : run;
+  return isRunActive(located)
+    ? applyToKnownPosition(located, command, nowMs)
+    : located;
 }

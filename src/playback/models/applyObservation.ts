@@ -1,85 +1,208 @@
-import { getEndTimeSec } from './cursor';
-import { getSecondsUntilOutcome, type Observation } from './observation';
-import { passEntries } from './passEntries';
-import { getEntryKey } from './queuePlan';
-import { getUnobservedSec } from './runProgress';
+import type {
+  PassedEntry,
+  PlayerObservation,
+  PlayerSnapshot,
+} from '../../services/musicProvider';
+import {
+  correctCursorTime,
+  followEntry,
+  listEarlierEntries,
+  moveToEarlierEntry,
+  moveToNextEntry,
+  restartEntry,
+} from './moveCursor';
+import { getCurrentEntry, type RunEntry } from './planning/runDraft';
+import { updateSchedule } from './planning/schedule';
+import { listQueueEntries } from './runQueue';
 import { isRunActive, type PlayerQueue, type RunState } from './runState';
 import {
   addPlayedTime,
-  correctCursorTime,
-  moveToNextSong,
-  moveToPreviousSong,
+  continueRun,
+  endRun,
   pauseRun,
-  recordSong,
+  recordPlay,
 } from './runTransitions';
+import {
+  handleUnplayableEntry,
+  recordUnplayableEntry,
+} from './unplayableEntry';
+import { askForStop } from './unobservedStop';
 
-/** How long the player may run past an entry's end time before the app cuts the song itself. */
-export const END_TIME_GRACE_SEC = 1;
+/** How long the player may run past an entry's `endSec` before the app cuts the track itself. */
+export const END_GRACE_SEC = 0.5;
+const MAX_CONNECTION_WAIT_MS = 120_000;
 
-/** The player is on the run's current song. */
-function followCurrentSong(
+export interface Observation extends PlayerObservation {
+  isOnline: boolean;
+  nowMs: number;
+}
+
+type EntrySnapshot = Extract<PlayerSnapshot, { kind: 'atEntry' }>;
+
+const isCurrentKey = (run: RunState, key: string): boolean =>
+  isRunActive(run) &&
+  run.pauseReason !== 'offline' &&
+  getCurrentEntry(run).key === key;
+
+function recordPassedEntry(
   run: RunState,
-  { snapshot, nowMs }: Observation,
+  { cause, addedSec }: PassedEntry,
 ): RunState {
+  if (cause === 'unplayable') return recordUnplayableEntry(run);
+  return recordPlay(
+    addedSec > 0 || cause !== 'skipped' ? addPlayedTime(run, addedSec) : run,
+    {
+      skipped: cause === 'skipped',
+      estimated: cause === 'estimated' || run.play.isEstimated,
+    },
+  );
+}
+
+/** The app saw each entry end, so the rules choose what follows. They can leave the player's queue. */
+function passObservedEntries(
+  initialRun: RunState,
+  { passedEntries, isOnline }: Observation,
+): RunState {
+  let run = initialRun;
+  for (const passedEntry of passedEntries) {
+    if (!isCurrentKey(run, passedEntry.key)) break;
+    run =
+      passedEntry.cause === 'unplayable'
+        ? handleUnplayableEntry(run, isOnline)
+        : moveToNextEntry(recordPassedEntry(run, passedEntry));
+  }
+  return run;
+}
+
+/** These entries are past, so the run follows the queue as the player held it. */
+function passUnobservedEntries(
+  initialRun: RunState,
+  heldEntries: RunEntry[],
+  observation: Observation,
+): RunState {
+  const { passedEntries, snapshot } = observation;
+  const lastPlayedIndex = passedEntries.findLastIndex(
+    ({ cause }) => cause !== 'unplayable',
+  );
+  let run = initialRun;
+  for (const [index, passedEntry] of passedEntries.entries()) {
+    // The phone can have been offline when the player gave up on these entries, so they are tried again.
+    const isRetried = snapshot.kind === 'queueEnded' && index > lastPlayedIndex;
+    if (isRetried)
+      return pauseRun(
+        correctCursorTime(updateSchedule(run)),
+        'stoppedInBackground',
+      );
+
+    run = recordPassedEntry(run, passedEntry);
+    const nextEntry = heldEntries[index + 1];
+    if (nextEntry) run = followEntry(run, nextEntry);
+    else if (listQueueEntries(run).length === 1) return endRun(run);
+    else return pauseUnlessOver(moveToNextEntry(run));
+  }
+  return passedEntries.length > 0 ? updateSchedule(run, initialRun) : run;
+}
+
+function pauseUnlessOver(run: RunState): RunState {
+  return isRunActive(run) ? pauseRun(run, 'stoppedInBackground') : run;
+}
+
+/** The player is on the run's current entry. */
+function followPosition(
+  run: RunState,
+  { addedSec, isPlaying, positionSec }: EntrySnapshot,
+  nowMs: number,
+): RunState {
+  const hasStarted = isPlaying || addedSec > 0;
   const observedRun = correctCursorTime({
     ...run,
-    song: {
-      ...run.song,
-      startedAt: run.song.startedAt ?? nowMs - snapshot.playedSec * 1000,
+    play: {
+      ...run.play,
+      startedAt:
+        run.play.startedAt ?? (hasStarted ? nowMs - addedSec * 1000 : null),
       observedAtMs: nowMs,
-      positionSec: snapshot.positionSec,
-      playedSec: run.song.carriedSec + snapshot.playedSec,
-      isAdvancing: snapshot.status === 'playing',
+      positionSec,
+      playedSec: run.play.playedSec + addedSec,
+      isAdvancing: isPlaying,
     },
   });
-  const endTimeSec = getEndTimeSec(run.plan, observedRun.cursor);
-  const isOverdue =
-    endTimeSec !== null &&
-    snapshot.positionSec >= endTimeSec + END_TIME_GRACE_SEC;
-  return isOverdue ? moveToNextSong(recordSong(observedRun)) : observedRun;
+  const { endSec } = getCurrentEntry(observedRun);
+  const isOverdue = endSec !== null && positionSec >= endSec + END_GRACE_SEC;
+  return isOverdue ? moveToNextEntry(recordPlay(observedRun)) : observedRun;
 }
 
-/** The system's "previous" control moved the player to the entries before the current song. */
-function followSystemPrevious(
+/** The system's "previous" control moved the player to `entry`. The run never goes back out of its block. */
+function followPrevious(
   run: RunState,
+  entry: RunEntry,
+  snapshot: EntrySnapshot,
+  observation: Observation,
+): RunState {
+  const played = addPlayedTime(
+    run,
+    observation.passedEntries[0]?.addedSec ?? 0,
+  );
+  const isInBlock = entry.blockIndex === run.cursor.blockIndex;
+  const [target] = isInBlock ? [entry] : listEarlierEntries(run);
+  if (!target) return restartEntry(played);
+  const moved = moveToEarlierEntry(played, target);
+  return isInBlock ? followPosition(moved, snapshot, observation.nowMs) : moved;
+}
+
+function followEntrySnapshot(
+  previousRun: RunState,
   queue: PlayerQueue,
-  entryIndex: number,
+  snapshot: EntrySnapshot,
   observation: Observation,
 ): RunState {
-  const outcome = observation.outcomesByKey.get(getEntryKey(run, run.cursor));
-  return moveToPreviousSong(
-    addPlayedTime(run, getSecondsUntilOutcome(run.song, outcome)),
-    queue.currentIndex - entryIndex,
-  );
+  const { isPlaying, key } = snapshot;
+  const currentIndex = queue.entries.findLastIndex(entry => entry.key === key);
+  const entry = queue.entries[currentIndex];
+  if (!entry)
+    throw new Error(
+      `The player is at entry "${key}", which the run did not queue`,
+    );
+  const isEditRefused =
+    queue.isEditRefused && currentIndex === queue.currentIndex;
+  const run: RunState = {
+    ...previousRun,
+    status: isPlaying ? 'playing' : 'paused',
+    pauseReason: isPlaying ? null : previousRun.pauseReason,
+    queue: { ...queue, currentIndex, isPlaying, isEditRefused },
+  };
+  if (currentIndex < queue.currentIndex)
+    return followPrevious(run, entry, snapshot, observation);
+
+  const passed = observation.isAfterSuspension
+    ? passUnobservedEntries(
+        run,
+        queue.entries.slice(queue.currentIndex),
+        observation,
+      )
+    : passObservedEntries(run, observation);
+  if (!isRunActive(passed) || passed.pauseReason === 'offline') return passed;
+  // The end position can differ. If the rules chose another track, `getPlayerEffect` corrects the player.
+  const { blockIndex, entryIndex, track } = getCurrentEntry(passed);
+  const isOnEntry =
+    blockIndex === entry.blockIndex &&
+    entryIndex === entry.entryIndex &&
+    track.id === entry.track.id;
+  return isOnEntry
+    ? followPosition(passed, snapshot, observation.nowMs)
+    : passed;
 }
 
-/** The player holds none of the run's entries any more. */
-function handleEmptyPlayer(
+/** An offline pause ends by itself only if the app saw the connection return soon, and nothing else plays. */
+function awaitConnection(
   run: RunState,
-  remainingKeys: string[],
-  observation: Observation,
+  { isAfterSuspension, isOnline, nowMs, snapshot }: Observation,
 ): RunState {
-  const { snapshot, outcomesByKey, nowMs } = observation;
-  if (snapshot.isQueueExhausted)
-    return { ...passEntries(run, remainingKeys, observation), queue: null };
-
-  // The player stopped early or left the queue, so only entries with an outcome count as passed.
-  const reportedCount =
-    remainingKeys.map(key => outcomesByKey.has(key)).lastIndexOf(true) + 1;
-  const passed = passEntries(run, remainingKeys.slice(0, reportedCount), {
-    ...observation,
-    snapshot: { ...snapshot, playedSec: 0 },
-  });
-  if (!isRunActive(passed) || passed.pauseReason)
-    return { ...passed, queue: null };
-
-  const unobservedSec = getUnobservedSec(passed, nowMs);
-  const updated =
-    unobservedSec > 0 ? addPlayedTime(passed, unobservedSec) : passed;
-  return pauseRun(
-    { ...updated, queue: null },
-    snapshot.status === 'stopped' ? 'playerError' : 'externalTrack',
-  );
+  if (!run.isAwaitingConnection) return run;
+  const isTooLate =
+    isAfterSuspension || nowMs - run.play.observedAtMs > MAX_CONNECTION_WAIT_MS;
+  if (isTooLate || snapshot.kind === 'externalChange')
+    return { ...run, isAwaitingConnection: false };
+  return isOnline ? continueRun(run) : run;
 }
 
 /** Brings the run in line with the player, which keeps going while the app is suspended. */
@@ -88,36 +211,26 @@ export function applyObservation(
   observation: Observation,
 ): RunState {
   const { queue } = previousRun;
-  const { entryKey, status } = observation.snapshot;
-  if (!queue) return previousRun;
-  if (entryKey === null)
-    return handleEmptyPlayer(
-      previousRun,
-      queue.keys.slice(queue.currentIndex),
-      observation,
-    );
+  const { isAfterSuspension, nowMs, snapshot } = observation;
+  if (!queue) return awaitConnection(previousRun, observation);
+  if (snapshot.kind === 'atEntry')
+    return followEntrySnapshot(previousRun, queue, snapshot, observation);
 
-  // After a failed queue replacement the player moves on to an entry that is no longer planned.
-  const keys = queue.keys.includes(entryKey)
-    ? queue.keys
-    : [...queue.keys, entryKey];
-  const entryIndex = keys.indexOf(entryKey);
-  const isPlaying = status === 'playing';
-  const run: RunState = {
-    ...previousRun,
-    status: isPlaying ? 'playing' : 'paused',
-    queue: { keys, currentIndex: entryIndex, isPlaying },
-  };
-  if (entryIndex < queue.currentIndex)
-    return followSystemPrevious(run, queue, entryIndex, observation);
-
-  const passed = passEntries(
-    run,
-    keys.slice(queue.currentIndex, entryIndex),
-    observation,
-  );
-  // Otherwise the rules chose another song than the player, and `syncPlayer` corrects the player.
-  const isOnCurrentSong =
-    isRunActive(passed) && getEntryKey(passed, passed.cursor) === entryKey;
-  return isOnCurrentSong ? followCurrentSong(passed, observation) : passed;
+  const run = { ...previousRun, queue: null };
+  switch (snapshot.kind) {
+    case 'queueEnded':
+      return isAfterSuspension
+        ? passUnobservedEntries(
+            run,
+            queue.entries.slice(queue.currentIndex),
+            observation,
+          )
+        : passObservedEntries(run, observation);
+    case 'externalChange':
+      return pauseRun(run, 'externalTrack');
+    case 'stopped':
+      return pauseRun(run, 'playerError');
+    case 'unknown':
+      return askForStop(run, nowMs);
+  }
 }

@@ -1,58 +1,41 @@
 import { applyCommand } from './applyCommand';
-import { applyObservation } from './applyObservation';
-import type { Observation } from './observation';
+import {
+  applyEffectFailure,
+  applyEffectSuccess,
+  type EffectFailure,
+} from './applyEffectResult';
+import { applyObservation, type Observation } from './applyObservation';
+import type { PlayerEffect } from './playerEffect';
 import { isRunActive, type RunCommand, type RunState } from './runState';
-import { failRun, pauseRun } from './runTransitions';
-import { syncPlayer, type PlayerEffect, type RunUpdate } from './syncPlayer';
+import { failRun } from './runTransitions';
+import { applyStopChoice, getDefaultStopChoice } from './unobservedStop';
 
-export type RunEvent = { nowMs: number } & (
+export type RunEvent =
   | ({ type: 'playerObserved' } & Observation)
-  | { type: 'commandReceived'; command: RunCommand }
-  | { type: 'effectFailed'; effect: PlayerEffect; isOnline: boolean }
-  | { type: 'connectionRestored' }
-  | { type: 'subscriptionLost' }
-);
+  | { type: 'commandReceived'; command: RunCommand; nowMs: number }
+  | { type: 'effectSucceeded'; effect: PlayerEffect; nowMs: number }
+  | ({ type: 'effectFailed' } & EffectFailure)
+  | { type: 'subscriptionLost' };
 
-function applyEffectFailure(
-  run: RunState,
-  effect: PlayerEffect,
-  isOnline: boolean,
-): RunState {
-  if (effect.type !== 'replaceUpcomingTracks')
-    return pauseRun(run, isOnline ? 'playerError' : 'offline');
-  // The music continues. The next song boundary replaces the entries again, or loads a new queue.
-  return {
-    ...run,
-    queue: run.queue && {
-      ...run.queue,
-      keys: run.queue.keys.slice(0, effect.unchangedKeyCount),
-    },
-  };
+function failForSubscription(run: RunState): RunState {
+  const located = applyStopChoice(run, getDefaultStopChoice(run));
+  return isRunActive(located) ? failRun(located, 'subscriptionLost') : located;
 }
 
-function applyEvent(run: RunState, event: RunEvent): RunState {
+/** Every playback rule: the run after `event`. `getPlayerEffect` tells what the player then needs. */
+export function reduceRun(run: RunState, event: RunEvent): RunState {
   switch (event.type) {
-    case 'playerObserved':
-      return applyObservation(run, event);
-    case 'commandReceived':
-      return applyCommand(run, event.command);
+    case 'effectSucceeded':
+      return applyEffectSuccess(run, event.effect, event.nowMs);
     case 'effectFailed':
-      return applyEffectFailure(run, event.effect, event.isOnline);
-    case 'connectionRestored':
-      return run.pauseReason === 'offline'
-        ? applyCommand(run, { action: 'play' })
+      return applyEffectFailure(run, event);
+    case 'playerObserved':
+      return isRunActive(run) ? applyObservation(run, event) : run;
+    case 'commandReceived':
+      return isRunActive(run)
+        ? applyCommand(run, event.command, event.nowMs)
         : run;
     case 'subscriptionLost':
-      return failRun(run, 'subscriptionLost');
+      return isRunActive(run) ? failForSubscription(run) : run;
   }
-}
-
-/** Every playback rule: the run after `event`, and the commands that the player needs for it. */
-export function reduceRun(previousRun: RunState, event: RunEvent): RunUpdate {
-  if (!isRunActive(previousRun)) return { run: previousRun, effects: [] };
-  const run = applyEvent(previousRun, event);
-  const hasPlanChanged =
-    run.cursor !== previousRun.cursor ||
-    run.unavailableTrackIds !== previousRun.unavailableTrackIds;
-  return syncPlayer(run, hasPlanChanged, event.nowMs);
 }

@@ -1,23 +1,54 @@
+import { isOvertimeBlock } from '../../history/models/runBlocks';
 import type { PlayEvent } from '../../history/models/runRecord';
-import { FADE_SEC, getEndTimeSec, getSongLengthSec } from './cursor';
-import { getEnding, getPlanBlock } from './runPlan';
-import type { RunState } from './runState';
+import { getEntryEndSec } from '../../services/trackLength';
+import type { IntervalTimer } from '../../sessions/models/session';
+import { FADE_SEC, getExpectedSec } from './planning/blockTiming';
+import {
+  getBlockEntries,
+  getCurrentEntry,
+  type RunEntry,
+} from './planning/runDraft';
+import { getPlanBlock } from './planning/runPlan';
+import { OPEN_ENDED_SEGMENT_SEC } from '../../sessions/models/profile';
+import { isRunActive, type RunState } from './runState';
+
+export const UNDO_TIMEOUT_MS = 10_000;
+
+export interface IntervalProgress {
+  phase: 'work' | 'rest';
+  /** From 1. */
+  number: number;
+  count: number;
+  /** The time left in this phase. */
+  remainingSec: number;
+}
 
 export interface RunProgress {
   /** Playing time of the whole run. */
   elapsedSec: number;
   blockElapsedSec: number;
-  /** Time left in a Duration block, never below 0; null for other endings. */
+  /** A Duration block's time, with the added minutes; null for other endings. */
+  blockTargetSec: number | null;
+  /** Time left of `blockTargetSec`, never below 0. The last track can play on after it. */
   blockRemainingSec: number | null;
-  /** Songs finished or skipped in the block. */
-  blockSongCount: number;
-  /** From 0 to 1. An open-ended block is measured against its estimate. */
+  /** Tracks finished or skipped in the block. */
+  blockTrackCount: number;
+  /** From 0 to 1. An open-ended block is measured against its width in the effort profile. */
   blockFraction: number;
-  /** From 0 to 1, with blocks weighted by their estimates. */
-  runFraction: number;
+  /** Null in a block without an interval timer. */
+  interval: IntervalProgress | null;
+  /** Playing time until the session's last block ends; null while an open-ended block lies before that. */
+  sessionRemainingSec: number | null;
   positionSec: number;
-  /** The song's duration, or the position at which it will have faded out. */
-  songLengthSec: number;
+  /** The track's duration, or the position at which it is cut. */
+  endSec: number;
+}
+
+/** The end of a block that the schedule predicts. */
+export interface BlockEnd {
+  blockIndex: number;
+  /** Playing time from the last observation. */
+  remainingSec: number;
 }
 
 function sumPlayedSec(playEvents: PlayEvent[]): number {
@@ -25,86 +56,153 @@ function sumPlayedSec(playEvents: PlayEvent[]): number {
 }
 
 function getFraction(part: number, whole: number): number {
-  return whole > 0 ? Math.min(1, part / whole) : 0;
+  return whole > 0 ? Math.min(1, Math.max(0, part / whole)) : 0;
 }
 
-/** The block's playing time, as last observed. */
+/** The time that counts toward the block's ending, as last observed. */
 export function getBlockElapsedSec({
   playEvents,
-  cursor,
-  song,
+  play,
+  visit,
 }: RunState): number {
   return (
+    visit.carriedSec +
     sumPlayedSec(
-      playEvents.filter(({ blockIndex }) => blockIndex === cursor.blockIndex),
-    ) + song.playedSec
+      playEvents.filter(({ visitIndex }) => visitIndex === visit.index),
+    ) +
+    play.playedSec
   );
 }
 
-/** Playing time since the last observation. It stops at the song's end, where the next observation is due. */
-export function getUnobservedSec(
-  { plan, cursor, song, status }: RunState,
-  nowMs: number,
-): number {
-  if (status !== 'playing' || !song.isAdvancing) return 0;
-  const songRemainingSec = getSongLengthSec(plan, cursor) - song.positionSec;
+function getUnplayedSec(run: RunState): number {
   return Math.max(
     0,
-    Math.min((nowMs - song.observedAtMs) / 1000, songRemainingSec),
+    getEntryEndSec(getCurrentEntry(run)) - run.play.positionSec,
   );
+}
+
+/** Playing time since the last observation. It stops at the entry's end, where the next observation is due. */
+export function getUnobservedSec(run: RunState, nowMs: number): number {
+  if (run.status !== 'playing' || !run.play.isAdvancing) return 0;
+  return Math.max(
+    0,
+    Math.min((nowMs - run.play.observedAtMs) / 1000, getUnplayedSec(run)),
+  );
+}
+
+/** The ends of the current block and of those after it, up to the first open-ended block. */
+export function listBlockEnds(run: RunState): BlockEnd[] {
+  const { cursor, plan } = run;
+  const sumExpectedSec = (entries: RunEntry[]): number =>
+    entries.reduce((sum, entry) => sum + getExpectedSec(run, entry), 0);
+  const blockEnds: BlockEnd[] = [];
+  let remainingSec = getUnplayedSec(run);
+  for (
+    let blockIndex = cursor.blockIndex;
+    blockIndex < plan.blocks.length;
+    blockIndex += 1
+  ) {
+    const entries = getBlockEntries(run, blockIndex);
+    if (entries.length === 0) continue;
+    if (getPlanBlock(plan, blockIndex).endValue === null) break;
+    remainingSec += sumExpectedSec(
+      blockIndex === cursor.blockIndex
+        ? entries.slice(cursor.entryIndex + 1)
+        : entries,
+    );
+    blockEnds.push({ blockIndex, remainingSec });
+  }
+  return blockEnds;
+}
+
+function getSessionRemainingSec(run: RunState): number | null {
+  const hasOpenEndedBlock = run.plan.blocks
+    .slice(run.cursor.blockIndex)
+    .some(block => block.endValue === null && !isOvertimeBlock(block));
+  return hasOpenEndedBlock
+    ? null
+    : (listBlockEnds(run).at(-1)?.remainingSec ?? null);
+}
+
+export function getIntervalProgress(
+  { workSec, restSec }: IntervalTimer,
+  elapsedSec: number,
+  targetSec: number,
+): IntervalProgress {
+  const intervalSec = workSec + restSec;
+  const count = Math.ceil(targetSec / intervalSec);
+  const index = Math.min(
+    count - 1,
+    Math.floor(Math.max(0, elapsedSec) / intervalSec),
+  );
+  const workEndSec = index * intervalSec + workSec;
+  const phase =
+    elapsedSec < workEndSec || workEndSec >= targetSec ? 'work' : 'rest';
+  const phaseEndSec = Math.min(
+    targetSec,
+    phase === 'work' ? workEndSec : workEndSec + restSec,
+  );
+  return {
+    phase,
+    number: index + 1,
+    count,
+    remainingSec: Math.max(0, phaseEndSec - elapsedSec),
+  };
 }
 
 export function getRunProgress(run: RunState, nowMs: number): RunProgress {
-  const { plan, cursor, song } = run;
-  const { endRule, endValue } = getEnding(plan, cursor.blockIndex);
-  const { estimatedSec } = getPlanBlock(plan, cursor.blockIndex);
+  const { cursor, play } = run;
+  const block = getPlanBlock(run.plan, cursor.blockIndex);
+  const entry = getCurrentEntry(run);
   const unobservedSec = getUnobservedSec(run, nowMs);
-  const positionSec = song.positionSec + unobservedSec;
-  const songLengthSec = getSongLengthSec(plan, cursor);
-  const blockElapsedSec = getBlockElapsedSec(run) + unobservedSec;
-  const blockFraction =
-    endRule === 'songCount'
-      ? getFraction(
-          cursor.songIndex + getFraction(positionSec, songLengthSec),
-          endValue ?? 0,
-        )
-      : getFraction(blockElapsedSec, estimatedSec);
-  const sumEstimatedSec = (blockCount: number): number =>
-    plan.blocks
-      .slice(0, blockCount)
-      .reduce((sum, block) => sum + block.estimatedSec, 0);
+  const positionSec = play.positionSec + unobservedSec;
+  const endSec = getEntryEndSec(entry);
+  const blockElapsedSec = Math.max(0, getBlockElapsedSec(run) + unobservedSec);
+  const targetSec =
+    block.endRule === 'duration' ? block.endValue + run.visit.extraSec : null;
+  const intervalTimer =
+    block.endRule === 'duration' ? block.intervalTimer : null;
+  const entryFraction = getFraction(
+    positionSec - entry.startSec,
+    endSec - entry.startSec,
+  );
+  const sessionRemainingSec = getSessionRemainingSec(run);
 
   return {
-    elapsedSec: sumPlayedSec(run.playEvents) + song.playedSec + unobservedSec,
+    elapsedSec: sumPlayedSec(run.playEvents) + play.playedSec + unobservedSec,
     blockElapsedSec,
+    blockTargetSec: targetSec,
     blockRemainingSec:
-      endRule === 'duration'
-        ? Math.max(0, (endValue ?? 0) - blockElapsedSec)
+      targetSec === null ? null : Math.max(0, targetSec - blockElapsedSec),
+    blockTrackCount: cursor.entryIndex,
+    blockFraction:
+      block.endRule === 'songCount'
+        ? getFraction(cursor.entryIndex + entryFraction, block.endValue)
+        : getFraction(blockElapsedSec, targetSec ?? OPEN_ENDED_SEGMENT_SEC),
+    interval:
+      intervalTimer && targetSec !== null
+        ? getIntervalProgress(intervalTimer, blockElapsedSec, targetSec)
         : null,
-    blockSongCount: cursor.songIndex,
-    blockFraction,
-    runFraction: getFraction(
-      sumEstimatedSec(cursor.blockIndex) + blockFraction * estimatedSec,
-      sumEstimatedSec(plan.blocks.length),
-    ),
+    sessionRemainingSec:
+      sessionRemainingSec === null ? null : sessionRemainingSec - unobservedSec,
     positionSec,
-    songLengthSec,
+    endSec,
   };
 }
 
 export function canFinishBlock({ plan, cursor }: RunState): boolean {
-  return getEnding(plan, cursor.blockIndex).endRule === 'finishSignal';
+  return getPlanBlock(plan, cursor.blockIndex).endRule === 'finishSignal';
+}
+
+export function canUndo(run: RunState, nowMs: number): boolean {
+  const ageMs = nowMs - (run.undoPoint?.createdAtMs ?? Infinity);
+  return isRunActive(run) && ageMs >= 0 && ageMs < UNDO_TIMEOUT_MS;
 }
 
 /** Seconds from the last observation to the start of the fade: at most 0 during it, and null without one. */
-export function getSecondsUntilFade({
-  plan,
-  cursor,
-  song,
-  status,
-}: RunState): number | null {
-  const endTimeSec = getEndTimeSec(plan, cursor);
-  if (endTimeSec === null || status !== 'playing' || !song.isAdvancing)
+export function getSecondsUntilFade(run: RunState): number | null {
+  const { endSec } = getCurrentEntry(run);
+  if (endSec === null || run.status !== 'playing' || !run.play.isAdvancing)
     return null;
-  return endTimeSec - FADE_SEC - song.positionSec;
+  return endSec - FADE_SEC - run.play.positionSec;
 }

@@ -1,89 +1,149 @@
+import { isOvertimeBlock } from '../../history/models/runBlocks';
 import {
   runBlockSchema,
   type FailureReason,
-  type PlayEvent,
   type RunRecord,
 } from '../../history/models/runRecord';
-import { enterBlock, type Cursor, type PlanContext } from './cursor';
-import type { RunPlan } from './runPlan';
+import type { EntryPosition } from './planning/steerDraft';
+import type { RunDraft, RunEntry } from './planning/runDraft';
 
 export type RunStatus = 'preparing' | 'playing' | 'paused' | 'ended' | 'failed';
 
 /** Why a run is paused although nobody pressed pause. `play` continues it in every case. */
-export type PauseReason =
-  'offline' | 'terminated' | 'externalTrack' | 'playerError';
+export const pauseReasons = [
+  'offline',
+  'terminated',
+  'externalTrack',
+  'playerError',
+  /** The player ran out of entries while the app was suspended. */
+  'stoppedInBackground',
+  /** The app does not know how far the music got. See `unobservedStop`. */
+  'unknownStop',
+] as const;
+
+export type PauseReason = (typeof pauseReasons)[number];
+
+/** An answer to "Where did you stop?". */
+export type StopChoice =
+  { kind: 'estimate' | 'lastObserved' } | { kind: 'block'; blockIndex: number };
 
 export type RunCommand =
-  | { action: 'play' | 'pause' | 'skip' | 'previous' | 'end' }
-  /** `blockIndex` is the block that the user saw, so a double press advances once. */
-  | { action: 'nextBlock' | 'finish'; blockIndex: number };
+  | { action: 'play' | 'pause' | 'previous' | 'end' | 'undo' }
+  /** With a `playId`, it skips only the track that the user saw. */
+  | { action: 'skip'; playId?: string }
+  /** `blockIndex` is the block that the user saw, so a late press changes no other. */
+  | { action: 'nextBlock' | 'finish' | 'addMinute'; blockIndex: number }
+  /** Starts the block at `blockIndex` afresh. */
+  | { action: 'jumpToBlock'; blockIndex: number }
+  | { action: 'chooseStop'; choice: StopChoice }
+  | ({ action: 'swap'; seed: number } & EntryPosition)
+  | { action: 'setHiddenTracks'; identities: ReadonlySet<string> };
 
-/** The current song, as last observed in the player. */
-export interface SongState {
+/** The current entry, as last observed in the player. */
+export interface CurrentPlay {
   /** Null until the player has started it. */
   startedAt: number | null;
   observedAtMs: number;
   positionSec: number;
-  /** Playing time, which differs from `positionSec` after a restart or seek. */
+  /** Playing time, which a restart or a seek separates from the position. */
   playedSec: number;
-  /** The part of `playedSec` that the player's own count lacks after a reload. */
-  carriedSec: number;
   /** The player was playing it at `observedAtMs`. False while it loads. */
   isAdvancing: boolean;
+  /** Part of `playedSec` is the clock's estimate. */
+  isEstimated: boolean;
+}
+
+/** One stay in a block. Going back to a block starts another. */
+export interface Visit {
+  index: number;
+  /** How far the exact block before this one ran past its time. It counts toward this block's. */
+  carriedSec: number;
+  /** The time that "+1 min" added. */
+  extraSec: number;
 }
 
 /** What the player holds. */
 export interface PlayerQueue {
-  keys: string[];
+  entries: RunEntry[];
   currentIndex: number;
   isPlaying: boolean;
+  /** The run's `seekCount` when the queue was loaded. */
+  seekCount: number;
+  /** The player refused to replace the entries after the current one. */
+  isEditRefused: boolean;
 }
 
-export interface RunState extends PlanContext {
+export type UndoPoint = Pick<
+  RunState,
+  'cursor' | 'play' | 'playEvents' | 'schedule' | 'visit'
+> & {
+  createdAtMs: number;
+};
+
+export interface RunState extends RunDraft {
   id: string;
   startedAt: number;
   status: RunStatus;
   pauseReason: PauseReason | null;
   failureReason: FailureReason | null;
-  cursor: Cursor;
-  song: SongState;
-  /** The finished songs. */
-  playEvents: PlayEvent[];
+  visit: Visit;
+  play: CurrentPlay;
   /** Null while the player does not hold this run. */
   queue: PlayerQueue | null;
-  /** Increases with each queue load, to keep entry keys unique. */
-  loadCount: number;
+  /** Increases when the run moves to a position that the player can reach only through a new queue. */
+  seekCount: number;
+  /** The state before the last Next block or Finish. */
+  undoPoint: UndoPoint | null;
+  /** The run is paused offline, and continues by itself if the connection returns soon. */
+  isAwaitingConnection: boolean;
+  /** Set while `pauseReason` is `unknownStop`. */
+  unobservedStop: { elapsedSec: number; wasPlaying: boolean } | null;
+  /** The blocks that the run passed over because they had nothing playable. */
+  passedOverBlockIndexes: number[];
 }
 
-export function createSongState(observedAtMs: number): SongState {
+export function createCurrentPlay(
+  positionSec: number,
+  observedAtMs: number,
+): CurrentPlay {
   return {
     startedAt: null,
     observedAtMs,
-    positionSec: 0,
+    positionSec,
     playedSec: 0,
-    carriedSec: 0,
     isAdvancing: false,
+    isEstimated: false,
   };
 }
 
+/** Returns null if no block of `draft` has an entry. */
 export function createRunState(
   id: string,
-  plan: RunPlan,
+  draft: RunDraft,
   nowMs: number,
-): RunState {
-  const context = { plan, unavailableTrackIds: [] };
+): RunState | null {
+  const firstEntry = draft.schedule.find(entries => entries.length > 0)?.[0];
+  if (!firstEntry) return null;
+  const { blockIndex, startSec } = firstEntry;
   return {
-    ...context,
+    ...draft,
     id,
     startedAt: nowMs,
     status: 'preparing',
     pauseReason: null,
     failureReason: null,
-    cursor: enterBlock(context, 0),
-    song: createSongState(nowMs),
-    playEvents: [],
+    cursor: { blockIndex, entryIndex: 0, elapsedSec: 0 },
+    visit: { index: 0, carriedSec: 0, extraSec: 0 },
+    play: createCurrentPlay(startSec, nowMs),
     queue: null,
-    loadCount: 0,
+    seekCount: 0,
+    undoPoint: null,
+    isAwaitingConnection: false,
+    unobservedStop: null,
+    passedOverBlockIndexes: Array.from(
+      { length: blockIndex },
+      (_, index) => index,
+    ),
   };
 }
 
@@ -91,20 +151,52 @@ export function isRunActive(run: RunState | null): boolean {
   return run !== null && run.status !== 'ended' && run.status !== 'failed';
 }
 
+export function hasMadeSound({ play, playEvents }: RunState): boolean {
+  return (
+    play.startedAt !== null ||
+    playEvents.some(({ unavailable }) => !unavailable)
+  );
+}
+
+/** False for a run that was ended before its first track started. History does not get it. */
+export function hasRunRecord({ playEvents, status }: RunState): boolean {
+  return status === 'failed' || playEvents.length > 0;
+}
+
+/** Differs for each play of a track in a run. */
+export function getPlayId({ cursor, playEvents, visit }: RunState): string {
+  return `${visit.index}/${cursor.entryIndex}/${playEvents.length}`;
+}
+
 /** `run` must have ended or failed. */
 export function createRunRecord(run: RunState): RunRecord {
+  const { cursor, plan, playEvents, startedAt } = run;
+  const playedMs = playEvents.reduce(
+    (sum, { playedSec }) => sum + playedSec * 1000,
+    0,
+  );
+  const isListed = (blockIndex: number): boolean =>
+    blockIndex === cursor.blockIndex ||
+    playEvents.some(event => event.blockIndex === blockIndex);
   return {
     id: run.id,
-    sessionId: run.plan.sessionId,
-    sessionName: run.plan.sessionName,
-    startedAt: run.startedAt,
-    endedAt: Math.round(run.song.observedAtMs),
+    sessionId: plan.sessionId,
+    sessionName: plan.sessionName,
+    startedAt,
+    // The phone's clock can have been set back during the run.
+    endedAt: Math.round(
+      run.play.observedAtMs < startedAt
+        ? startedAt + playedMs
+        : run.play.observedAtMs,
+    ),
     state: run.status === 'failed' ? 'failed' : 'ended',
     failureReason: run.failureReason,
-    currentBlockIndex: run.cursor.blockIndex,
-    replayOfRunId: run.plan.replayOfRunId,
-    blocks: run.plan.blocks.map(block => runBlockSchema.parse(block)),
+    currentBlockIndex: cursor.blockIndex,
+    replayOfRunId: plan.replayOfRunId,
+    blocks: plan.blocks
+      .filter((block, index) => !isOvertimeBlock(block) || isListed(index))
+      .map(block => runBlockSchema.parse(block)),
+    playEvents,
     isStarred: false,
-    playEvents: run.playEvents,
   };
 }

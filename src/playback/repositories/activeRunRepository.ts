@@ -1,135 +1,52 @@
-import { z } from 'zod';
-
-import {
-  migratePlayEventToVersion2,
-  migrateRunBlockToVersion2,
-} from '../../history/models/migrations/runVersion2';
-import {
-  failureReasonSchema,
-  playEventSchema,
-  runBlockSchema,
-} from '../../history/models/runRecord';
-import { trackSchema } from '../../library/models/track';
-import type { Track } from '../../services/musicProvider';
-import { createTaskQueue } from '../../utils/taskQueue';
-import {
-  defineRecordFormat,
-  type RecordFormat,
-} from '../../storage/recordFormat';
+import type { RecordFormat } from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
-import { drawModes, getPlanBlock, type PlanBlock } from '../models/runPlan';
+import { createTaskQueue } from '../../utils/taskQueue';
+import { createPlanTracks, type PlanTrack } from '../models/planning/runPlan';
+import { hasStructureChanged } from '../models/runChanges';
+import type { RunState } from '../models/runState';
 import {
-  createSongState,
-  isRunActive,
-  type RunState,
-} from '../models/runState';
+  createProgressRecord,
+  getTracksIndex,
+  positionFormat,
+  progressFormat,
+  restoreRun,
+  tracksFormat,
+} from './activeRunRecords';
 
 const KEY_PREFIX = 'activeRun/';
 const PROGRESS_KEY_SUFFIX = '/progress';
 
-const progressSchema = z.object({
-  startedAt: z.number(),
-  status: z.enum(['paused', 'ended', 'failed']),
-  failureReason: failureReasonSchema.nullable(),
-  plan: z.object({
-    sessionId: z.string().nullable(),
-    sessionName: z.string(),
-    replayOfRunId: z.string().nullable(),
-    seed: z.number(),
-    toleratedTrackIds: z.array(z.string()),
-    blocks: z.array(
-      runBlockSchema.and(
-        z.object({ drawMode: z.enum(drawModes), estimatedSec: z.number() }),
-      ),
-    ),
-  }),
-  cursor: z.object({
-    blockIndex: z.number().int(),
-    trackIds: z.array(z.string()),
-    cycleStartIndex: z.number().int(),
-    songIndex: z.number().int(),
-    elapsedSec: z.number(),
-  }),
-  song: z.object({
-    startedAt: z.number().nullable(),
-    observedAtMs: z.number(),
-    positionSec: z.number(),
-    playedSec: z.number(),
-  }),
-  playEvents: z.array(playEventSchema),
-  unavailableTrackIds: z.array(z.string()),
-  loadCount: z.number().int(),
-});
-const progressFormat = defineRecordFormat(progressSchema, [
-  data => {
-    const progress = z
-      .looseObject({
-        plan: z.looseObject({ blocks: z.array(z.unknown()) }),
-        playEvents: z.array(z.unknown()),
-      })
-      .parse(data);
-    return {
-      ...progress,
-      plan: {
-        ...progress.plan,
-        blocks: progress.plan.blocks.map(migrateRunBlockToVersion2),
-      },
-      playEvents: progress.playEvents.map(migratePlayEventToVersion2),
-    };
-  },
-]);
-const tracksFormat = defineRecordFormat(z.array(trackSchema).min(1));
+export interface StoredRun {
+  run: RunState;
+  /** The player held the run and the app was in the background, so the music can have gone on. */
+  canPlayUnobserved: boolean;
+}
 
 /** Holds each run from its start until History has it. Operations run in call order. */
 interface ActiveRunRepository {
   listRunIds(): Promise<string[]>;
-  /** An unfinished run comes back paused, with `pauseReason` `terminated`. */
-  readRun(runId: string): Promise<RunState>;
-  /** Writes the plan's tracks on the first call for a run, and its progress on every call. */
-  saveRun(run: RunState): Promise<void>;
+  readRun(runId: string): Promise<StoredRun>;
+  /** Writes only the records that differ from the last call's. */
+  saveRun(storedRun: StoredRun): Promise<void>;
   removeRun(runId: string): Promise<void>;
 }
 
-function toProgressRecord(run: RunState): z.infer<typeof progressSchema> {
-  const { order, ...cursor } = run.cursor;
-  const { startedAt, observedAtMs, positionSec, playedSec } = run.song;
-  return {
-    startedAt: run.startedAt,
-    status:
-      run.status === 'ended' || run.status === 'failed' ? run.status : 'paused',
-    failureReason: run.failureReason,
-    plan: {
-      ...run.plan,
-      blocks: run.plan.blocks.map(({ tracks, ...block }) => block),
-    },
-    cursor: { ...cursor, trackIds: order.map(({ id }) => id) },
-    song: { startedAt, observedAtMs, positionSec, playedSec },
-    playEvents: run.playEvents,
-    unavailableTrackIds: [...run.unavailableTrackIds],
-    loadCount: run.loadCount,
-  };
-}
-
-function resolveTracks(trackIds: string[], block: PlanBlock): Track[] {
-  const tracksById = new Map(block.tracks.map(track => [track.id, track]));
-  return trackIds.map(trackId => {
-    const track = tracksById.get(trackId);
-    if (!track)
-      throw new Error(`trackId "${trackId}" is not in block "${block.id}"`);
-    return track;
-  });
-}
+const getProgressKey = (runId: string): string =>
+  `${KEY_PREFIX}${runId}${PROGRESS_KEY_SUFFIX}`;
+const getPositionKey = (runId: string): string =>
+  `${KEY_PREFIX}${runId}/position`;
+const getTracksKey = (runId: string, tracksIndex: number): string =>
+  `${KEY_PREFIX}${runId}/tracks/${tracksIndex}`;
 
 export function createActiveRunRepository(
   storage: RecordStorage,
 ): ActiveRunRepository {
   const enqueue = createTaskQueue();
-  const runIdsWithStoredTracks = new Set<string>();
-  const getProgressKey = (runId: string): string =>
-    `${KEY_PREFIX}${runId}${PROGRESS_KEY_SUFFIX}`;
-  // A plan can hold megabytes of tracks, so each block's are a record that is written once.
-  const getTracksKey = (runId: string, blockIndex: number): string =>
-    `${KEY_PREFIX}${runId}/tracks/${blockIndex}`;
+  /** The stored progress of each run whose tracks are stored. */
+  const progressByRunId = new Map<
+    string,
+    { run: RunState | null; revision: number }
+  >();
 
   async function readRequiredRecord<Data>(
     key: string,
@@ -140,61 +57,73 @@ export function createActiveRunRepository(
     return data;
   }
 
-  async function readRun(runId: string): Promise<RunState> {
-    const record = await readRequiredRecord(
+  async function readRun(runId: string): Promise<StoredRun> {
+    const progress = await readRequiredRecord(
       getProgressKey(runId),
       progressFormat,
     );
-    const blocks: PlanBlock[] = [];
-    for (const [blockIndex, block] of record.plan.blocks.entries()) {
-      blocks.push({
-        ...block,
-        tracks: await readRequiredRecord(
-          getTracksKey(runId, blockIndex),
-          tracksFormat,
+    // The progress has a position of its own, which is only some minutes older.
+    const latestPosition = await storage
+      .readRecord(getPositionKey(runId), positionFormat)
+      .catch(() => null);
+    const position =
+      latestPosition?.revision === progress.revision
+        ? latestPosition
+        : progress.position;
+    const tracksByIndex = new Map<number, PlanTrack[]>();
+    for (const index of new Set(
+      progress.plan.blocks.map(({ tracksIndex }) => tracksIndex),
+    ))
+      tracksByIndex.set(
+        index,
+        createPlanTracks(
+          await readRequiredRecord(getTracksKey(runId, index), tracksFormat),
         ),
-      });
-    }
-    runIdsWithStoredTracks.add(runId);
-    const plan = { ...record.plan, blocks };
-    const { trackIds, ...cursor } = record.cursor;
-    const run: RunState = {
-      ...record,
-      id: runId,
-      plan,
-      cursor: {
-        ...cursor,
-        order: resolveTracks(trackIds, getPlanBlock(plan, cursor.blockIndex)),
-      },
-      song: { ...createSongState(record.song.observedAtMs), ...record.song },
-      pauseReason: null,
-      queue: null,
-    };
-    return isRunActive(run) ? { ...run, pauseReason: 'terminated' } : run;
+      );
+
+    const run = restoreRun(runId, { ...progress, position }, tracksByIndex);
+    progressByRunId.set(runId, { run: null, revision: progress.revision });
+    return { run, canPlayUnobserved: position.canPlayUnobserved };
   }
 
-  async function saveRun(run: RunState): Promise<void> {
-    if (!runIdsWithStoredTracks.has(run.id)) {
-      for (const [blockIndex, { tracks }] of run.plan.blocks.entries()) {
-        await storage.writeRecord(
-          getTracksKey(run.id, blockIndex),
-          tracksFormat,
-          tracks,
-        );
-      }
-      runIdsWithStoredTracks.add(run.id);
+  async function writeTracks({
+    id,
+    plan: { blocks },
+  }: RunState): Promise<void> {
+    for (const tracks of new Set(blocks.map(block => block.tracks))) {
+      const items = tracks.map(({ track, startSec }) => ({ track, startSec }));
+      await storage.writeRecord(
+        getTracksKey(id, getTracksIndex(blocks, tracks)),
+        tracksFormat,
+        items,
+      );
     }
+    progressByRunId.set(id, { run: null, revision: 0 });
+  }
+
+  async function saveRun({ run, canPlayUnobserved }: StoredRun): Promise<void> {
+    if (!progressByRunId.has(run.id)) await writeTracks(run);
+    const { run: savedRun = null, revision = 0 } =
+      progressByRunId.get(run.id) ?? {};
+    const position = { play: run.play, canPlayUnobserved };
+    if (savedRun && !hasStructureChanged(savedRun, run))
+      return storage.writeRecord(getPositionKey(run.id), positionFormat, {
+        ...position,
+        revision,
+      });
+
     await storage.writeRecord(
       getProgressKey(run.id),
       progressFormat,
-      toProgressRecord(run),
+      createProgressRecord(run, position, revision + 1),
     );
+    progressByRunId.set(run.id, { run, revision: revision + 1 });
   }
 
   async function removeRun(runId: string): Promise<void> {
     // The progress goes first, so that an interrupted removal leaves no run without its tracks.
     await storage.removeRecords([getProgressKey(runId)]);
-    runIdsWithStoredTracks.delete(runId);
+    progressByRunId.delete(runId);
     const remainingRunIds = await listRunIds();
     const keys = await storage.listKeys(KEY_PREFIX);
     await storage.removeRecords(
@@ -215,7 +144,7 @@ export function createActiveRunRepository(
   return {
     listRunIds: () => enqueue(listRunIds),
     readRun: runId => enqueue(() => readRun(runId)),
-    saveRun: run => enqueue(() => saveRun(run)),
+    saveRun: storedRun => enqueue(() => saveRun(storedRun)),
     removeRun: runId => enqueue(() => removeRun(runId)),
   };
 }

@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { appLifecycle } from './appLifecycle';
 import { parseAppConfig } from './appConfig';
 import { createAudioSession } from './audioSession';
+import { createBackgroundTasks } from './backgroundTasks';
 import { createFileStore } from './fileStore';
 import { haptics } from './haptics';
 import { createLocale } from './locale';
@@ -27,9 +28,11 @@ export function createProductionServices(): Services {
     Constants.expoConfig,
   );
   const network = createNetworkMonitor();
+  const musicModule = requireMusicModule();
   return {
     appVersion,
     audioSession: createAudioSession(),
+    backgroundTasks: createBackgroundTasks(musicModule),
     backupEndpoint:
       backupUrl === null
         ? null
@@ -41,7 +44,7 @@ export function createProductionServices(): Services {
     lifecycle: appLifecycle,
     locale: createLocale(appLifecycle),
     music: createNativeMusicProvider({
-      nativeModule: requireMusicModule(),
+      nativeModule: musicModule,
       clock: systemClock,
       network,
     }),

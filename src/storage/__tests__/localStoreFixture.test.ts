@@ -64,7 +64,7 @@ describe('a version 1 local store', () => {
     expect(modules.playback.store.getState().run).toMatchObject({
       status: 'paused',
       cursor: { blockIndex: 1 },
-      song: { positionSec: 30 },
+      play: { positionSec: 30 },
       playEvents: [{ track: { id: 'A' } }],
     });
   });

@@ -44,7 +44,7 @@ describe('run', () => {
     const { startRun, sendCommand, services, getPublishedSnapshot } =
       await startPhone();
     await startRun();
-    services.music.setSuspended(true);
+    services.clock.setSuspended(true);
     services.music.pressSystemNext();
 
     await sendCommand({ action: 'requestState' });

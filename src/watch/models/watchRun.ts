@@ -1,5 +1,5 @@
-import { getCursorTrack } from '../../playback/models/cursor';
-import { getEnding, getPlanBlock } from '../../playback/models/runPlan';
+import { getCurrentEntry } from '../../playback/models/planning/runDraft';
+import { getPlanBlock } from '../../playback/models/planning/runPlan';
 import {
   canFinishBlock,
   getRunProgress,
@@ -16,10 +16,10 @@ const MAX_TITLE_CODE_POINTS = 100;
 const MAX_TIME_DRIFT_MS = 1000;
 
 export function toWatchRun(run: RunState): WatchRun {
-  const { plan, cursor, song, status } = run;
-  const { endRule, endValue } = getEnding(plan, cursor.blockIndex);
-  const progress = getRunProgress(run, song.observedAtMs);
-  const { title } = getCursorTrack(cursor);
+  const { plan, cursor, play, status } = run;
+  const { endRule, endValue } = getPlanBlock(plan, cursor.blockIndex);
+  const progress = getRunProgress(run, play.observedAtMs);
+  const { title } = getCurrentEntry(run).track;
   return {
     runId: run.id,
     sessionName: plan.sessionName,
@@ -30,11 +30,11 @@ export function toWatchRun(run: RunState): WatchRun {
     blockName: getPlanBlock(plan, cursor.blockIndex).name,
     endRule,
     endValue,
-    completedSongCount: progress.blockSongCount,
+    completedSongCount: progress.blockTrackCount,
     canFinish: canFinishBlock(run),
     songTitle: [...title].slice(0, MAX_TITLE_CODE_POINTS).join(''),
-    isCounting: status === 'playing' && song.isAdvancing,
-    anchorAtMs: Math.round(song.observedAtMs),
+    isCounting: status === 'playing' && play.isAdvancing,
+    anchorAtMs: Math.round(play.observedAtMs),
     elapsedMs: Math.round(progress.elapsedSec * 1000),
     blockElapsedMs: Math.round(progress.blockElapsedSec * 1000),
   };

@@ -1,167 +1,261 @@
-import type { NativeMusicModule } from '../../../../modules/splitbeat-music';
-import type { Clock } from '../../../utils/clock';
-import type { Emitter } from '../../../utils/emitter';
 import type {
-  MusicEvent,
-  MusicPlayer,
-  QueueEntry,
-  SubscriptionStatus,
-} from '../../musicProvider';
-import type { NetworkMonitor } from '../../services';
+  NativeMusicErrorCode,
+  NativeMusicModule,
+} from '../../../../modules/splitbeat-music';
+import type { Clock } from '../../../utils/clock';
+import { getErrorMessage } from '../../../utils/getErrorMessage';
 import { createTaskQueue } from '../../../utils/taskQueue';
 import {
-  createSkipEvent,
-  createUnplayableEvent,
-  inferTransition,
-} from './inferTransition';
-import { getUpcomingEntries, type LoadedQueue } from './loadedQueue';
-import { loadQueue } from './loadQueue';
+  UnplayableTrackError,
+  type MusicPlayer,
+  type PlayerObservation,
+  type QueueEntry,
+  type QueueLoad,
+  type SubscriptionStatus,
+} from '../../musicProvider';
+import { inferObservation, isTransitional } from './inferObservation';
 import { createPlayerReader } from './playerReader';
-import { createPlayerTracker } from './playerTracker';
-import type { Observation } from './queueAlignment';
-import { replaceUpcoming } from './replaceUpcoming';
+import type { PlayerReading } from './playerReading';
+import { isSameTrack } from './queueAlignment';
+import { createQueueEditor } from './queueEditor';
+import {
+  getElapsedSec,
+  getUpcomingEntries,
+  isSuspensionGap,
+  POSITION_TOLERANCE_SEC,
+  type TrackedQueue,
+} from './trackedQueue';
+
+/** The states between two entries last up to 350 ms. */
+const TRANSITION_TIMEOUT_MS = 400;
+const UNPLAYABLE_ERROR_CODE: NativeMusicErrorCode = 'ERR_UNPLAYABLE';
 
 interface Dependencies {
   nativeModule: NativeMusicModule;
   clock: Clock;
-  network: NetworkMonitor;
-  emitter: Emitter<MusicEvent>;
   getSubscriptionStatus(): Promise<SubscriptionStatus>;
 }
 
-/** Commands and observations run one at a time, so none sees another's intermediate state. */
-export function createNativeMusicPlayer(
-  dependencies: Dependencies,
-): MusicPlayer {
-  const { nativeModule, clock, emitter } = dependencies;
+export function createNativeMusicPlayer({
+  nativeModule,
+  clock,
+  getSubscriptionStatus,
+}: Dependencies): Omit<MusicPlayer, 'subscribe'> {
   const enqueueTask = createTaskQueue();
   const reader = createPlayerReader(nativeModule, clock);
-  const tracker = createPlayerTracker({
-    nativeModule,
-    clock,
-    reader,
-    enqueueTask,
-    emitEvent: emitter.emit,
-  });
+  const editor = createQueueEditor(nativeModule, reader);
+  let queue: TrackedQueue | null = null;
+  /** The entries of the last cleared queue, which a system control can still resume. */
+  let clearedEntries: QueueEntry[] = [];
+  let idleObservedAtMs = clock.getNowMs();
 
-  async function stopPlayer(
-    isQueueExhausted: boolean,
-    events?: MusicEvent[],
-  ): Promise<void> {
-    await nativeModule.clearQueue();
-    tracker.setState({ kind: 'stopped', isQueueExhausted }, events);
+  function getQueue(): TrackedQueue {
+    if (!queue) throw new Error('The player holds no queue');
+    return queue;
   }
 
-  async function playTracks(
-    entries: QueueEntry[],
-    startPositionSec: number,
-  ): Promise<void> {
-    const startedQueue = await loadQueue(
-      { ...dependencies, reader },
-      entries,
-      startPositionSec,
-    ).catch(async (error: unknown) => {
-      // The previous queue would otherwise continue, and a load that timed out could start later.
-      await stopPlayer(false);
-      throw error;
+  function updateQueue(changes: Partial<TrackedQueue>): void {
+    queue = { ...getQueue(), observedAtMs: clock.getNowMs(), ...changes };
+  }
+
+  function releaseQueue(): void {
+    queue = null;
+    idleObservedAtMs = clock.getNowMs();
+  }
+
+  async function convertError(error: unknown): Promise<never> {
+    const isUnplayable =
+      error instanceof Error &&
+      'code' in error &&
+      error.code === UNPLAYABLE_ERROR_CODE;
+    // The player reports a lapsed subscription with the same code.
+    if (isUnplayable && (await getSubscriptionStatus()) !== 'inactive')
+      throw new UnplayableTrackError(getErrorMessage(error));
+    throw error;
+  }
+
+  async function seekTo(positionSec: number): Promise<void> {
+    await nativeModule.seekTo(positionSec);
+    updateQueue({ positionSec });
+    await reader.readUntil(
+      getQueue(),
+      reading =>
+        Math.abs(reading.positionSec - positionSec) <= POSITION_TOLERANCE_SEC,
+    );
+  }
+
+  async function loadQueue(load: QueueLoad): Promise<void> {
+    queue = await editor.assignQueue(load, clock.getNowMs());
+    await nativeModule.disableShuffleAndRepeat();
+    await nativeModule.prepareToPlay().catch(convertError);
+    if (load.positionSec > 0) await nativeModule.seekTo(load.positionSec);
+    updateQueue({});
+    // Without these entries, the system's "previous" control only restarts the track.
+    if (load.precedingEntries.length > 0)
+      queue = await editor
+        .prependEntries(getQueue(), load.precedingEntries)
+        .catch(getQueue);
+  }
+
+  async function resumePlayback(): Promise<void> {
+    const isPlaying = ({ status, alignedEntry }: PlayerReading): boolean =>
+      status === 'playing' && alignedEntry !== null;
+    await nativeModule.play().catch(async (error: unknown) => {
+      // The player can throw although the music has started.
+      if (!isPlaying(await reader.readPlayer(getQueue())))
+        await convertError(error);
     });
-    if (!startedQueue)
-      return stopPlayer(entries.length > 0, entries.map(createUnplayableEvent));
+    updateQueue({ isPlaying: true });
 
-    const { queue, droppedEntries } = startedQueue;
-    tracker.setState({ kind: 'loaded', queue }, [
-      ...droppedEntries.map(createUnplayableEvent),
-      { type: 'trackStarted', entryKey: queue.currentEntry.key },
-    ]);
-  }
-
-  async function setPlaying(isPlaying: boolean): Promise<void> {
-    const queue = await tracker.refreshQueue();
-    if (!queue || queue.isPlaying === isPlaying) return;
-
-    await (isPlaying ? nativeModule.play() : nativeModule.pause());
-    await reader.observeUntil(
-      queue,
-      ({ status }) => (status === 'playing') === isPlaying,
-    );
-    await tracker.refreshQueue();
-  }
-
-  /** Resolves to null if the player has no next entry, fails, or ignores the command. */
-  async function skipInQueue(queue: LoadedQueue): Promise<Observation | null> {
-    const upcomingEntries = getUpcomingEntries(queue);
-    const isUpcoming = (entry: QueueEntry | null): boolean =>
-      entry !== null && upcomingEntries.includes(entry);
-    if (!queue.submittedEntries.some(isUpcoming)) return null;
-
-    const isAccepted = await nativeModule.skipToNextEntry().then(
-      () => true,
-      () => false,
-    );
-    if (!isAccepted) return null;
-    const observation = await reader.observeUntil(
-      queue,
+    const { currentEntry, positionSec } = getQueue();
+    // After a load, the position can still be that of the replaced entry.
+    const reading = await reader.readUntil(
+      getQueue(),
       state =>
-        isUpcoming(state.alignedCurrentEntry) &&
-        !inferTransition(queue, state).isProvisional,
+        isPlaying(state) &&
+        state.positionSec <=
+          positionSec + state.elapsedSec + POSITION_TOLERANCE_SEC,
     );
-    return isUpcoming(observation.alignedCurrentEntry) ? observation : null;
+    const hasIgnoredSeek =
+      reading.alignedEntry === currentEntry &&
+      reading.positionSec < positionSec - POSITION_TOLERANCE_SEC;
+    if (hasIgnoredSeek) await seekTo(positionSec);
   }
 
-  async function skipTrack(): Promise<void> {
-    const queue = await tracker.refreshQueue();
-    if (!queue) return;
-
-    const skipEvent = createSkipEvent(queue.currentEntry, queue.playedSec);
-    const observation = await skipInQueue(queue);
-    if (observation) {
-      // As a paused entry, it counts as skipped even in its last seconds.
-      const skippedQueue = {
-        ...queue,
-        isPlaying: false,
-        observedAtMs: observation.atMs,
-      };
-      const { state, events } = inferTransition(skippedQueue, observation);
-      return tracker.setState(state, events);
-    }
-
-    const upcomingEntries = getUpcomingEntries(queue);
-    if (upcomingEntries.length === 0) return stopPlayer(true, [skipEvent]);
-    emitter.emit(skipEvent);
-    await playTracks(upcomingEntries, 0);
-    await setPlaying(queue.isPlaying);
+  async function pausePlayback(): Promise<void> {
+    await nativeModule.pause();
+    await reader.readUntil(getQueue(), ({ status }) => status !== 'playing');
   }
 
-  async function replaceUpcomingTracks(
-    currentEntryKey: string,
-    entries: QueueEntry[],
-  ): Promise<void> {
-    const queue = await tracker.refreshQueue();
-    if (queue?.currentEntry.key !== currentEntryKey) {
+  async function skipEntry(): Promise<void> {
+    const { currentEntry, submittedEntries } = getQueue();
+    const [nextEntry] = getUpcomingEntries(getQueue());
+    if (!nextEntry || !submittedEntries.includes(nextEntry))
       throw new Error(
-        `currentEntryKey is "${currentEntryKey}", but the current entry is "${queue?.currentEntry.key}"`,
+        `The player holds no playable entry after "${currentEntry.key}"`,
       );
-    }
-    tracker.setState({
-      kind: 'loaded',
-      queue: await replaceUpcoming({ nativeModule, reader }, queue, entries),
+
+    const hasLeftEntry = (reading: PlayerReading): boolean =>
+      reading.alignedEntry !== currentEntry &&
+      !isTransitional(getQueue(), reading);
+    const observedAtMs = clock.getNowMs();
+    // If the entry has just ended by itself, a skip would pass the next one too.
+    if ((await reader.readPlayer(getQueue())).alignedEntry === currentEntry)
+      await nativeModule.skipToNextEntry();
+    if (!hasLeftEntry(await reader.readUntil(getQueue(), hasLeftEntry)))
+      throw new Error(`The player did not leave entry "${currentEntry.key}"`);
+    updateQueue({
+      currentEntry: nextEntry,
+      positionSec: nextEntry.startSec,
+      observedAtMs,
     });
   }
+
+  async function stopPlayback(): Promise<void> {
+    if (queue) {
+      clearedEntries = queue.entries;
+      // While the app is suspended, a system control then resumes one track at most.
+      await editor.replaceUpcomingEntries(queue, []).catch(() => null);
+    }
+    releaseQueue();
+    await nativeModule.clearQueue();
+  }
+
+  /** The playback process keeps a cleared queue, and a system control can resume it. */
+  async function pauseClearedQueue(): Promise<void> {
+    if (queue || clearedEntries.length === 0) return;
+    const { currentEntry, status } = await nativeModule.getPlayerState();
+    const isClearedEntry =
+      !currentEntry ||
+      clearedEntries.some(entry => isSameTrack(entry, currentEntry));
+    if (status === 'playing' && isClearedEntry) await nativeModule.pause();
+  }
+
+  async function observeIdlePlayer(): Promise<PlayerObservation> {
+    const isAfterSuspension = isSuspensionGap(
+      getElapsedSec(idleObservedAtMs, clock.getNowMs()),
+    );
+    idleObservedAtMs = clock.getNowMs();
+    return {
+      passedEntries: [],
+      snapshot: (await nativeModule.isOtherAudioPlaying())
+        ? { kind: 'externalChange', title: null }
+        : { kind: 'stopped' },
+      isAfterSuspension,
+    };
+  }
+
+  async function readSettledPlayer(
+    trackedQueue: TrackedQueue,
+  ): Promise<PlayerReading> {
+    const reading = await reader.readUntil(
+      trackedQueue,
+      state => !isTransitional(trackedQueue, state),
+      TRANSITION_TIMEOUT_MS,
+    );
+    if (!reading.hasShuffleOrRepeat) return reading;
+    // Siri and CarPlay can turn these on during a run, which reorders the entries.
+    await nativeModule.disableShuffleAndRepeat();
+    return reader.readUntil(trackedQueue, state => !state.hasShuffleOrRepeat);
+  }
+
+  async function observeQueue(
+    trackedQueue: TrackedQueue,
+  ): Promise<PlayerObservation> {
+    const reading = await readSettledPlayer(trackedQueue);
+    const { alignedEntry, currentEntry, elapsedSec } = reading;
+    const { passedEntries, snapshot } = inferObservation(trackedQueue, reading);
+    const observation = {
+      passedEntries,
+      snapshot,
+      isAfterSuspension: isSuspensionGap(elapsedSec),
+    };
+
+    if (snapshot.kind === 'atEntry' && alignedEntry) {
+      const { isPlaying, positionSec } = snapshot;
+      updateQueue({ currentEntry: alignedEntry, isPlaying, positionSec });
+      if (positionSec >= alignedEntry.startSec - POSITION_TOLERANCE_SEC)
+        return observation;
+      // The player ignored the entry's start position.
+      await seekTo(alignedEntry.startSec);
+      return {
+        ...observation,
+        snapshot: { ...snapshot, positionSec: alignedEntry.startSec },
+      };
+    }
+
+    const isExternalTrack =
+      currentEntry !== null &&
+      alignedEntry === null &&
+      snapshot.kind !== 'queueEnded';
+    if (isExternalTrack) releaseQueue();
+    else await stopPlayback();
+    return observation;
+  }
+
+  nativeModule.addListener(
+    'onPlayerChange',
+    () => void enqueueTask(pauseClearedQueue),
+  );
 
   return {
-    playTracks: (entries, startPositionSec) =>
-      enqueueTask(() => playTracks(entries, startPositionSec)),
-    replaceUpcomingTracks: (currentEntryKey, entries) =>
-      enqueueTask(() => replaceUpcomingTracks(currentEntryKey, entries)),
-    pausePlayback: () => enqueueTask(() => setPlaying(false)),
-    resumePlayback: () => enqueueTask(() => setPlaying(true)),
-    skipTrack: () => enqueueTask(skipTrack),
-    stopPlayback: () => enqueueTask(() => stopPlayer(false)),
-    getPlayerSnapshot: () =>
+    loadQueue: load =>
+      enqueueTask(() =>
+        loadQueue(load).catch(async (error: unknown) => {
+          // The previous queue would otherwise continue.
+          await stopPlayback();
+          throw error;
+        }),
+      ),
+    replaceUpcomingEntries: entries =>
       enqueueTask(async () => {
-        await tracker.refreshQueue();
-        return tracker.getSnapshot();
+        queue = await editor.replaceUpcomingEntries(getQueue(), entries);
       }),
-    subscribe: emitter.subscribe,
+    resumePlayback: () => enqueueTask(resumePlayback),
+    pausePlayback: () => enqueueTask(pausePlayback),
+    skipEntry: () => enqueueTask(skipEntry),
+    stopPlayback: () => enqueueTask(stopPlayback),
+    observePlayer: () =>
+      enqueueTask(() => (queue ? observeQueue(queue) : observeIdlePlayer())),
   };
 }

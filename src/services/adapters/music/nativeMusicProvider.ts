@@ -58,14 +58,17 @@ export function createNativeMusicProvider({
     () => void getSubscriptionStatus(),
   );
 
+  nativeModule.addListener('onPlayerChange', () =>
+    emitter.emit({ type: 'playerChanged' }),
+  );
+
   return {
     ...createNativeMusicPlayer({
       nativeModule,
       clock,
-      network,
-      emitter,
       getSubscriptionStatus,
     }),
+    subscribe: emitter.subscribe,
     getAuthorizationStatus: async () =>
       convertAuthorizationStatus(await nativeModule.getAuthorizationStatus()),
     requestAuthorization: async () =>

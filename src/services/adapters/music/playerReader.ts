@@ -1,55 +1,49 @@
 import type { NativeMusicModule } from '../../../../modules/splitbeat-music';
 import type { Clock } from '../../../utils/clock';
-import type { ObservedQueue } from './loadedQueue';
-import { createObservation, type Observation } from './queueAlignment';
+import { createReading, type PlayerReading } from './playerReading';
+import type { TrackedQueue } from './trackedQueue';
 
 const RETRY_INTERVAL_MS = 50;
 const COMMAND_TIMEOUT_MS = 2000;
 
 export interface PlayerReader {
-  observePlayer(queue: ObservedQueue): Promise<Observation>;
-  observeAfterDelay(
-    queue: ObservedQueue,
-    delayMs: number,
-  ): Promise<Observation>;
+  readPlayer(queue: TrackedQueue): Promise<PlayerReading>;
   /**
    * A native command can resolve before the player's state reflects it.
-   * Resolves to the first observation that satisfies `predicate`, or to the
-   * last one after a timeout.
+   * Resolves to the first reading that satisfies `predicate`, or to the last
+   * one after `timeoutMs`.
    */
-  observeUntil(
-    queue: ObservedQueue,
-    predicate: (observation: Observation) => boolean,
-  ): Promise<Observation>;
+  readUntil(
+    queue: TrackedQueue,
+    predicate: (reading: PlayerReading) => boolean,
+    timeoutMs?: number,
+  ): Promise<PlayerReading>;
 }
 
 export function createPlayerReader(
   nativeModule: NativeMusicModule,
   clock: Clock,
 ): PlayerReader {
-  async function observePlayer(queue: ObservedQueue): Promise<Observation> {
+  async function readPlayer(queue: TrackedQueue): Promise<PlayerReading> {
     const state = await nativeModule.getPlayerState();
-    return createObservation(state, queue, clock.getNowMs());
-  }
-
-  async function observeAfterDelay(
-    queue: ObservedQueue,
-    delayMs: number,
-  ): Promise<Observation> {
-    await new Promise<void>(resolve => clock.setTimeout(resolve, delayMs));
-    return observePlayer(queue);
+    return createReading(state, queue, clock.getNowMs());
   }
 
   return {
-    observePlayer,
-    observeAfterDelay,
-    async observeUntil(queue, predicate) {
-      const deadlineMs = clock.getNowMs() + COMMAND_TIMEOUT_MS;
-      let observation = await observePlayer(queue);
-      while (!predicate(observation) && observation.atMs < deadlineMs) {
-        observation = await observeAfterDelay(queue, RETRY_INTERVAL_MS);
+    readPlayer,
+    async readUntil(queue, predicate, timeoutMs = COMMAND_TIMEOUT_MS) {
+      let reading = await readPlayer(queue);
+      for (
+        let waitedMs = 0;
+        waitedMs < timeoutMs && !predicate(reading);
+        waitedMs += RETRY_INTERVAL_MS
+      ) {
+        await new Promise<void>(resolve =>
+          clock.setTimeout(resolve, RETRY_INTERVAL_MS),
+        );
+        reading = await readPlayer(queue);
       }
-      return observation;
+      return reading;
     },
   };
 }

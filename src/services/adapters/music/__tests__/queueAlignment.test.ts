@@ -21,7 +21,7 @@ function createNativeEntry(
 describe('alignEntries', () => {
   const [entryA, entryB, entryC] = createEntries('A', 'B', 'C');
 
-  it('aligns by index while the counts match, whatever the names', () => {
+  test('aligns by index while the counts match, whatever the names', () => {
     const nativeEntries = [entryA, entryB].map(entry =>
       createNativeEntry(entry, { title: 'Remastered' }),
     );
@@ -32,7 +32,7 @@ describe('alignEntries', () => {
     ]);
   });
 
-  it('aligns a renamed song that precedes a dropped one', () => {
+  test('aligns a renamed song that precedes a dropped one', () => {
     const nativeEntries = [
       createNativeEntry(entryA, { title: 'Remastered' }),
       createNativeEntry(entryC),
@@ -44,7 +44,7 @@ describe('alignEntries', () => {
     ]);
   });
 
-  it('distinguishes songs of one title by artist', () => {
+  test('distinguishes songs of one title by artist', () => {
     const cover = {
       ...entryB,
       track: { ...entryB.track, title: entryA.track.title },
@@ -55,7 +55,7 @@ describe('alignEntries', () => {
     ]);
   });
 
-  it('aligns an inserted song with no entry', () => {
+  test('aligns an inserted song with no entry', () => {
     const nativeEntries = [entryA, entryC, entryB].map(entry =>
       createNativeEntry(entry),
     );
@@ -67,7 +67,7 @@ describe('alignEntries', () => {
     ]);
   });
 
-  it('finds the remaining entries for any set of dropped songs', () => {
+  test('finds the remaining entries for any set of dropped songs', () => {
     const trackId = fc.constantFrom(...'ABCDE');
     fc.assert(
       fc.property(

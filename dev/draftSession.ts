@@ -1,0 +1,45 @@
+import type { RunRecord } from '../src/history/models/runRecord';
+import type { LibraryLookup } from '../src/library/models/track';
+import type { RunDraft } from '../src/playback/models/planning/runDraft';
+import { createSessionPlan } from '../src/playback/models/planning/runPlan';
+import { createRunDraft } from '../src/playback/models/planning/schedule';
+import type { Session } from '../src/sessions/models/session';
+import type { SlicedTask } from '../src/utils/timeSlices';
+import type { Catalog } from './catalog';
+
+function runToEnd<Result>(task: SlicedTask<Result>): Result {
+  for (;;) {
+    const step = task.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** A library in which every track of `catalog` is playable, unless it says otherwise. */
+export function createCatalogLookup({
+  tracks,
+  playlists,
+}: Catalog): LibraryLookup {
+  const tracksById = new Map(
+    tracks.map(track => [track.id, { playable: true, ...track }]),
+  );
+  return {
+    getTrack: trackId => tracksById.get(trackId),
+    getPlaylist: playlistId => playlists.find(({ id }) => id === playlistId),
+  };
+}
+
+interface DraftOptions {
+  recentRuns?: Pick<RunRecord, 'playEvents'>[];
+  hiddenIdentities?: ReadonlySet<string>;
+}
+
+/** Draws the tracks of `session` as the app does, synchronously. */
+export function draftSession(
+  session: Session,
+  lookup: LibraryLookup,
+  seed: number,
+  { recentRuns, hiddenIdentities }: DraftOptions = {},
+): RunDraft {
+  const plan = runToEnd(createSessionPlan(session, lookup, seed, recentRuns));
+  return runToEnd(createRunDraft(plan, hiddenIdentities));
+}

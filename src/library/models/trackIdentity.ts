@@ -1,0 +1,17 @@
+import { collapseWhitespace } from '../../formatting/collapseWhitespace';
+import type { Track } from '../../services/musicProvider';
+
+const normalizeText = (text: string): string =>
+  collapseWhitespace(text).toLowerCase();
+
+/** Empty for an unknown artist. */
+export function getArtistIdentity({ artist }: Pick<Track, 'artist'>): string {
+  return normalizeText(artist);
+}
+
+/** Equal for tracks with the same title and artist, such as one on two albums. An untitled track has its own. */
+export function getTrackIdentity(
+  track: Pick<Track, 'id' | 'title' | 'artist'>,
+): string {
+  return `${normalizeText(track.title) || track.id}\n${getArtistIdentity(track)}`;
+}

@@ -1,0 +1,144 @@
+import { createSeededRandom } from '../../../utils/seededRandom';
+import {
+  TIME_TOLERANCE_SEC,
+  timeEntries,
+  type TimedEntries,
+} from './blockTiming';
+import {
+  findNeighbors,
+  listCandidates,
+  type BlockCandidate,
+} from './candidates';
+import {
+  createHiddenFilter,
+  getReservedCount,
+  hasPlayableTrack,
+  listPlannedEntries,
+  setBlockEntries,
+  type RunDraft,
+} from './runDraft';
+import {
+  getPlanBlock,
+  isRandomBlock,
+  type PlanBlock,
+  type PlanTrack,
+} from './runPlan';
+import {
+  drawTracks,
+  drawTracksWithRepeats,
+  fitTracksToDuration,
+} from './trackOrder';
+
+/** A block schedules at most this many entries ahead, and more as it plays. */
+export const MAX_LOOKAHEAD_COUNT = 200;
+/** In a shorter block the best fit would always be the same few tracks. */
+const MIN_FITTED_DURATION_SEC = 600;
+
+export function isFittedBlock(block: PlanBlock): boolean {
+  return (
+    block.drawMode === 'shuffled' &&
+    block.endRule === 'duration' &&
+    block.endValue >= MIN_FITTED_DURATION_SEC
+  );
+}
+
+/** The last track that an earlier block on the same source reaches. */
+function findPrecedingTrack(
+  draft: RunDraft,
+  blockIndex: number,
+): PlanTrack | undefined {
+  const { sourceId } = getPlanBlock(draft.plan, blockIndex);
+  const earlierIndex = draft.plan.blocks.findLastIndex(
+    (block, index) =>
+      index < blockIndex &&
+      block.sourceId === sourceId &&
+      Boolean(draft.schedule[index]?.length),
+  );
+  return earlierIndex < 0
+    ? undefined
+    : listPlannedEntries(draft, earlierIndex).at(-1);
+}
+
+function continueInOrder(
+  draft: RunDraft,
+  blockIndex: number,
+  { entries }: TimedEntries,
+  trackCount: number,
+): PlanTrack[] {
+  const { tracks } = getPlanBlock(draft.plan, blockIndex);
+  const isHidden = createHiddenFilter(draft, blockIndex);
+  const previous = entries.at(-1) ?? findPrecedingTrack(draft, blockIndex);
+  const nextTracks: PlanTrack[] = [];
+  for (
+    let index = (previous?.sourceIndex ?? -1) + 1;
+    nextTracks.length < trackCount;
+    index += 1
+  ) {
+    const track = tracks[index % tracks.length];
+    if (track && !isHidden(track)) nextTracks.push(track);
+  }
+  return nextTracks;
+}
+
+function drawAtRandom(
+  draft: RunDraft,
+  blockIndex: number,
+  { entries, elapsedSec }: TimedEntries,
+  trackCount: number,
+): BlockCandidate[] {
+  const block = getPlanBlock(draft.plan, blockIndex);
+  const candidates = listCandidates(draft, blockIndex, entries);
+  const random = createSeededRandom(
+    draft.plan.seed,
+    blockIndex,
+    entries.length,
+    draft.playEvents.length,
+  );
+  const neighbors = findNeighbors(draft, blockIndex, entries);
+  const remainingSec =
+    block.endRule === 'duration' ? block.endValue - elapsedSec : Infinity;
+  // A track that ends within the tolerance of the block's time is its last one.
+  const goal = {
+    trackCount,
+    durationSec: Math.max(remainingSec - TIME_TOLERANCE_SEC, Number.EPSILON),
+  };
+
+  if (block.drawMode === 'independent')
+    return drawTracksWithRepeats(candidates, goal, random, neighbors);
+  return isFittedBlock(block)
+    ? fitTracksToDuration(candidates, remainingSec, random, neighbors)
+    : drawTracks(candidates, goal, random, neighbors);
+}
+
+function getDefaultEntryCount(draft: RunDraft, blockIndex: number): number {
+  const block = getPlanBlock(draft.plan, blockIndex);
+  const firstIndex =
+    blockIndex === draft.cursor.blockIndex ? draft.cursor.entryIndex : 0;
+  const maxCount = block.endRule === 'songCount' ? block.endValue : Infinity;
+  return (
+    getReservedCount(draft, blockIndex) ??
+    Math.min(maxCount, firstIndex + MAX_LOOKAHEAD_COUNT)
+  );
+}
+
+/** Schedules `keptTracks`, and after them more until the block ends or has `entryCount` entries. */
+export function fillBlock<Draft extends RunDraft>(
+  draft: Draft,
+  blockIndex: number,
+  keptTracks: readonly PlanTrack[],
+  entryCount = getDefaultEntryCount(draft, blockIndex),
+): Draft {
+  const isRandom = isRandomBlock(getPlanBlock(draft.plan, blockIndex));
+  const canPlay = hasPlayableTrack(draft, blockIndex);
+  let timed = timeEntries(draft, blockIndex, keptTracks);
+  while (canPlay && !timed.isComplete && timed.entries.length < entryCount) {
+    const trackCount = entryCount - timed.entries.length;
+    const addedTracks = isRandom
+      ? drawAtRandom(draft, blockIndex, timed, trackCount).map(
+          ({ planTrack }) => planTrack,
+        )
+      : continueInOrder(draft, blockIndex, timed, trackCount);
+    timed = timeEntries(draft, blockIndex, [...timed.entries, ...addedTracks]);
+  }
+  return setBlockEntries(draft, blockIndex, timed.entries);
+}

@@ -1,0 +1,230 @@
+import { z } from 'zod';
+
+import {
+  failureReasonSchema,
+  playEventSchema,
+  runBlockSchema,
+} from '../../history/models/runRecord';
+import { trackSchema } from '../../library/models/track';
+import { cueModeSchema } from '../../sessions/models/session';
+import { defineRecordFormat } from '../../storage/recordFormat';
+import { timeEntries } from '../models/planning/blockTiming';
+import type { RunDraft, RunEntry } from '../models/planning/runDraft';
+import {
+  drawModes,
+  type PlanBlock,
+  type PlanTrack,
+} from '../models/planning/runPlan';
+import { updateSchedule } from '../models/planning/schedule';
+import { pauseReasons, type RunState } from '../models/runState';
+import {
+  migrateProgressToVersion2,
+  migrateTracksToVersion2,
+} from './migrations/activeRunVersion2';
+
+const positionSchema = z.object({
+  play: z.object({
+    startedAt: z.number().nullable(),
+    observedAtMs: z.number(),
+    positionSec: z.number(),
+    playedSec: z.number(),
+    isEstimated: z.boolean(),
+  }),
+  /** The player held the run and the app was in the background, so the music can have gone on. */
+  canPlayUnobserved: z.boolean(),
+});
+
+const planBlockSchema = runBlockSchema.and(
+  z.object({
+    sourceId: z.string(),
+    drawMode: z.enum(drawModes),
+    estimatedSec: z.number(),
+    /** Names the record of the block's tracks, which its rounds share. */
+    tracksIndex: z.number().int(),
+  }),
+);
+
+const progressSchema = z.object({
+  /** A position record applies to the progress record with the same revision. */
+  revision: z.number(),
+  startedAt: z.number(),
+  status: z.enum(['preparing', 'playing', 'paused', 'ended', 'failed']),
+  pauseReason: z.enum(pauseReasons).nullable(),
+  failureReason: failureReasonSchema.nullable(),
+  unobservedStop: z
+    .object({ elapsedSec: z.number(), wasPlaying: z.boolean() })
+    .nullable(),
+  plan: z.object({
+    sessionId: z.string().nullable(),
+    sessionName: z.string(),
+    replayOfRunId: z.string().nullable(),
+    cueMode: cueModeSchema,
+    seed: z.number(),
+    recentIdentities: z.array(z.array(z.string())),
+    toleratedTrackIds: z.array(z.string()),
+    blocks: z.array(planBlockSchema),
+  }),
+  /** The `[trackId, sourceIndex]` of each entry, by block. */
+  schedule: z.array(z.array(z.tuple([z.string(), z.number().int()]))),
+  cursor: z.object({
+    blockIndex: z.number().int(),
+    entryIndex: z.number().int(),
+    elapsedSec: z.number(),
+  }),
+  visit: z.object({
+    index: z.number().int(),
+    carriedSec: z.number(),
+    extraSec: z.number(),
+  }),
+  playEvents: z.array(playEventSchema),
+  hiddenIdentities: z.array(z.string()),
+  unavailableTrackIds: z.array(z.string()),
+  position: positionSchema,
+});
+
+/** Written once for each block. */
+export const tracksFormat = defineRecordFormat(
+  z.array(z.object({ track: trackSchema, startSec: z.number() })).min(1),
+  [migrateTracksToVersion2],
+);
+/** Written when the track, the block or the status changes. */
+export const progressFormat = defineRecordFormat(progressSchema, [
+  migrateProgressToVersion2,
+]);
+/** Written every few seconds. */
+export const positionFormat = defineRecordFormat(
+  positionSchema.extend({ revision: z.number() }),
+);
+
+export type PositionRecord = z.infer<typeof positionSchema>;
+export type ProgressRecord = z.infer<typeof progressSchema>;
+
+export function getTracksIndex(
+  blocks: readonly PlanBlock[],
+  tracks: PlanTrack[],
+): number {
+  return blocks.findIndex(block => block.tracks === tracks);
+}
+
+export function createProgressRecord(
+  run: RunState,
+  position: PositionRecord,
+  revision: number,
+): ProgressRecord {
+  const {
+    startedAt,
+    status,
+    pauseReason,
+    failureReason,
+    unobservedStop,
+    plan,
+    cursor,
+    visit,
+    playEvents,
+  } = run;
+  return {
+    revision,
+    startedAt,
+    status,
+    pauseReason,
+    failureReason,
+    unobservedStop,
+    plan: {
+      ...plan,
+      blocks: plan.blocks.map(({ tracks, ...block }) => ({
+        ...block,
+        tracksIndex: getTracksIndex(plan.blocks, tracks),
+      })),
+    },
+    schedule: run.schedule.map(entries =>
+      entries.map(({ track, sourceIndex }) => [track.id, sourceIndex]),
+    ),
+    cursor,
+    visit,
+    playEvents,
+    hiddenIdentities: [...run.hiddenIdentities],
+    unavailableTrackIds: [...run.unavailableTrackIds],
+    position,
+  };
+}
+
+function findPlanTrack(
+  { id, tracks }: PlanBlock,
+  [trackId, sourceIndex]: [string, number],
+): PlanTrack {
+  const indexedTrack = tracks[sourceIndex];
+  const planTrack =
+    indexedTrack?.track.id === trackId
+      ? indexedTrack
+      : tracks.find(({ track }) => track.id === trackId);
+  if (!planTrack)
+    throw new Error(`trackId "${trackId}" is not in block "${id}"`);
+  return planTrack;
+}
+
+function restoreDraft(record: ProgressRecord, blocks: PlanBlock[]): RunDraft {
+  const { cursor, playEvents, unavailableTrackIds } = record;
+  const draft: RunDraft = {
+    plan: { ...record.plan, blocks },
+    schedule: blocks.map((block, blockIndex) =>
+      (record.schedule[blockIndex] ?? []).map((item, entryIndex): RunEntry => ({
+        ...findPlanTrack(block, item),
+        blockIndex,
+        entryIndex,
+        endSec: null,
+        key: `${blockIndex}/${entryIndex}`,
+      })),
+    ),
+    cursor,
+    playEvents,
+    hiddenIdentities: new Set(record.hiddenIdentities),
+    unavailableTrackIds,
+  };
+  // The end positions follow from the cursor.
+  const schedule = draft.schedule.map((entries, blockIndex) =>
+    blockIndex < cursor.blockIndex
+      ? entries
+      : timeEntries(draft, blockIndex, entries).entries,
+  );
+  return updateSchedule({ ...draft, schedule });
+}
+
+export function restoreRun(
+  id: string,
+  record: ProgressRecord,
+  tracksByIndex: ReadonlyMap<number, PlanTrack[]>,
+): RunState {
+  const {
+    startedAt,
+    status,
+    pauseReason,
+    failureReason,
+    unobservedStop,
+    visit,
+  } = record;
+  const blocks = record.plan.blocks.map(
+    ({ tracksIndex, ...block }): PlanBlock => {
+      const tracks = tracksByIndex.get(tracksIndex) ?? [];
+      // A replay ends each block after its recorded tracks. Version 1 stored the original ending.
+      return record.plan.replayOfRunId === null
+        ? { ...block, tracks }
+        : { ...block, tracks, endRule: 'songCount', endValue: tracks.length };
+    },
+  );
+  return {
+    ...restoreDraft(record, blocks),
+    id,
+    startedAt,
+    status,
+    pauseReason,
+    failureReason,
+    unobservedStop,
+    visit,
+    play: { ...record.position.play, isAdvancing: false },
+    queue: null,
+    seekCount: 0,
+    undoPoint: null,
+    isAwaitingConnection: false,
+    passedOverBlockIndexes: [],
+  };
+}

@@ -1,0 +1,127 @@
+import type { PassedEntry, QueueEntry } from '../../musicProvider';
+import type { PlayerReading } from './playerReading';
+import {
+  getUnplayedSec,
+  isSuspensionGap,
+  NATURAL_END_TOLERANCE_SEC,
+  POSITION_TOLERANCE_SEC,
+  sumUnplayedSec,
+  type TrackedQueue,
+} from './trackedQueue';
+
+/** A track that the player passed made some sound, however little time the clock leaves. */
+const MIN_ESTIMATED_SEC = 1;
+
+/** The player silently removes an entry that it cannot play. An empty list says nothing about that. */
+export function isEntryDropped(
+  queue: TrackedQueue,
+  { alignedEntries }: PlayerReading,
+  entry: QueueEntry,
+): boolean {
+  const hasPlayed =
+    entry === queue.currentEntry &&
+    queue.positionSec > entry.startSec + POSITION_TOLERANCE_SEC;
+  const heldEntries =
+    alignedEntries.length > 0 ? alignedEntries : queue.submittedEntries;
+  return !hasPlayed && !heldEntries.includes(entry);
+}
+
+/** The unplayed time of each entry, also for a player that ignores start or end positions. */
+function listPossibleTimes(
+  queue: TrackedQueue,
+  entries: QueueEntry[],
+): number[][] {
+  const getIntroSec = (entry: QueueEntry): number =>
+    entry === queue.currentEntry ? 0 : entry.startSec;
+  const getOutroSec = ({ endSec, track }: QueueEntry): number =>
+    Math.max(0, track.durationSec - (endSec ?? Infinity));
+  return [
+    entries.map(entry => getUnplayedSec(queue, entry) + getIntroSec(entry)),
+    entries.map(entry => getUnplayedSec(queue, entry) + getOutroSec(entry)),
+    entries.map(
+      entry =>
+        getUnplayedSec(queue, entry) + getIntroSec(entry) + getOutroSec(entry),
+    ),
+  ];
+}
+
+/**
+ * Divides `availableSec` among entries that played unobserved. Time that is
+ * left over was a pause. Time that is lacking was skipped, and is taken from
+ * the latest entries first.
+ */
+function estimateTimes(
+  queue: TrackedQueue,
+  entries: QueueEntry[],
+  availableSec: number,
+): number[] {
+  const timesSec = entries.map(entry => getUnplayedSec(queue, entry));
+  let lackingSec = sumUnplayedSec(queue, entries) - availableSec;
+  if (lackingSec < -NATURAL_END_TOLERANCE_SEC) {
+    const matchesClock = (times: number[]): boolean =>
+      Math.abs(
+        times.reduce((sum, timeSec) => sum + timeSec, 0) - availableSec,
+      ) < NATURAL_END_TOLERANCE_SEC;
+    return listPossibleTimes(queue, entries).find(matchesClock) ?? timesSec;
+  }
+  if (lackingSec <= POSITION_TOLERANCE_SEC) return timesSec;
+  return timesSec
+    .reverse()
+    .map(timeSec => {
+      const skippedSec = Math.min(
+        lackingSec,
+        Math.max(0, timeSec - MIN_ESTIMATED_SEC),
+      );
+      lackingSec -= skippedSec;
+      return timeSec - skippedSec;
+    })
+    .reverse();
+}
+
+/** How the current entry ended, given that it had up to `availableSec` more to play. */
+function describeObservedEnd(
+  queue: TrackedQueue,
+  availableSec: number,
+): PassedEntry {
+  const { currentEntry, isPlaying } = queue;
+  const { key, track } = currentEntry;
+  const addedSec = isPlaying ? availableSec : 0;
+  // Without a duration, a skip cannot be told from the track's end.
+  const unplayedSec =
+    track.durationSec > 0 ? getUnplayedSec(queue, currentEntry) : addedSec;
+  return isPlaying && unplayedSec - addedSec <= NATURAL_END_TOLERANCE_SEC
+    ? {
+        key,
+        cause: 'completed',
+        addedSec: Math.min(unplayedSec, addedSec + POSITION_TOLERANCE_SEC),
+      }
+    : { key, cause: 'skipped', addedSec };
+}
+
+/** The outcome of each of `entries`, which the player left `successorSec` ago. */
+export function describePassedEntries(
+  queue: TrackedQueue,
+  reading: PlayerReading,
+  entries: QueueEntry[],
+  successorSec: number,
+): PassedEntry[] {
+  const availableSec = Math.max(0, reading.elapsedSec - successorSec);
+  const playedEntries = entries.filter(
+    entry => !isEntryDropped(queue, reading, entry),
+  );
+  const estimatesSec = isSuspensionGap(reading.elapsedSec)
+    ? estimateTimes(queue, playedEntries, availableSec)
+    : [];
+
+  return entries.map(entry => {
+    const { key } = entry;
+    if (!playedEntries.includes(entry))
+      return { key, cause: 'unplayable', addedSec: 0 };
+    const estimatedSec = estimatesSec[playedEntries.indexOf(entry)];
+    if (estimatedSec !== undefined)
+      return { key, cause: 'estimated', addedSec: estimatedSec };
+    return entry === queue.currentEntry
+      ? describeObservedEnd(queue, availableSec)
+      : { key, cause: 'skipped', addedSec: 0 };
+  });
+}

@@ -1,0 +1,78 @@
+import type { QueueEntry } from '../../musicProvider';
+import { isEntryDropped } from './passedEntries';
+import type { PlayerReading } from './playerReading';
+import {
+  getUpcomingEntries,
+  isSuspensionGap,
+  sumUnplayedSec,
+  type TrackedQueue,
+} from './trackedQueue';
+
+const REWOUND_POSITION_SEC = 0.25;
+/** The clock must allow this share of the unplayed time. Skips can explain the rest. */
+const MIN_PLAYED_SHARE = 0.5;
+
+/** The upcoming entries that the player still holds. */
+export function listHeldEntries(
+  queue: TrackedQueue,
+  reading: PlayerReading,
+): QueueEntry[] {
+  return getUpcomingEntries(queue).filter(
+    entry => !isEntryDropped(queue, reading, entry),
+  );
+}
+
+/** The player went back to the start of its first entry, and paused. */
+export function isRewound(
+  queue: TrackedQueue,
+  reading: PlayerReading,
+): boolean {
+  const { alignedEntry, currentIndex, elapsedSec, positionSec } = reading;
+  if (currentIndex !== 0 || !alignedEntry || reading.status === 'playing')
+    return false;
+  const maxPositionSec = alignedEntry.startSec + REWOUND_POSITION_SEC;
+  const wasFurther =
+    queue.entries.indexOf(queue.currentEntry) >
+      queue.entries.indexOf(alignedEntry) ||
+    queue.positionSec > maxPositionSec ||
+    (queue.isPlaying && isSuspensionGap(elapsedSec));
+  return wasFurther && positionSec < maxPositionSec;
+}
+
+/** The player has no current entry, has stopped on its last one, or plays a track that it appended. */
+function isPastLastEntry(queue: TrackedQueue, reading: PlayerReading): boolean {
+  const { alignedEntries, currentIndex, status } = reading;
+  const lastIndex = alignedEntries.findLastIndex(entry => entry !== null);
+  if (lastIndex < 0) return false;
+  if (currentIndex === null || currentIndex > lastIndex) return true;
+  const hasPlayedOn =
+    queue.isPlaying || reading.alignedEntry !== queue.currentEntry;
+  return currentIndex === lastIndex && status === 'stopped' && hasPlayedOn;
+}
+
+/**
+ * MusicKit has no event for the end of its queue. A rewound player is one form
+ * of it, but the system's "previous" control gives the same state.
+ */
+export function hasQueueEnded(
+  queue: TrackedQueue,
+  reading: PlayerReading,
+): boolean {
+  const isPastEnd = isPastLastEntry(queue, reading);
+  if (!isPastEnd && !isRewound(queue, reading)) return false;
+
+  const heldEntries = listHeldEntries(queue, reading);
+  const precedingCount = queue.entries.indexOf(queue.currentEntry);
+  if (!isSuspensionGap(reading.elapsedSec)) {
+    const canBePrevious = !isPastEnd && !queue.isPlaying && precedingCount <= 1;
+    return heldEntries.length === 0 && !canBePrevious;
+  }
+
+  const hadEnoughTime =
+    reading.elapsedSec >=
+    MIN_PLAYED_SHARE *
+      sumUnplayedSec(queue, [queue.currentEntry, ...heldEntries]);
+  if (isPastEnd) return queue.isPlaying || hadEnoughTime;
+  const wasNearerToEnd = heldEntries.length < precedingCount;
+  return queue.isPlaying && (hadEnoughTime || wasNearerToEnd);
+}
