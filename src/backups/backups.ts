@@ -155,9 +155,10 @@ export function createBackups(dependencies: BackupDependencies): Backups {
     },
 
     start() {
+      // A run can end while the phone is locked, and iOS then suspends the app.
       unsubscribeFromTriggers = subscribeToBackupTriggers(
         dependencies,
-        () => void runBackupIfDue(),
+        () => void services.backgroundTasks.runTask('Backup', runBackupIfDue),
       );
     },
 

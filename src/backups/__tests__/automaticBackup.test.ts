@@ -48,6 +48,26 @@ test('starts at launch', async () => {
   expect(service.countUploads()).toBe(1);
 });
 
+test('uploads inside a background task', async () => {
+  const steps: string[] = [];
+  phone.services.backgroundTasks.runTask = (name, operation) => {
+    steps.push(`Begin ${name}`);
+    return operation().finally(() => steps.push(`End ${name}`));
+  };
+  service.interceptTransfers(forwardRequest => {
+    steps.push('Upload');
+    return forwardRequest();
+  });
+
+  await returnToForeground();
+
+  expect(steps.filter(step => /Backup|Upload/.test(step))).toEqual([
+    'Begin Backup',
+    'Upload',
+    'End Backup',
+  ]);
+});
+
 test('does not start while backups are off', async () => {
   await phone.backups.setBackupsEnabled(false);
 
