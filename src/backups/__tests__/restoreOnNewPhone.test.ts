@@ -49,7 +49,7 @@ const restoreBackup = (
 ) => backups.restoreBackup(secret, backupId);
 
 const getFirstPlannedTrack = ({ playback }: AppModules) =>
-  playback.store.getState().run?.plan.blocks[0]?.tracks[0];
+  playback.store.getState().run?.plan.blocks[0]?.tracks[0]?.track;
 
 beforeEach(async () => {
   service = createTestBackupService();
