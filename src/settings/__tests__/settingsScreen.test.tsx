@@ -41,8 +41,9 @@ test.each([
 );
 
 test('links to Music after the subscription is lost', async () => {
-  const { music, systemLinks } = await openSettings();
-  await act(async () => music.configure({ subscriptionStatus: 'inactive' }));
+  const { clock, music, systemLinks } = await openSettings();
+  music.configure({ subscriptionStatus: 'inactive' });
+  await act(() => clock.advanceBy(1000));
 
   await pressButton(/^Subscribe in Music/);
 
