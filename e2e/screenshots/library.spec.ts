@@ -34,6 +34,13 @@ test('picking songs', async ({ page, preview }) => {
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await preview.capture('library-browse');
 
+  await page
+    .getByRole('button', { name: /^Listen to / })
+    .nth(2)
+    .click();
+  await preview.capture('library-listen');
+  await clickButton(page, 'Stop listening');
+
   await page.getByRole('searchbox').fill('r');
   for (const index of [0, 2, 4]) {
     await page.getByRole('checkbox').nth(index).click();

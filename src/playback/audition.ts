@@ -9,6 +9,8 @@ import { createTaskQueue } from '../utils/taskQueue';
 export interface Audition {
   /** The track that is loading or playing. */
   store: StoreApi<{ trackId: string | null }>;
+  /** A run has the player. It changes only with the playback store. */
+  isRunActive(): boolean;
   /** Has no effect during a run. Reports its own failure. */
   playTrack(track: Track, startSec?: number): Promise<void>;
   /** Has no effect unless a track is being auditioned. Never rejects. */
@@ -74,6 +76,7 @@ export function createAudition(
 
   return {
     store,
+    isRunActive,
     stopTrack,
     async playTrack(track, startSec = 0) {
       if (isRunActive()) return;

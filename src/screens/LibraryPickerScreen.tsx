@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useStopAuditionOnLeave } from '../library/audition/useAudition';
 import { AccessGate } from '../library/components/picker/AccessGate';
 import { PlaylistPicker } from '../library/components/picker/PlaylistPicker';
 import { TrackPicker } from '../library/components/picker/TrackPicker';
@@ -7,6 +8,7 @@ import { usePickerRequest } from '../library/hooks/usePickerRequest';
 
 export function LibraryPickerScreen(): ReactElement {
   const request = usePickerRequest();
+  useStopAuditionOnLeave();
   // `TrackPicker` has its own gate, so that its selection outlasts a loss of access.
   if (request.kind === 'tracks') return <TrackPicker request={request} />;
   return (

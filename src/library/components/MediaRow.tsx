@@ -10,7 +10,8 @@ export const ROW_ARTWORK_SIZE = 48;
 export const ROW_INSET = 4;
 
 interface MediaRowProps {
-  artwork: ReactNode;
+  /** Null if the row's owner shows it. */
+  artwork: ReactElement | null;
   subtitle: string;
   title: string;
   /** Follows `subtitle`, and stays visible when that is truncated. */
@@ -31,7 +32,7 @@ export function MediaRow({
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      {!isLargeText && (
+      {artwork && !isLargeText && (
         <View style={isDimmed && styles.dimmedArtwork}>{artwork}</View>
       )}
       <View style={styles.text}>

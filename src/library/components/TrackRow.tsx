@@ -9,15 +9,22 @@ interface TrackRowProps {
   track: Pick<Track, 'id' | 'title' | 'artist' | 'album'>;
   /** Follows the artist, such as a duration or "Unavailable". */
   detail?: string;
+  hasArtwork?: boolean;
   isDimmed?: boolean;
   trailing?: ReactNode;
 }
 
 /** The artwork, title and artist of a track, in every list of tracks. */
-export function TrackRow({ track, ...rowProps }: TrackRowProps): ReactElement {
+export function TrackRow({
+  track,
+  hasArtwork = true,
+  ...rowProps
+}: TrackRowProps): ReactElement {
   return (
     <MediaRow
-      artwork={<Artwork size={ROW_ARTWORK_SIZE} track={track} />}
+      artwork={
+        hasArtwork ? <Artwork size={ROW_ARTWORK_SIZE} track={track} /> : null
+      }
       subtitle={getTrackArtist(track)}
       title={getTrackTitle(track)}
       {...rowProps}

@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { useIsLargeText } from '../../../components/useIsLargeText';
 import { colors, sizes } from '../../../constants/theme';
+import { AuditionBar } from '../../audition/AuditionBar';
 
 interface PickerPanelProps {
   /** Null disables Done. */
@@ -53,6 +54,7 @@ export function PickerPanel({
 
   return (
     <FloatingPanel>
+      <AuditionBar />
       {notice !== undefined && (
         <AlertText
           color={colors.warning}

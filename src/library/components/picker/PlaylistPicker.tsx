@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { FloatingPanel } from '../../../components/FloatingPanel';
 import { useAppModules } from '../../../contexts/AppModulesContext';
 import type { Playlist } from '../../../services/musicProvider';
+import { AuditionBar } from '../../audition/AuditionBar';
 import { useLibraryLookup } from '../../hooks/useLibraryLookup';
 import type { PickerRequest } from '../../pickerRequests';
 import { LibraryBrowser } from './LibraryBrowser';
@@ -70,6 +71,7 @@ export function PlaylistPicker({
           <PlaylistTracks
             footer={
               <FloatingPanel>
+                <AuditionBar />
                 <Button
                   label="Use this playlist"
                   onPress={() => submitPlaylist(openPlaylist)}

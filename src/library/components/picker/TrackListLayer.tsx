@@ -9,6 +9,7 @@ import { colors } from '../../../constants/theme';
 import { formatCount } from '../../../formatting/formatCount';
 import { formatDuration } from '../../../formatting/formatDuration';
 import type { Track } from '../../../services/musicProvider';
+import { useStopAuditionOnLeave } from '../../audition/useAudition';
 import type { TrackSelection } from '../../hooks/useTrackSelection';
 import { getTotalDurationSec } from '../../models/track';
 import { ROW_INSET } from '../MediaRow';
@@ -46,6 +47,7 @@ export function TrackListLayer({
   emptyList,
   subtitle,
 }: TrackListLayerProps): ReactElement {
+  useStopAuditionOnLeave();
   const isLargeText = useIsLargeText();
   return (
     <ListScreen

@@ -5,9 +5,10 @@ import { AppText } from '../../../components/AppText';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { formatClock } from '../../../formatting/formatClock';
 import type { Track } from '../../../services/musicProvider';
+import { AuditionArtwork } from '../../audition/AuditionArtwork';
 import type { TrackSelection } from '../../hooks/useTrackSelection';
 import { getTrackArtist, getTrackTitle } from '../../models/track';
-import { ROW_INSET } from '../MediaRow';
+import { ROW_ARTWORK_SIZE, ROW_INSET } from '../MediaRow';
 import { TrackRow } from '../TrackRow';
 import { SelectionMark } from './SelectionMark';
 
@@ -21,21 +22,17 @@ interface TrackOptionProps {
   track: Track;
 }
 
-export const TrackOption = memo(function TrackOption({
+function TrackCheckbox({
   selection,
   track,
-}: TrackOptionProps): ReactElement {
-  const detail = getTrackDetail(track);
-  if (!selection) {
-    return (
-      <View accessible style={styles.option}>
-        <TrackRow detail={detail} isDimmed={!track.playable} track={track} />
-      </View>
-    );
-  }
+}: {
+  selection: TrackSelection;
+  track: Track;
+}): ReactElement {
   const position = selection.getPosition(track);
   const isSelected = position !== undefined;
   const isExcluded = selection.isExcluded(track);
+  const detail = getTrackDetail(track);
   const labelParts = [getTrackTitle(track), getTrackArtist(track), detail];
   if (isSelected) labelParts.push(`number ${position}`);
   if (isExcluded) labelParts.push('already added');
@@ -47,10 +44,11 @@ export const TrackOption = memo(function TrackOption({
       aria-label={labelParts.join(', ')}
       isDisabled={isExcluded}
       onPress={() => selection.toggleTrack(track)}
-      style={styles.option}
+      style={styles.details}
     >
       <TrackRow
         detail={detail}
+        hasArtwork={false}
         isDimmed={isExcluded || !track.playable}
         track={track}
         trailing={
@@ -63,6 +61,40 @@ export const TrackOption = memo(function TrackOption({
       />
     </PressableSurface>
   );
+}
+
+/** The cover plays the track, and the rest of the row selects it. */
+export const TrackOption = memo(function TrackOption({
+  selection,
+  track,
+}: TrackOptionProps): ReactElement {
+  return (
+    <View style={styles.option}>
+      <AuditionArtwork
+        isDimmed={!track.playable || selection?.isExcluded(track) === true}
+        track={track}
+      />
+      {selection ? (
+        <TrackCheckbox selection={selection} track={track} />
+      ) : (
+        <View accessible style={styles.details}>
+          <TrackRow
+            detail={getTrackDetail(track)}
+            hasArtwork={false}
+            isDimmed={!track.playable}
+            track={track}
+          />
+        </View>
+      )}
+    </View>
+  );
 });
 
-const styles = StyleSheet.create({ option: { paddingHorizontal: ROW_INSET } });
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    minHeight: ROW_ARTWORK_SIZE + 14,
+    paddingHorizontal: ROW_INSET,
+  },
+  details: { flex: 1, justifyContent: 'center', paddingLeft: 12 },
+});

@@ -9,6 +9,8 @@ import { Sheet } from '../../../components/Sheet';
 import { efforts } from '../../../constants/efforts';
 import { colors } from '../../../constants/theme';
 import { formatClock } from '../../../formatting/formatClock';
+import { AuditionButton } from '../../../library/audition/AuditionButton';
+import { useStopAuditionOnLeave } from '../../../library/audition/useAudition';
 import { TrackRow } from '../../../library/components/TrackRow';
 import type { Track } from '../../../services/musicProvider';
 import { getStartSecRange, isInRange } from '../../models/limits';
@@ -35,6 +37,7 @@ export function StartPositionSheet({
   track,
   trackId,
 }: StartPositionSheetProps): ReactElement {
+  useStopAuditionOnLeave();
   const { durationSec } = track;
   const [text, setText] = useState(() =>
     formatTimeInput(getTrackStartSec(block, { id: trackId, durationSec })),
@@ -99,6 +102,7 @@ export function StartPositionSheet({
           text={`Enter 0:00 to ${formatTimeInput(range.max)}`}
         />
       )}
+      <AuditionButton startSec={isValid ? startSec : null} track={track} />
     </Sheet>
   );
 }
