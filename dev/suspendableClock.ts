@@ -2,6 +2,7 @@ import type { Clock } from '../src/utils/clock';
 
 /** The time as an app sees it. The music player and the watch follow the underlying clock. */
 export interface SuspendableClock extends Clock {
+  isSuspended(): boolean;
   /** Timers that fall due during a suspension run after it. */
   setSuspended(isSuspended: boolean): void;
   /** Changes the phone's date and time, which moves no timer. */
@@ -26,6 +27,7 @@ export function createSuspendableClock(clock: Clock): SuspendableClock {
         dueCallbacks.delete(runCallback);
       };
     },
+    isSuspended: () => isSuspended,
     setSuspended(nextIsSuspended) {
       isSuspended = nextIsSuspended;
       if (isSuspended) return;

@@ -6,6 +6,7 @@ import type {
 import type { Clock } from '../../src/utils/clock';
 import { createEmitter } from '../../src/utils/emitter';
 import type { Catalog, CatalogTrack } from '../catalog';
+import type { SuspendableClock } from '../suspendableClock';
 import { createNativeError } from './createNativeError';
 import {
   createScriptedLibrary,
@@ -40,7 +41,7 @@ export interface ScriptedModuleOptions extends ScriptedLibraryOptions {
   /** The player's clock, which never stops. */
   clock: Clock;
   /** Delivers events and results, so that they wait while the app is suspended. */
-  appClock: Clock;
+  appClock: SuspendableClock;
 }
 
 /** Stands in for the Swift module. */
@@ -64,10 +65,10 @@ export function createScriptedMusicModule(
   }
 
   function sendEvent(event: NativeMusicEvent): void {
-    appClock.setTimeout(
-      () => emitter.emit(event),
-      getLatencyMs(EVENT_DELAY_MS),
-    );
+    const emitEvent = (): void => emitter.emit(event);
+    if (settings.hasLatency || appClock.isSuspended())
+      appClock.setTimeout(emitEvent, getLatencyMs(EVENT_DELAY_MS));
+    else void Promise.resolve().then(emitEvent);
   }
 
   /** A command resolves before the player's state reflects it. */

@@ -103,6 +103,12 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
     publishRun(run);
   }
 
+  /** The next launch needs the exact position, and whether the app could have been suspended. */
+  async function saveLatestRun(): Promise<void> {
+    await controller?.reconcile();
+    if (controller && getActiveRun()) archive.storeRun(controller.getRun());
+  }
+
   function detachController(): void {
     controller?.dispose();
     controller = null;
@@ -179,11 +185,9 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
     start() {
       const run = getActiveRun();
       if (run) attachController(run);
-      // The next launch needs to know whether the app could have been suspended.
-      unsubscribeFromLifecycle = lifecycle.subscribe(() => {
-        const activeRun = getActiveRun();
-        if (activeRun) archive.storeRun(activeRun);
-      });
+      unsubscribeFromLifecycle = lifecycle.subscribe(
+        () => void saveLatestRun(),
+      );
     },
     stop() {
       unsubscribeFromLifecycle?.();

@@ -73,8 +73,18 @@ export function createRunArchive({
       history.saveRun(createRunRecord(run)),
       saveProgress(run),
     ]);
-    // Otherwise the record stays, and the next launch tries again.
-    if (isInHistory) await repository.removeRun(run.id);
+    if (isInHistory) return repository.removeRun(run.id);
+    // The record stays for the next launch, unless the user deletes the run first.
+    const unsubscribe = history.store.subscribe(({ entries, status }) => {
+      if (status !== 'loaded' || entries.some(({ id }) => id === run.id))
+        return;
+      unsubscribe();
+      repository
+        .removeRun(run.id)
+        .catch((error: unknown) =>
+          reportError('The run couldn’t be deleted.', error),
+        );
+    });
   }
 
   function storeRun(run: RunState): void {

@@ -22,6 +22,7 @@ const MIN_POLL_DELAY_SEC = 0.05;
 
 /** Connects one run's reducer to the player. */
 export interface RunController {
+  getRun(): RunState;
   /** Resolves, once the player has followed, to whether the command changed the run. */
   sendCommand(command: RunCommand): Promise<boolean>;
   /** Brings the run up to date with the player, and the player with the run. */
@@ -185,6 +186,7 @@ export function createRunController(
   checkSubscription();
 
   return {
+    getRun: () => run,
     sendCommand: command =>
       sendEvent(() => ({
         type: 'commandReceived',

@@ -62,6 +62,13 @@ const observe =
     };
   };
 
+const failToPlay = () => ({
+  type: 'effectFailed',
+  effect: { type: 'resumePlayback' },
+  isUnplayable: true,
+  isOnline: true,
+});
+
 const inSecondTrack = observe(['A completed 240'], 'B 2');
 const inDurationBlock = observe(['A estimated 240', 'B estimated 240'], 'C 10');
 const offlineAtSecondTrack = observe(
@@ -142,7 +149,7 @@ describe('an observation', () => {
     ['an unseen skip leaves it finished', [inDurationBlock, observe(['C estimated 5', 'D estimated 63'], 'Z 9')], 'playing at Z, recorded "ABCD"'],
     ['a track past its end position is cut', [inDurationBlock, observe(['C completed 230'], 'D 0'), observe([], 'D 64')], 'playing at Z, recorded "ABCD", skipEntry'],
     ['an unplayable track is recorded', [observe(['A completed 240', 'B unplayable 0'], 'C 0')], 'playing at C, recorded "AB"'],
-    ['three unplayable tracks fail the run', [observe(['A completed 240', 'B unplayable 0', 'C unplayable 0', 'D unplayable 0'], 'Z 0')], 'unplayableTracks at D, recorded "ABCD", stopPlayback'],
+    ['three unplayable tracks fail the run', [observe(['A completed 240', 'B unplayable 0', 'C unplayable 0'], 'D 0'), failToPlay], 'unplayableTracks at D, recorded "ABCD", stopPlayback'],
     ['offline, it pauses the run instead', [offlineAtSecondTrack], 'offline at B, recorded "A"'],
     ['the returning connection continues the run', [offlineAtSecondTrack, observe([], 'stopped')], 'playing at B, recorded "A", loadQueue, resumePlayback'],
     ['but not over other audio', [offlineAtSecondTrack, observe([], 'externalChange')], 'offline at B, recorded "A"'],

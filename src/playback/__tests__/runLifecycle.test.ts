@@ -240,6 +240,17 @@ describe('storage failures', () => {
     ]).toMatchObject([null, [{ playEvents: { length: 2 } }]]);
   });
 
+  test('a run that History stored late stays deleted', async () => {
+    const driver = await startTestRun([createSongCountBlock('A', 1)]);
+    driver.services.keyValueStore.failWrites(key => !key.includes('activeRun'));
+    await driver.advanceClock(240);
+    driver.services.keyValueStore.failWrites(() => false);
+    await driver.advanceClock(15);
+    await driver.modules.history.deleteRun(driver.getRun().id);
+    await driver.relaunch();
+    expect(await driver.modules.history.readAllRuns()).toEqual([]);
+  });
+
   test('a run that reached History just before a crash is not offered again', async () => {
     const driver = await startTestRun([createManualBlock('A')]);
     await driver.advanceClock(10);

@@ -100,6 +100,8 @@ export async function prepareTestRun(
 ) {
   const services = createTestServices(options);
   services.music.configure(musicSettings);
+  // The fake's own seeds depend on how many ids the launch has used.
+  services.random.createSeed = () => options.seed ?? 1;
   return createRunDriver(
     services,
     await startTestModules(services, {
