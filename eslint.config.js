@@ -20,6 +20,7 @@ const layers = [
   'playback',
   'history',
   'sessions',
+  'hiddenTracks',
   'library',
   'moduleDependencies.ts',
   'diagnostics',

@@ -2,6 +2,10 @@ import { createBackups, type Backups } from './backups/backups';
 import { createToasts, type Toasts } from './components/toastStore';
 import { createDiagnostics, type Diagnostics } from './diagnostics/diagnostics';
 import type { ReportError } from './diagnostics/models/diagnosticEvent';
+import {
+  createHiddenTracks,
+  type HiddenTracks,
+} from './hiddenTracks/hiddenTracks';
 import { createHistory, type History } from './history/history';
 import { createLibrary, type Library } from './library/library';
 import { createMusicAccess, type MusicAccess } from './library/musicAccess';
@@ -21,6 +25,7 @@ export interface AppModules {
   services: Services;
   backups: Backups;
   diagnostics: Diagnostics;
+  hiddenTracks: HiddenTracks;
   history: History;
   library: Library;
   musicAccess: MusicAccess;
@@ -69,10 +74,12 @@ export function createAppModules(services: Services): AppModules {
     replaceReferences: changes => sessions.applyIdChanges(changes),
   });
   const sessions = createSessions({ ...common, storage: userStorage, library });
+  const hiddenTracks = createHiddenTracks({ ...common, storage: userStorage });
   const history = createHistory({ ...common, storage: userStorage });
   const playback = createPlayback({
     ...common,
     storage: userStorage,
+    hiddenTracks,
     history,
     library,
     musicAccess,
@@ -88,6 +95,7 @@ export function createAppModules(services: Services): AppModules {
     ...common,
     storage: userStorage,
     diagnostics,
+    hiddenTracks,
     history,
     library,
     playback,
@@ -106,6 +114,7 @@ export function createAppModules(services: Services): AppModules {
     await Promise.all([
       diagnostics.load(),
       sessions.load(),
+      hiddenTracks.load(),
       history.load(),
       backups.load(),
     ]);
@@ -126,6 +135,7 @@ export function createAppModules(services: Services): AppModules {
     services,
     backups,
     diagnostics,
+    hiddenTracks,
     history,
     library,
     musicAccess,

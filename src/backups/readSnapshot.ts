@@ -1,4 +1,5 @@
 import { formatDate } from '../formatting/formatDate';
+import { readHiddenTracks } from '../hiddenTracks/repositories/hiddenTrackRepository';
 import type { UnreadableRecordHandler } from '../storage/readRecords';
 import { isNewerVersionError } from '../storage/recordFormat';
 import { getErrorMessage } from '../utils/getErrorMessage';
@@ -66,9 +67,13 @@ export async function readSnapshot(
       });
     };
 
-  const [sessions, runs, lookup] = await Promise.all([
+  const [sessions, runs, hiddenTracks, lookup] = await Promise.all([
     dependencies.sessions.readAllSessions(omitRecord(describeSession)),
     history.readAllRuns(omitRecord(describeRun)),
+    readHiddenTracks(
+      dependencies.storage,
+      omitRecord(() => 'A hidden song'),
+    ),
     library.getBackupLookup(),
   ]).catch(rethrowAs('unreadableData'));
   // An empty backup would displace a stored one that has these records.
@@ -90,6 +95,7 @@ export async function readSnapshot(
       settings: [settings],
       sessions,
       runs,
+      hiddenTracks,
       diagnosticEvents: await diagnostics.readAllEvents(),
     },
   };

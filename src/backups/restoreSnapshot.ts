@@ -1,5 +1,6 @@
 import { mergeEvents } from '../diagnostics/models/mergeEvents';
 import { writeAllEvents } from '../diagnostics/repositories/diagnosticRepository';
+import { writeHiddenTracks } from '../hiddenTracks/repositories/hiddenTrackRepository';
 import { writeAllRuns } from '../history/repositories/runRepository';
 import type { IdChanges } from '../library/models/idChanges';
 import { isRunActive } from '../playback/models/runState';
@@ -67,6 +68,7 @@ async function writeSnapshot(
     snapshot.sessions.map(session => replaceLibraryIds(session, idChanges)),
   );
   await writeAllRuns(staging, snapshot.runs);
+  await writeHiddenTracks(staging, snapshot.hiddenTracks);
   const localEvents = await diagnostics.readAllEvents();
   await writeAllEvents(
     staging,

@@ -18,6 +18,7 @@ export type RootStackParamList = {
   Summary: { runId: string };
   History: undefined;
   Settings: undefined;
+  HiddenTracks: undefined;
   Diagnostics: undefined;
   Backups: undefined;
   Privacy: undefined;

@@ -21,6 +21,7 @@ import { useBlockAnnouncements } from '../playback/hooks/useBlockAnnouncements';
 import { BackupsScreen } from '../screens/BackupsScreen';
 import { BlockEditorScreen } from '../screens/BlockEditorScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
+import { HiddenTracksScreen } from '../screens/HiddenTracksScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { ImportScreen } from '../screens/ImportScreen';
 import { LibraryPickerScreen } from '../screens/LibraryPickerScreen';
@@ -109,6 +110,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Summary" component={SummaryScreen} />
             <Stack.Screen name="History" component={HistoryScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="HiddenTracks" component={HiddenTracksScreen} />
             <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
             <Stack.Screen name="Backups" component={BackupsScreen} />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />

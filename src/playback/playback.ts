@@ -78,7 +78,7 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
   // Starts run one at a time, so a second one finds the first run active.
   const enqueueStart = createTaskQueue();
   let controller: RunController | null = null;
-  let unsubscribeFromLifecycle: Unsubscribe | undefined;
+  let subscriptions: Unsubscribe[] = [];
 
   function getActiveRun(): RunState | null {
     const { run } = store.getState();
@@ -185,12 +185,18 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
     start() {
       const run = getActiveRun();
       if (run) attachController(run);
-      unsubscribeFromLifecycle = lifecycle.subscribe(
-        () => void saveLatestRun(),
-      );
+      subscriptions = [
+        lifecycle.subscribe(() => void saveLatestRun()),
+        dependencies.hiddenTracks.store.subscribe(({ identities }) => {
+          void controller?.sendCommand({
+            action: 'setHiddenTracks',
+            identities,
+          });
+        }),
+      ];
     },
     stop() {
-      unsubscribeFromLifecycle?.();
+      subscriptions.forEach(unsubscribe => unsubscribe());
       detachController();
     },
     startSession: (sessionId, options) =>

@@ -1,3 +1,4 @@
+import type { HiddenTracks } from '../hiddenTracks/hiddenTracks';
 import type { History } from '../history/history';
 import type { Library } from '../library/library';
 import type { LibraryLookup } from '../library/models/track';
@@ -28,12 +29,14 @@ export interface RunPlanner {
 }
 
 export interface RunPlannerDependencies {
+  hiddenTracks: HiddenTracks;
   history: History;
   library: Library;
   sessions: Sessions;
 }
 
 export function createRunPlanner({
+  hiddenTracks,
   history,
   library,
   sessions,
@@ -78,7 +81,8 @@ export function createRunPlanner({
       const plan = await runInSlices(
         createSessionPlan(session, lookup, seed, recentRuns),
       );
-      return runInSlices(createRunDraft(plan));
+      const { identities } = hiddenTracks.store.getState();
+      return runInSlices(createRunDraft(plan, identities));
     },
 
     async draftReplay(runId) {

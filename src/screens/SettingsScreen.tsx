@@ -7,6 +7,7 @@ import { Screen } from '../components/Screen';
 import { endRules } from '../constants/endRules';
 import { useServices } from '../contexts/ServicesContext';
 import type { ScreenProps } from '../contexts/routes';
+import { HiddenTracksRow } from '../hiddenTracks/components/HiddenTracksRow';
 import { BackupsRow } from '../settings/components/BackupsRow';
 import { ConnectionStatuses } from '../settings/components/ConnectionStatuses';
 import { DeleteAllDataButton } from '../settings/components/DeleteAllDataButton';
@@ -20,6 +21,7 @@ export function SettingsScreen({
     <Screen largeTitle="Settings">
       <ConnectionStatuses />
       <ListGroup>
+        <HiddenTracksRow onPress={() => navigation.navigate('HiddenTracks')} />
         <BackupsRow onPress={() => navigation.navigate('Backups')} />
         <ListRow
           icon="pulse"

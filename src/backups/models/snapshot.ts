@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { diagnosticEventSchema } from '../../diagnostics/models/diagnosticEvent';
+import { hiddenTrackFormat } from '../../hiddenTracks/models/hiddenTrack';
 import { runRecordFormat } from '../../history/models/runRecord';
 import { cachedPlaylistSchema, trackSchema } from '../../library/models/track';
 import { sessionFormat } from '../../sessions/models/session';
@@ -17,6 +18,7 @@ const formatsByListName = {
   playlists: defineRecordFormat(cachedPlaylistSchema),
   sessions: sessionFormat,
   runs: runRecordFormat,
+  hiddenTracks: hiddenTrackFormat,
   diagnosticEvents: defineRecordFormat(diagnosticEventSchema),
 };
 

@@ -1,17 +1,20 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { ListScreen } from '../../components/ListScreen';
 import type { ScreenFrameProps } from '../../components/ScreenFrame';
-import { useServices } from '../../contexts/ServicesContext';
+import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatRecentDate } from '../../formatting/formatDate';
 import { useDateConventions } from '../../formatting/useDateConventions';
+import { useTrackMenu } from '../../hiddenTracks/hooks/useTrackMenu';
 import { MusicAccessBanner } from '../../library/access/MusicAccessBanner';
 import { createHistoryEntry } from '../models/historyEntry';
 import type { RunRecord } from '../models/runRecord';
 import { summarizeRun } from '../models/runSummary';
+import { countSkipsByTrackId } from '../models/skipCounts';
 import { createSummaryRows } from '../models/summaryRows';
 import { KeepActions } from './KeepActions';
 import { SummaryActions } from './SummaryActions';
@@ -33,7 +36,8 @@ export function RunSummaryList({
   run,
   ...headerButtons
 }: RunSummaryListProps): ReactElement {
-  const { clock } = useServices();
+  const { history, services } = useAppModules();
+  const trackMenu = useTrackMenu();
   const conventions = useDateConventions();
   const [expandedIndexes, setExpandedIndexes] = useState<number[]>([]);
   const entry = useMemo(() => createHistoryEntry(run), [run]);
@@ -41,6 +45,15 @@ export function RunSummaryList({
   const rows = useMemo(
     () => createSummaryRows(summary.sections, expandedIndexes),
     [expandedIndexes, summary],
+  );
+  const historyEntries = useStore(history.store, state => state.entries);
+  const skipCountsByTrackId = useMemo(
+    () =>
+      countSkipsByTrackId(
+        historyEntries,
+        run.playEvents.map(({ track }) => track),
+      ),
+    [historyEntries, run],
   );
   const toggleSection = useCallback(
     (sectionIndex: number) =>
@@ -58,7 +71,7 @@ export function RunSummaryList({
       title={formatRecentDate(
         run.startedAt,
         'short',
-        clock.getNowMs(),
+        services.clock.getNowMs(),
         conventions,
       )}
       footer={<SummaryActions canRun={canRun} onReplay={onReplay} run={run} />}
@@ -85,7 +98,12 @@ export function RunSummaryList({
         getItemType: row => row.type,
         keyExtractor: row => row.key,
         renderItem: ({ item }) => (
-          <SummaryListRow onToggleSection={toggleSection} row={item} />
+          <SummaryListRow
+            onToggleSection={toggleSection}
+            row={item}
+            skipCountsByTrackId={skipCountsByTrackId}
+            trackMenu={trackMenu}
+          />
         ),
         ListFooterComponent: summary.isEstimated ? (
           <View style={styles.note}>

@@ -8,6 +8,7 @@ import { efforts } from '../../constants/efforts';
 import { endRules } from '../../constants/endRules';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { formatCount } from '../../formatting/formatCount';
+import type { TrackMenu } from '../../hiddenTracks/hooks/useTrackMenu';
 import { formatRound } from '../../sessions/models/rounds';
 import { formatPlayedTime } from '../models/playedTime';
 import type { RunBlock } from '../models/runRecord';
@@ -22,6 +23,8 @@ const outcomeLabels = { passed: 'Not played', notReached: 'Not reached' };
 interface SummaryListRowProps {
   onToggleSection: (sectionIndex: number) => void;
   row: SummaryRow;
+  skipCountsByTrackId: ReadonlyMap<string, number>;
+  trackMenu: TrackMenu;
 }
 
 function EndingIcon({ block }: { block: RunBlock }): ReactElement {
@@ -96,6 +99,8 @@ function RoundLine({ visit }: { visit: Visit }): ReactElement {
 function RowContent({
   onToggleSection,
   row,
+  skipCountsByTrackId,
+  trackMenu,
 }: SummaryListRowProps): ReactElement {
   switch (row.type) {
     case 'heading':
@@ -105,7 +110,13 @@ function RowContent({
     case 'round':
       return <RoundLine visit={row.visit} />;
     case 'track':
-      return <SummaryTrackRow play={row.play} />;
+      return (
+        <SummaryTrackRow
+          play={row.play}
+          skipCount={skipCountsByTrackId.get(row.play.event.track.id) ?? 0}
+          trackMenu={trackMenu}
+        />
+      );
     case 'toggle': {
       const label = `${row.isExpanded ? 'Hide' : 'Show'} ${formatCount(row.trackCount, 'song')}`;
       return (

@@ -1,22 +1,13 @@
-import { collapseWhitespace } from '../../formatting/collapseWhitespace';
+import { getTrackIdentity } from '../../library/models/trackIdentity';
 import type { Track } from '../../services/musicProvider';
 import { isAudible } from './playEvents';
 import type { PlayEvent } from './runRecord';
-
-/** Ids differ between phones, so skips are counted by title and artist. */
-function getTrackKey({ title, artist }: Track): string {
-  return [title, artist]
-    .map(collapseWhitespace)
-    .join('\n')
-    .normalize('NFC')
-    .toLowerCase();
-}
 
 /** One key for each skip that the app observed of a track that made sound. */
 export function listSkippedTrackKeys(events: readonly PlayEvent[]): string[] {
   return events
     .filter(event => event.skipped && !event.estimated && isAudible(event))
-    .map(event => getTrackKey(event.track));
+    .map(event => getTrackIdentity(event.track));
 }
 
 /** The observed skips of each of `tracks` in the History `entries`. Reads no run record. */
@@ -24,7 +15,9 @@ export function countSkipsByTrackId(
   entries: readonly { skippedTrackKeys: readonly string[] }[],
   tracks: readonly Track[],
 ): Map<string, number> {
-  const countsByKey = new Map(tracks.map(track => [getTrackKey(track), 0]));
+  const countsByKey = new Map(
+    tracks.map(track => [getTrackIdentity(track), 0]),
+  );
   for (const { skippedTrackKeys } of entries) {
     for (const key of skippedTrackKeys) {
       const count = countsByKey.get(key);
@@ -32,6 +25,9 @@ export function countSkipsByTrackId(
     }
   }
   return new Map(
-    tracks.map(track => [track.id, countsByKey.get(getTrackKey(track)) ?? 0]),
+    tracks.map(track => [
+      track.id,
+      countsByKey.get(getTrackIdentity(track)) ?? 0,
+    ]),
   );
 }

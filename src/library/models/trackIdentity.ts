@@ -2,7 +2,7 @@ import { collapseWhitespace } from '../../formatting/collapseWhitespace';
 import type { Track } from '../../services/musicProvider';
 
 const normalizeText = (text: string): string =>
-  collapseWhitespace(text).toLowerCase();
+  collapseWhitespace(text).normalize('NFC').toLowerCase();
 
 /** Empty for an unknown artist. */
 export function getArtistIdentity({ artist }: Pick<Track, 'artist'>): string {
