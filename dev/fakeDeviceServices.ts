@@ -1,5 +1,6 @@
 import { createSeededRandom } from '../src/utils/seededRandom';
 import { createEmitter, type Emitter } from '../src/utils/emitter';
+import type { KeepAwake } from '../src/services/cueServices';
 import type {
   AppLifecycle,
   AudioSession,
@@ -23,6 +24,7 @@ export interface FakeDeviceServices {
   audioSession: AudioSession & { isDucked: boolean };
   files: FakeFileStore;
   haptics: Haptics & { triggeredKinds: HapticKind[] };
+  keepAwake: KeepAwake & { isScreenKeptAwake: boolean };
   lifecycle: AppLifecycle & { setForeground(isForeground: boolean): void };
   locale: FakeLocale;
   network: NetworkMonitor & { setOnline(isOnline: boolean): void };
@@ -72,6 +74,12 @@ export function createFakeDeviceServices(seed: number): FakeDeviceServices {
       audioSession.isDucked = isDucked;
     },
   };
+  const keepAwake = {
+    isScreenKeptAwake: false,
+    async setScreenKeptAwake(isKeptAwake: boolean) {
+      keepAwake.isScreenKeptAwake = isKeptAwake;
+    },
+  };
 
   async function shareFile(uri: string): Promise<void> {
     sharedItems.push({
@@ -88,6 +96,7 @@ export function createFakeDeviceServices(seed: number): FakeDeviceServices {
       triggeredKinds,
       triggerHaptic: kind => void triggeredKinds.push(kind),
     },
+    keepAwake,
     lifecycle: {
       isForeground: foreground.getValue,
       setForeground: foreground.emit,

@@ -1,5 +1,6 @@
 import { createBackups, type Backups } from './backups/backups';
 import { createToasts, type Toasts } from './components/toastStore';
+import { createCues, type Cues } from './cues/cues';
 import { createDiagnostics, type Diagnostics } from './diagnostics/diagnostics';
 import type { ReportError } from './diagnostics/models/diagnosticEvent';
 import {
@@ -24,6 +25,7 @@ import {
 export interface AppModules {
   services: Services;
   backups: Backups;
+  cues: Cues;
   diagnostics: Diagnostics;
   hiddenTracks: HiddenTracks;
   history: History;
@@ -85,6 +87,7 @@ export function createAppModules(services: Services): AppModules {
     musicAccess,
     sessions,
   });
+  const cues = createCues({ ...common, storage: deviceStorage, playback });
   const watch = createWatchController({
     ...common,
     storage: deviceStorage,
@@ -104,6 +107,7 @@ export function createAppModules(services: Services): AppModules {
   });
   const { deleteAllData, removeRemainingData } = createDataDeletion({
     backups,
+    cues,
     library,
     playback,
     services,
@@ -127,6 +131,7 @@ export function createAppModules(services: Services): AppModules {
     sessions,
     history,
     playback,
+    cues,
     watch,
     backups,
   ];
@@ -134,6 +139,7 @@ export function createAppModules(services: Services): AppModules {
   return {
     services,
     backups,
+    cues,
     diagnostics,
     hiddenTracks,
     history,
@@ -147,7 +153,7 @@ export function createAppModules(services: Services): AppModules {
     deleteAllData,
 
     async start() {
-      await Promise.all([musicAccess.load(), loadUserData()]);
+      await Promise.all([musicAccess.load(), cues.load(), loadUserData()]);
       await playback.load();
       listeningModules.forEach(listeningModule => listeningModule.start());
       removeRemainingData().catch((error: unknown) =>

@@ -57,7 +57,8 @@ export function Workbench(): ReactElement {
             Splitbeat
           </AppText>
           <AppText variant="secondary">
-            Development preview. The music is simulated and silent.
+            Development preview. The music is simulated and silent. Cues are
+            audible.
           </AppText>
         </View>
         {preview && (

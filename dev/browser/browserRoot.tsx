@@ -1,8 +1,11 @@
 import type { ComponentType } from 'react';
 
+import { speech } from '../../src/services/adapters/speech';
 import { ControlsDrawer } from '../preview/components/ControlsDrawer';
 import { PhoneScreen } from '../preview/components/PhoneScreen';
+import { makeCuesAudible } from '../preview/makeCuesAudible';
 import { createPreview } from '../preview/preview';
+import { createBrowserTones } from './browserTones';
 import { emulateFontScale } from './emulateFontScale';
 import { createIndexedDbStore } from './indexedDbStore';
 import { installScreenReaderStandIns } from './installScreenReaderStandIns';
@@ -36,6 +39,7 @@ export function createBrowserRoot(): ComponentType {
 
   const preview = createPreview(createIndexedDbStore());
   preview.device.files.setPicker(pickBrowserFile);
+  makeCuesAudible(preview, { ...speech, ...createBrowserTones() });
   const setFontScale = emulateFontScale();
   preview.settingsStore.subscribe(({ fontScale }) => setFontScale(fontScale));
   void fontsLoaded.then(preview.start).then(() => {

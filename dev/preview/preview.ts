@@ -24,6 +24,11 @@ import { writeScenarioData, type Scenario } from './scenario';
 import { createSimulatedPhone, type SimulatedPhone } from './simulatedPhone';
 
 const CLOCK_SAVE_INTERVAL_MS = 1000;
+/** A new phone has not asked for any permission. */
+const newPhoneSettings: Partial<PreviewSettings> = {
+  authorizationStatus: 'notDetermined',
+  notificationPermission: 'notDetermined',
+};
 
 const catalogFormat = defineRecordFormat(catalogSchema.nullable());
 const clockOffsetFormat = defineRecordFormat(z.number());
@@ -105,7 +110,7 @@ export function createPreview(keyValueStore: KeyValueStore): Preview {
     if (!settings) {
       return writeScenario({
         ...createSampleData(Date.now()),
-        settings: { authorizationStatus: 'notDetermined' },
+        settings: newPhoneSettings,
       });
     }
     const catalog = await storage.readRecord('catalog', catalogFormat);
@@ -165,7 +170,7 @@ export function createPreview(keyValueStore: KeyValueStore): Preview {
       restartApp(() =>
         writeScenario({
           catalog: store.getState().catalog,
-          settings: { authorizationStatus: 'notDetermined' },
+          settings: newPhoneSettings,
         }),
       ),
 

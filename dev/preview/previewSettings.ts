@@ -26,6 +26,12 @@ export const previewSettingsSchema = z.object({
   isSuspended: z.boolean().default(false),
   isPhoneLocked: z.boolean().default(false),
 
+  notificationPermission: z
+    .enum(['notDetermined', 'granted', 'denied'])
+    .default('granted'),
+  refusesNotifications: z.boolean().default(false),
+  mutesCues: z.boolean().default(false),
+
   isPhoneReachable: z.boolean().default(true),
   messageDelayMs: z.number().nonnegative().default(0),
   watchStatus: z

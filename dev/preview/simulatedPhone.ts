@@ -7,6 +7,7 @@ import { createBackgroundTasks } from '../../src/services/adapters/backgroundTas
 import type { KeyValueStore, Services } from '../../src/services/services';
 import { defineRecordFormat } from '../../src/storage/recordFormat';
 import { createRecordStorage } from '../../src/storage/recordStorage';
+import { createFakeCueAudio, type FakeCueAudio } from '../fakeCueAudio';
 import {
   createFakeDeviceServices,
   type FakeDeviceServices,
@@ -15,6 +16,10 @@ import {
   createFakeMusicProvider,
   type FakeMusicProvider,
 } from '../fakeMusicProvider';
+import {
+  createFakeNotifications,
+  type FakeNotifications,
+} from '../fakeNotifications';
 import { createFakeWatchBridge } from '../fakeWatchBridge';
 import { createCoverUri } from '../samples/coverArt';
 import { defaultCatalog } from '../samples/defaultCatalog';
@@ -32,8 +37,10 @@ export interface SystemSheet {
 
 export interface SimulatedPhone {
   clock: ScaledClock;
+  cueAudio: FakeCueAudio;
   device: FakeDeviceServices;
   music: FakeMusicProvider;
+  notifications: FakeNotifications;
   watchBridge: ReturnType<typeof createFakeWatchBridge>;
   services: Services;
   /** Each change is applied to the fakes. */
@@ -54,6 +61,8 @@ export function createSimulatedPhone(
   // The music adapter outlives a launch of the app, so it has a clock of its own.
   const adapterClock = createSuspendableClock(clock);
   const device = createFakeDeviceServices(Math.random() * 2 ** 32);
+  const cueAudio = createFakeCueAudio(adapterClock);
+  const notifications = createFakeNotifications(clock, device.lifecycle);
   const keychain = createRecordStorage(keyValueStore, 'keychain');
   const watchBridge = createFakeWatchBridge({ clock });
   const music = createFakeMusicProvider({
@@ -70,6 +79,7 @@ export function createSimulatedPhone(
   ): void {
     clock.setSpeed(settings.clockSpeed);
     music.configure(settings);
+    notifications.configure(settings);
     adapterClock.setSuspended(settings.isSuspended);
     device.locale.setRegion(settings.regionCode);
     device.network.setOnline(settings.isOnline);
@@ -79,9 +89,10 @@ export function createSimulatedPhone(
       messageDelayMs: settings.messageDelayMs,
       status: settings.watchStatus,
     });
-    // A user leaves the app to change these two, and the app reads them on return.
+    // A user leaves the app to change these, and the app reads them on return.
     const changesAccess =
       settings.refusesAuthorization !== previous.refusesAuthorization ||
+      settings.refusesNotifications !== previous.refusesNotifications ||
       settings.subscriptionStatus !== previous.subscriptionStatus;
     if (changesAccess) device.lifecycle.setForeground(false);
     device.lifecycle.setForeground(
@@ -102,6 +113,7 @@ export function createSimulatedPhone(
 
   const services: Services = {
     ...device,
+    ...cueAudio,
     appVersion: version,
     backgroundTasks: createBackgroundTasks(music.nativeModule),
     backupEndpoint: backupUrl
@@ -115,6 +127,14 @@ export function createSimulatedPhone(
         const authorizationStatus = await music.requestAuthorization();
         settingsStore.setState({ authorizationStatus });
         return authorizationStatus;
+      },
+    },
+    notifications: {
+      ...notifications,
+      async requestPermission() {
+        const notificationPermission = await notifications.requestPermission();
+        settingsStore.setState({ notificationPermission });
+        return notificationPermission;
       },
     },
     privacyPolicyUrl: 'https://splitbeat.test/privacy',
@@ -132,7 +152,7 @@ export function createSimulatedPhone(
       openAppSettings: () =>
         showSheet(
           'Settings',
-          'An iPhone opens Splitbeat’s page in Settings. Here, turn off “Refuse library access” in the controls.',
+          'An iPhone opens Splitbeat’s page in Settings. Here, turn off “Refuse library access” or “Refuse notifications” in the controls.',
         ),
       openMusicApp: () => showSheet('Music', 'An iPhone opens the Music app.'),
       openWebPage: url => showSheet('Safari', `An iPhone opens ${url}.`),
@@ -142,8 +162,10 @@ export function createSimulatedPhone(
 
   return {
     clock,
+    cueAudio,
     device,
     music,
+    notifications,
     watchBridge,
     services,
     settingsStore,

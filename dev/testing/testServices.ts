@@ -1,7 +1,9 @@
 import { createBackgroundTasks } from '../../src/services/adapters/backgroundTasks';
 import type { Catalog } from '../catalog';
+import { createFakeCueAudio } from '../fakeCueAudio';
 import { createFakeDeviceServices } from '../fakeDeviceServices';
 import { createFakeMusicProvider } from '../fakeMusicProvider';
+import { createFakeNotifications } from '../fakeNotifications';
 import { createFakeWatchBridge } from '../fakeWatchBridge';
 import { createManualClock } from '../manualClock';
 import { createMemoryKeyValueStore } from '../memoryKeyValueStore';
@@ -30,12 +32,14 @@ export function createTestServices({
   music.configure({ authorizationStatus: 'authorized' });
   return {
     ...device,
+    ...createFakeCueAudio(clock),
     appVersion: '1.0.0',
     backgroundTasks: createBackgroundTasks(music.nativeModule),
     backupEndpoint: null,
     clock,
     keyValueStore: createMemoryKeyValueStore(),
     music,
+    notifications: createFakeNotifications(systemClock, device.lifecycle),
     privacyPolicyUrl: 'https://splitbeat.test/privacy',
     watchBridge: createFakeWatchBridge({ clock: systemClock }),
   };

@@ -5,6 +5,7 @@ import type { ModuleDependencies } from '../moduleDependencies';
 import type { Unsubscribe } from '../utils/emitter';
 import { createTaskQueue } from '../utils/taskQueue';
 import { createAudition, type Audition } from './audition';
+import { createDucking, type Ducking } from './ducking';
 import type { RunDraft } from './models/planning/runDraft';
 import { isWorthPublishing } from './models/runChanges';
 import {
@@ -42,6 +43,7 @@ export interface Playback {
   /** The active run, or the one that finished last. */
   store: StoreApi<{ run: RunState | null }>;
   audition: Audition;
+  ducking: Ducking;
   planner: RunPlanner;
   load(): Promise<void>;
   start(): void;
@@ -74,7 +76,8 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
   const store: Playback['store'] = createStore(() => ({ run: null }));
   const archive = createRunArchive(dependencies);
   const planner = createRunPlanner(dependencies);
-  const updateFeedback = createRunFeedback(dependencies);
+  const ducking = createDucking(dependencies);
+  const updateFeedback = createRunFeedback(dependencies, ducking);
   // Starts run one at a time, so a second one finds the first run active.
   const enqueueStart = createTaskQueue();
   let controller: RunController | null = null;
@@ -179,6 +182,7 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
   return {
     store,
     audition,
+    ducking,
     planner,
     load: async () =>
       store.setState({ run: await archive.loadInterruptedRun() }),

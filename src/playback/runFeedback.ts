@@ -1,17 +1,36 @@
 import type { ModuleDependencies } from '../moduleDependencies';
 import { getErrorMessage } from '../utils/getErrorMessage';
+import type { Ducking } from './ducking';
 import { getSecondsUntilFade } from './models/runProgress';
 import type { RunState } from './models/runState';
 
 /** Returns a function to call with each state of the run. It fades the music, and marks a block change with a haptic. */
-export function createRunFeedback({
-  services: { audioSession, haptics, lifecycle },
-  logEvent,
-}: Pick<ModuleDependencies, 'services' | 'logEvent'>): (
-  run: RunState | null,
-) => void {
+export function createRunFeedback(
+  {
+    services: { haptics, lifecycle },
+    logEvent,
+  }: Pick<ModuleDependencies, 'services' | 'logEvent'>,
+  ducking: Ducking,
+): (run: RunState | null) => void {
   let previousRun: RunState | null = null;
-  let isFading = false;
+  /** Null outside a fade. */
+  let resolveFade: (() => void) | null = null;
+
+  function startFade(): void {
+    logEvent('playback', 'Fade started');
+    const fadeEnded = new Promise<void>(resolve => (resolveFade = resolve));
+    ducking
+      .runDucked('Fade', () => fadeEnded)
+      .catch((error: unknown) =>
+        logEvent('playback', 'Fade failed', { error: getErrorMessage(error) }),
+      );
+  }
+
+  function endFade(): void {
+    logEvent('playback', 'Fade ended');
+    resolveFade?.();
+    resolveFade = null;
+  }
 
   return run => {
     const hasChangedBlock =
@@ -24,13 +43,7 @@ export function createRunFeedback({
 
     const shouldFade =
       run !== null && (getSecondsUntilFade(run) ?? Infinity) <= 0;
-    if (shouldFade === isFading) return;
-    isFading = shouldFade;
-    logEvent('playback', isFading ? 'Fade started' : 'Fade ended');
-    audioSession
-      .setDucked(isFading)
-      .catch((error: unknown) =>
-        logEvent('playback', 'Fade failed', { error: getErrorMessage(error) }),
-      );
+    if (shouldFade && !resolveFade) startFade();
+    else if (!shouldFade && resolveFade) endFade();
   };
 }

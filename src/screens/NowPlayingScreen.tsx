@@ -7,6 +7,8 @@ import { ToastSlot } from '../components/Toast';
 import { endRules } from '../constants/endRules';
 import { colors, spacing } from '../constants/theme';
 import type { ScreenProps } from '../contexts/routes';
+import { BlockAlertsOffer } from '../cues/components/BlockAlertsOffer';
+import { useNowPlayingVisibility } from '../cues/hooks/useNowPlayingVisibility';
 import { createSummaryAction } from './runNavigationActions';
 import { ArtworkStage } from '../playback/components/ArtworkStage';
 import { BlockBackdrop } from '../playback/components/BlockBackdrop';
@@ -21,6 +23,7 @@ import { useRunView } from '../playback/hooks/useRunView';
 export function NowPlayingScreen({
   navigation,
 }: ScreenProps<'NowPlaying'>): ReactElement | null {
+  useNowPlayingVisibility();
   const run = useRunView();
   if (run === null) return null;
   const { sessionName, replayOfRunId } = run.plan;
@@ -63,6 +66,7 @@ export function NowPlayingScreen({
         <ToastSlot />
       </View>
       <ControlPanel run={run} />
+      <BlockAlertsOffer />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { Screen } from '../components/Screen';
 import { endRules } from '../constants/endRules';
 import { useServices } from '../contexts/ServicesContext';
 import type { ScreenProps } from '../contexts/routes';
+import { CueSettingsGroup } from '../cues/components/CueSettingsGroup';
 import { HiddenTracksRow } from '../hiddenTracks/components/HiddenTracksRow';
 import { BackupsRow } from '../settings/components/BackupsRow';
 import { ConnectionStatuses } from '../settings/components/ConnectionStatuses';
@@ -20,6 +21,7 @@ export function SettingsScreen({
   return (
     <Screen largeTitle="Settings">
       <ConnectionStatuses />
+      <CueSettingsGroup />
       <ListGroup>
         <HiddenTracksRow onPress={() => navigation.navigate('HiddenTracks')} />
         <BackupsRow onPress={() => navigation.navigate('Backups')} />

@@ -1,5 +1,6 @@
 import type { Clock } from '../utils/clock';
 import type { Unsubscribe } from '../utils/emitter';
+import type { KeepAwake, Notifications, Speech, Tones } from './cueServices';
 import type { SendHttpRequest } from './http';
 import type { Locale } from './locale';
 import type { MusicProvider } from './musicProvider';
@@ -27,7 +28,7 @@ export interface RandomSource {
 }
 
 export interface AudioSession {
-  /** Lowers the music, where the system allows it, or restores its volume. */
+  /** Lowers the music, where the system allows it, or restores its volume and stops the app's own sounds. */
   setDucked(isDucked: boolean): Promise<void>;
 }
 
@@ -100,17 +101,21 @@ export interface Services {
   clock: Clock;
   files: FileStore;
   haptics: Haptics;
+  keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
   lifecycle: AppLifecycle;
   locale: Locale;
   music: MusicProvider;
   network: NetworkMonitor;
+  notifications: Notifications;
   /** Null in a build that has none configured. */
   privacyPolicyUrl: string | null;
   random: RandomSource;
   secretStore: SecretStore;
   shareSheet: ShareSheet;
+  speech: Speech;
   systemLinks: SystemLinks;
+  tones: Tones;
   uncaughtErrors: UncaughtErrorSource;
   watchBridge: WatchBridge;
 }

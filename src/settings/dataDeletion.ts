@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Backups } from '../backups/backups';
 import { getArtworkUriCache } from '../components/artworkUriCache';
+import type { Cues } from '../cues/cues';
 import type { Library } from '../library/library';
 import type { Playback } from '../playback/playback';
 import type { Services } from '../services/services';
@@ -21,6 +22,7 @@ interface DataDeletion {
 
 interface DeletionDependencies {
   backups: Backups;
+  cues: Cues;
   library: Library;
   playback: Playback;
   services: Services;
@@ -29,6 +31,7 @@ interface DeletionDependencies {
 
 export function createDataDeletion({
   backups,
+  cues,
   library,
   playback,
   services,
@@ -43,6 +46,7 @@ export function createDataDeletion({
     if (await storage.readRecord(PENDING_KEY, pendingFormat)) {
       await Promise.all([
         backups.settleStagedSecret(),
+        cues.deleteData(),
         library.clearCache(),
         deleteFiles(),
       ]);

@@ -8,6 +8,7 @@ import { Button } from '../../../src/components/Button';
 import { Icon } from '../../../src/components/Icon';
 import { colors } from '../../../src/constants/theme';
 import type { Preview } from '../preview';
+import { LockScreenAlerts } from './BlockAlertViews';
 import { SystemPlayer } from './SystemPlayer';
 
 /** Covers the app while the phone is locked or the app is suspended. */
@@ -30,6 +31,7 @@ export function BackgroundCover({
           The system player keeps playing.
         </AppText>
       </View>
+      <LockScreenAlerts preview={preview} />
       <View style={styles.player}>
         <SystemPlayer preview={preview} />
       </View>

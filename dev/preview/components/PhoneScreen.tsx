@@ -9,6 +9,7 @@ import { colors } from '../../../src/constants/theme';
 import { ServicesContext } from '../../../src/contexts/ServicesContext';
 import type { Preview } from '../preview';
 import { BackgroundCover } from './BackgroundCover';
+import { AlertBanner } from './BlockAlertViews';
 import { SystemSheetView } from './SystemSheetView';
 
 interface PhoneScreenProps {
@@ -34,6 +35,7 @@ export function PhoneScreen({
           </View>
         )}
         <SystemSheetView preview={preview} />
+        <AlertBanner preview={preview} />
         <BackgroundCover preview={preview} />
         {children}
       </SafeAreaProvider>

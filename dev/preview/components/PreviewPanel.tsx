@@ -8,12 +8,14 @@ import { formatCount } from '../../../src/formatting/formatCount';
 import type { PickFile } from '../../fakeFileStore';
 import { WatchSimulator } from '../../watch/WatchSimulator';
 import type { Preview } from '../preview';
+import { WatchAlert } from './BlockAlertViews';
 import {
   MusicServiceSection,
   PhoneSection,
   PlaybackSection,
   WatchSection,
 } from './ConditionSections';
+import { CuesSection } from './CuesSection';
 import { PanelActions, PanelSection } from './PanelParts';
 
 export interface PreviewPanelProps {
@@ -81,8 +83,10 @@ export function PreviewPanel(props: PreviewPanelProps): ReactElement {
       <View style={styles.column}>
         <View testID="watch" style={styles.watch}>
           <WatchSimulator bridge={preview.watchBridge} clock={preview.clock} />
+          <WatchAlert preview={preview} />
         </View>
         <WatchSection preview={preview} />
+        <CuesSection preview={preview} />
         <PlaybackSection preview={preview} />
       </View>
       <View style={styles.column}>
@@ -103,5 +107,5 @@ const styles = StyleSheet.create({
     gap: spacing.cardGap,
     justifyContent: 'space-between',
   },
-  watch: { alignSelf: 'center', marginVertical: 'auto', padding: 8 },
+  watch: { alignSelf: 'center', marginVertical: 'auto' },
 });

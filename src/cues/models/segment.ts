@@ -2,7 +2,10 @@ import { formatClock } from '../../formatting/formatClock';
 import { formatCount } from '../../formatting/formatCount';
 import { isOvertimeBlock } from '../../history/models/runBlocks';
 import type { RunBlock } from '../../history/models/runRecord';
-import type { IntervalProgress } from '../../playback/models/runProgress';
+import type {
+  IntervalProgress,
+  RunProgress,
+} from '../../playback/models/runProgress';
 import { formatRound } from '../../sessions/models/rounds';
 
 /** What starts at a boundary: a block, the work or rest of an interval, or the time after the session. */
@@ -18,6 +21,8 @@ export interface Segment {
   /** For example `Recover, round 3 of 8, 1 minute 30 seconds`. */
   spokenText: string;
 }
+
+export const END_SEGMENT_ID = 'end';
 
 /** `1 hour 5 minutes` or `20 seconds`. */
 export function formatSpokenDuration(durationSec: number): string {
@@ -37,7 +42,7 @@ const joinParts = (parts: (string | null)[], separator: string): string =>
   parts.filter(part => part !== null).join(separator);
 
 /** For example `Hard, round 3 of 8`. */
-export function formatSpokenName({ name, round }: RunBlock): string {
+function formatSpokenName({ name, round }: RunBlock): string {
   return joinParts([name, round && formatRound(round).toLowerCase()], ', ');
 }
 
@@ -49,7 +54,7 @@ export function getPhaseIndex(interval: IntervalProgress | null): number {
 
 export function createEndSegment(sessionName: string): Segment {
   return {
-    id: 'end',
+    id: END_SEGMENT_ID,
     kind: 'end',
     title: 'Session complete',
     detail: sessionName,
@@ -131,4 +136,20 @@ export function createIntervalSegment(
       '. ',
     ),
   };
+}
+
+/** For a block that Undo returns to, such as `Back to Hard, round 3 of 8, 22 seconds left`. */
+export function formatReturnText(
+  block: RunBlock,
+  { interval, blockRemainingSec }: RunProgress,
+): string {
+  const remainingSec = interval?.remainingSec ?? blockRemainingSec;
+  return joinParts(
+    [
+      `Back to ${formatSpokenName(block)}`,
+      interval && interval.phase,
+      remainingSec ? `${formatSpokenDuration(remainingSec)} left` : null,
+    ],
+    ', ',
+  );
 }

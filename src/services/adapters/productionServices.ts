@@ -10,15 +10,19 @@ import { createAudioSession } from './audioSession';
 import { createBackgroundTasks } from './backgroundTasks';
 import { createFileStore } from './fileStore';
 import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
 import { createLocale } from './locale';
 import { createNativeMusicProvider } from './music/nativeMusicProvider';
 import { createNativeWatchBridge } from './nativeWatchBridge';
 import { createNetworkMonitor } from './networkMonitor';
+import { notifications } from './notifications';
 import { randomSource } from './randomSource';
 import { secretStore } from './secretStore';
 import { sendHttpRequest } from './sendHttpRequest';
 import { shareSheet } from './shareSheet';
+import { speech } from './speech';
 import { systemLinks } from './systemLinks';
+import { createTones } from './tones';
 import { createUncaughtErrorSource } from './uncaughtErrorSource';
 
 /** Call once: the adapters add system listeners that last as long as the process. */
@@ -40,6 +44,7 @@ export function createProductionServices(): Services {
     clock: systemClock,
     files: createFileStore(),
     haptics,
+    keepAwake,
     keyValueStore: AsyncStorage,
     lifecycle: appLifecycle,
     locale: createLocale(appLifecycle),
@@ -49,11 +54,14 @@ export function createProductionServices(): Services {
       network,
     }),
     network,
+    notifications,
     privacyPolicyUrl,
     random: randomSource,
     secretStore,
     shareSheet,
+    speech,
     systemLinks,
+    tones: createTones(),
     uncaughtErrors,
     watchBridge: createNativeWatchBridge(),
   };

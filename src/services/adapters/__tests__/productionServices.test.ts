@@ -12,10 +12,14 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-constants', () => ({}));
 // These two packages throw at import without their native code.
-jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
+jest.mock('expo-audio', () => ({
+  createAudioPlayer: jest.fn(),
+  setAudioModeAsync: jest.fn(),
+}));
 jest.mock('react-native-haptic-feedback', () => ({ HapticFeedbackTypes: {} }));
 jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
   requireNativeModule: (name: string) =>
     name.startsWith('Splitbeat')
       ? { addListener: jest.fn() }

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { useAppModules } from '../../contexts/AppModulesContext';
+import type { RunState } from '../../playback/models/runState';
+import { getSegmentAfterBlock } from '../models/boundaries';
+import { canOfferBlockAlerts } from '../models/cueSettings';
+import { AlertCard } from './AlertCard';
+
+const isTimedRunPlaying = (run: RunState): boolean =>
+  run.status === 'playing' &&
+  run.plan.blocks.some(({ endRule }) => endRule === 'duration');
+
+function OfferSheet(): ReactElement | null {
+  const { cues, playback, services, toasts } = useAppModules();
+  const run = useStore(playback.store, state => state.run);
+  if (run === null || !isTimedRunPlaying(run)) return null;
+  const { title, detail } = getSegmentAfterBlock(run, run.cursor.blockIndex);
+  const decline = (): void => void cues.setBlockAlertsEnabled(false);
+
+  async function accept(): Promise<void> {
+    await cues.setBlockAlertsEnabled(true);
+    if (cues.store.getState().permission !== 'denied') return;
+    toasts.showToast({
+      kind: 'error',
+      text: 'Block alerts need notifications.',
+      action: {
+        label: 'Open Settings',
+        onPress: services.systemLinks.openAppSettings,
+      },
+    });
+  }
+
+  return (
+    <Sheet
+      isOpen
+      title="Get an alert at each block?"
+      message="Your watch or locked iPhone tells you what’s next, also while you use Apple’s Workout app. You can change this in Settings."
+      onClose={decline}
+      footer={
+        <>
+          <Button label="Turn on block alerts" onPress={accept} />
+          <Button label="Not now" variant="secondary" onPress={decline} />
+        </>
+      }
+    >
+      <AlertCard title={title} body={detail} />
+    </Sheet>
+  );
+}
+
+/** Asks once, over Now Playing, at the first run of a session with timed blocks. */
+export function BlockAlertsOffer(): ReactElement | null {
+  const { cues } = useAppModules();
+  const isOffered = useStore(
+    cues.store,
+    state => state.isNowPlayingVisible && canOfferBlockAlerts(state),
+  );
+  return isOffered ? <OfferSheet /> : null;
+}

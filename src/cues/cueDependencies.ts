@@ -1,0 +1,6 @@
+import type { ModuleDependencies } from '../moduleDependencies';
+import type { Playback } from '../playback/playback';
+
+export interface CueDependencies extends ModuleDependencies {
+  playback: Playback;
+}
