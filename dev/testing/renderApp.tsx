@@ -45,6 +45,8 @@ export async function renderApp({
     async relaunch() {
       screen.unmount();
       services.music.terminatePlayer();
+      services.clock.setSuspended(false);
+      services.lifecycle.setForeground(true);
       await launchApp(services);
     },
   };

@@ -10,7 +10,7 @@ async function startBlock(page: Page, type: string): Promise<void> {
   await page.getByRole('tab', { name: type }).click();
 }
 
-async function pickSongs(page: Page, titles: string[]): Promise<void> {
+async function pickTracks(page: Page, titles: string[]): Promise<void> {
   await findButton(page, /^Add songs/).click();
   for (const title of titles) {
     await page.getByRole('searchbox').fill(title);
@@ -48,16 +48,16 @@ test('a new user plans a session and plays it through all four endings', async (
     await findButton(page, 'Create').click();
     await findButton(page, 'Start from scratch').click();
     await startBlock(page, 'Fixed');
-    await pickSongs(page, ['Run the Night', 'Running Lights']);
+    await pickTracks(page, ['Run the Night', 'Running Lights']);
     await saveBlock(page, 'Song Count', 2);
     await startBlock(page, 'Random Pool');
-    await pickSongs(page, ['Overclock', 'Red Zone']);
+    await pickTracks(page, ['Overclock', 'Red Zone']);
     await saveBlock(page, 'Duration', 1);
     await startBlock(page, 'Playlist');
     await pickPlaylist(page, 'Climb');
     await saveBlock(page, 'Finish Signal');
     await startBlock(page, 'Fixed');
-    await pickSongs(page, ['Exhale']);
+    await pickTracks(page, ['Exhale']);
     await saveBlock(page, 'Manual');
   });
 
@@ -79,7 +79,8 @@ test('a new user plans a session and plays it through all four endings', async (
     await expect(findHeading(page, 'Block 4')).toBeVisible();
 
     await preview.advanceClock(0.5 * MINUTE_MS);
-    await findButton(page, 'Next block').click();
+    await findButton(page, 'End session').click();
+    await findButton(page.getByRole('dialog'), 'End session').click();
   });
 
   await expect(findButton(page, 'Replay')).toBeVisible();

@@ -21,6 +21,8 @@ interface ButtonProps extends ControlProps {
   isCompact?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
+  /** Truncates a label that holds a name of the user's. */
+  numberOfLines?: number;
   /** For layout only, such as `flex: 1`. */
   style?: StyleProp<ViewStyle>;
   tint?: string;
@@ -36,6 +38,7 @@ export function Button({
   isDisabled = false,
   isLoading = false,
   meaning,
+  numberOfLines,
   style,
   tint,
   variant = 'primary',
@@ -71,6 +74,7 @@ export function Button({
         variant={isCompact ? 'label' : 'headline'}
         color={content}
         maxFontSizeMultiplier={1.5}
+        numberOfLines={numberOfLines}
         style={styles.label}
       >
         {label}

@@ -17,7 +17,9 @@ import { OverlayHost, type OverlayHostRef } from '../components/OverlayHost';
 import { colors } from '../constants/theme';
 import { useAppModules } from '../contexts/AppModulesContext';
 import { ResumeSheet } from '../playback/components/ResumeSheet';
+import { StopSheetHost } from '../playback/components/stop/StopSheetHost';
 import { useBlockAnnouncements } from '../playback/hooks/useBlockAnnouncements';
+import { useRunToasts } from '../playback/hooks/useRunToasts';
 import { BackupsScreen } from '../screens/BackupsScreen';
 import { BlockEditorScreen } from '../screens/BlockEditorScreen';
 import { DiagnosticsScreen } from '../screens/DiagnosticsScreen';
@@ -76,6 +78,7 @@ export function RootNavigator(): ReactElement {
   useRunNavigation(navigationRef, overlayRef);
   useOpenedFiles(navigationRef, overlayRef);
   useBlockAnnouncements();
+  useRunToasts();
 
   function closeTopScreen(): void {
     if (navigationRef.canGoBack()) navigationRef.goBack();
@@ -84,51 +87,59 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <OverlayHost ref={overlayRef}>
-        {/* This navigator does not handle VoiceOver's escape gesture itself. */}
-        <View
-          collapsable={false}
-          onAccessibilityEscape={closeTopScreen}
-          style={styles.fill}
-        >
-          <Stack.Navigator
-            screenLayout={renderBrowsingLayout}
-            screenOptions={
-              isMotionReduced ? reducedMotionOptions : commonOptions
-            }
+        <StopSheetHost>
+          {/* This navigator does not handle VoiceOver's escape gesture itself. */}
+          <View
+            collapsable={false}
+            onAccessibilityEscape={closeTopScreen}
+            style={styles.fill}
           >
-            {/* The first screen is the initial route, and replaces a removed one. */}
-            {!isAuthorized && (
-              <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-            )}
-            <Stack.Screen name="Sessions" component={SessionsScreen} />
-            <Stack.Screen
-              name="SessionEditor"
-              component={SessionEditorScreen}
-            />
-            <Stack.Screen name="Template" component={TemplateScreen} />
-            <Stack.Screen name="Preview" component={PreviewScreen} />
-            <Stack.Screen name="Summary" component={SummaryScreen} />
-            <Stack.Screen name="History" component={HistoryScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="HiddenTracks" component={HiddenTracksScreen} />
-            <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
-            <Stack.Screen name="Backups" component={BackupsScreen} />
-            <Stack.Screen name="Privacy" component={PrivacyScreen} />
-            <Stack.Group
-              screenLayout={renderModalLayout}
-              screenOptions={isMotionReduced ? {} : slideUpOptions}
+            <Stack.Navigator
+              screenLayout={renderBrowsingLayout}
+              screenOptions={
+                isMotionReduced ? reducedMotionOptions : commonOptions
+              }
             >
-              <Stack.Screen name="NewSession" component={NewSessionScreen} />
-              <Stack.Screen name="Import" component={ImportScreen} />
-              <Stack.Screen name="BlockEditor" component={BlockEditorScreen} />
+              {/* The first screen is the initial route, and replaces a removed one. */}
+              {!isAuthorized && (
+                <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+              )}
+              <Stack.Screen name="Sessions" component={SessionsScreen} />
               <Stack.Screen
-                name="LibraryPicker"
-                component={LibraryPickerScreen}
+                name="SessionEditor"
+                component={SessionEditorScreen}
               />
-              <Stack.Screen name="NowPlaying" component={NowPlayingScreen} />
-            </Stack.Group>
-          </Stack.Navigator>
-        </View>
+              <Stack.Screen name="Template" component={TemplateScreen} />
+              <Stack.Screen name="Preview" component={PreviewScreen} />
+              <Stack.Screen name="Summary" component={SummaryScreen} />
+              <Stack.Screen name="History" component={HistoryScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen
+                name="HiddenTracks"
+                component={HiddenTracksScreen}
+              />
+              <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+              <Stack.Screen name="Backups" component={BackupsScreen} />
+              <Stack.Screen name="Privacy" component={PrivacyScreen} />
+              <Stack.Group
+                screenLayout={renderModalLayout}
+                screenOptions={isMotionReduced ? {} : slideUpOptions}
+              >
+                <Stack.Screen name="NewSession" component={NewSessionScreen} />
+                <Stack.Screen name="Import" component={ImportScreen} />
+                <Stack.Screen
+                  name="BlockEditor"
+                  component={BlockEditorScreen}
+                />
+                <Stack.Screen
+                  name="LibraryPicker"
+                  component={LibraryPickerScreen}
+                />
+                <Stack.Screen name="NowPlaying" component={NowPlayingScreen} />
+              </Stack.Group>
+            </Stack.Navigator>
+          </View>
+        </StopSheetHost>
         <ResumeSheet />
       </OverlayHost>
     </NavigationContainer>

@@ -4,21 +4,22 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { BackButton } from '../components/BackButton';
 import { HeaderBar } from '../components/HeaderBar';
 import { ToastSlot } from '../components/Toast';
-import { endRules } from '../constants/endRules';
 import { colors, spacing } from '../constants/theme';
 import type { ScreenProps } from '../contexts/routes';
 import { BlockAlertsOffer } from '../cues/components/BlockAlertsOffer';
 import { useNowPlayingVisibility } from '../cues/hooks/useNowPlayingVisibility';
-import { createSummaryAction } from './runNavigationActions';
-import { ArtworkStage } from '../playback/components/ArtworkStage';
-import { BlockBackdrop } from '../playback/components/BlockBackdrop';
 import { BlockStatus } from '../playback/components/BlockStatus';
 import { ControlPanel } from '../playback/components/ControlPanel';
+import { EffortBackdrop } from '../playback/components/EffortBackdrop';
 import { EndRunButton } from '../playback/components/EndRunButton';
+import { getPauseNotice } from '../playback/components/pauseNotices';
 import { RunFailure } from '../playback/components/RunFailure';
 import { RunNotice } from '../playback/components/RunNotice';
-import { SongStatus } from '../playback/components/SongStatus';
+import { SessionProgress } from '../playback/components/SessionProgress';
+import { UnknownStop } from '../playback/components/stop/UnknownStop';
+import { TrackCard } from '../playback/components/TrackCard';
 import { useRunView } from '../playback/hooks/useRunView';
+import { createSummaryAction } from './runNavigationActions';
 
 export function NowPlayingScreen({
   navigation,
@@ -40,32 +41,32 @@ export function NowPlayingScreen({
       />
     );
   }
+  if (run.pauseReason === 'unknownStop') return <UnknownStop title={title} />;
+  const notice = getPauseNotice(run);
 
   return (
     <View style={styles.screen}>
-      <BlockBackdrop color={endRules[run.block.endRule].color} />
+      <EffortBackdrop run={run} />
       <HeaderBar
         leading={<BackButton icon="chevron-down" label="Minimize" />}
         title={title}
-        trailing={run.isActive && <EndRunButton />}
+        trailing={<EndRunButton run={run} />}
       />
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}
         indicatorStyle="white"
       >
+        <SessionProgress run={run} />
+        {notice && <RunNotice {...notice} />}
         <BlockStatus run={run} />
-        {run.pauseReason === null ? (
-          <ArtworkStage run={run} />
-        ) : (
-          <RunNotice reason={run.pauseReason} />
-        )}
-        <SongStatus run={run} />
+        <TrackCard run={run} />
       </ScrollView>
-      <View style={styles.toast}>
+      {/* The toast takes its height from the track card, and so covers nothing. */}
+      <View style={styles.footer}>
         <ToastSlot />
+        <ControlPanel run={run} />
       </View>
-      <ControlPanel run={run} />
       <BlockAlertsOffer />
     </View>
   );
@@ -73,12 +74,15 @@ export function NowPlayingScreen({
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: colors.background, flex: 1 },
-  toast: { bottom: spacing.cardGap, paddingHorizontal: spacing.cardInset },
   content: {
     flexGrow: 1,
-    gap: 14,
-    paddingBottom: 14,
-    paddingHorizontal: spacing.textInset,
-    paddingTop: 5,
+    gap: 8,
+    paddingHorizontal: spacing.cardInset,
+    paddingTop: 4,
+  },
+  footer: {
+    gap: 8,
+    paddingHorizontal: spacing.cardInset,
+    paddingTop: spacing.cardGap,
   },
 });

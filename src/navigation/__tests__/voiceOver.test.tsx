@@ -37,7 +37,7 @@ describe('announcements', () => {
 
     await pressButton('Skip song');
 
-    expect(getAnnouncements()).toEqual(['Cool-down, block 2 of 2']);
+    expect(getAnnouncements()).toEqual(['Cool-down, Block 2 of 2']);
   });
 
   test('the reason of a pause is announced', async () => {

@@ -1,22 +1,22 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/pressButton';
-import { renderApp } from '../../../dev/testing/renderApp';
-import { createTestSession } from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
 import { findButton, findHeading, startRun } from './playbackScreens';
+import { createManualBlock, createSongCountBlock } from './startTestRun';
 
-const twoSongBlock = {
-  endRule: 'songCount' as const,
-  endValue: 2,
-  trackIds: ['A', 'B'],
-};
+const twoTrackBlock = createSongCountBlock('AB', 2);
 const twoMinuteBlock = { endRule: 'duration' as const, endValue: 120 };
 const coolDownBlock = { name: 'Cool-down', trackIds: ['Z'] };
 
+const startRunWithOvertime = () =>
+  startRun([createSongCountBlock('AB', 1)], createTestServices(), {
+    continuesAfterEnd: true,
+  });
+
 describe('controls', () => {
-  test('acceptance check 5: two skips in a Song Count 2 block start block 2', async () => {
-    await startRun([twoSongBlock, coolDownBlock]);
+  test('two skips in a Song Count 2 block start block 2', async () => {
+    await startRun([twoTrackBlock, coolDownBlock]);
 
     await pressButton('Skip song');
     await pressButton('Skip song');
@@ -25,17 +25,17 @@ describe('controls', () => {
     expect(screen.getByText('Block 2 of 2')).toBeOnTheScreen();
   });
 
-  test('acceptance check 9: system next increases the song count by 1', async () => {
-    const { services } = await startRun([twoSongBlock]);
-    expect(screen.getByText('0 of 2')).toBeOnTheScreen();
+  test('system next increases the song count by 1', async () => {
+    const { services } = await startRun([twoTrackBlock]);
+    expect(screen.getByLabelText('0 of 2 songs done')).toBeOnTheScreen();
 
     await act(async () => services.music.pressSystemNext());
 
-    expect(await screen.findByText('1 of 2')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('1 of 2 songs done')).toBeOnTheScreen();
   });
 
   test('Pause pauses the player and offers Play', async () => {
-    const { services } = await startRun([twoSongBlock]);
+    const { services } = await startRun([twoTrackBlock]);
 
     await pressButton('Pause');
 
@@ -44,7 +44,7 @@ describe('controls', () => {
   });
 
   test('Previous song returns to the previous song', async () => {
-    await startRun([twoSongBlock]);
+    await startRun([twoTrackBlock]);
     await pressButton('Skip song');
     await screen.findByText('Song B');
 
@@ -53,10 +53,10 @@ describe('controls', () => {
     expect(await screen.findByText('Song A')).toBeOnTheScreen();
   });
 
-  test('Next block starts the next block', async () => {
-    await startRun([twoSongBlock, coolDownBlock]);
+  test('the wide button names the next block, and starts it', async () => {
+    await startRun([twoTrackBlock, coolDownBlock]);
 
-    await pressButton('Next block');
+    await pressButton('Next: Cool-down');
 
     expect(await findHeading('Cool-down')).toBeOnTheScreen();
   });
@@ -70,13 +70,13 @@ describe('controls', () => {
   });
 
   test('Finish is disabled in any other block', async () => {
-    await startRun([twoSongBlock]);
+    await startRun([twoTrackBlock]);
 
     expect(await findButton('Finish')).toBeDisabled();
   });
 
   test('declining the end confirmation keeps the music playing', async () => {
-    const { services } = await startRun([twoSongBlock]);
+    const { services } = await startRun([twoTrackBlock]);
 
     await pressButton('End session');
     await pressButton('Keep going');
@@ -86,51 +86,244 @@ describe('controls', () => {
   });
 });
 
+describe('Don’t play again', () => {
+  async function openTrackMenu() {
+    const app = await startRun([createManualBlock('ABC')]);
+    await pressButton('Song options');
+    return app;
+  }
+
+  test('hides the track and skips it', async () => {
+    await openTrackMenu();
+
+    await pressButton('Don’t play again');
+
+    expect(await screen.findByText('“Song A” is hidden.')).toBeOnTheScreen();
+    expect(await screen.findByText('Song B')).toBeOnTheScreen();
+  });
+
+  test('does not skip a track that started while the menu was open', async () => {
+    const { advanceClock, services } = await openTrackMenu();
+    await advanceClock(241_000);
+
+    await pressButton('Don’t play again');
+
+    await screen.findByText('“Song A” is hidden.');
+    expect(services.music.getCurrentTrack()?.id).toBe('B');
+  });
+});
+
+describe('the last block', () => {
+  test.each(['manual', 'finishSignal'] as const)(
+    'offers End session in place of the next block, and asks first (%s)',
+    async endRule => {
+      const { services } = await startRun([{ endRule }]);
+
+      await pressButton('End session');
+
+      expect(await findHeading('End this session?')).toBeOnTheScreen();
+      expect(services.music.getStatus()).toBe('playing');
+    },
+  );
+
+  test('is the last one that can play', async () => {
+    const services = createTestServices();
+    services.music.configure({ unplayableTrackIds: ['Z'] });
+    await startRun([{ trackIds: ['Z', 'A'] }, coolDownBlock], services);
+    await screen.findByText('Song A');
+
+    expect(screen.queryByRole('button', { name: /^Next:/ })).toBeNull();
+  });
+
+  test('is not Overtime, in the count of blocks', async () => {
+    await startRunWithOvertime();
+
+    expect(screen.getByText('Block 1 of 1')).toBeOnTheScreen();
+    expect(await findButton('Next: Overtime')).toBeEnabled();
+  });
+
+  test('is followed by Overtime, which has no block number', async () => {
+    const { advanceClock } = await startRunWithOvertime();
+
+    await advanceClock(250_000);
+
+    expect(await findHeading('Overtime')).toBeOnTheScreen();
+    expect(screen.getByText('Session complete')).toBeOnTheScreen();
+    expect(screen.getByLabelText('0:10 so far')).toBeOnTheScreen();
+  });
+});
+
+describe('going back', () => {
+  async function leaveFirstBlockAt42Seconds() {
+    const app = await startRun([twoMinuteBlock, coolDownBlock]);
+    await app.advanceClock(42_000);
+    await pressButton('Next: Cool-down');
+    return app;
+  }
+
+  test('Undo returns to the track, position and time that Next block left', async () => {
+    await leaveFirstBlockAt42Seconds();
+
+    await pressButton('Undo');
+
+    expect(await screen.findByLabelText('1:18 left of 2:00')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Song at 0:42/)).toBeOnTheScreen();
+  });
+
+  test('Undo follows Finish', async () => {
+    await startRun([{ endRule: 'finishSignal' }, coolDownBlock]);
+    await pressButton('Finish');
+
+    await pressButton('Undo');
+
+    expect(await findHeading('Block 1')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [9000, 1],
+    [10_000, 0],
+  ])(
+    'after %d ms there are %d Undo buttons',
+    async (elapsedMs, expectedCount) => {
+      const { advanceClock } = await leaveFirstBlockAt42Seconds();
+
+      await advanceClock(elapsedMs);
+
+      expect(screen.queryAllByRole('button', { name: 'Undo' })).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+
+  test('Previous block starts that block afresh', async () => {
+    await leaveFirstBlockAt42Seconds();
+
+    await pressButton('Previous block');
+
+    expect(await screen.findByLabelText('2:00 left of 2:00')).toBeOnTheScreen();
+  });
+
+  test('Previous block withdraws the offer of Undo', async () => {
+    await leaveFirstBlockAt42Seconds();
+
+    await pressButton('Previous block');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  test('Previous block is disabled in the first block', async () => {
+    await startRun([twoMinuteBlock, coolDownBlock]);
+
+    expect(await findButton('Previous block')).toBeDisabled();
+  });
+});
+
 describe('progress', () => {
+  test('+1 min extends a Duration block', async () => {
+    const { advanceClock } = await startRun([twoMinuteBlock]);
+    await advanceClock(42_000);
+
+    await pressButton('+1 min');
+
+    expect(await screen.findByLabelText('2:18 left of 3:00')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [5000, 'Work', '0:15 left · interval 1 of 8'],
+    [54_000, 'Rest', '0:06 left · interval 2 of 8'],
+  ])(
+    'after %d ms an interval timer shows %s',
+    async (elapsedMs, expectedPhase, expectedLabel) => {
+      const { advanceClock } = await startRun([
+        {
+          endRule: 'duration',
+          endValue: 240,
+          isExact: true,
+          intervalTimer: { workSec: 20, restSec: 10 },
+        },
+      ]);
+
+      await advanceClock(elapsedMs);
+
+      expect(await findHeading(expectedPhase)).toBeOnTheScreen();
+      expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    },
+  );
+
+  test('a session of timed blocks shows its time left and its finishing time', async () => {
+    const { advanceClock } = await startRun([
+      twoTrackBlock,
+      { ...twoMinuteBlock, isExact: true },
+    ]);
+
+    await advanceClock(42_000);
+
+    expect(screen.getByText('9:18 left · ends 06:52')).toBeOnTheScreen();
+  });
+
+  test('a paused session shows no finishing time', async () => {
+    await startRun([twoTrackBlock]);
+
+    await pressButton('Pause');
+
+    expect(await screen.findByText('8:00 left')).toBeOnTheScreen();
+  });
+
+  test('a session with an open-ended block shows the blocks to go', async () => {
+    await startRun([twoTrackBlock, {}, coolDownBlock]);
+
+    expect(screen.getByText('2 blocks to go')).toBeOnTheScreen();
+  });
+
   test('a Duration block counts down', async () => {
     const { advanceClock } = await startRun([twoMinuteBlock]);
 
     await advanceClock(42_000);
 
-    expect(screen.getByLabelText('1:18 left of 2 min')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1:18 left of 2:00')).toBeOnTheScreen();
   });
 
-  test('a Duration block names its last song after the time is reached', async () => {
+  test('a Duration block counts its last track down after the time is reached', async () => {
     const { advanceClock } = await startRun([
       { endRule: 'duration', endValue: 200 },
     ]);
 
     await advanceClock(210_000);
 
-    expect(screen.getByLabelText('0:00 last song')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('0:30 left of the last song'),
+    ).toBeOnTheScreen();
   });
 
   test.each([
-    ['manual', '0:42 until you move on'],
-    ['finishSignal', '0:42 until you finish'],
-  ] as const)('a %s block counts up', async (endRule, expectedLabel) => {
-    const { advanceClock } = await startRun([{ endRule }]);
+    ['manual', '0:42 so far'],
+    ['finishSignal', '0:42 so far · then Cool-down'],
+  ] as const)(
+    'a %s block counts up, and says so',
+    async (endRule, expectedLabel) => {
+      const { advanceClock } = await startRun([{ endRule }, coolDownBlock]);
 
-    await advanceClock(42_000);
+      await advanceClock(42_000);
 
-    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
-  });
+      expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    },
+  );
 
-  test('E3: the elapsed time shows hours after 4,080 s', async () => {
+  test('the elapsed time shows hours after 4,080 s', async () => {
     const { advanceClock } = await startRun([{ trackIds: ['A', 'B'] }]);
 
     await advanceClock(4_080_000);
 
-    expect(screen.getByRole('timer')).toHaveTextContent('1:08:00');
+    expect(screen.getByRole('timer')).toHaveTextContent('1:08:00 elapsed');
   });
 
-  test('E3: the elapsed time shows 0:59 after 59.6 s', async () => {
+  test('the elapsed time shows 0:59 after 59.6 s', async () => {
     const { advanceClock } = await startRun([{}]);
 
     await advanceClock(59_600);
     await pressButton('Pause');
 
-    expect(screen.getByRole('timer')).toHaveTextContent('0:59');
+    expect(screen.getByRole('timer')).toHaveTextContent('Paused at 0:59');
   });
 
   test('the timers do not tick in the background', async () => {
@@ -139,7 +332,7 @@ describe('progress', () => {
 
     await advanceClock(2000);
 
-    expect(screen.getByRole('timer')).toHaveTextContent('0:00');
+    expect(screen.getByRole('timer')).toHaveTextContent('0:00 elapsed');
   });
 
   test('the timers catch up on the return to the foreground', async () => {
@@ -149,7 +342,7 @@ describe('progress', () => {
 
     await act(async () => services.lifecycle.setForeground(true));
 
-    expect(screen.getByRole('timer')).toHaveTextContent('0:02');
+    expect(screen.getByRole('timer')).toHaveTextContent('0:02 elapsed');
   });
 
   test('the mini player does not tick under Now Playing', async () => {
@@ -158,7 +351,7 @@ describe('progress', () => {
     await advanceClock(2000);
 
     expect(
-      screen.getByText('· 0:00', { includeHiddenElements: true }),
+      screen.getByText('· 0:00 so far', { includeHiddenElements: true }),
     ).toBeOnTheScreen();
   });
 
@@ -170,112 +363,16 @@ describe('progress', () => {
         screen.getByText('Tuesday Tempo'),
         screen.getByText('Block 1 of 1'),
         screen.getByText('Song A'),
-        screen.getByText('Next block'),
+        screen.getByText('End session'),
         screen.getByRole('button', { name: 'Pause' }),
       ].map(element => element.props);
     const initialProps = getStaticProps();
 
     await advanceClock(12_000);
 
-    expect(screen.getByRole('timer')).toHaveTextContent('0:12');
+    expect(screen.getByRole('timer')).toHaveTextContent('0:12 elapsed');
     getStaticProps().forEach((props, index) =>
       expect(props).toBe(initialProps[index]),
     );
-  });
-});
-
-describe('Up Next', () => {
-  const getListedTitles = () =>
-    within(screen.getByLabelText('Up Next'))
-      .getAllByText(/^(Song [A-Z]|Block \d|Cool-down)$/)
-      .map(element => element.props.children);
-
-  test('lists the remaining songs under their blocks', async () => {
-    await startRun([twoSongBlock, coolDownBlock]);
-
-    await pressButton('Up Next');
-
-    expect(getListedTitles()).toEqual([
-      'Block 1',
-      'Song B',
-      'Cool-down',
-      'Song Z',
-    ]);
-  });
-
-  test('lists one cycle of an open-ended block, then the later blocks', async () => {
-    await startRun([{ trackIds: ['A', 'B'] }, coolDownBlock]);
-
-    await pressButton('Up Next');
-
-    expect(getListedTitles()).toEqual([
-      'Block 1',
-      'Song B',
-      'Song A',
-      'Cool-down',
-    ]);
-  });
-
-  test('says when no song follows', async () => {
-    await startRun([{ endRule: 'songCount', endValue: 1 }]);
-
-    await pressButton('Up Next');
-
-    expect(await findHeading('This is the last song')).toBeOnTheScreen();
-  });
-});
-
-describe('states', () => {
-  test('shows Preparing until the player starts', async () => {
-    const { services } = await renderApp({
-      sessions: [createTestSession([twoSongBlock])],
-    });
-    services.music.configure({ responseDelayMs: 2000 });
-
-    await pressButton('Run Tuesday Tempo');
-
-    expect(await screen.findByText('Preparing…')).toBeOnTheScreen();
-  });
-
-  test('explains an offline pause and offers Skip', async () => {
-    const { services, advanceClock } = await startRun([twoSongBlock]);
-
-    act(() => services.network.setOnline(false));
-    await advanceClock(241_000);
-
-    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
-    expect(await findButton('Skip song')).toBeEnabled();
-  });
-
-  test('explains a song from outside the plan', async () => {
-    const { services } = await startRun([twoSongBlock]);
-
-    await act(async () => services.music.playExternalTrack('Podcast'));
-
-    expect(await screen.findByText('Another song took over')).toBeOnTheScreen();
-  });
-
-  test('explains a player that stopped by itself', async () => {
-    const { services } = await startRun([twoSongBlock]);
-
-    services.music.terminatePlayer();
-    await act(() => services.clock.advanceBy(1000));
-
-    expect(
-      await screen.findByText('The player isn’t responding'),
-    ).toBeOnTheScreen();
-  });
-
-  test('names the cause of a failed run', async () => {
-    const services = createTestServices();
-    await startRun([twoSongBlock], services);
-
-    await act(async () =>
-      services.music.configure({ subscriptionStatus: 'inactive' }),
-    );
-
-    expect(
-      await findHeading('Your Apple Music subscription stopped'),
-    ).toBeOnTheScreen();
   });
 });

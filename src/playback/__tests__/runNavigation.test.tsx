@@ -11,7 +11,7 @@ import {
   startRun,
 } from './playbackScreens';
 
-const oneSongBlock = { endRule: 'songCount' as const, endValue: 1 };
+const oneTrackBlock = { endRule: 'songCount' as const, endValue: 1 };
 const twoSessions = [
   createTestSession([{}]),
   createTestSession([{ trackIds: ['B'] }], { id: 'legs', name: 'Leg Day' }),
@@ -30,7 +30,7 @@ describe('Summary', () => {
   });
 
   test('opens when the last block ends during the end confirmation', async () => {
-    const { advanceClock } = await startRun([oneSongBlock]);
+    const { advanceClock } = await startRun([oneTrackBlock]);
     await pressButton('End session');
 
     await advanceClock(240_000);
@@ -39,7 +39,7 @@ describe('Summary', () => {
   });
 
   test('opens when a minimized run ends', async () => {
-    const { advanceClock } = await startRun([oneSongBlock]);
+    const { advanceClock } = await startRun([oneTrackBlock]);
     await pressButton('Minimize');
 
     await advanceClock(240_000);
@@ -59,7 +59,7 @@ describe('Summary', () => {
   });
 
   test('Replay opens Now Playing, marked as a replay', async () => {
-    const { advanceClock } = await startRun([oneSongBlock]);
+    const { advanceClock } = await startRun([oneTrackBlock]);
     await advanceClock(240_000);
 
     await pressButton('Replay');
@@ -89,13 +89,22 @@ describe('mini player', () => {
     expect(screen.getByText('· 1:18 left')).toBeOnTheScreen();
   });
 
+  test('names the reason of a pause', async () => {
+    const { services } = await startRun([{}]);
+    await pressButton('Minimize');
+
+    await act(async () => services.music.playExternalTrack('Podcast'));
+
+    expect(await screen.findByText('Another song took over')).toBeOnTheScreen();
+  });
+
   test('opens Now Playing', async () => {
     await startRun([{}]);
     await pressButton('Minimize');
 
     await pressButton(/^Now Playing/);
 
-    expect(await findButton('Next block')).toBeOnTheScreen();
+    expect(await findButton('Previous block')).toBeOnTheScreen();
   });
 });
 
@@ -120,6 +129,21 @@ describe('a start', () => {
     await pressButton('Run Tuesday Tempo');
 
     expect(await screen.findByText(/^Getting your songs/)).toBeOnTheScreen();
+  });
+
+  test('is refused for a deleted playlist, and the active run goes on', async () => {
+    const { services } = await renderApp({
+      services: createTestServices({ catalog: createCatalog(['A']) }),
+      sessions: [playlistSession, twoSessions[1]],
+    });
+    await pressButton('Run Leg Day');
+    await pressButton('Minimize');
+    services.music.setCatalog({ tracks: testTracks, playlists: [] });
+
+    await pressButton('Run Tuesday Tempo');
+
+    expect(await screen.findByText(/have nothing to play/)).toBeOnTheScreen();
+    expect(services.music.getCurrentTrack()?.id).toBe('B');
   });
 
   test('explains the refusal of a playlist that was emptied', async () => {
@@ -174,15 +198,15 @@ describe('a second start', () => {
 });
 
 describe('after termination', () => {
-  async function terminateInThirdSongOfBlockTwo() {
-    const app = await startRun([oneSongBlock, { trackIds: [...'BCDE'] }]);
+  async function terminateInThirdTrackOfBlockTwo() {
+    const app = await startRun([oneTrackBlock, { trackIds: [...'BCDE'] }]);
     await app.advanceClock(3 * 240_000 + 30_000);
     await app.relaunch();
     return app;
   }
 
-  test('P4: offers to resume the same song on each launch', async () => {
-    const { relaunch } = await terminateInThirdSongOfBlockTwo();
+  test('offers to resume the same song on each launch', async () => {
+    const { relaunch } = await terminateInThirdTrackOfBlockTwo();
 
     await relaunch();
 
@@ -191,8 +215,8 @@ describe('after termination', () => {
     expect(screen.getByText('Song D')).toBeOnTheScreen();
   });
 
-  test('P4: Resume continues at the same position', async () => {
-    const { services } = await terminateInThirdSongOfBlockTwo();
+  test('Resume continues at the same position', async () => {
+    const { services } = await terminateInThirdTrackOfBlockTwo();
 
     await pressButton('Resume');
 
@@ -201,8 +225,19 @@ describe('after termination', () => {
     expect(services.music.getCurrentTrack()?.id).toBe('D');
   });
 
-  test('End session opens the Summary', async () => {
-    await terminateInThirdSongOfBlockTwo();
+  test('declining the end returns to the offer', async () => {
+    await terminateInThirdTrackOfBlockTwo();
+    await pressButton('End session');
+
+    await pressButton('Keep going');
+
+    expect(await findButton('Resume')).toBeOnTheScreen();
+  });
+
+  test('End session opens the Summary once confirmed', async () => {
+    await terminateInThirdTrackOfBlockTwo();
+    await pressButton('End session');
+    await findHeading('End this session?');
 
     await pressButton('End session');
 
@@ -210,7 +245,7 @@ describe('after termination', () => {
   });
 
   test('dismissing the offer leaves the run in the mini player', async () => {
-    await terminateInThirdSongOfBlockTwo();
+    await terminateInThirdTrackOfBlockTwo();
 
     await pressButton('Dismiss');
 
@@ -228,4 +263,17 @@ test('the end of a run closes a sheet that would cover its Summary', async () =>
   await advanceClock(241_000);
 
   expect(await findButton('Replay')).toBeOnTheScreen();
+});
+
+test('a run whose writes failed at its end is in History after a relaunch', async () => {
+  const { advanceClock, relaunch, services } = await startRun([oneTrackBlock]);
+  services.keyValueStore.failWrites(() => true);
+  await advanceClock(241_000);
+  services.keyValueStore.failWrites(() => false);
+  await advanceClock(15_000);
+
+  await relaunch();
+
+  await pressButton('History');
+  expect(await findButton(/^Tuesday Tempo, /)).toBeOnTheScreen();
 });

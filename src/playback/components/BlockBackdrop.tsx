@@ -16,8 +16,8 @@ export function BlockBackdrop({ color }: { color: string }): ReactElement {
   return (
     <Animated.View style={[StyleSheet.absoluteFill, tintStyle]}>
       <LinearGradient
-        colors={[applyOpacity(colors.background, 0.77), colors.background]}
-        locations={[0, 0.6]}
+        colors={[applyOpacity(colors.background, 0.72), colors.background]}
+        locations={[0, 0.58]}
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>

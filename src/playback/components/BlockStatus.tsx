@@ -1,95 +1,168 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
-import { EffortProfile } from '../../components/EffortProfile';
-import { Icon } from '../../components/Icon';
-import { endRules } from '../../constants/endRules';
-import { colors } from '../../constants/theme';
-import { createPlannedSegment } from '../../sessions/models/profile';
+import { Button } from '../../components/Button';
+import { useIsShortScreen } from '../../components/useIsShortScreen';
+import { efforts } from '../../constants/efforts';
+import { colors, sizes, spacing } from '../../constants/theme';
+import { useAppModules } from '../../contexts/AppModulesContext';
 import { useRunProgress } from '../hooks/useRunProgress';
 import type { RunView } from '../hooks/useRunView';
-import { formatBlockProgress } from './blockProgressLabels';
+import {
+  formatBlockPosition,
+  formatBlockProgress,
+  getCurrentEffort,
+  phaseLabels,
+} from './runLabels';
 
-const MAX_SHORT_NAME_LENGTH = 20;
+const MAX_SHORT_NAME_LENGTH = 16;
+const counterSizes = { full: 124, shortScreen: 100, withNotice: 56 };
+/** An upper bound of the average width of the counter's characters, as a share of its font size. */
+const CHARACTER_WIDTH_RATIO = 0.58;
 
-function RunTimeline({ run }: { run: RunView }): ReactElement {
-  const fraction = useRunProgress()?.blockFraction ?? 0;
+function BlockTitle({
+  position,
+  title,
+}: {
+  position: string;
+  title: string;
+}): ReactElement {
+  const isLongTitle = title.length > MAX_SHORT_NAME_LENGTH;
   return (
-    <EffortProfile
-      height={24}
-      progress={{ blockIndex: run.blockIndex, fraction }}
-      segments={run.plan.blocks.map(block =>
-        createPlannedSegment(block, block.estimatedSec),
-      )}
+    <View>
+      <AppText
+        variant="label"
+        color={colors.secondaryTextOnTint}
+        maxFontSizeMultiplier={1.3}
+        style={styles.centered}
+      >
+        {position}
+      </AppText>
+      <AppText
+        role="heading"
+        variant={isLongTitle ? 'section' : 'largeTitle'}
+        maxFontSizeMultiplier={1.2}
+        style={styles.centered}
+      >
+        {title}
+      </AppText>
+    </View>
+  );
+}
+
+/** With an interval timer, Work or Rest is the title. */
+function IntervalTitle({ run }: { run: RunView }): ReactElement | null {
+  const interval = useRunProgress()?.interval;
+  if (!interval) return null;
+  return (
+    <BlockTitle
+      position={`${run.block.name} · ${formatBlockPosition(run.plan, run.blockIndex)}`}
+      title={phaseLabels[interval.phase]}
     />
   );
 }
 
 function BlockCounter({ run }: { run: RunView }): ReactElement | null {
   const progress = useRunProgress();
+  const availableWidth = useSafeAreaFrame().width - 2 * spacing.textInset;
+  const screenSize = useIsShortScreen() ? 'shortScreen' : 'full';
   if (progress === null) return null;
-  const { value, caption } = formatBlockProgress(run.block, progress);
+  const { value } = formatBlockProgress(run.block, progress);
+  const lineHeight = counterSizes[run.pauseReason ? 'withNotice' : screenSize];
+  const fontSize = Math.min(
+    lineHeight,
+    Math.floor(availableWidth / (value.length * CHARACTER_WIDTH_RATIO)),
+  );
   return (
-    <View accessible aria-label={`${value} ${caption}`} style={styles.counter}>
-      <AppText
-        variant="number"
-        color={endRules[run.block.endRule].color}
-        isTabular
-      >
-        {value}
-      </AppText>
-      <AppText
-        variant="secondary"
-        color={colors.secondaryTextOnTint}
-        maxFontSizeMultiplier={1.3}
-      >
-        {caption}
-      </AppText>
-    </View>
+    <AppText
+      // The caption's label includes the value.
+      aria-hidden
+      variant="display"
+      adjustsFontSizeToFit={false}
+      color={
+        run.status === 'playing'
+          ? efforts[getCurrentEffort(run.block, progress)].color
+          : colors.secondaryText
+      }
+      isTabular
+      maxFontSizeMultiplier={1}
+      style={[styles.counter, { fontSize, lineHeight }]}
+    >
+      {value}
+    </AppText>
   );
 }
 
-/** The active block: its index in the run, its name and the way to its ending. */
+function CounterCaption({ run }: { run: RunView }): ReactElement | null {
+  const progress = useRunProgress();
+  if (progress === null) return null;
+  const { block, canFinish, nextBlock } = run;
+  const { value, caption } = formatBlockProgress(block, progress);
+  // In every other block, the wide button names the next one.
+  const text =
+    canFinish && nextBlock ? `${caption} · then ${nextBlock.name}` : caption;
+  return (
+    <AppText
+      aria-label={`${value} ${text}`}
+      color={colors.secondaryTextOnTint}
+      maxFontSizeMultiplier={1.3}
+      style={styles.caption}
+    >
+      {text}
+    </AppText>
+  );
+}
+
+/** The active block: its position in the run, its name and the way to its ending. */
 export function BlockStatus({ run }: { run: RunView }): ReactElement {
-  const { color, icon } = endRules[run.block.endRule];
-  const isLongName = run.block.name.length > MAX_SHORT_NAME_LENGTH;
+  const { playback } = useAppModules();
+  const { block, blockIndex, plan } = run;
   return (
     <View style={styles.status}>
-      <RunTimeline run={run} />
-      <View style={styles.row}>
-        <View style={styles.block}>
-          <View style={styles.index}>
-            <Icon name={icon} size={15} color={color} />
-            <AppText
-              variant="secondary"
-              color={colors.secondaryTextOnTint}
-              maxFontSizeMultiplier={1.3}
-            >
-              {`Block ${run.blockIndex + 1} of ${run.plan.blocks.length}`}
-            </AppText>
-          </View>
-          <AppText
-            role="heading"
-            variant={isLongName ? 'cardTitle' : 'title'}
-            maxFontSizeMultiplier={1.2}
-            numberOfLines={isLongName ? 3 : 2}
-            style={!isLongName && styles.shortName}
-          >
-            {run.block.name}
-          </AppText>
-        </View>
-        <BlockCounter run={run} />
+      {block.endRule === 'duration' && block.intervalTimer ? (
+        <IntervalTitle run={run} />
+      ) : (
+        <BlockTitle
+          position={formatBlockPosition(plan, blockIndex)}
+          title={block.name}
+        />
+      )}
+      <BlockCounter run={run} />
+      <View style={styles.captionRow}>
+        <CounterCaption run={run} />
+        {block.endRule === 'duration' && (
+          <Button
+            isCompact
+            isDisabled={!run.isActive}
+            label="+1 min"
+            meaning={blockIndex}
+            onPress={() =>
+              void playback.sendCommand({ action: 'addMinute', blockIndex })
+            }
+            variant="glass"
+          />
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { gap: 12 },
-  row: { alignItems: 'center', flexDirection: 'row', gap: 16 },
-  block: { flex: 1 },
-  index: { alignItems: 'center', flexDirection: 'row', gap: 4 },
-  shortName: { fontSize: 28 },
-  counter: { alignItems: 'flex-end' },
+  status: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.textInset - spacing.cardInset,
+  },
+  centered: { textAlign: 'center' },
+  counter: { letterSpacing: -3, textAlign: 'center' },
+  captionRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 10,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+  },
+  caption: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,30 +1,19 @@
 import type { ReactElement } from 'react';
 
 import { IconButton } from '../../components/IconButton';
-import { useConfirmation } from '../../components/useConfirmation';
-import { useAppModules } from '../../contexts/AppModulesContext';
+import { useEndRun } from '../hooks/useEndRun';
+import type { RunView } from '../hooks/useRunView';
 
-/** Render it only during an active run, so that its question closes with the run. */
-export function EndRunButton(): ReactElement {
-  const { playback } = useAppModules();
-  const requestConfirmation = useConfirmation();
-
-  async function confirmAndEndRun(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'End this session?',
-      message: 'The music stops, and what has played is saved to History.',
-      confirmLabel: 'End session',
-      cancelLabel: 'Keep going',
-      isDestructive: true,
-    });
-    if (isConfirmed) await playback.sendCommand({ action: 'end' });
-  }
-
+/** Renders nothing in the last block, where `BlockControls` has the same action. */
+export function EndRunButton({ run }: { run: RunView }): ReactElement | null {
+  const endRun = useEndRun(run);
+  if (run.nextBlock === null) return null;
   return (
     <IconButton
       icon="stop"
+      isDisabled={!run.isActive}
       label="End session"
-      onPress={confirmAndEndRun}
+      onPress={endRun}
       variant="destructive"
     />
   );

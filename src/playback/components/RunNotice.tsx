@@ -4,72 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../components/announceText';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Icon, type IconName } from '../../components/Icon';
+import { Icon } from '../../components/Icon';
 import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors } from '../../constants/theme';
-import type { PauseReason } from '../models/runState';
+import type { PauseNotice } from './pauseNotices';
 
-interface Notice {
-  icon: IconName;
-  message: string;
-  title: string;
-}
-
-const pauseNotices: Record<PauseReason, Notice> = {
-  offline: {
-    icon: 'wifi-off',
-    title: 'You’re offline',
-    message:
-      'This song plays when you’re back online. Or skip to the next one.',
-  },
-  externalTrack: {
-    icon: 'swap-horizontal',
-    title: 'Another song took over',
-    message: 'Your session is paused. Press play to return to it.',
-  },
-  playerError: {
-    icon: 'alert-circle-outline',
-    title: 'The player isn’t responding',
-    message: 'Press play to try again, or skip this song.',
-  },
-  stoppedInBackground: {
-    icon: 'pause-circle-outline',
-    title: 'The music stopped here',
-    message: 'Splitbeat was in the background. Press play to go on.',
-  },
-  unknownStop: {
-    icon: 'help-circle-outline',
-    title: 'Where did you stop?',
-    message: 'The music stopped while Splitbeat was in the background.',
-  },
-  terminated: {
-    icon: 'history',
-    title: 'Paused when Splitbeat closed',
-    message: 'Press play to continue from the same spot.',
-  },
-};
-
-/** Replaces the cover while the run is paused for `reason`. */
-export function RunNotice({ reason }: { reason: PauseReason }): ReactElement {
+/** Says why the run is paused although nobody pressed Pause. */
+export function RunNotice({ icon, message, title }: PauseNotice): ReactElement {
   const isLargeText = useIsLargeText();
-  const { icon, message, title } = pauseNotices[reason];
   useAnnouncement(`${title}. ${message}`);
   return (
     <Card accessible role="alert" color={colors.glass} style={styles.card}>
-      {!isLargeText && <Icon name={icon} size={34} color={colors.warning} />}
+      {!isLargeText && <Icon name={icon} color={colors.warning} />}
       <View style={styles.lines}>
-        <AppText
-          variant="cardTitle"
-          maxFontSizeMultiplier={1.4}
-          style={styles.text}
-        >
+        <AppText variant="label" maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         <AppText
-          variant="callout"
-          maxFontSizeMultiplier={1.4}
+          variant="secondary"
           color={colors.secondaryTextOnTint}
-          style={styles.text}
+          maxFontSizeMultiplier={1.3}
         >
           {message}
         </AppText>
@@ -81,11 +35,9 @@ export function RunNotice({ reason }: { reason: PauseReason }): ReactElement {
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    flexGrow: 1,
-    gap: 8,
-    justifyContent: 'center',
-    paddingVertical: 12,
+    flexDirection: 'row',
+    gap: 12,
+    paddingVertical: 10,
   },
-  lines: { gap: 4, maxWidth: 280 },
-  text: { textAlign: 'center' },
+  lines: { flex: 1, gap: 1 },
 });

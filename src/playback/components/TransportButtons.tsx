@@ -14,7 +14,8 @@ export function PlayPauseButton({
   size,
 }: TransportButtonProps): ReactElement {
   const { playback } = useAppModules();
-  const isPaused = run.status === 'paused';
+  // A run that awaits the connection would continue by itself, which Pause prevents.
+  const isPaused = run.status === 'paused' && !run.isAwaitingConnection;
   const action = isPaused ? 'play' : 'pause';
   return (
     <IconButton
@@ -28,21 +29,21 @@ export function PlayPauseButton({
   );
 }
 
-const songActions = {
+const trackActions = {
   previous: { icon: 'skip-previous', label: 'Previous song' },
   skip: { icon: 'skip-next', label: 'Skip song' },
 } as const;
 
-/** Two quick presses move by two songs, so the command is not awaited. */
-export function SongButton({
+/** Two quick presses move by two tracks, so the command is not awaited. */
+export function TrackButton({
   action,
   run,
   size,
-}: TransportButtonProps & { action: keyof typeof songActions }): ReactElement {
+}: TransportButtonProps & { action: keyof typeof trackActions }): ReactElement {
   const { playback } = useAppModules();
   return (
     <IconButton
-      {...songActions[action]}
+      {...trackActions[action]}
       isDisabled={!run.isActive || run.status === 'preparing'}
       onPress={() => void playback.sendCommand({ action })}
       size={size}

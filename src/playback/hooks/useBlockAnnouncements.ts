@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { announceText } from '../../components/announceText';
 import { useAppModules } from '../../contexts/AppModulesContext';
+import { formatBlockPosition } from '../components/runLabels';
 import { getPlanBlock } from '../models/planning/runPlan';
 
 /** Tells VoiceOver of each block change, on whichever screen is open. */
@@ -15,9 +16,7 @@ export function useBlockAnnouncements(): void {
         const { blockIndex } = run.cursor;
         if (blockIndex === previousRun.cursor.blockIndex) return;
         const { name } = getPlanBlock(run.plan, blockIndex);
-        announceText(
-          `${name}, block ${blockIndex + 1} of ${run.plan.blocks.length}`,
-        );
+        announceText(`${name}, ${formatBlockPosition(run.plan, blockIndex)}`);
       }),
     [playback],
   );

@@ -25,10 +25,10 @@ export function useRunProgress(): RunProgress | null {
 
   useEffect(() => {
     if (!isVisible || run?.status !== 'playing') return;
-    // Ticks fall on whole seconds of playing time, so that no digit is skipped.
+    // Ticks fall on whole seconds of the block's time, so that no digit is skipped.
     const { observedAtMs } = run.play;
     const originMs = Math.ceil(
-      observedAtMs - getRunProgress(run, observedAtMs).elapsedSec * 1000,
+      observedAtMs - getRunProgress(run, observedAtMs).blockElapsedSec * 1000,
     );
     let cancelTick: CancelTimeout;
     function scheduleTick(): void {
