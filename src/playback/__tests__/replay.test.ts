@@ -83,7 +83,7 @@ test('waits for the first library sync when the cache lists a song as missing', 
     },
     async () => undefined,
   );
-  void playback.startReplay(driver.getRun().id);
+  await driver.runToCompletion(playback.startReplay(driver.getRun().id));
   await driver.advanceClock(10);
   expect(driver.getRun()).toMatchObject({
     status: 'playing',

@@ -49,13 +49,10 @@ function recordPassedEntry(
   { cause, addedSec }: PassedEntry,
 ): RunState {
   if (cause === 'unplayable') return recordUnplayableEntry(run);
-  return recordPlay(
-    addedSec > 0 || cause !== 'skipped' ? addPlayedTime(run, addedSec) : run,
-    {
-      skipped: cause === 'skipped',
-      estimated: cause === 'estimated' || run.play.isEstimated,
-    },
-  );
+  return recordPlay(addPlayedTime(run, addedSec), {
+    skipped: cause === 'skipped',
+    estimated: cause === 'estimated' || run.play.isEstimated,
+  });
 }
 
 /** The app saw each entry end, so the rules choose what follows. They can leave the player's queue. */
@@ -101,6 +98,16 @@ function passUnobservedEntries(
     else return pauseUnlessOver(moveToNextEntry(run));
   }
   return passedEntries.length > 0 ? updateSchedule(run, initialRun) : run;
+}
+
+function passEntries(
+  run: RunState,
+  { entries, currentIndex }: PlayerQueue,
+  observation: Observation,
+): RunState {
+  return observation.isAfterSuspension
+    ? passUnobservedEntries(run, entries.slice(currentIndex), observation)
+    : passObservedEntries(run, observation);
 }
 
 function pauseUnlessOver(run: RunState): RunState {
@@ -173,13 +180,7 @@ function followEntrySnapshot(
   if (currentIndex < queue.currentIndex)
     return followPrevious(run, entry, snapshot, observation);
 
-  const passed = observation.isAfterSuspension
-    ? passUnobservedEntries(
-        run,
-        queue.entries.slice(queue.currentIndex),
-        observation,
-      )
-    : passObservedEntries(run, observation);
+  const passed = passEntries(run, queue, observation);
   if (!isRunActive(passed) || passed.pauseReason === 'offline') return passed;
   // The end position can differ. If the rules chose another track, `getPlayerEffect` corrects the player.
   const { blockIndex, entryIndex, track } = getCurrentEntry(passed);
@@ -211,7 +212,7 @@ export function applyObservation(
   observation: Observation,
 ): RunState {
   const { queue } = previousRun;
-  const { isAfterSuspension, nowMs, snapshot } = observation;
+  const { nowMs, snapshot } = observation;
   if (!queue) return awaitConnection(previousRun, observation);
   if (snapshot.kind === 'atEntry')
     return followEntrySnapshot(previousRun, queue, snapshot, observation);
@@ -219,13 +220,7 @@ export function applyObservation(
   const run = { ...previousRun, queue: null };
   switch (snapshot.kind) {
     case 'queueEnded':
-      return isAfterSuspension
-        ? passUnobservedEntries(
-            run,
-            queue.entries.slice(queue.currentIndex),
-            observation,
-          )
-        : passObservedEntries(run, observation);
+      return passEntries(run, queue, observation);
     case 'externalChange':
       return pauseRun(run, 'externalTrack');
     case 'stopped':

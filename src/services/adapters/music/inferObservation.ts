@@ -102,7 +102,8 @@ export function inferObservation(
   const { alignedEntry, currentEntry, status } = reading;
   const wasSuspended = isSuspensionGap(reading.elapsedSec);
   const isStopped =
-    currentEntry === null || (status === 'stopped' && queue.isPlaying);
+    currentEntry === null ||
+    (status === 'stopped' && queue.isPlaying && !wasSuspended);
   if (isStopped || alignedEntry === null) {
     const snapshot: PlayerSnapshot = isStopped
       ? { kind: 'stopped' }

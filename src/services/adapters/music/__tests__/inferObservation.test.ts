@@ -99,6 +99,7 @@ describe('after a suspension', () => {
     ['lacking time comes from the latest entry', 'playing A 10', 150, 'playing C 30', 'A estimated +90, B estimated +30, at C +30', 'ABCDE'],
     ['more lacking time comes from the one before', 'playing A 10', 50, 'playing C 30', 'A estimated +19, B estimated +1, at C +30', 'ABCDE'],
     ['a clock that was set back limits nothing', 'playing A 10', Infinity, 'playing B 30', 'A estimated +90, at B +30', 'ABCDE'],
+    ['a stopped player still shows its entry', 'playing A 10', 900, 'stopped B 30', 'A estimated +90, at B +30', 'ABCDE'],
     ['a vanished entry took no time', 'playing A 10', 120, 'playing C 30', 'A estimated +90, B unplayable +0, at C +30', 'ACDE'],
     ['a rewind with time to finish is the end', 'playing A 10', 600, 'paused A 0', ALL_PLAYED, 'ABCDE'],
     ['no entry is the end', 'playing A 10', 600, 'stopped none 0', ALL_PLAYED, 'ABCDE'],
