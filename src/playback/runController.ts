@@ -1,8 +1,10 @@
+import type { Library } from '../library/library';
 import type { MusicAccess } from '../library/musicAccess';
 import type { ModuleDependencies } from '../moduleDependencies';
 import {
   UnplayableTrackError,
   type MusicPlayer,
+  type QueueEntry,
 } from '../services/musicProvider';
 import type { CancelTimeout } from '../utils/clock';
 import { createCoalescedTask } from '../utils/coalescedTask';
@@ -35,15 +37,34 @@ interface RunControllerDependencies extends Pick<
   ModuleDependencies,
   'services' | 'logEvent'
 > {
+  library: Library;
   musicAccess: MusicAccess;
   onRunChange(run: RunState): void;
 }
 
-function callPlayer(player: MusicPlayer, effect: PlayerEffect): Promise<void> {
-  if (effect.type === 'loadQueue') return player.loadQueue(effect);
-  if (effect.type === 'replaceUpcomingEntries')
-    return player.replaceUpcomingEntries(effect.entries);
-  return player[effect.type]();
+/** The library's ids can have changed since the run was planned, as on a new phone. */
+function callPlayer(
+  player: MusicPlayer,
+  library: Library,
+  effect: PlayerEffect,
+): Promise<void> {
+  const resolveTracks = (entries: QueueEntry[]): QueueEntry[] =>
+    entries.map(entry => ({
+      ...entry,
+      track: library.resolveTrack(entry.track),
+    }));
+  switch (effect.type) {
+    case 'loadQueue':
+      return player.loadQueue({
+        precedingEntries: resolveTracks(effect.precedingEntries),
+        entries: resolveTracks(effect.entries),
+        positionSec: effect.positionSec,
+      });
+    case 'replaceUpcomingEntries':
+      return player.replaceUpcomingEntries(resolveTracks(effect.entries));
+    default:
+      return player[effect.type]();
+  }
 }
 
 /** Until the next poll, the start of a fade, or the moment at which the app has to cut the track. */
@@ -61,7 +82,7 @@ export function createRunController(
   initialRun: RunState,
   dependencies: RunControllerDependencies,
 ): RunController {
-  const { services, musicAccess, onRunChange } = dependencies;
+  const { services, library, musicAccess, onRunChange } = dependencies;
   const { backgroundTasks, clock, lifecycle, music, network } = services;
   const log = createRunLog(dependencies, initialRun.id);
   /** Events that wait for the next observation, because the player can have moved on. */
@@ -104,7 +125,7 @@ export function createRunController(
   async function applyEffect(effect: PlayerEffect): Promise<void> {
     const startMs = clock.getNowMs();
     try {
-      await callPlayer(music, effect);
+      await callPlayer(music, library, effect);
     } catch (error) {
       log.logEffect(effect, clock.getNowMs() - startMs, getErrorMessage(error));
       // The player names no cause. If it is the subscription, the refresh reveals that.

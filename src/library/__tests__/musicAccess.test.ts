@@ -52,8 +52,10 @@ test('reconnecting reads the subscription', async () => {
 });
 
 test('an unreachable service keeps the last known subscription', async () => {
-  const { music, musicAccess, network } = await startMusicAccess();
+  const { flushPromises, music, musicAccess, network } =
+    await startMusicAccess();
   music.configure({ subscriptionStatus: 'inactive' });
+  await flushPromises();
   network.setOnline(false);
 
   await musicAccess.refreshStatus();
@@ -63,6 +65,7 @@ test('an unreachable service keeps the last known subscription', async () => {
 
 test('a response that predates subscriptionLost is ignored', async () => {
   const services = createTestServices();
+  await services.music.getSubscriptionStatus();
   let respond: (status: SubscriptionStatus) => void = () => undefined;
   services.music.getSubscriptionStatus = () =>
     new Promise(resolve => (respond = resolve));
@@ -70,6 +73,7 @@ test('a response that predates subscriptionLost is ignored', async () => {
     await startMusicAccess(services);
 
   music.configure({ subscriptionStatus: 'inactive' });
+  await flushPromises();
   respond('active');
   await flushPromises();
 

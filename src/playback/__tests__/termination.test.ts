@@ -70,6 +70,22 @@ describe('a run that was observed until the app was terminated', () => {
     expect(driver.getProgress().positionSec).toBe(40);
   });
 
+  test('resumes its own track after the library’s ids changed', async () => {
+    const driver = await startTestRun([createSongCountBlock('A', 1)]);
+    driver.music.setCatalog({
+      tracks: [
+        { ...createTestTrack('B'), id: 'A' },
+        { ...createTestTrack('A'), id: 'B' },
+      ],
+      playlists: [],
+    });
+    await driver.relaunch();
+
+    await driver.sendCommand('play');
+
+    expect(driver.music.getCurrentTrack()?.title).toBe('Song A');
+  });
+
   test('lets the system return to the previous track after Resume', async () => {
     const driver = await startTestRun([createSongCountBlock('ABC', 3)]);
     await driver.advanceClock(240);
