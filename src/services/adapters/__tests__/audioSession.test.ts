@@ -1,59 +1,66 @@
-import { setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
+import { mockNativeModules } from './mockNativeModules';
+import { createNativeAudioModule } from './nativeAudioModule';
 
-import { createAudioSession } from '../audioSession';
-
-jest.mock('expo-audio', () => ({
-  setAudioModeAsync: jest.fn(),
-  setIsAudioActiveAsync: jest.fn(),
-}));
+const nativeModule = createNativeAudioModule();
+mockNativeModules({ ExpoAudio: nativeModule });
+const { createAudioSession } = require('../audioSession');
 
 let session: { interruptionMode?: string; isActive?: boolean };
 
 beforeEach(() => {
   session = {};
-  jest
-    .mocked(setAudioModeAsync)
-    .mockImplementation(async ({ interruptionMode }) => {
+  nativeModule.setAudioModeAsync.mockImplementation(
+    async ({ interruptionMode }) => {
       session.interruptionMode = interruptionMode;
-    });
-  jest.mocked(setIsAudioActiveAsync).mockImplementation(async isActive => {
+    },
+  );
+  nativeModule.setIsAudioActiveAsync.mockImplementation(async isActive => {
     session.isActive = isActive;
   });
 });
 
-describe('the audio session', () => {
-  it('is mixable and inactive from the start', () => {
-    createAudioSession();
+test('is mixable and inactive from the start', () => {
+  createAudioSession();
 
-    expect(session).toEqual({ interruptionMode: 'mixWithOthers' });
+  expect(session).toEqual({ interruptionMode: 'mixWithOthers' });
+});
+
+test('is active while it ducks other audio', async () => {
+  await createAudioSession().setDucked(true);
+
+  expect(session).toEqual({ interruptionMode: 'duckOthers', isActive: true });
+});
+
+test('plays in silent mode and in the background', async () => {
+  await createAudioSession().setDucked(true);
+
+  expect(nativeModule.setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      playsInSilentMode: true,
+      shouldPlayInBackground: true,
+    }),
+  );
+});
+
+test('restores the volume when asked before ducking has started', async () => {
+  const { setDucked } = createAudioSession();
+
+  await Promise.all([setDucked(true), setDucked(false)]);
+
+  expect(session).toEqual({
+    interruptionMode: 'mixWithOthers',
+    isActive: false,
   });
+});
 
-  it('is active and ducks other audio during a fade', async () => {
-    await createAudioSession().setDucked(true);
+test('leaves the ducking mode although the deactivation fails', async () => {
+  const { setDucked } = createAudioSession();
+  await setDucked(true);
+  nativeModule.setIsAudioActiveAsync.mockRejectedValue(
+    new Error('Session is busy'),
+  );
 
-    expect(session).toEqual({ interruptionMode: 'duckOthers', isActive: true });
-  });
+  await expect(setDucked(false)).rejects.toThrow('Session is busy');
 
-  it('P9: restores the volume when a fade ends before ducking has started', async () => {
-    const { setDucked } = createAudioSession();
-
-    await Promise.all([setDucked(true), setDucked(false)]);
-
-    expect(session).toEqual({
-      interruptionMode: 'mixWithOthers',
-      isActive: false,
-    });
-  });
-
-  it('stops ducking although the deactivation fails', async () => {
-    const { setDucked } = createAudioSession();
-    await setDucked(true);
-    jest
-      .mocked(setIsAudioActiveAsync)
-      .mockRejectedValue(new Error('Session is busy'));
-
-    await expect(setDucked(false)).rejects.toThrow('Session is busy');
-
-    expect(session.interruptionMode).toBe('mixWithOthers');
-  });
+  expect(session.interruptionMode).toBe('mixWithOthers');
 });
