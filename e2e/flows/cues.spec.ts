@@ -16,6 +16,17 @@ test('a block change is spoken', async ({ page, preview }) => {
   );
 });
 
+test('the browser plays the tone of a block change', async ({
+  page,
+  preview,
+}) => {
+  const toneResponse = page.waitForResponse(/rest.*\.wav/);
+
+  await preview.advanceClock(62_000);
+
+  expect((await toneResponse).ok()).toBe(true);
+});
+
 test('a block alert reaches the watch while the app is suspended', async ({
   preview,
 }) => {

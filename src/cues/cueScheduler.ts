@@ -1,4 +1,5 @@
 import { isOvertimeBlock } from '../history/models/runBlocks';
+import { TIME_TOLERANCE_SEC } from '../playback/models/planning/blockTiming';
 import { getPlanBlock } from '../playback/models/planning/runPlan';
 import { getRunProgress } from '../playback/models/runProgress';
 import { isRunActive, type RunState } from '../playback/models/runState';
@@ -80,8 +81,10 @@ export function createCueScheduler(
     cuedPosition = { runId: run.id, visitIndex, phaseIndex };
     lastTickSec = Infinity;
 
-    const isUndo = previous !== null && visitIndex < previous.visitIndex;
-    if (!isUndo)
+    // After Undo or Resume, the music is about to start in the middle of a segment.
+    const isReturn =
+      !run.play.isAdvancing && segment.elapsedSec > TIME_TOLERANCE_SEC;
+    if (!isReturn)
       return playSegment(run, segment, nowMs - segment.elapsedSec * 1000);
     const spokenText = formatReturnText(
       getPlanBlock(run.plan, run.cursor.blockIndex),

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { AppText } from '../../../src/components/AppText';
+import { colors } from '../../../src/constants/theme';
 import { formatCount } from '../../../src/formatting/formatCount';
 import type { CueSound } from '../../fakeCueAudio';
 import type { Preview } from '../preview';
@@ -48,10 +49,13 @@ export function CuesSection({ preview }: { preview: Preview }): ReactElement {
 
   return (
     <PanelSection icon="bullhorn" title="Cues">
-      <AppText variant="label" numberOfLines={2}>
+      {/* One line each, so that the controls below them stay in place. */}
+      <AppText variant="secondary" color={colors.text} numberOfLines={1}>
         {describeSound(lastSound)}
       </AppText>
-      <AppText variant="secondary">{status}</AppText>
+      <AppText variant="caption" numberOfLines={1}>
+        {status}
+      </AppText>
       <PanelSwitch
         label="Mute cues"
         value={settings.mutesCues}

@@ -128,7 +128,7 @@ describe('the Block alerts setting', () => {
   test('stays off and links to the Settings app if they are refused', async () => {
     const { services } = await turnOnInSettings(true);
 
-    await pressButton('Open Settings');
+    await pressButton(/^Allow notifications/);
 
     expect(getSwitch()).not.toBeChecked();
     expect(services.systemLinks.openedLinks).toEqual(['appSettings']);

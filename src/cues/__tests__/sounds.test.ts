@@ -89,6 +89,20 @@ describe('a cue', () => {
     );
   });
 
+  test('names the time left at Resume after a termination', async () => {
+    const driver = await startCuedRun([createTabataBlock(2)]);
+    await driver.advanceTo(22);
+    await driver.sendCommand('pause');
+    await driver.relaunch();
+
+    await driver.sendCommand('play');
+    await driver.advanceClock(1);
+
+    expect(driver.getSpokenTexts().at(-1)).toBe(
+      'Back to Tabata, rest, 8 seconds left',
+    );
+  });
+
   test('is repeated when its block starts afresh', async () => {
     const driver = await startCuedRun(hardAndRecover);
     await driver.advanceTo(30);

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { colors, radii } from '../../constants/theme';
 
 export function AppBadge({ size }: { size: number }): ReactElement {
@@ -21,9 +22,10 @@ export function AlertCard({
   title: string;
   body: string;
 }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View accessible style={styles.card}>
-      <AppBadge size={38} />
+      {!isLargeText && <AppBadge size={38} />}
       <View style={styles.text}>
         <AppText variant="label" numberOfLines={2}>
           {title}
@@ -32,6 +34,11 @@ export function AlertCard({
           {body}
         </AppText>
       </View>
+      {!isLargeText && (
+        <AppText variant="caption" style={styles.time}>
+          now
+        </AppText>
+      )}
     </View>
   );
 }
@@ -39,7 +46,7 @@ export function AlertCard({
 const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
-    backgroundColor: colors.control,
+    backgroundColor: colors.separator,
     borderRadius: 22,
     flexDirection: 'row',
     gap: 12,
@@ -51,5 +58,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     justifyContent: 'center',
   },
+  time: { alignSelf: 'flex-start' },
   text: { flex: 1, gap: 1 },
 });

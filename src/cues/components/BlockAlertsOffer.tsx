@@ -37,7 +37,7 @@ function OfferSheet(): ReactElement | null {
     <Sheet
       isOpen
       title="Get an alert at each block?"
-      message="Your watch or locked iPhone tells you what’s next, also while you use Apple’s Workout app. You can change this in Settings."
+      message="Your watch or locked iPhone tells you what’s next, even with another workout app open."
       onClose={decline}
       footer={
         <>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Banner } from '../../components/Banner';
-import { ListGroup } from '../../components/ListRow';
+import { ListGroup, ListRow } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
+import { colors } from '../../constants/theme';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { getBlockAlertsStatus } from '../models/cueSettings';
 
@@ -16,36 +16,33 @@ export function CueSettingsGroup(): ReactElement {
     state => state.settings.keepsScreenAwake,
   );
 
+  const isRefused = alertsStatus === 'refused';
+
   return (
-    <>
-      <ListGroup>
-        <Toggle
-          detail="Each change, on your watch or lock screen"
-          icon="bell-ring-outline"
-          label="Block alerts"
-          onChange={
-            alertsStatus === 'refused'
-              ? openAppSettings
-              : cues.setBlockAlertsEnabled
-          }
-          value={alertsStatus === 'on'}
-        />
-        <Toggle
-          detail="While Now Playing shows a workout"
-          icon="brightness-6"
-          label="Keep screen awake"
-          onChange={cues.setKeepsScreenAwake}
-          value={keepsScreenAwake}
-        />
-      </ListGroup>
-      {alertsStatus === 'refused' && (
-        <Banner
-          icon="bell-off-outline"
-          title="Notifications are off"
-          message="Allow them for Splitbeat to get block alerts."
-          action={{ label: 'Open Settings', onPress: openAppSettings }}
+    <ListGroup>
+      <Toggle
+        detail="On your watch or lock screen"
+        icon="bell-ring-outline"
+        label="Block alerts"
+        onChange={isRefused ? openAppSettings : cues.setBlockAlertsEnabled}
+        value={alertsStatus === 'on'}
+      />
+      {isRefused && (
+        <ListRow
+          detail="Block alerts need them. They’re off for Splitbeat in the Settings app."
+          icon="alert-circle-outline"
+          iconColor={colors.warning}
+          label="Allow notifications"
+          onPress={openAppSettings}
         />
       )}
-    </>
+      <Toggle
+        detail="While Now Playing is open"
+        icon="brightness-6"
+        label="Keep screen awake"
+        onChange={cues.setKeepsScreenAwake}
+        value={keepsScreenAwake}
+      />
+    </ListGroup>
   );
 }

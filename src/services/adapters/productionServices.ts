@@ -15,7 +15,7 @@ import { createLocale } from './locale';
 import { createNativeMusicProvider } from './music/nativeMusicProvider';
 import { createNativeWatchBridge } from './nativeWatchBridge';
 import { createNetworkMonitor } from './networkMonitor';
-import { notifications } from './notifications';
+import { createNotifications } from './notifications';
 import { randomSource } from './randomSource';
 import { secretStore } from './secretStore';
 import { sendHttpRequest } from './sendHttpRequest';
@@ -54,7 +54,7 @@ export function createProductionServices(): Services {
       network,
     }),
     network,
-    notifications,
+    notifications: createNotifications(),
     privacyPolicyUrl,
     random: randomSource,
     secretStore,
