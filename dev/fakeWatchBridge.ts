@@ -5,24 +5,32 @@ import type {
   WatchRequest,
   WatchStatus,
 } from '../src/services/watchBridge';
+import type { SuspendableClock } from './suspendableClock';
 
 /** Equals `requestLifetimeSec` in the native module. */
-const REPLY_TIMEOUT_MS = 15_000;
+const REQUEST_LIFETIME_MS = 15_000;
 
 export interface FakeWatchSettings {
   isPhoneLocked: boolean;
   isPhoneReachable: boolean;
+  /** The watch app is then inactive. It still receives the published state, and can send nothing. */
+  isWristLowered: boolean;
   /** Applies to each direction. */
   messageDelayMs: number;
   status: WatchStatus;
 }
 
-/** The watch's end of the connection, as `WCSession` presents it. */
+type RequestResult =
+  { json: string } | { failure: 'undelivered' | 'unanswered' };
+
+/** The watch's end of the connection, as `WCSession` and the scene phase present it. */
 export interface PhoneConnection {
   isReachable(): boolean;
-  subscribeToReachability(listener: () => void): Unsubscribe;
-  /** Resolves to the reply, or to null if the delivery failed or the phone app did not answer. */
-  sendRequest(json: string): Promise<string | null>;
+  isWristRaised(): boolean;
+  /** Follows `isReachable` and `isWristRaised`. */
+  subscribeToConditions(listener: () => void): Unsubscribe;
+  /** A request that arrives wakes the phone app for the request's lifetime. */
+  sendRequest(json: string): Promise<RequestResult>;
   /** The last state that reached the watch. It survives a relaunch of the watch app. */
   getReceivedState(): string | null;
   subscribeToState(listener: (json: string) => void): Unsubscribe;
@@ -38,12 +46,15 @@ export interface FakeWatchBridge extends WatchBridge {
 
 export function createFakeWatchBridge({
   clock,
+  appClock,
 }: {
   clock: Clock;
+  appClock: SuspendableClock;
 }): FakeWatchBridge {
   let settings: FakeWatchSettings = {
     isPhoneLocked: false,
     isPhoneReachable: true,
+    isWristLowered: false,
     messageDelayMs: 0,
     status: 'connected',
   };
@@ -54,22 +65,25 @@ export function createFakeWatchBridge({
   const statusEmitter = createEmitter<WatchStatus>();
   const unlockEmitter = createEmitter<void>();
   const stateEmitter = createEmitter<string>();
+  const conditionEmitter = createEmitter<void>();
 
+  const isLinked = (): boolean =>
+    settings.status === 'connected' && settings.isPhoneReachable;
+  const isReachable = (): boolean => isLinked() && !settings.isWristLowered;
   const getStatus = (): WatchStatus =>
-    settings.status === 'connected' && !settings.isPhoneReachable
+    settings.status === 'connected' && !isReachable()
       ? 'notReachable'
       : settings.status;
-  const isReachable = (): boolean => getStatus() === 'connected';
 
   /** Resolves after the message delay, to whether the message arrived. */
   async function transmitMessage(): Promise<boolean> {
-    if (!isReachable()) return false;
+    if (!isLinked()) return false;
     if (settings.messageDelayMs > 0) {
       await new Promise<void>(resolve =>
         clock.setTimeout(resolve, settings.messageDelayMs),
       );
     }
-    return isReachable();
+    return isLinked();
   }
 
   async function deliverNewestState(): Promise<void> {
@@ -91,15 +105,14 @@ export function createFakeWatchBridge({
     return new Promise(resolve => {
       const request = {
         json,
-        async sendReply(reply: string) {
-          cancelTimeout();
-          resolve(reply);
-        },
+        sendReply: async (reply: string) => resolve(reply),
       };
-      const cancelTimeout = clock.setTimeout(() => {
+      const allowSuspension = appClock.preventSuspension();
+      clock.setTimeout(() => {
         bufferedRequests.delete(request);
         resolve(null);
-      }, REPLY_TIMEOUT_MS);
+        allowSuspension();
+      }, REQUEST_LIFETIME_MS);
       bufferedRequests.add(request);
       deliverBufferedRequests();
     });
@@ -125,24 +138,30 @@ export function createFakeWatchBridge({
     getSettings: () => settings,
     configure(changes) {
       const previousStatus = getStatus();
+      const wasLinked = isLinked();
       const wasLocked = settings.isPhoneLocked;
       settings = { ...settings, ...changes };
-      if (wasLocked && !settings.isPhoneLocked) unlockEmitter.emit();
-      if (getStatus() !== previousStatus) {
-        statusEmitter.emit(getStatus());
-        void deliverNewestState();
-      }
+      const status = getStatus();
+      if (wasLocked && !settings.isPhoneLocked)
+        appClock.runWhenAwake(unlockEmitter.emit);
+      if (status !== previousStatus)
+        appClock.runWhenAwake(() => statusEmitter.emit(status));
+      if (!wasLinked) void deliverNewestState();
+      conditionEmitter.emit();
     },
 
     phoneConnection: {
       isReachable,
-      subscribeToReachability: statusEmitter.subscribe,
+      isWristRaised: () => !settings.isWristLowered,
+      subscribeToConditions: conditionEmitter.subscribe,
       getReceivedState: () => receivedState,
       subscribeToState: stateEmitter.subscribe,
       async sendRequest(json) {
-        if (!(await transmitMessage())) return null;
+        if (!isReachable() || !(await transmitMessage()))
+          return { failure: 'undelivered' };
         const reply = await waitForReply(json);
-        return (await transmitMessage()) ? reply : null;
+        if (!(await transmitMessage())) return { failure: 'undelivered' };
+        return reply === null ? { failure: 'unanswered' } : { json: reply };
       },
     },
   };

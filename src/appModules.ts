@@ -90,7 +90,7 @@ export function createAppModules(services: Services): AppModules {
   const cues = createCues({ ...common, storage: deviceStorage, playback });
   const watch = createWatchController({
     ...common,
-    storage: deviceStorage,
+    library,
     playback,
     sessions,
   });

@@ -14,7 +14,7 @@ export interface AppProcess {
   terminate(): void;
 }
 
-/** Wraps `services` so that suspension, termination and storage faults apply to the app only. */
+/** Wraps `services` so that termination and storage faults apply to the app only. */
 export function createAppProcess(
   services: Services,
   settingsStore: StoreApi<PreviewSettings>,
@@ -42,21 +42,8 @@ export function createAppProcess(
 
   const clock: Clock = {
     getNowMs: services.clock.getNowMs,
-    setTimeout(callback, delayMs) {
-      let isCancelled = false;
-      const cancelTimeout = services.clock.setTimeout(
-        () =>
-          runWhenAllowed(
-            ({ isSuspended }) => !isSuspended,
-            () => isCancelled || callback(),
-          ),
-        delayMs,
-      );
-      return () => {
-        isCancelled = true;
-        cancelTimeout();
-      };
-    },
+    setTimeout: (callback, delayMs) =>
+      services.clock.setTimeout(() => isTerminated || callback(), delayMs),
   };
 
   async function checkRead(key: string): Promise<void> {

@@ -89,7 +89,10 @@ export function createPreview(keyValueStore: KeyValueStore): Preview {
       settingsStore.setState({ isSuspended: false });
       // The new launch starts with an adapter that tracks no queue.
       await music.stopPlayback();
-      store.setState({ appProcess: createAppProcess(services, settingsStore) });
+      const appServices = { ...services, clock: phone.appClock };
+      store.setState({
+        appProcess: createAppProcess(appServices, settingsStore),
+      });
     }).catch(reportFailure('The app could not be launched.'));
 
   async function writeScenario(scenario: Scenario): Promise<void> {

@@ -33,6 +33,7 @@ export const previewSettingsSchema = z.object({
   mutesCues: z.boolean().default(false),
 
   isPhoneReachable: z.boolean().default(true),
+  isWristLowered: z.boolean().default(false),
   messageDelayMs: z.number().nonnegative().default(0),
   watchStatus: z
     .enum(['notPaired', 'appNotInstalled', 'notReachable', 'connected'])

@@ -7,6 +7,7 @@ import { createBackgroundTasks } from '../../src/services/adapters/backgroundTas
 import type { KeyValueStore, Services } from '../../src/services/services';
 import { defineRecordFormat } from '../../src/storage/recordFormat';
 import { createRecordStorage } from '../../src/storage/recordStorage';
+import type { Clock } from '../../src/utils/clock';
 import { createFakeCueAudio, type FakeCueAudio } from '../fakeCueAudio';
 import {
   createFakeDeviceServices,
@@ -37,6 +38,8 @@ export interface SystemSheet {
 
 export interface SimulatedPhone {
   clock: ScaledClock;
+  /** Its timers wait while the app is suspended. */
+  appClock: Clock;
   cueAudio: FakeCueAudio;
   device: FakeDeviceServices;
   music: FakeMusicProvider;
@@ -58,17 +61,16 @@ export function createSimulatedPhone(
     sheet: null as SystemSheet | null,
   }));
   const clock = createScaledClock();
-  // The music adapter outlives a launch of the app, so it has a clock of its own.
-  const adapterClock = createSuspendableClock(clock);
+  const appClock = createSuspendableClock(clock);
   const device = createFakeDeviceServices(Math.random() * 2 ** 32);
-  const cueAudio = createFakeCueAudio(adapterClock);
+  const cueAudio = createFakeCueAudio(appClock);
   const notifications = createFakeNotifications(clock, device.lifecycle);
   const keychain = createRecordStorage(keyValueStore, 'keychain');
-  const watchBridge = createFakeWatchBridge({ clock });
+  const watchBridge = createFakeWatchBridge({ clock, appClock });
   const music = createFakeMusicProvider({
     catalog: defaultCatalog,
     clock,
-    appClock: adapterClock,
+    appClock,
     network: device.network,
     createArtworkUri: createCoverUri,
   });
@@ -80,12 +82,13 @@ export function createSimulatedPhone(
     clock.setSpeed(settings.clockSpeed);
     music.configure(settings);
     notifications.configure(settings);
-    adapterClock.setSuspended(settings.isSuspended);
+    appClock.setSuspended(settings.isSuspended);
     device.locale.setRegion(settings.regionCode);
     device.network.setOnline(settings.isOnline);
     watchBridge.configure({
       isPhoneLocked: settings.isPhoneLocked,
       isPhoneReachable: settings.isPhoneReachable,
+      isWristLowered: settings.isWristLowered,
       messageDelayMs: settings.messageDelayMs,
       status: settings.watchStatus,
     });
@@ -101,6 +104,11 @@ export function createSimulatedPhone(
   }
   applySettings(defaultSettings, defaultSettings);
   settingsStore.subscribe(applySettings);
+  // A watch that shows the Remote requests the state, which would keep the app awake.
+  settingsStore.subscribe(({ isSuspended }, previous) => {
+    if (isSuspended !== previous.isSuspended)
+      settingsStore.setState({ isWristLowered: isSuspended });
+  });
 
   const showSheet = async (title: string, content: string): Promise<void> =>
     sheetStore.setState({ sheet: { title, content } });
@@ -161,6 +169,7 @@ export function createSimulatedPhone(
   };
 
   return {
+    appClock,
     clock,
     cueAudio,
     device,

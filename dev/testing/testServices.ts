@@ -21,7 +21,11 @@ export function createTestServices({
   seed = 1,
 }: TestServiceOptions = {}) {
   const systemClock = createManualClock(TEST_START_MS);
-  const clock = { ...systemClock, ...createSuspendableClock(systemClock) };
+  const clock = {
+    ...systemClock,
+    ...createSuspendableClock(systemClock),
+    systemClock,
+  };
   const device = createFakeDeviceServices(seed);
   const music = createFakeMusicProvider({
     catalog,
@@ -41,7 +45,7 @@ export function createTestServices({
     music,
     notifications: createFakeNotifications(systemClock, device.lifecycle),
     privacyPolicyUrl: 'https://splitbeat.test/privacy',
-    watchBridge: createFakeWatchBridge({ clock: systemClock }),
+    watchBridge: createFakeWatchBridge({ clock: systemClock, appClock: clock }),
   };
 }
 

@@ -1,14 +1,23 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type ViewStyle,
+} from 'react-native';
 
 import { colors, sizes } from '../../src/constants/theme';
+import type { Press, WatchEvent } from './core/watchState';
+
+export type SendEvent = (event: WatchEvent) => void;
 
 interface WatchButtonProps {
   label: string;
   children: ReactNode;
   fill?: string;
   isDisabled?: boolean;
-  onPress(): void;
+  press: Press;
+  sendEvent: SendEvent;
   style?: ViewStyle;
 }
 
@@ -17,20 +26,32 @@ export function WatchButton({
   children,
   fill = colors.separator,
   isDisabled = false,
-  onPress,
+  press,
+  sendEvent,
   style,
 }: WatchButtonProps): ReactElement {
+  function handlePress(event?: GestureResponderEvent): void {
+    // An activation by a keyboard or an assistive technology has no position.
+    const touch = event?.nativeEvent.pageX
+      ? {
+          x: event.nativeEvent.pageX,
+          y: event.nativeEvent.pageY,
+          timeMs: event.timeStamp,
+        }
+      : undefined;
+    sendEvent({ type: 'pressed', press, touch });
+  }
+
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.button,
-        { backgroundColor: fill },
+        { backgroundColor: isDisabled ? colors.separator : fill },
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
         style,
       ]}
     >
@@ -42,10 +63,9 @@ export function WatchButton({
 const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
-    borderRadius: 26,
+    borderRadius: 22,
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
   },
   pressed: { opacity: 0.6 },
-  disabled: { backgroundColor: colors.separator, opacity: 0.35 },
 });

@@ -2,20 +2,20 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../src/components/AppText';
-import { WatchButton } from './WatchButton';
 
 interface WatchNoticeProps {
-  header: ReactNode;
+  header?: ReactNode;
   title: string;
   detail: string;
-  onDismiss?(): void;
+  /** The buttons. */
+  children?: ReactNode;
 }
 
 export function WatchNotice({
   header,
   title,
   detail,
-  onDismiss,
+  children,
 }: WatchNoticeProps): ReactElement {
   return (
     <ScrollView
@@ -31,22 +31,19 @@ export function WatchNotice({
           {detail}
         </AppText>
       </View>
-      {onDismiss && (
-        <WatchButton label="Done" onPress={onDismiss}>
-          <AppText variant="label">Done</AppText>
-        </WatchButton>
-      )}
+      {children}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 8, padding: 16 },
+  content: { flexGrow: 1, gap: 6, padding: 16 },
   message: {
     alignItems: 'center',
     flexGrow: 1,
     gap: 5,
     justifyContent: 'center',
+    paddingBottom: 2,
   },
   text: { alignSelf: 'stretch', textAlign: 'center' },
 });

@@ -1,83 +1,95 @@
-import type { ReactElement } from 'react';
+import { useEffect, useReducer, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../src/components/AppText';
 import { Icon, type IconName } from '../../src/components/Icon';
-import { endRules } from '../../src/constants/endRules';
+import { efforts } from '../../src/constants/efforts';
 import { colors } from '../../src/constants/theme';
 import type { Clock } from '../../src/utils/clock';
 import type {
   ControlAction,
   WatchRun,
 } from '../../src/watch/models/watchProtocol';
-import { WatchButton } from './WatchButton';
+import { getRemoteDisplay, type RemoteButton } from './core/remoteDisplay';
+import type { WatchState } from './core/watchState';
+import { controlTexts } from './core/watchTexts';
+import { WatchButton, type SendEvent } from './WatchButton';
 import { WatchRunStatus } from './WatchRunStatus';
 
+const REDRAW_INTERVAL_MS = 250;
+
 interface WatchRemoteProps {
+  state: WatchState;
   run: WatchRun;
-  isReconnecting: boolean;
   clock: Clock;
-  onControl(action: ControlAction): void;
+  sendEvent: SendEvent;
 }
 
-const controls: Record<
-  ControlAction,
-  { label: string; icon: IconName; fill?: string }
-> = {
-  play: { label: 'Play', icon: 'play', fill: colors.accent },
-  pause: { label: 'Pause', icon: 'pause' },
-  skip: { label: 'Skip song', icon: 'skip-next' },
-  nextBlock: { label: 'Next block', icon: 'chevron-double-right' },
-  finish: {
-    label: 'Finish',
-    icon: endRules.finishSignal.icon,
-    fill: endRules.finishSignal.color,
-  },
+const iconsByAction: Record<ControlAction, IconName> = {
+  play: 'play',
+  pause: 'pause',
+  skip: 'skip-next',
+  nextBlock: 'chevron-double-right',
+  finish: 'flag-checkered',
+  undo: 'undo',
+  end: 'stop',
 };
 
+function useNowMs(clock: Clock): number {
+  const [, requestRender] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => clock.setTimeout(requestRender, REDRAW_INTERVAL_MS));
+  return clock.getNowMs();
+}
+
 export function WatchRemote({
+  state,
   run,
-  isReconnecting,
   clock,
-  onControl,
+  sendEvent,
 }: WatchRemoteProps): ReactElement {
-  function renderControl(action: ControlAction): ReactElement {
-    const { label, icon, fill } = controls[action];
-    const isDisabled =
-      isReconnecting || (action === 'finish' && !run.canFinish);
+  const display = getRemoteDisplay(state, run, useNowMs(clock));
+  const { buttons, position } = display;
+  const fillsByAction: Partial<Record<ControlAction, string>> = {
+    play: colors.accent,
+    undo: colors.text,
+    finish: efforts[position?.phase.effort ?? 'steady'].color,
+  };
+
+  function renderButton({ action, isEnabled }: RemoteButton): ReactElement {
+    const { label } = controlTexts[action];
+    const fill = fillsByAction[action];
+    const enabledColor = fill ? colors.textOnAccent : colors.text;
+    const color = isEnabled ? enabledColor : colors.disabledText;
     return (
       <WatchButton
+        key={action}
         label={label}
         fill={fill}
-        isDisabled={isDisabled}
-        onPress={() => onControl(action)}
+        isDisabled={!isEnabled}
+        press={{ kind: 'control', action }}
+        sendEvent={sendEvent}
         style={styles.button}
       >
-        <Icon
-          name={icon}
-          color={fill && !isDisabled ? colors.textOnAccent : colors.text}
-          size={27}
-        />
+        <Icon name={iconsByAction[action]} color={color} size={22} />
+        <AppText variant="caption" color={color} style={styles.label}>
+          {label}
+        </AppText>
       </WatchButton>
     );
   }
 
   return (
     <View style={styles.remote}>
-      <WatchRunStatus run={run} isReconnecting={isReconnecting} clock={clock} />
-      <View style={styles.row}>
-        {renderControl(run.status === 'paused' ? 'play' : 'pause')}
-        {renderControl('skip')}
-      </View>
-      <View style={styles.row}>
-        {renderControl('nextBlock')}
-        {renderControl('finish')}
-      </View>
+      <WatchRunStatus run={run} display={display} />
+      <View style={styles.row}>{buttons.slice(0, 2).map(renderButton)}</View>
+      <View style={styles.row}>{buttons.slice(2).map(renderButton)}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  remote: { flex: 1, gap: 6, paddingHorizontal: 12, paddingVertical: 17 },
-  row: { flex: 1, flexDirection: 'row', gap: 6 },
-  button: { borderRadius: 30, flex: 1 },
+  remote: { flex: 1, gap: 5, paddingHorizontal: 12, paddingVertical: 15 },
+  row: { flex: 1, flexDirection: 'row', gap: 5 },
+  button: { flex: 1 },
+  label: { fontSize: 11, fontWeight: '500' },
 });

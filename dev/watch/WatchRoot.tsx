@@ -6,40 +6,68 @@ import { Icon, type IconName } from '../../src/components/Icon';
 import { colors } from '../../src/constants/theme';
 import { formatClock } from '../../src/formatting/formatClock';
 import type { Clock } from '../../src/utils/clock';
-import { startFailureTexts } from './watchDisplay';
+import { getScreen, type WatchState } from './core/watchState';
+import { controlTexts, phoneUnavailableNotice } from './core/watchTexts';
+import { WatchButton, type SendEvent } from './WatchButton';
 import { WatchNotice } from './WatchNotice';
 import { WatchRemote } from './WatchRemote';
 import { WatchSessionList } from './WatchSessionList';
-import type { WatchEvent, WatchScreen } from './watchState';
 
 interface WatchRootProps {
-  screen: WatchScreen;
+  state: WatchState;
   clock: Clock;
-  sendEvent(event: WatchEvent): void;
+  sendEvent: SendEvent;
 }
-
-const OPEN_APP_TEXT = startFailureTexts.phoneUnavailable.title;
 
 function renderIcon(name: IconName, color: string): ReactElement {
-  return <Icon name={name} color={color} size={38} />;
+  return <Icon name={name} color={color} size={34} />;
 }
 
-export function WatchRoot({
-  screen,
-  clock,
-  sendEvent,
-}: WatchRootProps): ReactElement {
-  const dismiss = (): void => sendEvent({ type: 'dismissPressed' });
+export function WatchRoot(props: WatchRootProps): ReactElement {
+  const { sendEvent, state } = props;
+  const screen = getScreen(state);
+
+  const renderDismissButton = (label = 'Done'): ReactElement => (
+    <WatchButton
+      label={label}
+      press={{ kind: 'dismiss' }}
+      sendEvent={sendEvent}
+    >
+      <AppText variant="label">{label}</AppText>
+    </WatchButton>
+  );
 
   switch (screen.kind) {
-    case 'remote':
+    case 'otherVersion':
       return (
-        <WatchRemote
-          run={screen.run}
-          isReconnecting={screen.isReconnecting}
-          clock={clock}
-          onControl={action => sendEvent({ type: 'controlPressed', action })}
+        <WatchNotice
+          header={renderIcon('update', colors.warning)}
+          title="Update Splitbeat"
+          detail="Your phone and your watch have different versions."
         />
+      );
+
+    case 'remote':
+      return <WatchRemote {...props} run={screen.run} />;
+
+    case 'confirmEnd':
+      return (
+        <WatchNotice
+          title="End this session?"
+          detail="What has played is saved to History."
+        >
+          <WatchButton
+            label={controlTexts.end.label}
+            fill={colors.destructiveCard}
+            press={{ kind: 'confirmEnd' }}
+            sendEvent={sendEvent}
+          >
+            <AppText variant="label" color={colors.destructive}>
+              {controlTexts.end.label}
+            </AppText>
+          </WatchButton>
+          {renderDismissButton('Keep going')}
+        </WatchNotice>
       );
 
     case 'starting':
@@ -51,29 +79,35 @@ export function WatchRoot({
         />
       );
 
+    case 'startUnconfirmed':
+      return (
+        <WatchNotice
+          header={<ActivityIndicator size="large" color={colors.warning} />}
+          title="Reconnecting"
+          detail={`${screen.sessionName} may have started on your phone.`}
+        >
+          {screen.canDismiss && renderDismissButton()}
+        </WatchNotice>
+      );
+
     case 'startFailed':
       return (
         <WatchNotice
-          header={renderIcon(
-            screen.failure === 'phoneUnavailable'
-              ? 'cellphone'
-              : 'alert-circle-outline',
-            colors.warning,
-          )}
-          title={startFailureTexts[screen.failure].title}
-          detail={startFailureTexts[screen.failure].remedy}
-          onDismiss={dismiss}
-        />
+          header={renderIcon('cellphone', colors.warning)}
+          {...screen.notice}
+        >
+          {renderDismissButton()}
+        </WatchNotice>
       );
 
     case 'finished':
-      return screen.run.status === 'failed' ? (
+      return screen.run.notice ? (
         <WatchNotice
           header={renderIcon('alert-circle-outline', colors.destructive)}
-          title="Session stopped"
-          detail="See why on your phone."
-          onDismiss={dismiss}
-        />
+          {...screen.run.notice}
+        >
+          {renderDismissButton()}
+        </WatchNotice>
       ) : (
         <WatchNotice
           header={
@@ -83,15 +117,16 @@ export function WatchRoot({
           }
           title="Session ended"
           detail={screen.run.sessionName}
-          onDismiss={dismiss}
-        />
+        >
+          {renderDismissButton()}
+        </WatchNotice>
       );
 
     case 'notSynced':
       return (
         <WatchNotice
           header={renderIcon('cellphone', colors.accent)}
-          title={OPEN_APP_TEXT}
+          title={phoneUnavailableNotice.title}
           detail="Your sessions appear here."
         />
       );
@@ -103,7 +138,7 @@ export function WatchRoot({
           title="No sessions yet"
           detail={
             screen.isPhoneUnavailable
-              ? OPEN_APP_TEXT
+              ? phoneUnavailableNotice.title
               : 'Create one on your phone.'
           }
         />
@@ -111,9 +146,7 @@ export function WatchRoot({
         <WatchSessionList
           snapshot={screen.snapshot}
           isPhoneUnavailable={screen.isPhoneUnavailable}
-          onStart={sessionId =>
-            sendEvent({ type: 'sessionPressed', sessionId })
-          }
+          sendEvent={sendEvent}
         />
       );
   }

@@ -1,124 +1,136 @@
-import { useEffect, useReducer, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../src/components/AppText';
-import { Icon } from '../../src/components/Icon';
-import { ProgressBar } from '../../src/components/ProgressBar';
-import { endRules } from '../../src/constants/endRules';
+import { efforts } from '../../src/constants/efforts';
 import { colors } from '../../src/constants/theme';
-import type { Clock } from '../../src/utils/clock';
-import {
-  extrapolateTimes,
-  type WatchRun,
-} from '../../src/watch/models/watchProtocol';
-import { formatElapsedTime, getBlockProgress } from './watchDisplay';
+import { formatClock } from '../../src/formatting/formatClock';
+import type { Notice, WatchRun } from '../../src/watch/models/watchProtocol';
+import type { RemoteDisplay, RemotePosition } from './core/remoteDisplay';
+import { WatchProfile } from './WatchProfile';
 
-interface WatchRunStatusProps {
-  run: WatchRun;
-  isReconnecting: boolean;
-  clock: Clock;
+/** By the length of the number. SwiftUI scales it to fit instead. */
+const NUMBER_FONT_SIZES = [52, 52, 52, 52, 50, 41, 34, 32];
+
+function renderNotice({ title, detail }: Notice): ReactElement {
+  return (
+    <View role="alert">
+      <AppText
+        variant="label"
+        color={colors.warning}
+        numberOfLines={1}
+        style={styles.noticeTitle}
+      >
+        {title}
+      </AppText>
+      <AppText color={colors.text} numberOfLines={2} style={styles.detail}>
+        {detail}
+      </AppText>
+    </View>
+  );
 }
 
-/** Renders again whenever the run's elapsed time reaches a whole second. */
-function useNowMs(run: WatchRun, clock: Clock): number {
-  const [, requestRender] = useReducer((count: number) => count + 1, 0);
-  const nowMs = clock.getNowMs();
-  useEffect(() => {
-    if (!run.isCounting) return;
-    const { elapsedMs } = extrapolateTimes(run, nowMs);
-    const dueAtMs = nowMs + 1000 - (elapsedMs % 1000);
-    return clock.setTimeout(requestRender, dueAtMs - clock.getNowMs());
-  });
-  return nowMs;
+function renderPosition(
+  { numberText, phase, trackTitle }: RemotePosition,
+  isPaused: boolean,
+): ReactElement {
+  const { effort, intervalText, unitText } = phase;
+  const color = isPaused ? colors.secondaryText : efforts[effort].color;
+  const fontSize = NUMBER_FONT_SIZES[numberText.length];
+  return (
+    <>
+      <View
+        accessible
+        role="timer"
+        aria-label={[intervalText, numberText, unitText].join(' ').trim()}
+        style={styles.numberRow}
+      >
+        <AppText
+          variant="display"
+          color={color}
+          isTabular
+          style={[styles.number, { fontSize }]}
+        >
+          {numberText}
+        </AppText>
+        <View style={styles.unit}>
+          {intervalText !== null && (
+            <AppText color={color} style={styles.interval}>
+              {intervalText}
+            </AppText>
+          )}
+          <AppText variant="caption">{isPaused ? 'paused' : unitText}</AppText>
+        </View>
+      </View>
+      <AppText variant="secondary" color={colors.text} numberOfLines={1}>
+        {trackTitle ?? ' '}
+      </AppText>
+    </>
+  );
 }
 
 export function WatchRunStatus({
   run,
-  isReconnecting,
-  clock,
-}: WatchRunStatusProps): ReactElement {
-  const nowMs = useNowMs(run, clock);
-  const progress = getBlockProgress(run, nowMs);
-  const elapsedTime = formatElapsedTime(run, nowMs);
-  const endRule = endRules[run.endRule];
-  const blockColor = isReconnecting ? colors.secondaryText : endRule.color;
-  const isTimeDimmed = isReconnecting || run.status === 'paused';
-  const offlineWarning = run.isOffline ? 'Phone is offline' : null;
-  const warning = isReconnecting ? 'Reconnecting' : offlineWarning;
-
+  display: { notice, position },
+}: {
+  run: WatchRun;
+  display: RemoteDisplay;
+}): ReactElement {
+  const phase = position?.phase;
+  const color = phase ? efforts[phase.effort].color : colors.secondaryText;
+  const elapsedText = position && formatClock(position.elapsedMs / 1000);
   return (
     <View style={styles.status}>
-      <View style={styles.row}>
-        <Icon name={endRule.icon} color={blockColor} size={15} />
+      <View style={styles.header}>
         <AppText
           role="heading"
-          variant="secondary"
-          color={blockColor}
+          color={color}
           numberOfLines={1}
-          style={[styles.flexible, styles.bold]}
+          style={[styles.title, styles.shrinking]}
         >
-          {run.blockName}
+          {phase?.blockName ?? run.sessionName}
         </AppText>
-        <AppText variant="caption">
-          {run.blockIndex + 1}/{run.blockCount}
-        </AppText>
-      </View>
-      <View style={styles.row}>
-        <AppText
-          role="timer"
-          aria-label={`Elapsed time ${elapsedTime}`}
-          variant="number"
-          color={isTimeDimmed ? colors.secondaryText : colors.elapsedTime}
-          isTabular
-          style={[
-            styles.flexible,
-            elapsedTime.length > 5 ? styles.longTime : styles.time,
-          ]}
-        >
-          {elapsedTime}
-        </AppText>
-        <View style={styles.progressLabel}>
+        {phase?.roundText && (
+          <AppText color={color} style={styles.title}>
+            {phase.roundText}
+          </AppText>
+        )}
+        {elapsedText !== null && (
           <AppText
+            aria-label={`Elapsed time ${elapsedText}`}
             variant="caption"
-            color={blockColor}
             isTabular
-            style={styles.bold}
+            style={styles.elapsedTime}
           >
-            {progress.value}
+            {elapsedText}
           </AppText>
-          <AppText variant="caption" style={styles.unit}>
-            {progress.unit}
-          </AppText>
-        </View>
+        )}
       </View>
-      <AppText
-        variant="secondary"
-        color={warning ? colors.warning : colors.text}
-        numberOfLines={1}
-      >
-        {warning ?? run.songTitle}
-      </AppText>
-      {progress.fraction !== null && (
-        <View style={styles.progressBar}>
-          <ProgressBar
-            fraction={progress.fraction}
-            color={blockColor}
-            height={3}
-          />
-        </View>
-      )}
+      <View style={styles.center}>
+        {notice
+          ? renderNotice(notice)
+          : position && renderPosition(position, run.status === 'paused')}
+      </View>
+      <WatchProfile
+        profile={run.profile}
+        height={12}
+        progress={position?.profileFraction ?? 0}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  status: { paddingBottom: 2, paddingHorizontal: 6 },
-  row: { alignItems: 'center', flexDirection: 'row', gap: 4 },
-  flexible: { flex: 1 },
-  bold: { fontWeight: '600' },
-  time: { fontSize: 36, lineHeight: 44 },
-  longTime: { fontSize: 26, lineHeight: 44 },
-  progressLabel: { alignItems: 'flex-end' },
-  unit: { fontSize: 11 },
-  progressBar: { marginTop: 5 },
+  status: { paddingBottom: 3, paddingHorizontal: 5 },
+  header: { alignItems: 'center', flexDirection: 'row', gap: 4 },
+  title: { fontSize: 15, fontWeight: '700' },
+  shrinking: { flexShrink: 1 },
+  elapsedTime: { fontSize: 13, marginLeft: 'auto' },
+  center: { height: 74, justifyContent: 'center' },
+  numberRow: { alignItems: 'flex-end', flexDirection: 'row', gap: 6 },
+  number: { flexShrink: 0, lineHeight: 52 },
+  unit: { flex: 1, paddingBottom: 6 },
+  interval: { fontSize: 14, fontWeight: '700' },
+  noticeTitle: { fontSize: 15, fontWeight: '700' },
+  detail: { fontSize: 13, marginTop: 2 },
 });

@@ -8,47 +8,50 @@ import type {
   WatchSession,
   WatchSnapshot,
 } from '../../src/watch/models/watchProtocol';
-import { WatchButton } from './WatchButton';
-import { startFailureTexts } from './watchDisplay';
+import { phoneUnavailableNotice } from './core/watchTexts';
+import { WatchButton, type SendEvent } from './WatchButton';
+import { WatchProfile } from './WatchProfile';
 
 interface WatchSessionListProps {
   snapshot: WatchSnapshot;
   isPhoneUnavailable: boolean;
-  onStart(sessionId: string): void;
+  sendEvent: SendEvent;
 }
 
 function SessionButton({
-  session,
-  onPress,
+  session: { canStart, detail, id, name, profile },
+  sendEvent,
 }: {
   session: WatchSession;
-  onPress(): void;
+  sendEvent: SendEvent;
 }): ReactElement {
-  const isComplete = session.estimate !== null;
-  const detail = session.estimate ?? 'Incomplete';
-  const color = isComplete ? colors.accent : colors.warning;
+  const color = canStart ? colors.accent : colors.warning;
   return (
     <WatchButton
-      label={`Start ${session.name}, ${detail}`}
-      fill={isComplete ? colors.accentCard : colors.separator}
-      onPress={onPress}
+      label={`Start ${name}, ${detail}`}
+      fill={canStart ? colors.accentCard : colors.card}
+      press={{ kind: 'session', sessionId: id }}
+      sendEvent={sendEvent}
       style={styles.session}
     >
-      <View style={styles.flexible}>
-        <AppText variant="label" numberOfLines={2} style={styles.name}>
-          {session.name}
-        </AppText>
-        <AppText variant="caption" color={color} style={styles.detail}>
-          {detail}
-        </AppText>
+      <View style={styles.row}>
+        <View style={styles.flexible}>
+          <AppText variant="label" numberOfLines={2} style={styles.name}>
+            {name}
+          </AppText>
+          <AppText variant="caption" color={color} style={styles.detail}>
+            {detail}
+          </AppText>
+        </View>
+        <View style={[styles.badge, { backgroundColor: color }]}>
+          <Icon
+            name={canStart ? 'play' : 'exclamation-thick'}
+            color={colors.textOnAccent}
+            size={18}
+          />
+        </View>
       </View>
-      <View style={[styles.badge, { backgroundColor: color }]}>
-        <Icon
-          name={isComplete ? 'play' : 'exclamation-thick'}
-          color={colors.textOnAccent}
-          size={18}
-        />
-      </View>
+      {canStart && <WatchProfile profile={profile} height={16} />}
     </WatchButton>
   );
 }
@@ -56,7 +59,7 @@ function SessionButton({
 export function WatchSessionList({
   snapshot: { sessions, omittedSessionCount },
   isPhoneUnavailable,
-  onStart,
+  sendEvent,
 }: WatchSessionListProps): ReactElement {
   return (
     <ScrollView
@@ -79,7 +82,7 @@ export function WatchSessionList({
             color={colors.warning}
             style={styles.flexible}
           >
-            {startFailureTexts.phoneUnavailable.title}
+            {phoneUnavailableNotice.title}
           </AppText>
         </View>
       )}
@@ -87,7 +90,7 @@ export function WatchSessionList({
         <SessionButton
           key={session.id}
           session={session}
-          onPress={() => onStart(session.id)}
+          sendEvent={sendEvent}
         />
       ))}
       {omittedSessionCount > 0 && (
@@ -110,7 +113,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 5,
   },
   flexible: { flex: 1 },
-  session: { borderRadius: 20, flexDirection: 'row', gap: 4, padding: 11 },
+  session: { gap: 6, padding: 11 },
+  row: {
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    gap: 4,
+  },
   name: { fontSize: 14, textAlign: 'left' },
   detail: { fontSize: 13, fontWeight: '600', textAlign: 'left' },
   badge: {

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { colors } from '../../src/constants/theme';
+import { applyOpacity, colors } from '../../src/constants/theme';
 import type { Clock } from '../../src/utils/clock';
 import type { FakeWatchBridge } from '../fakeWatchBridge';
 import { createSimulatedWatch } from './simulatedWatch';
@@ -11,26 +11,37 @@ import { WatchRoot } from './WatchRoot';
 interface WatchSimulatorProps {
   bridge: FakeWatchBridge;
   clock: Clock;
+  /** Called by a tap on the dimmed display. */
+  onRaiseWrist(): void;
 }
 
 /** The watch app in a 46 mm case. Its components mirror `targets/watch/Views`. */
 export function WatchSimulator({
   bridge,
   clock,
+  onRaiseWrist,
 }: WatchSimulatorProps): ReactElement {
   const watch = useMemo(
     () => createSimulatedWatch(bridge.phoneConnection, clock),
     [bridge, clock],
   );
   useEffect(() => watch.launch(), [watch]);
-  const screen = useStore(watch.store, state => state.screen);
+  const { state } = useStore(watch.store);
 
   return (
     <View role="region" aria-label="Apple Watch" style={styles.frame}>
       <View style={[styles.hardwareButton, styles.crown]} />
       <View style={[styles.hardwareButton, styles.sideButton]} />
       <View style={styles.case}>
-        <WatchRoot screen={screen} clock={clock} sendEvent={watch.sendEvent} />
+        <WatchRoot state={state} clock={clock} sendEvent={watch.sendEvent} />
+        {!state.isActive && (
+          <Pressable
+            role="button"
+            aria-label="Raise wrist"
+            onPress={onRaiseWrist}
+            style={[StyleSheet.absoluteFill, styles.dimmed]}
+          />
+        )}
       </View>
     </View>
   );
@@ -47,6 +58,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     width: 222,
   },
+  dimmed: { backgroundColor: applyOpacity(colors.background, 0.55) },
   hardwareButton: {
     backgroundColor: colors.control,
     borderRadius: 4,

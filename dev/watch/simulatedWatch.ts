@@ -2,55 +2,67 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { CancelTimeout, Clock } from '../../src/utils/clock';
 import {
-  phoneMessageSchema,
+  decodePhoneMessage,
+  ProtocolVersionError,
   type WatchCommand,
 } from '../../src/watch/models/watchProtocol';
 import type { PhoneConnection } from '../fakeWatchBridge';
-import {
-  getScreen,
-  type WatchEvent,
-  type WatchHaptic,
-  type WatchScreen,
-} from './watchState';
-import { createWatchStateMachine } from './watchStateMachine';
+import type {
+  RequestFailure,
+  WatchEvent,
+  WatchHaptic,
+  WatchState,
+} from './core/watchState';
+import { createWatchStateMachine } from './core/watchStateMachine';
 
-interface SimulatedWatch {
-  store: StoreApi<{ screen: WatchScreen; playedHaptics: WatchHaptic[] }>;
+export interface SimulatedWatch {
+  store: StoreApi<{ state: WatchState; playedHaptics: WatchHaptic[] }>;
   sendEvent(event: WatchEvent): void;
-  /** Launches the watch app in the foreground and returns a function that terminates it. */
+  /** Launches the watch app and returns a function that terminates it. */
   launch(): () => void;
 }
 
 // Command ids must differ between launches, as they do with the watch's UUID.
 let launchCount = 0;
 
-/** Executes the state machine's effects, as `targets/watch/App/WatchModel.swift` does. */
+/** Executes the state machine's effects, as `targets/watch/App` does. */
 export function createSimulatedWatch(
   connection: PhoneConnection,
   clock: Clock,
 ): SimulatedWatch {
   const machine = createWatchStateMachine(`simulator${++launchCount}`);
   const store: SimulatedWatch['store'] = createStore(() => ({
-    screen: getScreen(machine.getState()),
+    state: machine.getState(),
     playedHaptics: [] as WatchHaptic[],
   }));
   let isRunning = false;
   let cancelDeadline: CancelTimeout | null = null;
 
-  function receiveMessage(json: string): void {
-    const message = phoneMessageSchema.parse(JSON.parse(json));
-    sendEvent({ type: 'messageReceived', message });
+  /** Returns null if `json` was a message of this version. */
+  function receiveMessage(json: string): RequestFailure | null {
+    try {
+      sendEvent({ type: 'messageReceived', message: decodePhoneMessage(json) });
+      return null;
+    } catch (error) {
+      if (error instanceof ProtocolVersionError) return 'otherVersion';
+      throw error;
+    }
   }
 
-  function readReachability(): void {
+  function readConditions(): void {
+    const isActive = connection.isWristRaised();
+    const hasSceneChanged = isActive !== machine.getState().isActive;
     const isReachable = connection.isReachable();
     sendEvent({ type: 'reachabilityChanged', isReachable });
+    if (hasSceneChanged) sendEvent({ type: 'sceneChanged', isActive });
   }
 
   async function sendCommand(command: WatchCommand): Promise<void> {
     const reply = await connection.sendRequest(JSON.stringify(command));
-    if (reply === null) sendEvent({ type: 'deliveryFailed' });
-    else receiveMessage(reply);
+    const failure =
+      'json' in reply ? receiveMessage(reply.json) : reply.failure;
+    const { commandId } = command;
+    if (failure) sendEvent({ type: 'requestFailed', commandId, failure });
   }
 
   function scheduleDeadline(): void {
@@ -70,7 +82,7 @@ export function createSimulatedWatch(
       if ('haptic' in effect) playedHaptics.push(effect.haptic);
       else void sendCommand(effect.command);
     }
-    store.setState({ screen: getScreen(machine.getState()), playedHaptics });
+    store.setState({ state: machine.getState(), playedHaptics });
     scheduleDeadline();
   }
 
@@ -81,12 +93,11 @@ export function createSimulatedWatch(
       isRunning = true;
       const subscriptions = [
         connection.subscribeToState(receiveMessage),
-        connection.subscribeToReachability(readReachability),
+        connection.subscribeToConditions(readConditions),
       ];
       const receivedState = connection.getReceivedState();
       if (receivedState !== null) receiveMessage(receivedState);
-      readReachability();
-      sendEvent({ type: 'sceneChanged', isActive: true });
+      readConditions();
       return () => {
         isRunning = false;
         cancelDeadline?.();

@@ -55,6 +55,7 @@ export interface Playback {
   startReplay(runId: string, options?: StartOptions): Promise<StartResult>;
   /** Resolves, once the player has followed, to whether the command changed the run. */
   sendCommand(command: RunCommand): Promise<boolean>;
+  submitCommand: RunController['submitCommand'];
   /** Brings the store up to date with the player. */
   reconcileRun(): Promise<void>;
   /** Stops the music and removes the run without recording it. */
@@ -219,6 +220,8 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
       ),
     sendCommand: async command =>
       (await controller?.sendCommand(command)) ?? false,
+    submitCommand: async (command, isApplicable) =>
+      controller?.submitCommand(command, isApplicable),
     reconcileRun: async () => controller?.reconcile(),
     discardRun: () =>
       enqueueStart(async () => {

@@ -27,6 +27,14 @@ export interface RunController {
   getRun(): RunState;
   /** Resolves, once the player has followed, to whether the command changed the run. */
   sendCommand(command: RunCommand): Promise<boolean>;
+  /**
+   * Applies `command` if `isApplicable` accepts the run as last observed.
+   * Resolves right then, without waiting for the player to follow.
+   */
+  submitCommand(
+    command: RunCommand,
+    isApplicable: (run: RunState) => boolean,
+  ): Promise<void>;
   /** Brings the run up to date with the player, and the player with the run. */
   reconcile(): Promise<void>;
   /** Removes the listeners and the timer, and leaves the player as it is. */
@@ -180,13 +188,17 @@ export function createRunController(
   }
 
   /** An event does not wait for a slow player command, so that Pause and End always answer at once. */
-  async function sendEvent(createEvent: () => RunEvent): Promise<boolean> {
-    let hasChangedRun = false;
-    const dispatchEvent = (): void =>
-      void (hasChangedRun = dispatch(createEvent()));
+  function scheduleDispatch(dispatchEvent: () => void): Promise<void> {
     if (isApplyingEffects) dispatchEvent();
     else waitingEvents.push(dispatchEvent);
-    await reconcile();
+    return reconcile();
+  }
+
+  async function sendEvent(createEvent: () => RunEvent): Promise<boolean> {
+    let hasChangedRun = false;
+    await scheduleDispatch(() => {
+      hasChangedRun = dispatch(createEvent());
+    });
     return hasChangedRun;
   }
 
@@ -214,6 +226,15 @@ export function createRunController(
         command,
         nowMs: clock.getNowMs(),
       })),
+    submitCommand: (command, isApplicable) =>
+      new Promise((resolve, reject) => {
+        scheduleDispatch(() => {
+          const nowMs = clock.getNowMs();
+          if (isApplicable(run))
+            dispatch({ type: 'commandReceived', command, nowMs });
+          resolve();
+        }).catch(reject);
+      }),
     reconcile,
     dispose() {
       isDisposed = true;

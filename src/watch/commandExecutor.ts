@@ -1,13 +1,23 @@
 import { isRunActive } from '../playback/models/runState';
 import { getErrorMessage } from '../utils/getErrorMessage';
-import { createTaskQueue } from '../utils/taskQueue';
+import {
+  ACCEPTED,
+  createRefusal,
+  decideControlOutcome,
+  EXPIRED,
+  isCommandExpired,
+} from './models/commandRules';
+import { describeInvalidSession, refusalTexts } from './models/watchNotices';
 import type {
-  CommandResult,
+  CommandOutcome,
   ControlCommand,
   StartCommand,
 } from './models/watchProtocol';
-import { isCommandStale } from './models/watchRun';
+import { observeRun } from './observeRun';
 import type { WatchDependencies } from './watchDependencies';
+
+/** More than a user can send before the first of them expires. */
+const MAX_REMEMBERED_COMMAND_COUNT = 100;
 
 type PlaybackCommand = StartCommand | ControlCommand;
 
@@ -16,39 +26,18 @@ interface CommandExecutor {
   executeCommand(
     command: PlaybackCommand,
     isPhoneLocked: boolean,
-  ): Promise<CommandResult>;
+  ): Promise<CommandOutcome>;
   /** Lets each start that waits for an unlock continue. */
   releaseQueuedStarts(): void;
 }
 
-function describeResult(result: CommandResult): string {
-  switch (result) {
-    case 'accepted':
-    case 'failed':
-      return result;
-    case 'expired':
-    case 'stale':
-      return `ignored: ${result}`;
-    default:
-      return `refused: ${result}`;
-  }
-}
-
-export function createCommandExecutor({
-  services: { clock, lifecycle },
-  logEvent,
-  playback,
-  sessions,
-}: WatchDependencies): CommandExecutor {
-  const enqueueControl = createTaskQueue();
+export function createCommandExecutor(
+  dependencies: WatchDependencies,
+): CommandExecutor {
+  const { services, library, logEvent, playback, sessions } = dependencies;
+  const { clock, lifecycle } = services;
   const unlockCallbacks = new Set<() => void>();
-  const executionsById = new Map<
-    string,
-    { expiresAtMs: number; result: Promise<CommandResult> }
-  >();
-
-  const isExpired = ({ expiresAtMs }: { expiresAtMs: number }): boolean =>
-    clock.getNowMs() >= expiresAtMs;
+  const outcomesById = new Map<string, Promise<CommandOutcome>>();
 
   /** Resolves to false if the phone is still locked at `deadlineMs`. */
   function waitForUnlock(deadlineMs: number): Promise<boolean> {
@@ -65,94 +54,100 @@ export function createCommandExecutor({
     });
   }
 
+  async function describeSessionProblem(sessionId: string): Promise<string> {
+    const session = await sessions.getSession(sessionId);
+    if (session)
+      return describeInvalidSession(session, library.store.getState().lookup);
+    return sessions.store.getState().unreadableIds.includes(sessionId)
+      ? refusalTexts.unreadableSession
+      : refusalTexts.sessionNotFound;
+  }
+
   async function executeStart(
     command: StartCommand,
     isPhoneLocked: boolean,
-  ): Promise<CommandResult> {
+  ): Promise<CommandOutcome> {
+    const { expiresAtMs, sessionId } = command;
+    if (isCommandExpired(command, clock.getNowMs())) return EXPIRED;
     // The wait begins first, so that it cannot miss an unlock.
-    const unlock = isPhoneLocked
-      ? waitForUnlock(command.expiresAtMs)
-      : Promise.resolve(true);
-    await playback.reconcileRun();
-    if (isRunActive(playback.store.getState().run)) return 'runActive';
-    const isUnlocked = await unlock;
+    const unlock = isPhoneLocked ? waitForUnlock(expiresAtMs) : true;
+    await observeRun(dependencies);
+    if (isRunActive(playback.store.getState().run))
+      return createRefusal(refusalTexts.runActive);
     // The timeout does not fire while the app is suspended.
-    if (!isUnlocked || isExpired(command)) return 'expired';
-    const { summaries } = sessions.store.getState();
-    if (!summaries.some(({ id }) => id === command.sessionId)) {
-      return 'sessionNotFound';
-    }
-    const result = await playback.startSession(command.sessionId, {
-      deadlineMs: command.expiresAtMs,
+    if (!(await unlock) || isCommandExpired(command, clock.getNowMs()))
+      return EXPIRED;
+    const result = await playback.startSession(sessionId, {
+      deadlineMs: expiresAtMs,
     });
-    return result === 'started' ? 'accepted' : result;
+    if (result === 'started') return ACCEPTED;
+    if (result === 'expired') return EXPIRED;
+    return createRefusal(
+      result === 'invalidSession'
+        ? await describeSessionProblem(sessionId)
+        : refusalTexts[result],
+    );
   }
 
   async function executeControl(
     command: ControlCommand,
-  ): Promise<CommandResult> {
-    // The player may have entered another block while the app was suspended.
-    await playback.reconcileRun();
-    if (isCommandStale(command, playback.store.getState().run)) return 'stale';
+  ): Promise<CommandOutcome> {
     const { action, blockIndex } = command;
-    await playback.sendCommand(
-      action === 'nextBlock' || action === 'finish'
-        ? { action, blockIndex }
-        : { action },
-    );
-    return 'accepted';
+    let outcome = createRefusal(refusalTexts.runChanged);
+    await playback.submitCommand({ action, blockIndex }, run => {
+      outcome = decideControlOutcome(command, run, clock.getNowMs());
+      return outcome.result === 'accepted';
+    });
+    return outcome;
   }
 
   async function executeAndLog(
     command: PlaybackCommand,
     isPhoneLocked: boolean,
-  ): Promise<CommandResult> {
+  ): Promise<CommandOutcome> {
     const receivedAtMs = clock.getNowMs();
     const isForeground = lifecycle.isForeground();
-    let result: CommandResult;
+    let outcome: CommandOutcome;
     let error: string | null = null;
     try {
-      if (isExpired(command)) result = 'expired';
-      else if (command.action === 'startSession') {
-        result = await executeStart(command, isPhoneLocked);
-      } else result = await enqueueControl(() => executeControl(command));
+      outcome = await (command.action === 'startSession'
+        ? executeStart(command, isPhoneLocked)
+        : executeControl(command));
     } catch (cause) {
-      result = 'failed';
+      outcome = createRefusal(refusalTexts.unexpectedError);
       error = getErrorMessage(cause);
     }
-    logEvent(
-      'watch',
-      `Watch command ${command.action} ${describeResult(result)}`,
-      {
-        ...command,
-        isPhoneLocked,
-        isForeground,
-        durationMs: clock.getNowMs() - receivedAtMs,
-        error,
-      },
-    );
-    return result;
+    logEvent('watch', `Watch command ${command.action} ${outcome.result}`, {
+      ...command,
+      refusal: outcome.refusal,
+      isPhoneLocked,
+      isForeground,
+      durationMs: clock.getNowMs() - receivedAtMs,
+      error,
+    });
+    // The watch sends an expired command again if a changed clock was the cause.
+    if (outcome.result === 'expired') outcomesById.delete(command.commandId);
+    return outcome;
   }
 
   return {
     executeCommand(command, isPhoneLocked) {
-      const { action, commandId, expiresAtMs } = command;
-      const earlierExecution = executionsById.get(commandId);
-      if (earlierExecution) {
+      const { action, commandId } = command;
+      const earlierOutcome = outcomesById.get(commandId);
+      if (earlierOutcome) {
         logEvent(
           'watch',
           `Watch command ${action} ignored: duplicate`,
           command,
         );
-        return earlierExecution.result;
+        return earlierOutcome;
       }
-      // A duplicate of an expired command is rejected as expired.
-      executionsById.forEach((execution, id) => {
-        if (isExpired(execution)) executionsById.delete(id);
-      });
-      const result = executeAndLog(command, isPhoneLocked);
-      executionsById.set(commandId, { expiresAtMs, result });
-      return result;
+      const outcome = executeAndLog(command, isPhoneLocked);
+      outcomesById.set(commandId, outcome);
+      [...outcomesById.keys()]
+        .slice(0, -MAX_REMEMBERED_COMMAND_COUNT)
+        .forEach(id => outcomesById.delete(id));
+      return outcome;
     },
 
     releaseQueuedStarts() {

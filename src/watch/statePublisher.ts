@@ -1,57 +1,78 @@
 import { getErrorMessage } from '../utils/getErrorMessage';
-import { encodePhoneMessage, type WatchSnapshot } from './models/watchProtocol';
-import { hasRunChanged, toWatchRun } from './models/watchRun';
+import {
+  encodePhoneMessage,
+  type WatchRun,
+  type WatchSnapshot,
+} from './models/watchProtocol';
+import { createWatchRun, hasRunChanged } from './models/watchRun';
 import { createSessionList } from './models/watchSessionList';
-import type { CreateRevision } from './revisionCounter';
 import type { WatchDependencies } from './watchDependencies';
 
-/**
- * Returns the current snapshot, and publishes it first if it differs from the
- * last one. `knownRevision` is the revision that the watch reported.
- */
-export type PublishChanges = (knownRevision?: number) => WatchSnapshot;
+export interface StatePublisher {
+  /** Publishes a snapshot unless the watch can derive the state from the last one. */
+  publishChanges(): void;
+  /** The state for a reply, with a revision above `knownRevision` and above every earlier one. */
+  createSnapshot(knownRevision: number): WatchSnapshot;
+}
 
-export function createStatePublisher(
-  { services, logEvent, playback, sessions }: WatchDependencies,
-  createRevision: CreateRevision,
-): PublishChanges {
-  let snapshot: WatchSnapshot | null = null;
-  let summaries = sessions.store.getState().summaries;
-  let sessionList = createSessionList(summaries);
+export function createStatePublisher({
+  services: { clock, watchBridge },
+  logEvent,
+  playback,
+  sessions,
+}: WatchDependencies): StatePublisher {
+  let revision = 0;
+  let publishedSnapshot: WatchSnapshot | null = null;
+  let listedState = sessions.store.getState();
+  let sessionList = createSessionList(listedState);
 
   /** Returns whether the list changed. */
   function refreshSessionList(): boolean {
     const state = sessions.store.getState();
+    const isListed =
+      state.summaries === listedState.summaries &&
+      state.unreadableIds === listedState.unreadableIds;
     // A restore empties the store until it has read the new sessions.
-    if (state.status === 'loading' || state.summaries === summaries)
-      return false;
+    if (state.status === 'loading' || isListed) return false;
     const previousJson = JSON.stringify(sessionList);
-    summaries = state.summaries;
-    sessionList = createSessionList(summaries);
+    listedState = state;
+    sessionList = createSessionList(state);
     return JSON.stringify(sessionList) !== previousJson;
   }
 
-  return (knownRevision = 0) => {
-    const hasListChanged = refreshSessionList();
-    const runState = playback.store.getState().run;
-    const run = runState && toWatchRun(runState);
-    if (
-      snapshot !== null &&
-      snapshot.revision >= knownRevision &&
-      !hasListChanged &&
-      !hasRunChanged(snapshot.run, run)
-    ) {
-      return snapshot;
-    }
+  function readRun(nowMs: number): WatchRun | null {
+    const { run } = playback.store.getState();
+    return run && createWatchRun(run, nowMs);
+  }
 
-    snapshot = { revision: createRevision(knownRevision), ...sessionList, run };
-    services.watchBridge
-      .publishState(encodePhoneMessage(snapshot, null))
-      .catch((error: unknown) =>
-        logEvent('watch', 'The state could not be sent to the watch', {
-          error: getErrorMessage(error),
-        }),
-      );
-    return snapshot;
+  function createSnapshot(
+    knownRevision: number,
+    nowMs = clock.getNowMs(),
+    run = readRun(nowMs),
+  ): WatchSnapshot {
+    // The time orders the launches of the app. If the clock was set back, `knownRevision` does.
+    revision = Math.max(revision + 1, knownRevision + 1, Math.floor(nowMs));
+    return { revision, createdAtMs: nowMs, ...sessionList, run };
+  }
+
+  return {
+    createSnapshot,
+    publishChanges() {
+      const hasListChanged = refreshSessionList();
+      const nowMs = clock.getNowMs();
+      const run = readRun(nowMs);
+      if (publishedSnapshot && !hasListChanged) {
+        const ageMs = nowMs - publishedSnapshot.createdAtMs;
+        if (!hasRunChanged(publishedSnapshot.run, run, ageMs)) return;
+      }
+      publishedSnapshot = createSnapshot(0, nowMs, run);
+      watchBridge
+        .publishState(encodePhoneMessage(publishedSnapshot, null))
+        .catch((error: unknown) =>
+          logEvent('watch', 'The state could not be sent to the watch', {
+            error: getErrorMessage(error),
+          }),
+        );
+    },
   };
 }

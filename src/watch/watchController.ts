@@ -1,14 +1,16 @@
+import type { WatchRequest } from '../services/watchBridge';
 import type { Unsubscribe } from '../utils/emitter';
 import { getErrorMessage } from '../utils/getErrorMessage';
-import type { WatchRequest } from '../services/watchBridge';
 import { createCommandExecutor } from './commandExecutor';
+import { ACCEPTED } from './models/commandRules';
 import {
   decodeCommand,
   encodePhoneMessage,
+  ProtocolVersionError,
   type WatchCommand,
 } from './models/watchProtocol';
-import { loadRevisionCounter } from './revisionCounter';
-import { createStatePublisher, type PublishChanges } from './statePublisher';
+import { observeRun } from './observeRun';
+import { createStatePublisher, type StatePublisher } from './statePublisher';
 import type { WatchDependencies } from './watchDependencies';
 
 /** Keeps the watch up to date and executes its commands. */
@@ -24,13 +26,14 @@ export function createWatchController(
   const { watchBridge } = services;
   const executor = createCommandExecutor(dependencies);
   let subscriptions: Unsubscribe[] = [];
-  let isStarted = false;
 
   function readCommand(json: string): WatchCommand | null {
     try {
       return decodeCommand(json);
     } catch (error) {
-      logEvent('watch', 'Watch message ignored: malformed', {
+      const cause =
+        error instanceof ProtocolVersionError ? 'another version' : 'malformed';
+      logEvent('watch', `Watch message ignored: ${cause}`, {
         error: getErrorMessage(error),
       });
       return null;
@@ -39,58 +42,47 @@ export function createWatchController(
 
   async function answerRequest(
     { json, isPhoneLocked, sendReply }: WatchRequest,
-    publishChanges: PublishChanges,
+    { createSnapshot }: StatePublisher,
   ): Promise<void> {
     const command = readCommand(json);
-    if (command === null) {
-      return sendReply(encodePhoneMessage(publishChanges(), null));
-    }
-    const { commandId, knownRevision } = command;
-    const snapshot = publishChanges(knownRevision);
-    if (command.action === 'requestState') {
-      // The reply does not wait for the player, because the watch takes a late
-      // reply for a lost connection. A change that follows is published.
-      await sendReply(
-        encodePhoneMessage(snapshot, { commandId, result: 'accepted' }),
-      );
-      return playback.reconcileRun();
-    }
-    const result = await executor.executeCommand(command, isPhoneLocked);
-    if (!isStarted) return;
+    // The reply tells a watch app of another version which one the phone has.
+    if (!command) return sendReply(encodePhoneMessage(createSnapshot(0), null));
+    const { commandId, knownRevision, watchTimeMs } = command;
+    let outcome = ACCEPTED;
+    if (command.action === 'requestState') await observeRun(dependencies);
+    else outcome = await executor.executeCommand(command, isPhoneLocked);
+    const isStopped = subscriptions.length === 0;
+    if (isStopped) return;
     await sendReply(
-      encodePhoneMessage(publishChanges(), { commandId, result }),
-    );
-  }
-
-  async function connectToWatch(): Promise<void> {
-    const createRevision = await loadRevisionCounter(dependencies);
-    if (!isStarted) return;
-    const publishChanges = createStatePublisher(dependencies, createRevision);
-    publishChanges();
-    subscriptions = [
-      playback.store.subscribe(() => publishChanges()),
-      sessions.store.subscribe(() => publishChanges()),
-      watchBridge.subscribeToStatus(status =>
-        logEvent('watch', `Watch status changed to ${status}`),
-      ),
-      watchBridge.subscribeToUnlock(executor.releaseQueuedStarts),
-      watchBridge.subscribeToRequests(request => {
-        answerRequest(request, publishChanges).catch((error: unknown) =>
-          logEvent('watch', 'A watch request could not be answered', {
-            error: getErrorMessage(error),
-          }),
-        );
+      encodePhoneMessage(createSnapshot(knownRevision), {
+        commandId,
+        watchTimeMs,
+        ...outcome,
       }),
-    ];
+    );
   }
 
   return {
     start() {
-      isStarted = true;
-      void connectToWatch();
+      const publisher = createStatePublisher(dependencies);
+      publisher.publishChanges();
+      subscriptions = [
+        playback.store.subscribe(publisher.publishChanges),
+        sessions.store.subscribe(publisher.publishChanges),
+        watchBridge.subscribeToStatus(status =>
+          logEvent('watch', `Watch status changed to ${status}`),
+        ),
+        watchBridge.subscribeToUnlock(executor.releaseQueuedStarts),
+        watchBridge.subscribeToRequests(request => {
+          answerRequest(request, publisher).catch((error: unknown) =>
+            logEvent('watch', 'A watch request could not be answered', {
+              error: getErrorMessage(error),
+            }),
+          );
+        }),
+      ];
     },
     stop() {
-      isStarted = false;
       subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
     },
   };

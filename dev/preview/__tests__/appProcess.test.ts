@@ -17,16 +17,15 @@ function launchProcess() {
 }
 
 test('holds a due timer until the suspension ends', async () => {
-  const { appProcess, clock, settingsStore } = launchProcess();
+  const { appProcess, clock } = launchProcess();
   const callback = jest.fn();
   appProcess.services.clock.setTimeout(callback, 1000);
 
-  settingsStore.setState({ isSuspended: true });
+  clock.setSuspended(true);
   await clock.advanceBy(5000);
   expect(callback).not.toHaveBeenCalled();
 
-  settingsStore.setState({ isSuspended: false });
-  await waitForMacrotask();
+  clock.setSuspended(false);
   expect(callback).toHaveBeenCalledTimes(1);
 });
 

@@ -199,6 +199,11 @@ export function WatchSection({ preview }: SectionProps): ReactElement {
         value={!settings.isPhoneReachable}
         onChange={isOn => configure({ isPhoneReachable: !isOn })}
       />
+      <PanelSwitch
+        label="Wrist lowered"
+        value={settings.isWristLowered}
+        onChange={isWristLowered => configure({ isWristLowered })}
+      />
       <PanelChoice
         label="Message delay"
         options={[0, 1, 5].map(delaySec => ({

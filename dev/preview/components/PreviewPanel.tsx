@@ -82,7 +82,11 @@ export function PreviewPanel(props: PreviewPanelProps): ReactElement {
     <View style={styles.columns}>
       <View style={styles.column}>
         <View testID="watch" style={styles.watch}>
-          <WatchSimulator bridge={preview.watchBridge} clock={preview.clock} />
+          <WatchSimulator
+            bridge={preview.watchBridge}
+            clock={preview.clock}
+            onRaiseWrist={() => preview.configure({ isWristLowered: false })}
+          />
           <WatchAlert preview={preview} />
         </View>
         <WatchSection preview={preview} />

@@ -12,6 +12,10 @@ import { formatRound } from '../../sessions/models/rounds';
 export interface Segment {
   /** Unique in a run's plan, and the same each time that the run reaches the segment. */
   id: string;
+  /** Null after the run's last block. */
+  blockIndex: number | null;
+  /** The progress at the start of a work or rest phase; otherwise null. */
+  interval: IntervalProgress | null;
   /** An Easy block counts as rest. Overtime counts as the end. */
   kind: 'work' | 'rest' | 'end';
   /** For example `Recover`. */
@@ -55,6 +59,8 @@ export function getPhaseIndex(interval: IntervalProgress | null): number {
 export function createEndSegment(sessionName: string): Segment {
   return {
     id: END_SEGMENT_ID,
+    blockIndex: null,
+    interval: null,
     kind: 'end',
     title: 'Session complete',
     detail: sessionName,
@@ -90,12 +96,15 @@ export function createBlockSegment(
     return {
       ...createEndSegment('The music keeps playing'),
       id,
+      blockIndex,
       spokenText: 'Session complete. The music keeps playing',
     };
   }
   const ending = formatEnding(block);
   return {
     id,
+    blockIndex,
+    interval: null,
     kind: block.effort === 'easy' ? 'rest' : 'work',
     title: block.name,
     detail: joinParts(
@@ -118,6 +127,8 @@ export function createIntervalSegment(
   const position = `${number} of ${count}`;
   return {
     id: `${blockIndex}/${phaseIndex}`,
+    blockIndex,
+    interval,
     kind: phase,
     title: phaseIndex === 0 ? `${block.name} · ${label}` : label,
     detail: `${formatClock(remainingSec)} · Interval ${position}`,

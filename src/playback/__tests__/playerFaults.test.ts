@@ -247,6 +247,23 @@ describe('with slow answers', () => {
     },
   );
 
+  test.each([
+    [true, 'paused'],
+    [false, 'preparing'],
+  ])(
+    'a submitted command resolves before the load (isApplicable: %s)',
+    async (isApplicable, expectedStatus) => {
+      const driver = await startSlowly();
+
+      await driver.modules.playback.submitCommand(
+        { action: 'pause' },
+        () => isApplicable,
+      );
+
+      expect(driver.getRun().status).toBe(expectedStatus);
+    },
+  );
+
   test.each(['pause', 'end'] as const)(
     '%s while preparing makes no sound',
     async action => {

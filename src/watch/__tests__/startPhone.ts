@@ -1,9 +1,21 @@
 import { startTestModules } from '../../../dev/testing/startTestModules';
-import { createTestSession } from '../../../dev/testing/testData';
+import {
+  createTestSession,
+  TEST_START_MS,
+  type TestBlockFields,
+} from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
+import { getRemoteDisplay } from '../../../dev/watch/core/remoteDisplay';
+import { getScreen } from '../../../dev/watch/core/watchState';
 import { createSimulatedWatch } from '../../../dev/watch/simulatedWatch';
 import type { AppModules } from '../../appModules';
-import { phoneMessageSchema } from '../models/watchProtocol';
+import { getPlayId } from '../../playback/models/runState';
+import type { Session } from '../../sessions/models/session';
+import {
+  decodePhoneMessage,
+  PROTOCOL_VERSION,
+  type ControlAction,
+} from '../models/watchProtocol';
 
 export const testSession = createTestSession([
   { name: 'Sprint', endRule: 'finishSignal', trackIds: ['A', 'B'] },
@@ -36,7 +48,7 @@ export async function startPhone({
 
   async function sendJson(json: string) {
     const reply = await watchBridge.phoneConnection.sendRequest(json);
-    return phoneMessageSchema.parse(JSON.parse(reply ?? 'null'));
+    return decodePhoneMessage('json' in reply ? reply.json : reply.failure);
   }
 
   return {
@@ -45,39 +57,91 @@ export async function startPhone({
     getRun,
     sendJson,
 
-    /** Sends a command for the current run and block, unless `fields` names others. */
+    /** Sends a command for the current run, block and track, unless `fields` names others. */
     async sendCommand(fields: { action: string; [name: string]: unknown }) {
       commandCount += 1;
+      const run = getRun();
+      const lifetimeMs = fields.action === 'startSession' ? 10_000 : 5000;
       const message = await sendJson(
         JSON.stringify({
-          version: 1,
+          version: PROTOCOL_VERSION,
           commandId: `command-${commandCount}`,
-          expiresAtMs: clock.getNowMs() + 10_000,
+          watchTimeMs: 0,
+          expiresAtMs: clock.getNowMs() + lifetimeMs,
           knownRevision: 0,
           sessionId: testSession.id,
-          runId: getRun()?.id,
-          blockIndex: getRun()?.cursor.blockIndex,
+          runId: run?.id,
+          blockIndex: run?.cursor.blockIndex,
+          playId: run && getPlayId(run),
           ...fields,
         }),
       );
-      return { result: message.reply?.result, snapshot: message.snapshot };
+      return { ...message.reply, snapshot: message.snapshot };
     },
 
     getPublishedSnapshot: () =>
-      phoneMessageSchema.parse(
-        JSON.parse(watchBridge.publishedStates.at(-1) ?? 'null'),
-      ).snapshot,
+      decodePhoneMessage(watchBridge.publishedStates.at(-1) ?? '').snapshot,
 
     async startRun() {
       await modules.playback.startSession(sessions[0].id);
       await clock.advanceBy(0);
     },
 
+    /** The watch's clock is unrelated to the phone's, and `shiftDateBy` does not move it. */
     async launchWatch() {
-      const watch = createSimulatedWatch(watchBridge.phoneConnection, clock);
+      const watchClock = {
+        ...clock.systemClock,
+        getNowMs: () => clock.systemClock.getNowMs() - TEST_START_MS + 60_000,
+      };
+      const watch = createSimulatedWatch(
+        watchBridge.phoneConnection,
+        watchClock,
+      );
       watch.launch();
       await clock.advanceBy(0);
-      return watch;
+      const getState = () => watch.store.getState().state;
+      return {
+        store: watch.store,
+        getScreen: () => getScreen(getState()),
+        getRemote() {
+          const screen = getScreen(getState());
+          if (screen.kind !== 'remote')
+            throw new Error(
+              `screen.kind must be "remote", received "${screen.kind}"`,
+            );
+          return getRemoteDisplay(
+            getState(),
+            screen.run,
+            watchClock.getNowMs(),
+          );
+        },
+        async pressControl(action: ControlAction) {
+          watch.sendEvent({
+            type: 'pressed',
+            press: { kind: 'control', action },
+          });
+          await clock.advanceBy(0);
+        },
+        async pressSession() {
+          watch.sendEvent({
+            type: 'pressed',
+            press: { kind: 'session', sessionId: sessions[0].id },
+          });
+          await clock.advanceBy(0);
+        },
+      };
     },
   };
+}
+
+/** Starts a run of `blocks` and opens its Remote. */
+export async function startRemote(
+  blocks: TestBlockFields[] = testSession.blocks,
+  sessionFields: Partial<Session> = {},
+) {
+  const phone = await startPhone({
+    sessions: [createTestSession(blocks, sessionFields)],
+  });
+  await phone.startRun();
+  return { ...phone, ...phone.services, watch: await phone.launchWatch() };
 }

@@ -19,7 +19,7 @@ test('the watch lists the sessions of a restored backup', async () => {
   await phone.backups.restoreBackup(secret, backupId);
   await clock.advanceBy(0);
 
-  expect(watch.store.getState().screen).toMatchObject({
+  expect(watch.store.getState().state).toMatchObject({
     snapshot: { sessions: [{ name: 'Tuesday Tempo' }] },
   });
 });

@@ -7,9 +7,49 @@ test('a start is refused for a session that no longer exists', async () => {
   const { sendCommand, modules } = await startPhone();
   await modules.sessions.deleteSession(testSession.id);
 
-  const { result } = await sendCommand({ action: 'startSession' });
+  const { refusal } = await sendCommand({ action: 'startSession' });
 
-  expect(result).toBe('sessionNotFound');
+  expect(refusal).toBe('This session is no longer on your phone.');
+});
+
+test('the refusal of an invalid session names the block and its reason', async () => {
+  const sessions = [createTestSession([{}, { name: 'Hill', trackIds: [] }])];
+  const { sendCommand } = await startPhone({ sessions });
+
+  const { refusal } = await sendCommand({ action: 'startSession' });
+
+  expect(refusal).toBe('Hill: Add at least one song. Fix it on your phone.');
+});
+
+describe('an unreadable session', () => {
+  async function startPhoneWithCorruptSession() {
+    const { modules, services } = await startPhone();
+    modules.stop();
+    const { items } = services.keyValueStore;
+    const key = [...items.keys()].find(key =>
+      key.endsWith(`/${testSession.id}`),
+    );
+    items.set(key!, '{');
+    return startPhone({ services, sessions: [] });
+  }
+
+  test('is refused as unreadable', async () => {
+    const { sendCommand } = await startPhoneWithCorruptSession();
+
+    const { refusal } = await sendCommand({ action: 'startSession' });
+
+    expect(refusal).toMatch(/^This session can’t be read/);
+  });
+
+  test('is marked in the list', async () => {
+    const { sendCommand } = await startPhoneWithCorruptSession();
+
+    const { snapshot } = await sendCommand({ action: 'startSession' });
+
+    expect(snapshot.sessions).toMatchObject([
+      { canStart: false, detail: 'Can’t be read' },
+    ]);
+  });
 });
 
 test('a locked phone with an active run replies with that run at once', async () => {
@@ -20,7 +60,7 @@ test('a locked phone with an active run replies with that run at once', async ()
 
   const { result, snapshot } = await sendCommand({ action: 'startSession' });
 
-  expect(result).toBe('runActive');
+  expect(result).toBe('refused');
   expect(snapshot.run?.runId).toBe(expectedRunId);
 });
 
@@ -37,7 +77,7 @@ test('two starts that wait for the unlock begin one run', async () => {
 
   expect((await replies).map(({ result }) => result)).toEqual([
     'accepted',
-    'runActive',
+    'refused',
   ]);
 });
 
@@ -81,7 +121,7 @@ test('a start that spends 10 s in transit plays nothing', async () => {
   const watch = await launchWatch();
   services.watchBridge.configure({ messageDelayMs: 10_000 });
 
-  watch.sendEvent({ type: 'sessionPressed', sessionId: testSession.id });
+  await watch.pressSession();
   await services.clock.advanceBy(30_000);
 
   expect(getRun()).toBeNull();
@@ -109,11 +149,24 @@ test('the watch asks to open the app when the phone app never answers', async ()
   const watch = await launchWatch();
   modules.stop();
 
-  watch.sendEvent({ type: 'sessionPressed', sessionId: testSession.id });
-  await services.clock.advanceBy(12_000);
+  await watch.pressSession();
+  await services.clock.advanceBy(15_000);
 
-  expect(watch.store.getState().screen).toEqual({
-    kind: 'startFailed',
-    failure: 'phoneUnavailable',
+  expect(watch.getScreen()).toMatchObject({
+    notice: { title: 'Open the app on your phone' },
   });
+});
+
+test('the watch shows Reconnecting when the link drops after the music has started', async () => {
+  const { launchWatch, services } = await startPhone();
+  const watch = await launchWatch();
+  services.watchBridge.configure({ messageDelayMs: 1000 });
+  await watch.pressSession();
+  await services.clock.advanceBy(1500);
+
+  services.watchBridge.configure({ isPhoneReachable: false });
+  await services.clock.advanceBy(60_000);
+
+  expect(services.music.getStatus()).toBe('playing');
+  expect(watch.getScreen().kind).toBe('startUnconfirmed');
 });

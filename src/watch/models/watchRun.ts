@@ -1,72 +1,97 @@
+import { isOvertimeBlock } from '../../history/models/runBlocks';
 import { getCurrentEntry } from '../../playback/models/planning/runDraft';
-import { getPlanBlock } from '../../playback/models/planning/runPlan';
 import {
-  canFinishBlock,
+  canUndo,
   getRunProgress,
+  UNDO_TIMEOUT_MS,
 } from '../../playback/models/runProgress';
-import { isRunActive, type RunState } from '../../playback/models/runState';
 import {
-  extrapolateTimes,
-  type ControlCommand,
-  type WatchRun,
-} from './watchProtocol';
+  getPlayId,
+  isRunActive,
+  type RunState,
+} from '../../playback/models/runState';
+import { createPlannedSegment } from '../../sessions/models/profile';
+import { describeInterruption } from './watchNotices';
+import { listPhases, truncateText } from './watchPhases';
+import { encodeProfile } from './watchProfile';
+import type { WatchRun } from './watchProtocol';
 
-/** Song titles have no length limit of their own, and a message has one. */
-const MAX_TITLE_CODE_POINTS = 100;
+/** Track titles have no length limit of their own, and a message has one. */
+const MAX_TITLE_CODE_POINTS = 60;
 const MAX_TIME_DRIFT_MS = 1000;
 
-export function toWatchRun(run: RunState): WatchRun {
-  const { plan, cursor, play, status } = run;
-  const { endRule, endValue } = getPlanBlock(plan, cursor.blockIndex);
-  const progress = getRunProgress(run, play.observedAtMs);
-  const { title } = getCurrentEntry(run).track;
+export function createWatchRun(run: RunState, nowMs: number): WatchRun {
+  const { plan, play, status, undoPoint } = run;
+  const { elapsedSec, endSec, positionSec } = getRunProgress(
+    run,
+    play.observedAtMs,
+  );
+  const isCounting = status === 'playing' && play.isAdvancing;
+  const unobservedMs = isCounting ? Math.max(0, nowMs - play.observedAtMs) : 0;
+  const hasPosition = isRunActive(run) && run.pauseReason !== 'unknownStop';
+  const segments = plan.blocks
+    .filter(block => !isOvertimeBlock(block))
+    .map(block => createPlannedSegment(block, block.estimatedSec));
   return {
     runId: run.id,
     sessionName: plan.sessionName,
     status,
-    isOffline: run.pauseReason === 'offline',
-    blockIndex: cursor.blockIndex,
-    blockCount: plan.blocks.length,
-    blockName: getPlanBlock(plan, cursor.blockIndex).name,
-    endRule,
-    endValue,
-    completedSongCount: progress.blockTrackCount,
-    canFinish: canFinishBlock(run),
-    songTitle: [...title].slice(0, MAX_TITLE_CODE_POINTS).join(''),
-    isCounting: status === 'playing' && play.isAdvancing,
-    anchorAtMs: Math.round(play.observedAtMs),
-    elapsedMs: Math.round(progress.elapsedSec * 1000),
-    blockElapsedMs: Math.round(progress.blockElapsedSec * 1000),
+    notice: describeInterruption(run),
+    isCounting,
+    elapsedMs: Math.round(elapsedSec * 1000 + unobservedMs),
+    playId: getPlayId(run),
+    trackTitle: truncateText(
+      getCurrentEntry(run).track.title,
+      MAX_TITLE_CODE_POINTS,
+    ),
+    trackEndMs: Math.round((elapsedSec + endSec - positionSec) * 1000),
+    undoRemainingMs:
+      undoPoint && canUndo(run, nowMs)
+        ? undoPoint.createdAtMs + UNDO_TIMEOUT_MS - nowMs
+        : 0,
+    profile: encodeProfile(segments),
+    phases: hasPosition ? listPhases(run, segments) : [],
   };
 }
 
-/** Whether a watch that holds `previous` and counts by itself would not show `next`. */
+/** The fields that do not vary with each observation of the player. */
+function serializeStableFields(run: WatchRun): string {
+  return JSON.stringify({
+    ...run,
+    elapsedMs: null,
+    trackEndMs: null,
+    undoRemainingMs: run.undoRemainingMs > 0,
+    phases: run.phases.map(phase => ({
+      ...phase,
+      startMs: null,
+      endMs: null,
+      profileStart: null,
+      profileEnd: null,
+    })),
+  });
+}
+
+function listTimes(run: WatchRun, ageMs: number): number[] {
+  return [
+    run.elapsedMs + (run.isCounting ? ageMs : 0),
+    run.trackEndMs,
+    ...run.phases.map(({ startMs, endMs }) => endMs ?? startMs),
+  ];
+}
+
+/** Whether a watch that has counted on from `previous` for `ageMs` would not show `next`. */
 export function hasRunChanged(
   previous: WatchRun | null,
   next: WatchRun | null,
+  ageMs: number,
 ): boolean {
   if (previous === null || next === null) return previous !== next;
-  const { anchorAtMs, elapsedMs, blockElapsedMs } = next;
-  const countedTimes = extrapolateTimes(previous, anchorAtMs);
-  const previousAtAnchor = {
-    ...previous,
-    anchorAtMs,
-    elapsedMs,
-    blockElapsedMs,
-  };
+  const nextTimes = listTimes(next, 0);
   return (
-    JSON.stringify(previousAtAnchor) !== JSON.stringify(next) ||
-    Math.abs(countedTimes.elapsedMs - elapsedMs) > MAX_TIME_DRIFT_MS ||
-    Math.abs(countedTimes.blockElapsedMs - blockElapsedMs) > MAX_TIME_DRIFT_MS
+    serializeStableFields(previous) !== serializeStableFields(next) ||
+    listTimes(previous, ageMs).some(
+      (timeMs, index) =>
+        Math.abs(timeMs - (nextTimes[index] ?? 0)) > MAX_TIME_DRIFT_MS,
+    )
   );
-}
-
-/** Whether `command` was meant for another run, or would end another block. */
-export function isCommandStale(
-  { action, runId, blockIndex }: ControlCommand,
-  run: RunState | null,
-): boolean {
-  if (run?.id !== runId || !isRunActive(run)) return true;
-  const isEndingBlock = action === 'nextBlock' || action === 'finish';
-  return isEndingBlock && blockIndex !== run.cursor.blockIndex;
 }

@@ -1,0 +1,370 @@
+import fc from 'fast-check';
+
+import type { TestBlockFields } from '../../../dev/testing/testData';
+import {
+  createDurationBlock,
+  createManualBlock,
+  createSongCountBlock,
+} from '../../playback/__tests__/startTestRun';
+import { getRunProgress } from '../../playback/models/runProgress';
+import { pauseReasons } from '../../playback/models/runState';
+import { describeInterruption } from '../models/watchNotices';
+import { startPhone, startRemote } from './startPhone';
+
+// The phone and the simulated watch together. Each test track lasts 4:00.
+
+type Remote = Awaited<ReturnType<typeof startRemote>>;
+
+/** The last request of the watch keeps the phone app awake for this long. */
+const REQUEST_LIFETIME_MS = 15_000;
+
+const createExactBlock = (endValue: number, fields: TestBlockFields = {}) =>
+  createDurationBlock('ABCD', endValue, { isExact: true, ...fields });
+
+const fourBlocks = [...'ABCD'].map(id => createSongCountBlock(id, 1));
+
+function describeNumber({ watch }: Remote) {
+  const { numberText, phase } = watch.getRemote().position!;
+  const { blockName, roundText, intervalText, unitText } = phase;
+  return [blockName, roundText, intervalText, numberText, unitText]
+    .filter(text => text !== null)
+    .join(' ');
+}
+
+async function lowerWristAndSuspend({ clock, lifecycle, watchBridge }: Remote) {
+  watchBridge.configure({ isWristLowered: true, isPhoneLocked: true });
+  lifecycle.setForeground(false);
+  clock.setSuspended(true);
+  await clock.advanceBy(REQUEST_LIFETIME_MS);
+}
+
+async function raiseWrist({ clock, watchBridge }: Remote) {
+  watchBridge.configure({ isWristLowered: false });
+  await clock.advanceBy(0);
+}
+
+describe('the large number, with the phone app suspended', () => {
+  const tabata = {
+    name: 'Tabata',
+    intervalTimer: { workSec: 20, restSec: 10 },
+  };
+
+  test.each([
+    ['Block 1 0:22 left', [createExactBlock(60)], 38],
+    ['Block 2 1:20 left', [createExactBlock(60), createExactBlock(90)], 70],
+    ['Tabata Work 3/8 0:15 left', [createExactBlock(240, tabata)], 65],
+    ['Tabata Rest 3/8 0:04 left', [createExactBlock(240, tabata)], 86],
+    [
+      'Tabata Rest 1/8 0:05 left',
+      [createExactBlock(60), createExactBlock(240, tabata)],
+      85,
+    ],
+    ['Block 1 0:10 left', [createDurationBlock('A', 200)], 190],
+    ['Block 1 0:30 last song', [createDurationBlock('A', 200)], 210],
+    ['Block 1 2/3 songs done', [createSongCountBlock('ABC', 3)], 500],
+    ['Block 2 0:38 so far', [createExactBlock(60), createManualBlock('E')], 98],
+  ])('reads "%s"', async (expectedText, blocks, elapsedSec) => {
+    const remote = await startRemote(blocks);
+    await lowerWristAndSuspend(remote);
+
+    await remote.clock.advanceBy(elapsedSec * 1000 - REQUEST_LIFETIME_MS);
+
+    expect(describeNumber(remote)).toBe(expectedText);
+  });
+
+  test('names the round', async () => {
+    const remote = await startRemote(
+      [createExactBlock(60, { id: 'hard', name: 'Hard' })],
+      {
+        repeatGroups: [
+          {
+            id: 'group',
+            blockIds: ['hard'],
+            roundCount: 8,
+            skipsLastBlock: false,
+          },
+        ],
+      },
+    );
+    await lowerWristAndSuspend(remote);
+
+    await remote.clock.advanceBy(158_000 - REQUEST_LIFETIME_MS);
+
+    expect(describeNumber(remote)).toBe('Hard 3/8 0:22 left');
+  });
+
+  test('agrees with what the phone finds when it wakes', async () => {
+    const blocks = fc.array(
+      fc.oneof(
+        fc
+          .integer({ min: 1, max: 2 })
+          .map(count => createSongCountBlock('ABC', count)),
+        fc
+          .tuple(fc.integer({ min: 60, max: 500 }), fc.boolean())
+          .map(([endValue, isExact]) =>
+            createDurationBlock('DEF', endValue, { isExact }),
+          ),
+      ),
+      { minLength: 1, maxLength: 4 },
+    );
+
+    await fc.assert(
+      fc.asyncProperty(blocks, fc.nat(900), async (timedBlocks, delaySec) => {
+        const remote = await startRemote([
+          ...timedBlocks,
+          createManualBlock('GHIJK'),
+        ]);
+        await lowerWristAndSuspend(remote);
+        await remote.clock.advanceBy(delaySec * 1000 + 500);
+        const predictedText = describeNumber(remote);
+
+        await raiseWrist(remote);
+
+        expect(describeNumber(remote)).toBe(predictedText);
+      }),
+      { seed: 1, numRuns: 20 },
+    );
+  });
+});
+
+describe('the large number', () => {
+  test('includes an added minute', async () => {
+    const remote = await startRemote([createExactBlock(60)]);
+
+    await remote.modules.playback.sendCommand({
+      action: 'addMinute',
+      blockIndex: 0,
+    });
+    await remote.clock.advanceBy(0);
+
+    expect(describeNumber(remote)).toBe('Block 1 2:00 left');
+  });
+
+  test('leaves out the time of a pause', async () => {
+    const remote = await startRemote([createManualBlock('A')]);
+    await remote.clock.advanceBy(40_000);
+    remote.music.pressSystemPause();
+    await remote.clock.advanceBy(30_000);
+
+    remote.music.pressSystemPlay();
+    await remote.clock.advanceBy(20_000);
+
+    expect(describeNumber(remote)).toBe('Block 1 1:00 so far');
+  });
+
+  test("equals the phone's with a message delay of 1 s", async () => {
+    const remote = await startRemote([createExactBlock(60)]);
+    remote.watchBridge.configure({ messageDelayMs: 1000 });
+
+    await remote.clock.advanceBy(38_000);
+
+    expect(describeNumber(remote)).toBe('Block 1 0:22 left');
+  });
+});
+
+describe('a suspended phone app', () => {
+  test('stays suspended while the wrist is lowered', async () => {
+    const remote = await startRemote(fourBlocks);
+    await lowerWristAndSuspend(remote);
+
+    await remote.clock.advanceBy(500_000);
+
+    expect(remote.getRun()?.cursor.blockIndex).toBe(0);
+  });
+
+  test('learns of a changed watch status only when it wakes', async () => {
+    const remote = await startRemote(fourBlocks);
+    await lowerWristAndSuspend(remote);
+    const listener = jest.fn();
+    remote.watchBridge.subscribeToStatus(listener);
+
+    remote.watchBridge.configure({ status: 'notPaired' });
+
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  test('is woken by the request of a raised wrist', async () => {
+    const remote = await startRemote(fourBlocks);
+    await lowerWristAndSuspend(remote);
+    await remote.clock.advanceBy(500_000);
+
+    await raiseWrist(remote);
+
+    expect(remote.watch.getRemote().position?.trackTitle).toBe('Song C');
+  });
+
+  test('is suspended again 15 s after the request', async () => {
+    const remote = await startRemote(fourBlocks);
+    await lowerWristAndSuspend(remote);
+    await raiseWrist(remote);
+    remote.watchBridge.configure({ isWristLowered: true });
+
+    await remote.clock.advanceBy(REQUEST_LIFETIME_MS);
+
+    expect(remote.clock.isSuspended()).toBe(true);
+  });
+});
+
+describe('a slow link', () => {
+  test.each([
+    ['pause', 'Didn’t pause'],
+    ['skip', 'Didn’t skip'],
+    ['nextBlock', 'Didn’t move on'],
+    ['finish', 'Didn’t finish'],
+  ] as const)(
+    'with a delay of 5 s, the watch says that %s did not act',
+    async (action, title) => {
+      const { clock, music, watch, watchBridge } = await startRemote();
+      watchBridge.configure({ messageDelayMs: 5000 });
+
+      await watch.pressControl(action);
+      await clock.advanceBy(10_000);
+
+      expect(watch.getRemote().notice?.title).toBe(title);
+      expect([music.getCurrentTrack()?.id, music.getStatus()]).toEqual([
+        'A',
+        'playing',
+      ]);
+    },
+  );
+
+  test("a skip that arrives after the block's last track has ended does not skip the next one", async () => {
+    const { clock, music, watch, watchBridge } = await startRemote(fourBlocks);
+    await clock.advanceBy(239_500);
+    watchBridge.configure({ messageDelayMs: 1000 });
+
+    await watch.pressControl('skip');
+    await clock.advanceBy(2000);
+
+    expect(music.getCurrentTrack()?.id).toBe('B');
+    expect(watch.getRemote().notice?.title).toBe('Didn’t skip');
+  });
+});
+
+describe("a change of the phone's clock", () => {
+  const shifts = [-365 * 86_400_000, -60_000, 60_000];
+
+  test.each(shifts)('by %i ms does not stop a control', async shiftMs => {
+    const { clock, music, watch } = await startRemote();
+    clock.shiftDateBy(shiftMs);
+
+    await watch.pressControl('pause');
+    await clock.advanceBy(1000);
+
+    expect(music.getStatus()).toBe('paused');
+  });
+
+  test.each(shifts)('by %i ms does not stop a start', async shiftMs => {
+    const { launchWatch, services } = await startPhone();
+    const watch = await launchWatch();
+    services.clock.shiftDateBy(shiftMs);
+
+    await watch.pressSession();
+
+    expect(services.music.getStatus()).toBe('playing');
+  });
+
+  test.each(shifts)(
+    "by %i ms leaves the watch's time equal to the phone's",
+    async shiftMs => {
+      const { clock, getRun, watch } = await startRemote();
+      clock.shiftDateBy(shiftMs);
+
+      await clock.advanceBy(3000);
+
+      const { elapsedSec } = getRunProgress(getRun()!, clock.getNowMs());
+      expect(watch.getRemote().position?.elapsedMs).toBe(elapsedSec * 1000);
+    },
+  );
+
+  test('and a relaunch do not stop the state from arriving', async () => {
+    const { launchWatch, modules, services } = await startPhone();
+    const watch = await launchWatch();
+    modules.stop();
+    services.clock.shiftDateBy(-3_600_000);
+    const phone = await startPhone({ services });
+
+    await phone.startRun();
+
+    expect(watch.getScreen().kind).toBe('remote');
+  });
+});
+
+describe("the phone's reasons", () => {
+  test.each(pauseReasons)(
+    'the pause reason %s has words',
+    async pauseReason => {
+      const { getRun } = await startRemote();
+
+      const notice = describeInterruption({ ...getRun()!, pauseReason });
+
+      expect(notice?.title).toMatch(/\w+ \w+/);
+    },
+  );
+
+  test('the watch says that another track took the player', async () => {
+    const { clock, music, watch } = await startRemote();
+
+    music.playExternalTrack('Podcast');
+    await clock.advanceBy(2000);
+
+    expect(watch.getRemote().notice?.title).toBe('Another song took over');
+  });
+
+  test('the failure of a later run replaces the result that the watch shows', async () => {
+    const { clock, modules, music, startRun, watch, watchBridge } =
+      await startRemote();
+    await modules.playback.sendCommand({ action: 'end' });
+    await clock.advanceBy(0);
+    watchBridge.configure({ isPhoneReachable: false });
+    await startRun();
+    music.configure({ subscriptionStatus: 'inactive' });
+    await clock.advanceBy(2000);
+
+    watchBridge.configure({ isPhoneReachable: true });
+    await clock.advanceBy(0);
+
+    expect(watch.getScreen()).toMatchObject({
+      run: { notice: { title: 'Your Apple Music subscription stopped' } },
+    });
+  });
+});
+
+describe('a run that asks where it stopped', () => {
+  async function interruptInThirdBlock() {
+    const remote = await startRemote(fourBlocks);
+    await lowerWristAndSuspend(remote);
+    await remote.clock.advanceBy(500_000);
+    remote.music.playExternalTrack('Podcast');
+    await raiseWrist(remote);
+    return remote;
+  }
+
+  test('shows the question and no position', async () => {
+    const { watch } = await interruptInThirdBlock();
+
+    expect(watch.getRemote()).toMatchObject({
+      position: null,
+      notice: {
+        title: 'Where did you stop?',
+        detail: 'Choose on your phone, or resume in Block 3.',
+      },
+    });
+  });
+
+  test('resumes at the preselected answer', async () => {
+    const { music, watch } = await interruptInThirdBlock();
+
+    await watch.pressControl('play');
+
+    expect(music.getCurrentTrack()?.id).toBe('C');
+  });
+
+  test('is not answered by a skip', async () => {
+    const { getRun, sendCommand } = await interruptInThirdBlock();
+
+    await sendCommand({ action: 'skip' });
+
+    expect(getRun()?.pauseReason).toBe('unknownStop');
+  });
+});
