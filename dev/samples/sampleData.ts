@@ -48,6 +48,7 @@ export function createSampleData(nowMs: number): SampleData {
   const replayedRun = createRun(tuesdayTempo, 19);
   const runs = [
     createRun(tuesdayTempo, 1),
+    createRun(trackNight, 2),
     createRun(legDay, 3),
     createRun(easySpin, 4),
     createRun(tuesdayTempo, 6),

@@ -5,6 +5,8 @@ import {
   testTracks,
 } from '../../dev/testing/testData';
 import { createTestRun } from '../../dev/testing/testRuns';
+import { findButton } from '../flows/locators';
+import { expect, type PreviewDriver } from '../preview';
 import type { ControlName } from './DoubleTapDriver';
 
 /** Small, because each control costs time. Song A is picked twice, so that two rows are alike. */
@@ -25,6 +27,7 @@ export const scenario: Scenario = {
 export const repeatingControls: ControlName[] = [
   'Previous song',
   'Skip song',
+  '+1 min',
   /^(More|Fewer|Increase|Decrease) /,
 ];
 
@@ -33,6 +36,8 @@ const blockEditor = [...editor, /^Block 1,/];
 const pickedTracks = [...blockEditor, /^3 songs,/];
 const picker = [...pickedTracks, 'Add songs'];
 const nowPlaying = ['Run Tuesday Tempo'];
+const repeatSheet = [...editor, 'Options for Block 1', 'Repeat…'];
+const backups = ['Settings', /^Backups/];
 const summary = ['History', /^Tuesday Tempo/];
 
 /** By screen or sheet, the controls that lead to it from Sessions. */
@@ -41,8 +46,15 @@ export const pathsByView: Record<string, ControlName[]> = {
   'the session menu': ['Options for Tuesday Tempo'],
   'the session deletion': ['Options for Tuesday Tempo', 'Delete'],
   'New session': ['New session'],
+  Template: ['New session', /^Intervals,/],
   'Session Editor': editor,
   'the block menu': [...editor, 'Options for Block 1'],
+  'the rounds of a new group': repeatSheet,
+  'the menu of a group': [
+    ...repeatSheet,
+    'Save rounds',
+    /^Options for the rounds/,
+  ],
   'Block Editor': blockEditor,
   'the songs of a block': pickedTracks,
   'Library Picker': picker,
@@ -50,11 +62,66 @@ export const pathsByView: Record<string, ControlName[]> = {
   Preview: [...editor, 'Preview'],
   'Now Playing': nowPlaying,
   'the end confirmation': [...nowPlaying, 'End session'],
+  'the song menu': [...nowPlaying, 'Song options'],
+  'the last block': [],
+  'the end confirmation of the last block': ['End session'],
   'the mini player': [...nowPlaying, 'Minimize'],
   History: ['History'],
   Summary: summary,
   'the run deletion': [...summary, 'Delete run'],
   Settings: ['Settings'],
   'Delete all data': ['Settings', 'Delete all data'],
-  Backups: ['Settings', /^Backups/],
+  Diagnostics: ['Settings', 'Diagnostics'],
+  Backups: backups,
+  'the restore confirmation': [
+    ...backups,
+    'Enable backups',
+    'Back up now',
+    /^Restore backup from/,
+  ],
+  Onboarding: [],
+  'the Resume sheet': [],
+  'the end confirmation of the Resume sheet': ['End session'],
+  'Where did you stop?': [],
+  'the block choice': [/^Another block/],
+};
+
+type Setup = (preview: PreviewDriver) => Promise<void>;
+
+async function resetAuthorization(preview: PreviewDriver): Promise<void> {
+  await preview.configure({ authorizationStatus: 'notDetermined' });
+  await preview.relaunchApp();
+}
+
+/** Waits out the offer of Undo, which would otherwise disappear between two taps. */
+async function startLastBlock(preview: PreviewDriver): Promise<void> {
+  await findButton(preview.phone, 'Run Tuesday Tempo').click();
+  await findButton(preview.phone, 'Finish').click();
+  await expect(findButton(preview.phone, 'Undo')).toBeVisible();
+  await preview.advanceClock(15_000);
+}
+
+/** Starts a run, and terminates the app a minute later. */
+const createTermination =
+  ({ isSuspended }: { isSuspended: boolean }): Setup =>
+  async preview => {
+    await findButton(preview.phone, 'Run Tuesday Tempo').click();
+    await expect(preview.phone.getByText('0:00 elapsed')).toBeVisible();
+    await preview.configure({ isSuspended });
+    await preview.advanceClock(60_000);
+    await preview.relaunchApp();
+    await expect(findButton(preview.phone, 'Resume')).toBeVisible();
+  };
+
+/** For a view that taps alone do not reach, the steps that precede its path. */
+export const setupsByView: Record<string, Setup | undefined> = {
+  Onboarding: resetAuthorization,
+  'the last block': startLastBlock,
+  'the end confirmation of the last block': startLastBlock,
+  'the Resume sheet': createTermination({ isSuspended: false }),
+  'the end confirmation of the Resume sheet': createTermination({
+    isSuspended: false,
+  }),
+  'Where did you stop?': createTermination({ isSuspended: true }),
+  'the block choice': createTermination({ isSuspended: true }),
 };

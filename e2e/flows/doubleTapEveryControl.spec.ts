@@ -6,6 +6,7 @@ import {
   pathsByView,
   repeatingControls,
   scenario,
+  setupsByView,
 } from '../doubleTap/testedViews';
 import { PHONE_SIZES, test as previewTest } from '../preview';
 
@@ -35,7 +36,10 @@ for (const size of PHONE_SIZES) {
       page,
       preview,
     }) => {
-      const launchApp = () => preview.open(scenario, size);
+      async function launchApp(): Promise<void> {
+        await preview.open(scenario, size);
+        await setupsByView[view]?.(preview);
+      }
       const driver = new DoubleTapDriver(page, launchApp, path);
 
       const controls = await driver.launch();

@@ -58,8 +58,8 @@ function ResumeOffer({ run }: { run: RunView }): ReactElement {
   return (
     <Sheet
       isOpen={isOpen}
-      title={`Resume “${run.plan.sessionName}”?`}
-      message="Splitbeat closed during your session."
+      title="Resume your session?"
+      message={`Splitbeat closed during “${run.plan.sessionName}”.`}
       onClose={() => setIsOpen(false)}
       footer={
         <View style={styles.buttons}>
