@@ -215,6 +215,14 @@ describe('a block that skips intros', () => {
     },
   );
 
+  test('does not take the silence after its end for a skipped intro', async () => {
+    const driver = await startTestRun(blocks);
+
+    await driver.suspendFor(420 + 30);
+
+    expect(driver.getProgress().elapsedSec).toBe(420);
+  });
+
   test('restarts a track at its start position', async () => {
     const driver = await startTestRun(blocks);
     await driver.advanceClock(20);

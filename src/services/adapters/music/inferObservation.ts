@@ -94,7 +94,7 @@ export function inferObservation(
   if (hasQueueEnded(queue, reading)) {
     const entries = [queue.currentEntry, ...getUpcomingEntries(queue)];
     return {
-      passedEntries: describePassedEntries(queue, reading, entries, 0),
+      passedEntries: describePassedEntries(queue, reading, entries, null),
       snapshot: { kind: 'queueEnded' },
     };
   }

@@ -98,19 +98,22 @@ function describeObservedEnd(
     : { key, cause: 'skipped', addedSec };
 }
 
-/** The outcome of each of `entries`, which the player left `successorSec` ago. */
+/** The outcome of each of `entries`, which the player left `successorSec` ago, or at an unknown time if that is null. */
 export function describePassedEntries(
   queue: TrackedQueue,
   reading: PlayerReading,
   entries: QueueEntry[],
-  successorSec: number,
+  successorSec: number | null,
 ): PassedEntry[] {
-  const availableSec = Math.max(0, reading.elapsedSec - successorSec);
+  const availableSec = Math.max(0, reading.elapsedSec - (successorSec ?? 0));
   const playedEntries = entries.filter(
     entry => !isEntryDropped(queue, reading, entry),
   );
+  // The silence after the queue's end must not be taken for intros or outros that played.
+  const maxPlayedSec =
+    successorSec === null ? sumUnplayedSec(queue, playedEntries) : Infinity;
   const estimatesSec = isSuspensionGap(reading.elapsedSec)
-    ? estimateTimes(queue, playedEntries, availableSec)
+    ? estimateTimes(queue, playedEntries, Math.min(availableSec, maxPlayedSec))
     : [];
 
   return entries.map(entry => {
