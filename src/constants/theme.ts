@@ -20,6 +20,7 @@ export const colors = {
   warningCard: '#2E1D03',
   elapsedTime: '#FFD60A',
   trackCount: '#00B7FE',
+  watch: '#BF83F2',
 } as const;
 
 export const spacing = {

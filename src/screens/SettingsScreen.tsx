@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../components/AppText';
 import { ListGroup, ListRow } from '../components/ListRow';
 import { Screen } from '../components/Screen';
-import { endRules } from '../constants/endRules';
+import { colors } from '../constants/theme';
 import { useServices } from '../contexts/ServicesContext';
 import type { ScreenProps } from '../contexts/routes';
 import { CueSettingsGroup } from '../cues/components/CueSettingsGroup';
@@ -27,7 +27,7 @@ export function SettingsScreen({
         <BackupsRow onPress={() => navigation.navigate('Backups')} />
         <ListRow
           icon="pulse"
-          iconColor={endRules.manual.color}
+          iconColor={colors.watch}
           label="Diagnostics"
           onPress={() => navigation.navigate('Diagnostics')}
         />

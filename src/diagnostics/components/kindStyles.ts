@@ -1,5 +1,4 @@
 import type { IconName } from '../../components/Icon';
-import { endRules } from '../../constants/endRules';
 import { colors } from '../../constants/theme';
 import type { DiagnosticKind } from '../models/diagnosticEvent';
 
@@ -11,7 +10,7 @@ interface KindStyle {
 
 export const kindStyles: Record<DiagnosticKind, KindStyle> = {
   playback: { color: colors.accent, icon: 'play', label: 'Playback' },
-  watch: { color: endRules.manual.color, icon: 'watch', label: 'Watch' },
+  watch: { color: colors.watch, icon: 'watch', label: 'Watch' },
   auth: { color: colors.elapsedTime, icon: 'key-variant', label: 'Auth' },
   sync: { color: colors.warning, icon: 'sync', label: 'Sync' },
   backup: { color: colors.trackCount, icon: 'cloud-upload', label: 'Backup' },
