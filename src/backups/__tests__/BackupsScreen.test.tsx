@@ -22,7 +22,7 @@ beforeEach(() => {
   service = createTestBackupService();
 });
 
-test('a deleted session reappears after a restore', async () => {
+test('acceptance check 11: a deleted session reappears after a restore', async () => {
   await renderEnabledBackups(service);
   await pressButton('Back up now');
   await screen.findByText('Backup complete');
@@ -41,7 +41,7 @@ test('a deleted session reappears after a restore', async () => {
   expect(await screen.findByText('Tuesday Tempo')).toBeOnTheScreen();
 });
 
-test('a failed backup shows a toast and logs a backup error event', async () => {
+test('acceptance check 12: a failed backup shows a toast and logs a backup error event', async () => {
   const expectedText =
     'Backup failed. The backup service is unavailable. Try again later.';
   await renderEnabledBackups(service);

@@ -266,7 +266,7 @@ describe('keeping a run', () => {
 });
 
 describe('replay', () => {
-  test('Replay plays the same 7 tracks in the same order', async () => {
+  test('acceptance check 8: Replay plays the same 7 tracks in the same order', async () => {
     const { advanceClock, services } = await openSummary(
       createTestRun([
         { plays: ['G', createSkippedPlay('C', 42), 'A'] },

@@ -15,7 +15,7 @@ const startRunWithOvertime = () =>
   });
 
 describe('controls', () => {
-  test('two skips in a Song Count 2 block start block 2', async () => {
+  test('acceptance check 5: two skips in a Song Count 2 block start block 2', async () => {
     await startRun([twoTrackBlock, coolDownBlock]);
 
     await pressButton('Skip song');
@@ -25,7 +25,7 @@ describe('controls', () => {
     expect(screen.getByText('Block 2 of 2')).toBeOnTheScreen();
   });
 
-  test('system next increases the song count by 1', async () => {
+  test('acceptance check 9: system next increases the song count by 1', async () => {
     const { services } = await startRun([twoTrackBlock]);
     expect(screen.getByLabelText('0 of 2 songs done')).toBeOnTheScreen();
 

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { appLifecycle } from '../appLifecycle';
 
-it('counts the inactive state as the foreground', () => {
+test('counts the inactive state as the foreground', () => {
   const listener = jest.fn();
   appLifecycle.subscribe(listener);
   const [[, sendChange]] = jest.mocked(AppState.addEventListener).mock.calls;

@@ -6,7 +6,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
-it('notifies only of known changes of the connection', () => {
+test('notifies only of known changes of the connection', () => {
   const listener = jest.fn();
   createNetworkMonitor().subscribe(listener);
   const [[sendState]] = jest.mocked(NetInfo.addEventListener).mock.calls;
