@@ -4,15 +4,8 @@ import type { RunDraft } from '../src/playback/models/planning/runDraft';
 import { createSessionPlan } from '../src/playback/models/planning/runPlan';
 import { createRunDraft } from '../src/playback/models/planning/schedule';
 import type { Session } from '../src/sessions/models/session';
-import type { SlicedTask } from '../src/utils/timeSlices';
+import { runToCompletion } from '../src/utils/timeSlices';
 import type { Catalog } from './catalog';
-
-function runToEnd<Result>(task: SlicedTask<Result>): Result {
-  for (;;) {
-    const step = task.next();
-    if (step.done) return step.value;
-  }
-}
 
 /** A library in which every track of `catalog` is playable, unless it says otherwise. */
 export function createCatalogLookup({
@@ -40,6 +33,8 @@ export function draftSession(
   seed: number,
   { recentRuns, hiddenIdentities }: DraftOptions = {},
 ): RunDraft {
-  const plan = runToEnd(createSessionPlan(session, lookup, seed, recentRuns));
-  return runToEnd(createRunDraft(plan, hiddenIdentities));
+  const plan = runToCompletion(
+    createSessionPlan(session, lookup, seed, recentRuns),
+  );
+  return runToCompletion(createRunDraft(plan, hiddenIdentities));
 }

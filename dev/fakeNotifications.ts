@@ -50,7 +50,7 @@ export function createFakeNotifications(
     pendingById.delete(id);
   }
 
-  function deliver(notification: FakeNotification): void {
+  function deliverNotification(notification: FakeNotification): void {
     removePending(notification.id);
     if (settings.notificationPermission !== 'granted') return;
     if (lifecycle.isForeground() && !isShownInForeground) return;
@@ -85,7 +85,10 @@ export function createFakeNotifications(
       const notification = { ...content, dueAtMs: clock.getNowMs() + delayMs };
       pendingById.set(content.id, {
         notification,
-        cancelTimeout: clock.setTimeout(() => deliver(notification), delayMs),
+        cancelTimeout: clock.setTimeout(
+          () => deliverNotification(notification),
+          delayMs,
+        ),
       });
     },
     cancelNotification: async id => removePending(id),

@@ -2,7 +2,7 @@ import type { Clock } from '../src/utils/clock';
 
 const MICROTASK_TURN_COUNT = 500;
 
-export interface ManualClock extends Clock {
+interface ManualClock extends Clock {
   /** Runs each timer that falls due, in order, and the promises that it starts. */
   advanceBy(durationMs: number): Promise<void>;
   /** Advances in steps of 10 ms until `promise` settles. */

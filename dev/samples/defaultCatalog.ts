@@ -47,7 +47,7 @@ const trackIdsByPlaylistName = {
   'Tempo 170': selectTrackIds(['steady'], 54),
 };
 
-/** An invented library. Its songs, artists and albums do not exist. */
+/** An invented library. Its tracks, artists and albums do not exist. */
 export const defaultCatalog: Catalog = {
   tracks,
   playlists: Object.entries(trackIdsByPlaylistName).map(([name, trackIds]) => ({

@@ -37,7 +37,7 @@ function schedulePlays(
   return { startedAt, endedAt, currentBlockIndex, playEvents };
 }
 
-/** A complete run of the songs that the app would plan, with a few of them skipped. */
+/** A complete run of the tracks that the app would plan, with a few of them skipped. */
 export function createSampleRun(
   id: string,
   session: Session,
@@ -97,7 +97,7 @@ export function createSampleReplay(
   };
 }
 
-/** Cuts `run` short with three unplayable songs in a row. */
+/** Cuts `run` short with three unplayable tracks in a row. */
 export function failSampleRun(run: RunRecord): RunRecord {
   const plays = run.playEvents
     .slice(0, PLAY_COUNT_BEFORE_FAILURE + UNPLAYABLE_COUNT_AT_FAILURE)

@@ -15,7 +15,7 @@ export function subscribeToBackupTriggers(
     if (services.network.isOnline() && !isRunActive(run)) listener();
   }
 
-  const subscriptions = [
+  const unsubscribers = [
     services.lifecycle.subscribe(isForeground => {
       if (isForeground) notifyIfIdle();
     }),
@@ -25,5 +25,5 @@ export function subscribeToBackupTriggers(
     }),
   ];
   if (services.lifecycle.isForeground()) notifyIfIdle();
-  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  return () => unsubscribers.forEach(unsubscribe => unsubscribe());
 }

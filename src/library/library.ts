@@ -1,6 +1,7 @@
 import type { ModuleDependencies } from '../moduleDependencies';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import type { Playlist, Track } from '../services/musicProvider';
+import { selectDistinct } from '../utils/selectDistinct';
 import { createCacheController } from './cacheController';
 import {
   createCacheUpdater,
@@ -9,7 +10,6 @@ import {
 } from './cacheUpdater';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
 import { fetchPlaylist } from './librarySync';
-import { appendNewItems } from './models/pickerResults';
 import type { CachedPlaylist, LibraryLookup } from './models/track';
 import { isSameRecording, type TrackDescription } from './models/trackMatching';
 import type { MusicAccess } from './musicAccess';
@@ -177,7 +177,7 @@ export function createLibrary(
     async importEntries({ playlists, ...entries }, writeReferences) {
       const cache = await getCache();
       // A session's track precedes a run's earlier recording under the same id.
-      const tracks = appendNewItems([], entries.tracks);
+      const tracks = selectDistinct(entries.tracks, track => track.id);
       await updater.importEntries(cache, { tracks, playlists }, changes => {
         publishChanges(cache);
         return writeReferences(changes);

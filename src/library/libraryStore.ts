@@ -2,9 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Playlist, Track } from '../services/musicProvider';
 import type { SyncProgress } from './librarySync';
+import { emptyLookup, type LibraryLookup } from './models/track';
 import type { SearchIndex } from './search/searchIndex';
 import type { GroupIndexes } from './search/trackGroups';
-import type { LibraryLookup } from './models/track';
 
 export interface LibraryState {
   isCacheLoaded: boolean;
@@ -34,7 +34,7 @@ export const initialSyncProgress: SyncProgress = {
 export function createLibraryStore(): LibraryStore {
   return createStore<LibraryState>(() => ({
     isCacheLoaded: false,
-    lookup: { getTrack: () => undefined, getPlaylist: () => undefined },
+    lookup: emptyLookup,
     hasSynced: false,
     syncStatus: 'idle',
     syncProgress: initialSyncProgress,

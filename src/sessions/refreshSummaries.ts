@@ -12,7 +12,7 @@ function shouldReplace(summary: SessionSummary, next: SessionSummary): boolean {
   return JSON.stringify(next) !== JSON.stringify(summary);
 }
 
-/** Yields after each session, because 30 sessions of 600 tracks take more than a frame. */
+/** Yields after each session. It runs for each page of a sync, and 30 sessions of 600 tracks take two frames. */
 function* updateSummaries(
   store: StoreApi<SessionsState>,
   createSummary: (session: Session) => SessionSummary,

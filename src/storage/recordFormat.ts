@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 /** Converts a record to the next version. Throws if the record is invalid. */
-export type Migration = (data: unknown) => unknown;
+type Migration = (data: unknown) => unknown;
 
 /** A record type. Phone storage, backups and session files share one for each type. */
 export interface RecordFormat<Data> {

@@ -1,10 +1,11 @@
+import { z } from 'zod';
+
 const COVER_COUNT = 4;
 
-/** What it takes to show a track's artwork. */
-export interface CoverTrack {
-  id: string;
-  album: string;
-}
+/** The fields that identify a track's artwork. */
+export const coverTrackSchema = z.object({ id: z.string(), album: z.string() });
+
+export type CoverTrack = z.infer<typeof coverTrackSchema>;
 
 /** The first track of each of the first four albums. A track without an album counts as one. */
 export function selectCoverTracks(tracks: readonly CoverTrack[]): CoverTrack[] {

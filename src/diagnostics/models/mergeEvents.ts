@@ -1,3 +1,4 @@
+import { selectDistinct } from '../../utils/selectDistinct';
 import type { DiagnosticEvent } from './diagnosticEvent';
 
 /** The events of both timelines, each once, oldest first. */
@@ -5,8 +6,7 @@ export function mergeEvents(
   first: readonly DiagnosticEvent[],
   second: readonly DiagnosticEvent[],
 ): DiagnosticEvent[] {
-  const eventsById = new Map(
-    [...first, ...second].map(event => [event.id, event]),
+  return selectDistinct([...first, ...second], event => event.id).sort(
+    (left, right) => left.at - right.at,
   );
-  return [...eventsById.values()].sort((left, right) => left.at - right.at);
 }

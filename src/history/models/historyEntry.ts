@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
-import { trackSchema } from '../../library/models/track';
-import { selectCoverTracks } from '../../utils/coverTracks';
 import {
   createPlayedSegment,
   profileSegmentSchema,
 } from '../../sessions/models/profile';
+import { coverTrackSchema, selectCoverTracks } from '../../utils/coverTracks';
 import { sumPlayedTimes } from './playedTime';
 import type { RunRecord } from './runRecord';
 import { listSkippedTrackKeys } from './skipCounts';
@@ -24,7 +23,8 @@ export const historyEntrySchema = z.object({
   isFailed: z.boolean(),
   /** One for each visit, in playing order. */
   segments: z.array(profileSegmentSchema),
-  coverTracks: z.array(trackSchema.pick({ id: true, album: true })),
+  coverTracks: z.array(coverTrackSchema),
+  /** The `getTrackIdentity` of the track of each observed skip. */
   skippedTrackKeys: z.array(z.string()),
 });
 
@@ -53,16 +53,9 @@ export function createHistoryEntry(run: RunRecord): HistoryEntry {
 export function sortNewestFirst(
   entries: readonly HistoryEntry[],
 ): HistoryEntry[] {
-  const reversed = [...entries].reverse();
-  // Runs are nearly always saved in time order, and on Hermes sorting 5,000
-  // ordered entries takes most of a frame.
-  const isSorted = reversed.every(
-    (entry, index) =>
-      entry.startedAt >= (reversed[index + 1]?.startedAt ?? -Infinity),
-  );
-  return isSorted
-    ? reversed
-    : reversed.sort((first, second) => second.startedAt - first.startedAt);
+  return [...entries]
+    .reverse()
+    .sort((first, second) => second.startedAt - first.startedAt);
 }
 
 /** Adds `entry` to a newest-first list, replacing any entry with the same id. */

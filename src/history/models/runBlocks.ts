@@ -1,3 +1,4 @@
+import { selectDistinct } from '../../utils/selectDistinct';
 import type { RunBlock, RunRecord } from './runRecord';
 
 /** The block that "Keep playing at the end" adds after the session's blocks. */
@@ -10,18 +11,6 @@ export function isOvertimeBlock({ id }: Pick<RunBlock, 'id'>): boolean {
 /** The id of the block's repeat group, or its own id outside a group. */
 export function getSectionId(block: RunBlock): string {
   return block.round?.groupId ?? block.id;
-}
-
-/** The first block for each key, in order. */
-function selectDistinct(
-  blocks: readonly RunBlock[],
-  getKey: (block: RunBlock) => string,
-): RunBlock[] {
-  const blocksByKey = new Map<string, RunBlock>();
-  for (const block of blocks) {
-    if (!blocksByKey.has(getKey(block))) blocksByKey.set(getKey(block), block);
-  }
-  return [...blocksByKey.values()];
 }
 
 /** The first block of each repeat group, and each block outside a group. */

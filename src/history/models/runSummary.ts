@@ -28,7 +28,7 @@ export interface SummarySection extends PlayedTime {
   group: { title: string; blockTotals: BlockTotal[] } | null;
 }
 
-export interface RunSummary extends PlayedTime {
+interface RunSummary extends PlayedTime {
   /** Tracks that made sound, skipped ones included. */
   playedTrackCount: number;
   /** In playing order. */

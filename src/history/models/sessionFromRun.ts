@@ -6,9 +6,9 @@ import { getTrackLengthSec } from '../../services/trackLength';
 import {
   clampToRange,
   MAX_BLOCK_COUNT,
-  MAX_NAME_LENGTH,
   SONG_COUNT_RANGE,
 } from '../../sessions/models/limits';
+import { shortenName } from '../../sessions/models/names';
 import {
   endingSchema,
   type Block,
@@ -156,9 +156,8 @@ function describeRounds(
 
 /** `Tuesday Tempo, 5 Jan`. Shortens the session's name to keep the date. */
 function createName(run: RunRecord, conventions: DateConventions): string {
-  const suffix = `, ${formatDate(run.startedAt, 'day', conventions)}`;
-  const stem = [...run.sessionName].slice(0, MAX_NAME_LENGTH - suffix.length);
-  return stem.join('').trimEnd() + suffix;
+  const date = formatDate(run.startedAt, 'day', conventions);
+  return shortenName(run.sessionName, `, ${date}`);
 }
 
 export function countKeptTracks(run: RunRecord): number {

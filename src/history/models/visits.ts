@@ -6,7 +6,7 @@ export interface TrackPlay extends PlayedTime {
   event: PlayEvent;
 }
 
-/** An uninterrupted stay in a block. Going back to a block starts another visit. */
+/** A contiguous period of play in one block. Going back to a block starts another visit. */
 export interface Visit extends PlayedTime {
   block: RunBlock;
   blockIndex: number;

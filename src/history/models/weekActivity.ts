@@ -5,6 +5,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
 import { formatDate, formatRecentDate } from '../../formatting/formatDate';
+import { roundToMinutes } from '../../formatting/formatDuration';
 import { roundParts } from '../../formatting/roundParts';
 import type { DateConventions } from '../../services/locale';
 import type { Effort } from '../../sessions/models/session';
@@ -82,8 +83,7 @@ export function getWeekActivity(
       isToday: isSameDay(day, nowMs),
     };
   });
-  const weekSec = sumDurationSec(weekEntries);
-  const minuteCount = weekSec > 0 ? Math.max(1, Math.round(weekSec / 60)) : 0;
+  const minuteCount = roundToMinutes(sumDurationSec(weekEntries));
   const dayMinuteCounts = roundParts(
     days.map(day => day.durationSec / 60),
     minuteCount,

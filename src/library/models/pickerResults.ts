@@ -1,5 +1,6 @@
 import { formatCount } from '../../formatting/formatCount';
 import type { Playlist, Track } from '../../services/musicProvider';
+import { selectDistinct } from '../../utils/selectDistinct';
 import type { TrackGroup } from '../search/trackGroups';
 import { getTrackArtist } from './track';
 
@@ -37,11 +38,5 @@ export function appendNewItems<Item extends { id: string }>(
   additions: readonly Item[],
 ): readonly Item[] {
   if (additions.length === 0) return items;
-  const ids = new Set(items.map(item => item.id));
-  const merged = [...items];
-  for (const item of additions) {
-    if (!ids.has(item.id)) merged.push(item);
-    ids.add(item.id);
-  }
-  return merged;
+  return selectDistinct([...items, ...additions], item => item.id);
 }

@@ -32,6 +32,11 @@ export interface LibraryLookup {
   getPlaylist(playlistId: string): CachedPlaylist | undefined;
 }
 
+export const emptyLookup: LibraryLookup = {
+  getTrack: () => undefined,
+  getPlaylist: () => undefined,
+};
+
 export function getTrackTitle(track: Pick<Track, 'title'>): string {
   return collapseWhitespace(track.title) || 'Untitled song';
 }

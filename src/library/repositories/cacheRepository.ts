@@ -38,11 +38,11 @@ const chunkFormat = defineRecordFormat(chunkRecordSchema);
 
 type SyncState = z.infer<typeof syncStateSchema>;
 
-/** The library cache in memory, with the means to store it. */
+/** The library cache in memory, and the methods that store it. */
 export interface LibraryCache {
   tracks: TrackCache;
   playlists: PlaylistCache;
-  /** The errors of the unreadable records that no sync has made up for yet. */
+  /** The errors of the unreadable records that no completed sync has superseded. */
   listReadErrors(): unknown[];
   getResumeOffset(): number | null;
   /** Records the progress of the first sync, or with null the completion of any sync. */

@@ -19,7 +19,7 @@ import { openTermIndex, type PostingTable, type TermIndex } from './termIndex';
 
 const COPY_BATCH_SIZE = 10_000;
 
-export interface SearchResult<Item> {
+interface SearchResult<Item> {
   tracks: Item[];
   totalCount: number;
   /** How the query was understood. Null for an empty query, which matches everything. */

@@ -1,5 +1,6 @@
 import { MAX_PICKED_TRACK_COUNT } from '../../constants/limits';
 import { formatCount } from '../../formatting/formatCount';
+import { selectDistinct } from '../../utils/selectDistinct';
 import {
   convertDraftToEnding,
   createEndingDraft,
@@ -96,12 +97,7 @@ export function getDefaultName(draft: BlockDraft): string {
 export function getActivePicks({ picks, type }: BlockDraft): PickedTrack[] {
   if (type === 'fixed') return picks;
   if (type === 'playlist') return [];
-  const seenTrackIds = new Set<string>();
-  return picks.filter(({ trackId }) => {
-    const isFirstEntry = !seenTrackIds.has(trackId);
-    seenTrackIds.add(trackId);
-    return isFirstEntry;
-  });
+  return selectDistinct(picks, pick => pick.trackId);
 }
 
 /** Drops the inputs that the chosen type and ending do not use. */

@@ -4,6 +4,7 @@ import {
 } from '../../library/models/track';
 import { selectCoverTracks, type CoverTrack } from '../../utils/coverTracks';
 import type { Track } from '../../services/musicProvider';
+import { selectDistinct } from '../../utils/selectDistinct';
 import type { Block } from './session';
 import {
   getTrackStartSec,
@@ -45,7 +46,7 @@ function resolveTracks(block: Block, lookup: LibraryLookup): Track[] {
     .map(trackId => lookup.getTrack(trackId))
     .filter(track => track !== undefined);
   if (block.type !== 'pool') return tracks;
-  return [...new Map(tracks.map(track => [track.id, track])).values()];
+  return selectDistinct(tracks, track => track.id);
 }
 
 function sumStartSec(

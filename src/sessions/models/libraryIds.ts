@@ -1,5 +1,6 @@
 import { replaceIds, type IdChanges } from '../../library/models/idChanges';
 import type { Block, Session } from './session';
+import { mapStartPositionIds } from './trackStart';
 
 function isAffected(block: Block, changes: IdChanges): boolean {
   return (
@@ -16,11 +17,9 @@ function replaceBlockIds(
     ...block,
     playlistId: playlistIds.get(block.playlistId ?? '') ?? block.playlistId,
     trackIds: replaceIds(block.trackIds, trackIds),
-    startSecByTrackId: Object.fromEntries(
-      Object.entries(block.startSecByTrackId).map(([trackId, startSec]) => [
-        trackIds.get(trackId) ?? trackId,
-        startSec,
-      ]),
+    startSecByTrackId: mapStartPositionIds(
+      block.startSecByTrackId,
+      trackId => trackIds.get(trackId) ?? trackId,
     ),
   };
 }

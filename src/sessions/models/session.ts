@@ -55,7 +55,7 @@ const blockFieldsSchema = z.object({
 
 export const blockSchema = blockFieldsSchema.and(endingSchema);
 
-export const repeatGroupSchema = z.object({
+const repeatGroupSchema = z.object({
   id: z.string(),
   /** Adjacent blocks, in the session's order. A block is in one group at most. */
   blockIds: z.array(z.string()),

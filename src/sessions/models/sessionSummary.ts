@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { formatCount } from '../../formatting/formatCount';
 import type { LibraryLookup } from '../../library/models/track';
-import { selectCoverTracks } from '../../utils/coverTracks';
+import { coverTrackSchema, selectCoverTracks } from '../../utils/coverTracks';
 import { getBlockStatus, type LibrarySnapshot } from './blockStatus';
 import { getTrackTotals } from './blockTracks';
 import {
@@ -38,7 +38,7 @@ export const sessionSummarySchema = sessionSchema
     /** `estimate` lacks the blocks whose tracks have not loaded yet. */
     isEstimatePending: z.boolean(),
     segments: z.array(profileSegmentSchema),
-    coverTracks: z.array(z.object({ id: z.string(), album: z.string() })),
+    coverTracks: z.array(coverTrackSchema),
   });
 
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;

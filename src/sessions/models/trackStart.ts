@@ -8,18 +8,29 @@ export const MIN_DURATION_WITH_INTRO_SEC = 90;
 
 export type StartSettings = Pick<Block, 'skipsIntros' | 'startSecByTrackId'>;
 
-/** Keys the start positions by the ids that `lookup` answers with, which differ after a restore. */
+/** Changes the key of each start position. An id that maps to undefined is left out. */
+export function mapStartPositionIds(
+  startSecByTrackId: Record<string, number>,
+  mapTrackId: (trackId: string) => string | undefined,
+): Record<string, number> {
+  return Object.fromEntries(
+    Object.entries(startSecByTrackId).flatMap(([trackId, startSec]) => {
+      const mappedId = mapTrackId(trackId);
+      return mappedId === undefined ? [] : [[mappedId, startSec]];
+    }),
+  );
+}
+
+/** Keys the start positions by the ids of `lookup.getTrack`, which differ from the stored ones after a restore. */
 export function resolveStartSettings(
   { skipsIntros, startSecByTrackId }: StartSettings,
   lookup: LibraryLookup,
 ): StartSettings {
   return {
     skipsIntros,
-    startSecByTrackId: Object.fromEntries(
-      Object.entries(startSecByTrackId).map(([trackId, startSec]) => [
-        lookup.getTrack(trackId)?.id ?? trackId,
-        startSec,
-      ]),
+    startSecByTrackId: mapStartPositionIds(
+      startSecByTrackId,
+      trackId => lookup.getTrack(trackId)?.id ?? trackId,
     ),
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { selectDistinct } from '../../../utils/selectDistinct';
 import type { VersionedLists } from '../snapshot';
 
 const flagBits = { skipped: 1, unavailable: 2, estimated: 4 };
@@ -40,28 +41,21 @@ function unpackRun(
   };
 }
 
-/** The table lists each id's library entry first, then the differing copies that runs hold. */
-function getLibraryTracks(trackTable: { id: string }[]): unknown[] {
-  const tracksById = new Map<string, unknown>();
-  for (const track of trackTable) {
-    if (!tracksById.has(track.id)) tracksById.set(track.id, track);
-  }
-  return [...tracksById.values()];
-}
-
 /** Reads the content of a version 1 backup file, in which every record has version 1. */
 export function unpackVersion1Snapshot(content: unknown): VersionedLists {
   const entries = entriesSchema.parse(content);
   const getRecords = (listName: string): unknown[] =>
     entries.filter(([name]) => name === listName).map(([, record]) => record);
   const trackTable = trackTableSchema.parse(getRecords('tracks'));
+  // The table lists each id's library entry first, then the differing copies that runs hold.
+  const libraryTracks = selectDistinct(trackTable, track => track.id);
   const blockLists = getRecords('blockLists');
   const runs = getRecords('runs').map(run =>
     unpackRun(packedRunSchema.parse(run), trackTable, blockLists),
   );
   return {
     settings: { version: 1, records: getRecords('settings') },
-    tracks: { version: 1, records: getLibraryTracks(trackTable) },
+    tracks: { version: 1, records: libraryTracks },
     playlists: { version: 1, records: getRecords('playlists') },
     sessions: { version: 1, records: getRecords('sessions') },
     runs: { version: 1, records: runs },

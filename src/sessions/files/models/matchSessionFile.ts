@@ -6,12 +6,8 @@ import type {
 import { estimateSession } from '../../models/estimate';
 import type { Block } from '../../models/session';
 import type { SessionContent } from '../../models/sessionContent';
-import {
-  mapStartPositions,
-  type FilePlaylist,
-  type FileTrack,
-  type SessionFile,
-} from './sessionFile';
+import { mapStartPositionIds } from '../../models/trackStart';
+import type { FilePlaylist, FileTrack, SessionFile } from './sessionFile';
 
 export interface PlaylistMatch {
   filePlaylist: FilePlaylist;
@@ -103,7 +99,9 @@ function applyTrackMatches(
   return {
     ...block,
     trackIds: block.type === 'pool' ? [...new Set(trackIds)] : trackIds,
-    startSecByTrackId: mapStartPositions(block.startSecByTrackId, idsByFileId),
+    startSecByTrackId: mapStartPositionIds(block.startSecByTrackId, fileId =>
+      idsByFileId.get(fileId),
+    ),
   };
 }
 

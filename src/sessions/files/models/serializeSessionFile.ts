@@ -3,9 +3,11 @@ import type { LibraryLookup } from '../../../library/models/track';
 import type { Track } from '../../../services/musicProvider';
 import { getBlockTracks } from '../../models/blockTracks';
 import { sessionFormat, type Block, type Session } from '../../models/session';
-import { resolveStartSettings } from '../../models/trackStart';
 import {
-  mapStartPositions,
+  mapStartPositionIds,
+  resolveStartSettings,
+} from '../../models/trackStart';
+import {
   SESSION_FILE_TYPE,
   sessionFileFormat,
   type FilePlaylist,
@@ -57,12 +59,15 @@ export function serializeSessionFile(
         trackIds: [],
       };
     }
+    const fileIdsByTrackId = new Map(
+      tracks.map(track => [track.id, addTrack(track)]),
+    );
     return {
       playlistId: null,
       trackIds: tracks.map(addTrack),
-      startSecByTrackId: mapStartPositions(
+      startSecByTrackId: mapStartPositionIds(
         resolveStartSettings(block, lookup).startSecByTrackId,
-        new Map(tracks.map(track => [track.id, addTrack(track)])),
+        trackId => fileIdsByTrackId.get(trackId),
       ),
     };
   }

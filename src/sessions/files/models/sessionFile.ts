@@ -31,19 +31,6 @@ export interface SessionFile {
   tracks: FileTrack[];
 }
 
-/** The entries whose track has an id in `idsByTrackId`, keyed by that id. */
-export function mapStartPositions(
-  startSecByTrackId: Record<string, number>,
-  idsByTrackId: ReadonlyMap<string, string>,
-): Record<string, number> {
-  return Object.fromEntries(
-    Object.entries(startSecByTrackId).flatMap(([trackId, startSec]) => {
-      const mappedId = idsByTrackId.get(trackId);
-      return mappedId === undefined ? [] : [[mappedId, startSec]];
-    }),
-  );
-}
-
 /** Keeps only letters and digits of `sessionName`, which every file system accepts. */
 export function createFileName(sessionName: string): string {
   const stem = sessionName.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ').trim();

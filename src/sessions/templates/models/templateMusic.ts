@@ -1,10 +1,8 @@
-import {
-  createPlannedSegment,
-  type ProfileSegment,
-} from '../../models/profile';
-import { expandBlocks } from '../../models/rounds';
+import { emptyLookup } from '../../../library/models/track';
+import type { ProfileSegment } from '../../models/profile';
 import type { Block } from '../../models/session';
 import type { SessionContent } from '../../models/sessionContent';
+import { listPlannedSegments } from '../../models/sessionSummary';
 import type { Template, TemplateBlock } from './templates';
 
 export const templateParts = ['easy', 'hard'] as const;
@@ -59,8 +57,8 @@ export function listTemplateSegments({
   blocks,
   repeatGroups,
 }: Template): ProfileSegment[] {
-  return expandBlocks({
-    blocks: blocks.map(block => createTemplateBlock(block)),
-    repeatGroups,
-  }).map(block => createPlannedSegment(block, block.endValue ?? 0));
+  return listPlannedSegments(
+    { blocks: blocks.map(block => createTemplateBlock(block)), repeatGroups },
+    emptyLookup,
+  );
 }
