@@ -1,7 +1,12 @@
 import { startTestModules } from '../../../dev/testing/startTestModules';
-import { createTestTrack, TEST_START_MS } from '../../../dev/testing/testData';
+import {
+  createTestTrack,
+  TEST_START_MS,
+  testTracks,
+} from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
 import type { AppModules } from '../../appModules';
+import type { RunCommand } from '../../playback/models/runState';
 // Installed apps have stored this format. A change needs a migration, not a new fixture.
 import storedItems from '../__fixtures__/local-store-v1.json';
 
@@ -28,15 +33,65 @@ describe('a version 1 local store', () => {
     expect(events.filter(({ kind }) => kind === 'error')).toEqual([]);
   });
 
-  test('has its session', async () => {
+  test('has the music and the ending of each block', async () => {
     expect(await modules.sessions.readAllSessions()).toMatchObject([
-      { name: 'Tuesday Tempo', blocks: { length: 4 } },
+      {
+        name: 'Tuesday Tempo',
+        blocks: [
+          { type: 'fixed', endRule: 'songCount', endValue: 1, trackIds: ['A'] },
+          {
+            type: 'fixed',
+            endRule: 'duration',
+            endValue: 600,
+            isExact: false,
+            trackIds: ['B', 'C'],
+          },
+          { type: 'pool', endRule: 'finishSignal', trackIds: ['C', 'D'] },
+          {
+            type: 'playlist',
+            endRule: 'manual',
+            playlistId: 'playlist',
+            shuffle: true,
+          },
+        ],
+      },
     ]);
   });
 
-  test('has its run', async () => {
+  test('has Steady blocks and cues Off', async () => {
+    const steadyBlock = { effort: 'steady' };
+    const expectedPlan = { cueMode: 'off', blocks: Array(4).fill(steadyBlock) };
+
+    expect(await modules.sessions.readAllSessions()).toMatchObject([
+      expectedPlan,
+    ]);
+    expect(modules.playback.store.getState().run?.plan).toMatchObject(
+      expectedPlan,
+    );
     expect(await modules.history.readAllRuns()).toMatchObject([
-      { id: 'run', playEvents: { length: 4 } },
+      { blocks: Array(2).fill(steadyBlock) },
+    ]);
+  });
+
+  test('has each PlayEvent of its finished run', async () => {
+    expect(await modules.history.readAllRuns()).toMatchObject([
+      {
+        playEvents: [
+          { track: { id: 'A' }, visitIndex: 0, playedSec: 240, skipped: false },
+          { track: { id: 'B' }, visitIndex: 0, playedSec: 42, skipped: true },
+          { track: { id: 'C' }, visitIndex: 1, unavailable: true },
+          { track: { id: 'D' }, visitIndex: 1, estimated: true },
+        ],
+      },
+    ]);
+  });
+
+  test('lists its session and its run from rebuilt indexes', () => {
+    expect(modules.sessions.store.getState().summaries).toMatchObject([
+      { name: 'Tuesday Tempo', isValid: true },
+    ]);
+    expect(modules.history.store.getState().entries).toMatchObject([
+      { id: 'run', durationSec: 522 },
     ]);
   });
 
@@ -66,6 +121,48 @@ describe('a version 1 local store', () => {
       cursor: { blockIndex: 1 },
       play: { positionSec: 30 },
       playEvents: [{ track: { id: 'A' } }],
+    });
+  });
+
+  describe('after its paused run is resumed', () => {
+    const sendCommand = (command: RunCommand) =>
+      services.clock.advanceUntilSettled(modules.playback.sendCommand(command));
+
+    beforeEach(async () => {
+      services.music.setCatalog({
+        tracks: testTracks,
+        playlists: [{ id: 'playlist', name: 'Cadence', trackIds: ['E', 'F'] }],
+      });
+      services.network.setOnline(true);
+      await sendCommand({ action: 'play' });
+    });
+
+    test('continues the track at its stored position', () => {
+      expect(services.music.getStatus()).toBe('playing');
+      expect(services.music.getCurrentTrack()?.id).toBe('B');
+      expect(services.music.getPositionSec()).toBe(30);
+    });
+
+    test('plays the later blocks, and records the whole run', async () => {
+      const runId = modules.playback.store.getState().run!.id;
+
+      // The 570 s that are left of the Duration block, and 30 s of the next block.
+      await services.clock.advanceBy(600_000);
+      await sendCommand({ action: 'finish', blockIndex: 2 });
+      await services.clock.advanceBy(30_000);
+      await sendCommand({ action: 'nextBlock', blockIndex: 3 });
+
+      const run = await modules.history.getRun(runId);
+      expect(
+        run?.playEvents.map(({ blockIndex, track }) => [blockIndex, track.id]),
+      ).toEqual([
+        [0, 'A'],
+        [1, 'B'],
+        [1, 'C'],
+        [1, 'B'],
+        [2, expect.stringMatching(/C|D/)],
+        [3, expect.stringMatching(/E|F/)],
+      ]);
     });
   });
 });
