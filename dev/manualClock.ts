@@ -59,7 +59,7 @@ export function createManualClock(startMs: number): ManualClock {
       await clock.advanceBy(0);
       for (let stepCount = 1; !isSettled; stepCount += 1) {
         await clock.advanceBy(10);
-        // On a busy machine, sliced work waits for a real timer.
+        // `promise` can also wait for a real timer, as each step of a backup does.
         if (stepCount % 100 === 0)
           await new Promise(resolve => setTimeout(resolve, 0));
       }

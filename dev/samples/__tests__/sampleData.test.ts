@@ -40,7 +40,7 @@ test('every sample run is a valid record', () => {
   expect(runRecordSchema.array().parse(runs)).toEqual(runs);
 });
 
-test('the sample replay has the songs of its source', () => {
+test('the sample replay has the tracks of its source', () => {
   const getTrackIds = (runId?: string | null) =>
     runs.find(run => run.id === runId)!.playEvents.map(play => play.track.id);
   const replay = runs.find(run => run.replayOfRunId !== null);

@@ -70,9 +70,14 @@ describe.each([
     'upload',
     (api: Api) =>
       api.uploadBackup('A'.repeat(LARGE_FILE_BYTE_COUNT), ignoreProgress),
+    record,
   ],
-  ['download', (api: Api) => api.downloadBackup(largeRecord, ignoreProgress)],
-])('a large %s', (_direction, startTransfer) => {
+  [
+    'download',
+    (api: Api) => api.downloadBackup(largeRecord, ignoreProgress),
+    recordJson,
+  ],
+])('a large %s', (_direction, startTransfer, expectedResult) => {
   test('has time to finish at 1 Mbit/s', async () => {
     const services = createTestServices();
     const durationMs = LARGE_FILE_BYTE_COUNT / SLOW_BYTES_PER_MS;
@@ -90,7 +95,7 @@ describe.each([
     const result = startTransfer(api);
     await clock.advanceBy(durationMs);
 
-    await expect(result).resolves.toBeDefined();
+    await expect(result).resolves.toEqual(expectedResult);
   });
 
   test('fails after a time in proportion to its size', async () => {

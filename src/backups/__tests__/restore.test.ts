@@ -89,7 +89,7 @@ test('keeps each diagnostic event of this phone once, also those since the backu
   ]);
 });
 
-test('logs how many songs this library lacks', async () => {
+test('logs how many tracks this library lacks', async () => {
   await restoreBackup(phone);
 
   expect(await phone.diagnostics.readAllEvents()).toContainEqual(

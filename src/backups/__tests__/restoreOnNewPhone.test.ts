@@ -2,6 +2,7 @@ import type { Catalog } from '../../../dev/catalog';
 import { startTestModules } from '../../../dev/testing/startTestModules';
 import { createTestSession, testTracks } from '../../../dev/testing/testData';
 import { createTestRun } from '../../../dev/testing/testRuns';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import { createAppModules, type AppModules } from '../../appModules';
 import {
   createBackup,
@@ -22,7 +23,7 @@ const createCatalog = (idPrefix: string): Catalog => ({
 
 const backedUpData = {
   sessions: [
-    createTestSession([{ trackIds: ['A', 'B'] }], { id: 'songs' }),
+    createTestSession([{ trackIds: ['A', 'B'] }], { id: 'tracks' }),
     createTestSession(
       [{ type: 'playlist', playlistId: 'cadence', trackIds: [] }],
       { id: 'playlist' },
@@ -32,7 +33,11 @@ const backedUpData = {
 };
 
 const starts: [string, (phone: AppModules) => Promise<unknown>, string][] = [
-  ['a session of songs', phone => phone.playback.startSession('songs'), 'A'],
+  [
+    'a session of picked tracks',
+    phone => phone.playback.startSession('tracks'),
+    'A',
+  ],
   ['a playlist session', phone => phone.playback.startSession('playlist'), 'C'],
   ['a replay', phone => phone.playback.startReplay('run'), 'D'],
 ];
@@ -106,7 +111,7 @@ describe.each(starts)('%s plays the ids of the new phone', (_, start, id) => {
   });
 });
 
-test('the first sync matches the songs although a playlist is unreadable', async () => {
+test('the first sync matches the tracks although a playlist is unreadable', async () => {
   const services = createNewPhoneServices();
   services.music.configure({ authorizationStatus: 'notDetermined' });
   services.music.getPlaylistTracks = () =>
@@ -120,7 +125,7 @@ test('the first sync matches the songs although a playlist is unreadable', async
   expect(phone.library.store.getState().lookup.getTrack('A')?.id).toBe('new-A');
 });
 
-test('a backup has the songs of an invalid library chunk', async () => {
+test('a backup has the tracks of an invalid library chunk', async () => {
   const oldPhone = await startEnabledPhone(service, backedUpData, {
     catalog: createCatalog(''),
   });
@@ -131,8 +136,13 @@ test('a backup has the songs of an invalid library chunk', async () => {
   oldPhone.services.lifecycle.setForeground(false);
   const relaunchedPhone = createAppModules(oldPhone.services);
   await relaunchedPhone.start();
+  const getBackupLookup = jest.spyOn(
+    relaunchedPhone.library,
+    'getBackupLookup',
+  );
   const pendingBackup = createBackup(relaunchedPhone);
-  await clock.advanceBy(0);
+  // The sync must still be pending when the backup reads the library.
+  await waitUntil(() => getBackupLookup.mock.calls.length > 0);
   music.configure({ responseDelayMs: 0 });
   await clock.advanceBy(SYNC_DELAY_MS);
   const phone = await startTestModules(createNewPhoneServices());

@@ -9,6 +9,7 @@ import {
   createTestServices,
   type TestServiceOptions,
 } from '../../../dev/testing/testServices';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import type { AppModules } from '../../appModules';
 import type { HttpRequest, SendHttpRequest } from '../../services/http';
 
@@ -100,9 +101,9 @@ export async function relaunchPhone({
 /** Resolves once a backup that a trigger has just started is over. */
 export async function waitForBackup({ backups, services }: TestPhone) {
   await services.clock.advanceBy(0);
-  while (backups.store.getState().progressByKind.backup !== null) {
-    await new Promise(resolve => setTimeout(resolve, 0));
-  }
+  await waitUntil(
+    () => backups.store.getState().progressByKind.backup === null,
+  );
   await services.clock.advanceBy(0);
 }
 

@@ -4,11 +4,11 @@ import {
   createTestServices,
   type TestServices,
 } from '../../../dev/testing/testServices';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import {
   createNumberedTracks,
   recordWrites,
   searchTrackIds,
-  waitUntil,
 } from './libraryTestSteps';
 
 const FIRST_CHUNK_KEY = 'library/tracks/0';
@@ -36,7 +36,7 @@ function startOffline(services: TestServices) {
 }
 
 describe('stored cache', () => {
-  test('has the songs and playlists at an offline launch', async () => {
+  test('has the tracks and playlists at an offline launch', async () => {
     const services = await createSyncedServices();
 
     const { lookup } = (await startOffline(services)).library.store.getState();
@@ -45,7 +45,7 @@ describe('stored cache', () => {
     expect(lookup.getPlaylist('climb')).toEqual(climb);
   });
 
-  test('keeps removed songs and their replacements across a launch', async () => {
+  test('keeps removed tracks and their replacements across a launch', async () => {
     const services = await createSyncedServices();
     const tracks = [{ ...createTestTrack('A'), id: 'new' }];
     services.music.setCatalog({ tracks, playlists: [] });
@@ -80,7 +80,7 @@ describe('stored cache', () => {
     expect(library.store.getState().lookup.getTrack('1050')).toBeDefined();
   });
 
-  test('caches the songs of an invalid chunk again without overwriting it', async () => {
+  test('caches the tracks of an invalid chunk again without overwriting it', async () => {
     const services = await createSyncedServices();
     services.keyValueStore.items.set(FIRST_CHUNK_KEY, '{invalid');
 
@@ -99,7 +99,7 @@ describe('stored cache', () => {
     expect(library.store.getState().hasSynced).toBe(false);
   });
 
-  test('does not show the error again once a sync has made up for the chunk', async () => {
+  test('does not show the error again once a sync has superseded the chunk', async () => {
     const services = await createSyncedServices();
     services.keyValueStore.items.set(FIRST_CHUNK_KEY, '{invalid');
     (await startTestModules(services)).stop();
@@ -109,7 +109,7 @@ describe('stored cache', () => {
     expect(toasts.store.getState().toast).toBeNull();
   });
 
-  test('lists each song once when a chunk becomes readable again', async () => {
+  test('lists each track once when a chunk becomes readable again', async () => {
     const services = await createSyncedServices();
     services.keyValueStore.failReads(key => key === FIRST_CHUNK_KEY);
     (await startTestModules(services)).stop();
@@ -183,7 +183,7 @@ describe('clearCache', () => {
     expect(library.store.getState().lookup.getTrack('A')).toBeUndefined();
   });
 
-  test('syncs again, without the songs that had been removed', async () => {
+  test('syncs again, without the tracks that had been removed', async () => {
     const services = await createSyncedServices();
     services.music.setCatalog({ tracks: testTracks.slice(1), playlists: [] });
     const { library } = await startTestModules(services);

@@ -1,21 +1,21 @@
 import { startTestModules } from '../../../dev/testing/startTestModules';
 import { createTestTrack, testTracks } from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import {
   createNumberedTracks,
   failAfterFirstPage,
-  interceptSongPages,
+  interceptTrackPages,
   recordWrites,
   searchTrackIds,
   startLibrary,
-  waitUntil,
 } from './libraryTestSteps';
 
 const climb = { id: 'climb', name: 'Climb', trackIds: ['B', 'A', 'B'] };
 const manyTracks = createNumberedTracks(2_100);
 
 describe('first sync', () => {
-  test('caches every page of songs', async () => {
+  test('caches every page of tracks', async () => {
     const { getLookup } = await startLibrary({ tracks: manyTracks });
 
     const cachedTracks = manyTracks.map(({ id }) => getLookup().getTrack(id));
@@ -47,7 +47,7 @@ describe('first sync', () => {
     (await startTestModules(services)).stop();
     failingRequests.mockRestore();
     const offsets: number[] = [];
-    interceptSongPages(services, offset => offsets.push(offset));
+    interceptTrackPages(services, offset => offsets.push(offset));
 
     const { library } = await startTestModules(services);
 
@@ -94,7 +94,7 @@ describe('first sync', () => {
 });
 
 describe('later sync', () => {
-  test('picks up an added song', async () => {
+  test('picks up an added track', async () => {
     const { library, syncCatalog } = await startLibrary();
 
     await syncCatalog({ tracks: [...testTracks, createTestTrack('new')] });
@@ -102,7 +102,7 @@ describe('later sync', () => {
     expect(await searchTrackIds(library, 27, 'new')).toEqual(['new']);
   });
 
-  test('rewrites only the chunk of a changed song', async () => {
+  test('rewrites only the chunk of a changed track', async () => {
     const { getLookup, services, syncCatalog } = await startLibrary({
       tracks: manyTracks,
     });
@@ -124,7 +124,7 @@ describe('later sync', () => {
     expect(getLookup()).toBe(previousLookup);
   });
 
-  test('keeps the details of a removed song, as unplayable', async () => {
+  test('keeps the details of a removed track, as unplayable', async () => {
     const { getLookup, syncCatalog } = await startLibrary();
 
     await syncCatalog({ tracks: testTracks.slice(1) });
@@ -134,7 +134,7 @@ describe('later sync', () => {
     );
   });
 
-  test('leaves a removed song out of the index', async () => {
+  test('leaves a removed track out of the index', async () => {
     const { library, syncCatalog } = await startLibrary();
 
     await syncCatalog({ tracks: testTracks.slice(1) });
@@ -142,7 +142,7 @@ describe('later sync', () => {
     expect(await searchTrackIds(library, 25, '')).not.toContain('A');
   });
 
-  test('makes a song that returns playable again', async () => {
+  test('makes a track that returns playable again', async () => {
     const { getLookup, syncCatalog } = await startLibrary();
     await syncCatalog({ tracks: testTracks.slice(1) });
 
@@ -151,7 +151,7 @@ describe('later sync', () => {
     expect(getLookup().getTrack('A')).toEqual(createTestTrack('A'));
   });
 
-  test('resolves a song that was added again under a new id', async () => {
+  test('resolves a track that was added again under a new id', async () => {
     const { getLookup, syncCatalog } = await startLibrary();
 
     await syncCatalog({ tracks: [{ ...createTestTrack('A'), id: 'new' }] });
@@ -159,7 +159,7 @@ describe('later sync', () => {
     expect(getLookup().getTrack('A')?.id).toBe('new');
   });
 
-  test('counts a song that only a playlist has as present', async () => {
+  test('counts a track that only a playlist has as present', async () => {
     const { getLookup, library, services } = await startLibrary({
       playlists: [climb],
     });
@@ -182,7 +182,7 @@ describe('later sync', () => {
     expect(getLookup().getPlaylist('climb')).toBeUndefined();
   });
 
-  test('keeps the songs and playlists when the service lists nothing', async () => {
+  test('keeps the tracks and playlists when the service lists nothing', async () => {
     const { getLookup, syncCatalog } = await startLibrary({
       playlists: [climb],
     });
@@ -193,7 +193,7 @@ describe('later sync', () => {
     expect(getLookup().getPlaylist('climb')).toEqual(climb);
   });
 
-  test('keeps the songs and playlists when access is withdrawn', async () => {
+  test('keeps the tracks and playlists when access is withdrawn', async () => {
     const { getLookup, library, services } = await startLibrary({
       playlists: [climb],
     });
@@ -206,7 +206,7 @@ describe('later sync', () => {
     expect(getLookup().getPlaylist('climb')).toEqual(climb);
   });
 
-  test('marks no song as removed when it fails', async () => {
+  test('marks no track as removed when it fails', async () => {
     const { getLookup, library, services } = await startLibrary({
       tracks: manyTracks,
     });
@@ -217,11 +217,11 @@ describe('later sync', () => {
     expect(getLookup().getTrack('2000')?.playable).toBe(true);
   });
 
-  test('marks no song as removed when deletions shift the pages', async () => {
+  test('marks no track as removed when deletions shift the pages', async () => {
     const { getLookup, library, services } = await startLibrary({
       tracks: manyTracks,
     });
-    interceptSongPages(services, offset => {
+    interceptTrackPages(services, offset => {
       if (offset === 0) return;
       services.music.setCatalog({ tracks: manyTracks.slice(3), playlists: [] });
     });

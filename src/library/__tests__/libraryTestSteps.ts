@@ -5,6 +5,7 @@ import {
   createTestServices,
   type TestServices,
 } from '../../../dev/testing/testServices';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import type { Track } from '../../services/musicProvider';
 import type { Library } from '../library';
 
@@ -32,10 +33,6 @@ export function createNumberedTracks(trackCount: number): Track[] {
   );
 }
 
-export async function waitUntil(condition: () => boolean): Promise<void> {
-  while (!condition()) await new Promise(resolve => setTimeout(resolve, 5));
-}
-
 /** Waits for an index of `trackCount` tracks, and returns the ids that it finds. */
 export async function searchTrackIds(
   library: Library,
@@ -48,8 +45,8 @@ export async function searchTrackIds(
   return searchTracks(query)?.tracks.map(track => track.id) ?? [];
 }
 
-/** Runs `beforePage` before each request for songs. A throw fails that request. */
-export function interceptSongPages(
+/** Runs `beforePage` before each request for tracks. A throw fails that request. */
+export function interceptTrackPages(
   { music }: TestServices,
   beforePage: (offset: number) => void,
 ): jest.SpyInstance {
@@ -63,7 +60,7 @@ export function interceptSongPages(
 }
 
 export function failAfterFirstPage(services: TestServices): jest.SpyInstance {
-  return interceptSongPages(services, offset => {
+  return interceptTrackPages(services, offset => {
     if (offset > 0) throw new Error(`The request for offset ${offset} failed`);
   });
 }
