@@ -179,7 +179,7 @@ describe('rounds', () => {
     expect(screen.queryByText('Song A')).toBeNull();
   });
 
-  test('lists each round and its songs on request', async () => {
+  test('lists each round and its tracks on request', async () => {
     await openSummary(intervalRun);
 
     await pressButton('Show 4 songs');
@@ -230,7 +230,7 @@ describe('keeping a run', () => {
     ).toBeOnTheScreen();
   });
 
-  test('saves a session that plays the songs that were not skipped', async () => {
+  test('saves a session that plays the tracks that were not skipped', async () => {
     const { advanceClock, services } = await openSummary(tempoRun);
 
     await pressButton('Save as session');
@@ -242,7 +242,7 @@ describe('keeping a run', () => {
     ]);
   });
 
-  test('saves the recorded song when its id names another one', async () => {
+  test('saves the recorded track when its id names another one', async () => {
     const track = { ...createTestTrack('B'), id: 'A' };
     const { services } = await openSummary(
       createTestRun([{ plays: [{ track }] }]),
@@ -256,7 +256,7 @@ describe('keeping a run', () => {
     ]);
   });
 
-  test('says why a run of skipped songs makes no session', async () => {
+  test('says why a run of skipped tracks makes no session', async () => {
     await openSummary(createTestRun([{ plays: [createSkippedPlay('A', 9)] }]));
 
     await pressButton('Save as session');
@@ -283,7 +283,7 @@ describe('replay', () => {
     expect(await screen.findByLabelText('Total time: 28:00')).toBeOnTheScreen();
   });
 
-  test('is disabled for a run with no songs', async () => {
+  test('is disabled for a run with no tracks', async () => {
     await openSummary(createTestRun([{ plays: [] }]));
 
     expect(screen.getByText('No songs played')).toBeOnTheScreen();
@@ -302,7 +302,7 @@ describe('replay', () => {
 });
 
 describe('sharing', () => {
-  test('shares the name, date, total, blocks and songs as text', async () => {
+  test('shares the name, date, total, blocks and tracks as text', async () => {
     const { services } = await openSummary(tempoRun);
 
     await pressButton('Share');

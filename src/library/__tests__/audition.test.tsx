@@ -31,7 +31,7 @@ async function openStartSheet(): Promise<void> {
 }
 
 describe('in the picker', () => {
-  test('a cover plays its song, and does not select it', async () => {
+  test('a cover plays its track, and does not select it', async () => {
     const { services } = await openTrackPicker();
 
     await pressButton('Listen to Song B');
@@ -40,7 +40,7 @@ describe('in the picker', () => {
     expect(screen.getByRole('checkbox', { name: /^Song B/ })).not.toBeChecked();
   });
 
-  test('the panel stops a song whose row is out of view', async () => {
+  test('the panel stops a track whose row is out of view', async () => {
     const { services } = await openTrackPicker();
     await pressButton('Listen to Song B');
     await typeQuery('song c');
@@ -50,7 +50,7 @@ describe('in the picker', () => {
     expect(services.music.getStatus()).toBe('stopped');
   });
 
-  test('leaving stops the song', async () => {
+  test('leaving stops the track', async () => {
     const { services } = await openTrackPicker();
     await pressButton('Listen to Song B');
 
@@ -59,7 +59,7 @@ describe('in the picker', () => {
     expect(services.music.getStatus()).toBe('stopped');
   });
 
-  test('leaving a playlist stops its song', async () => {
+  test('leaving a playlist stops its track', async () => {
     const { services } = await openTrackPicker();
     await pressOption('tab', 'Playlists');
     await pressButton('Climb, 3 songs');
@@ -99,14 +99,14 @@ describe('at a start position', () => {
     return app;
   }
 
-  test('the song plays from that position', async () => {
+  test('the track plays from that position', async () => {
     const { services } = await listenFromStart();
 
     expect(services.music.getStatus()).toBe('playing');
     expect(services.music.getPositionSec()).toBe(48);
   });
 
-  test('the song follows a new position', async () => {
+  test('the track follows a new position', async () => {
     const { advanceClock, services } = await listenFromStart();
     const field = screen.getByLabelText(
       'Start position in minutes and seconds',
@@ -118,7 +118,7 @@ describe('at a start position', () => {
     expect(services.music.getPositionSec()).toBe(90);
   });
 
-  test('setting the start stops the song', async () => {
+  test('setting the start stops the track', async () => {
     const { services } = await listenFromStart();
 
     await pressButton('Set start');

@@ -15,7 +15,7 @@ import {
 } from '../../backups/__tests__/testBackupService';
 import { getBlockTracks } from '../../sessions/models/blockTracks';
 
-/** Songs A, B and C under `trackIds`, and the playlists Climb (C) and Sprint (B) under `playlistIds`. */
+/** Tracks A, B and C under `trackIds`, and the playlists Climb (C) and Sprint (B) under `playlistIds`. */
 function createCatalog(trackIds: string, playlistIds = 'PQ'): Catalog {
   return {
     tracks: [...trackIds].map((id, index) => ({

@@ -38,7 +38,7 @@ describe('importEntries', () => {
     });
   });
 
-  test('resolves an id once a later sync finds its song', async () => {
+  test('resolves an id once a later sync finds its track', async () => {
     const { getLookup, library, syncCatalog } = await startLibrary({
       tracks: [],
     });

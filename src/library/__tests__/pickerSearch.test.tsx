@@ -15,7 +15,7 @@ import {
   typeQuery,
 } from './pickerSteps';
 
-test('lists songs alphabetically for an empty query', async () => {
+test('lists tracks alphabetically for an empty query', async () => {
   await openTrackPicker(
     createServices({
       tracks: ['C', 'A', 'B'].map(id => createTestTrack(id)),
@@ -68,9 +68,9 @@ test('drops a late answer to an earlier query, and keeps the selection', async (
   expect(await findSummary('1 song, 4 min')).toBeOnTheScreen();
 });
 
-test('shows 50 more songs at the end of the list', async () => {
+test('shows 50 more tracks at the end of the list', async () => {
   await openTrackPicker(createServices({ tracks: createNumberedTracks(120) }));
-  const firstSong = await screen.findByRole('checkbox', {
+  const firstRow = await screen.findByRole('checkbox', {
     name: /^Song 0000/,
   });
   const getRowCount = (): number =>
@@ -80,7 +80,7 @@ test('shows 50 more songs at the end of the list', async () => {
     }).props.data.length;
   expect(getRowCount()).toBe(50);
 
-  await act(async () => fireEvent(firstSong, 'endReached'));
+  await act(async () => fireEvent(firstRow, 'endReached'));
 
   expect(getRowCount()).toBe(100);
 });
@@ -93,7 +93,7 @@ test('searches playlists by name', async () => {
   await waitFor(() => expect(getTitles('radio')).toEqual(['Sprint']));
 });
 
-test('marks an unavailable song', async () => {
+test('marks an unavailable track', async () => {
   const services = createServices();
   services.music.configure({ unavailableTrackIds: ['B'] });
 
@@ -113,7 +113,7 @@ describe('artists and albums', () => {
     createTestTrack('C', { artist: 'Okto', album: 'Halden Covers' }),
   ];
 
-  test('an artist opens their songs by title', async () => {
+  test('an artist opens their tracks by title', async () => {
     await openTrackPicker(createServices({ tracks }));
     await pressButton('Artists');
 
@@ -122,7 +122,7 @@ describe('artists and albums', () => {
     await expectTitles(['Song A', 'Song B']);
   });
 
-  test('an album opens its songs', async () => {
+  test('an album opens its tracks', async () => {
     await openTrackPicker(createServices({ tracks }));
     await pressButton('Albums');
 
@@ -131,7 +131,7 @@ describe('artists and albums', () => {
     await expectTitles(['Song B']);
   });
 
-  test('a search shows the matching ones above the songs', async () => {
+  test('a search shows the matching ones above the tracks', async () => {
     await openTrackPicker(createServices({ tracks }));
 
     await typeQuery('okto');
@@ -145,7 +145,7 @@ describe('artists and albums', () => {
     ]);
   });
 
-  test('Select all in an artist takes only their songs', async () => {
+  test('Select all in an artist takes only their tracks', async () => {
     await openTrackPicker(createServices({ tracks }));
     await typeQuery('halden');
     await pressButton('Halden, artist, 2 songs');

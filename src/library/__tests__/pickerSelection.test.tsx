@@ -14,7 +14,7 @@ import {
   typeQuery,
 } from './pickerSteps';
 
-test('adds the songs to the block in the order of selection', async () => {
+test('adds the tracks to the block in the order of selection', async () => {
   await openTrackPicker();
   await pressOption('checkbox', 'Song C');
   await pressOption('checkbox', 'Song A');
@@ -62,7 +62,7 @@ test('Select all includes the results beyond the first page', async () => {
   expect(await findSummary('120 songs, 8 h')).toBeOnTheScreen();
 });
 
-test('Select all leaves out unavailable songs', async () => {
+test('Select all leaves out unavailable tracks', async () => {
   const services = createServices();
   services.music.configure({ unavailableTrackIds: ['B'] });
   await openTrackPicker(services);
@@ -82,7 +82,7 @@ test('Deselect all removes only the current results', async () => {
   expect(await findSummary('3 songs, 12 min')).toBeOnTheScreen();
 });
 
-test('stops where the block reaches 500 songs, and explains why', async () => {
+test('stops where the block reaches 500 tracks, and explains why', async () => {
   await openTrackPicker(createServices(), { trackIds: Array(498).fill('A') });
 
   await pressButton('Select all');
@@ -91,7 +91,7 @@ test('stops where the block reaches 500 songs, and explains why', async () => {
   expect(screen.getByText(/fills this block.*500 songs/)).toBeOnTheScreen();
 });
 
-test('cannot select a song that the pool already has', async () => {
+test('cannot select a track that the pool already has', async () => {
   await openTrackPicker(createServices(), { type: 'pool', trackIds: ['A'] });
 
   expect(
@@ -99,7 +99,7 @@ test('cannot select a song that the pool already has', async () => {
   ).toBeDisabled();
 });
 
-test('removes a song in the review', async () => {
+test('removes a track in the review', async () => {
   await openTrackPicker();
   await pressButton('Select all');
   await pressButton(/^Review selection/);
@@ -109,7 +109,7 @@ test('removes a song in the review', async () => {
   expect(await screen.findByText('3 songs · 12 min')).toBeOnTheScreen();
 });
 
-test('selects all songs of an opened playlist in its order', async () => {
+test('selects all tracks of an opened playlist in its order', async () => {
   await openTrackPicker();
   await pressOption('tab', 'Playlists');
   await pressButton('Climb, 3 songs');
@@ -122,7 +122,7 @@ test('selects all songs of an opened playlist in its order', async () => {
   expect(await findSummary('3 songs, 12 min')).toBeOnTheScreen();
 });
 
-test('asks before closing with selected songs', async () => {
+test('asks before closing with selected tracks', async () => {
   await openTrackPicker();
   await pressOption('checkbox', 'Song A');
 
@@ -140,7 +140,7 @@ test('opens again after it was closed', async () => {
   await expectTitles(['Song A', 'Song B', 'Song C', 'Song D']);
 });
 
-test('Deselect all includes selected songs far down the list', async () => {
+test('Deselect all includes selected tracks far down the list', async () => {
   await openTrackPicker(
     createServices({ tracks: createNumberedTracks(2_100) }),
   );
@@ -195,7 +195,7 @@ describe('a Playlist block', () => {
     expect(await findChosenPlaylist()).toBeOnTheScreen();
   });
 
-  test('takes a playlist from the list of its songs', async () => {
+  test('takes a playlist from the list of its tracks', async () => {
     await openPlaylistPicker();
     await pressButton('Show songs in Climb');
 

@@ -24,7 +24,7 @@ test('offline, shows the label and searches only the cache', async () => {
   expect(screen.queryByLabelText('Searching Apple Music')).toBeNull();
 });
 
-test('shows the songs and the progress of an incomplete first sync', async () => {
+test('shows the tracks and the progress of an incomplete first sync', async () => {
   const services = createServices({ tracks: createNumberedTracks(600) });
   const failingRequests = failAfterFirstPage(services);
   const { advanceClock } = await openTrackPicker(services);

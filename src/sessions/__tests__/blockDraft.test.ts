@@ -48,13 +48,13 @@ test('a blank name falls back to Block n', () => {
   expect(convertDraftToBlock(draft).name).toBe('Block 1');
 });
 
-test('the Song Count of a new Fixed block follows its songs', () => {
+test('the Song Count of a new Fixed block follows its tracks', () => {
   const draft = insertTracks(newDraft, ['A', 'B', 'C', 'D']);
 
   expect(convertDraftToBlock(draft).endValue).toBe(4);
 });
 
-test('a Song Count that the user set does not follow the songs', () => {
+test('a Song Count that the user set does not follow the tracks', () => {
   const draft = insertTracks(changeEnding({ songCountText: '2' }), [
     'A',
     'B',
@@ -68,7 +68,7 @@ test.each([
   ['2 songs', { endValue: 2, trackIds: ['A', 'B'] }, 4],
   ['no songs', { endValue: 3, trackIds: [] }, 2],
 ])(
-  'the untouched Song Count of a Fixed block saved with %s follows added songs',
+  'the untouched Song Count of a Fixed block saved with %s follows added tracks',
   (_, fields, expectedCount) => {
     const draft = createDraft({ endRule: 'songCount', ...fields });
 
@@ -123,7 +123,7 @@ test.each([
   },
 );
 
-test('a new Fixed block plays all its songs, whatever the count of the previous block', () => {
+test('a new Fixed block plays all its tracks, whatever the count of the previous block', () => {
   const session = createTestSession([{ endRule: 'songCount', endValue: 2 }]);
 
   const draft = insertTracks(createBlockDraft(session, 'new'), ['A', 'B', 'C']);
@@ -142,7 +142,7 @@ test('a typed name takes precedence over the name of the playlist', () => {
   expect(convertDraftToBlock(draft).name).toBe('Hills');
 });
 
-test('the start position of a removed song is not saved', () => {
+test('the start position of a removed track is not saved', () => {
   const draft = createDraft({
     trackIds: ['A', 'B'],
     startSecByTrackId: { A: 48, B: 12 },
@@ -153,7 +153,7 @@ test('the start position of a removed song is not saved', () => {
   expect(convertDraftToBlock(editedDraft).startSecByTrackId).toEqual({ B: 12 });
 });
 
-test('a draft saved as a pool holds each song once', () => {
+test('a draft saved as a pool holds each track once', () => {
   const draft = createDraft({ trackIds: ['A', 'B', 'A'] });
 
   expect(convertDraftToBlock({ ...draft, type: 'pool' }).trackIds).toEqual([
@@ -162,7 +162,7 @@ test('a draft saved as a pool holds each song once', () => {
   ]);
 });
 
-test('removing a song from a pool also removes its hidden duplicate', () => {
+test('removing a track from a pool also removes its hidden duplicate', () => {
   const draft = createDraft({ type: 'pool', trackIds: ['A', 'B', 'A'] });
 
   const editedDraft = removeTrack(draft, draft.picks[0]);
@@ -170,7 +170,7 @@ test('removing a song from a pool also removes its hidden duplicate', () => {
   expect(convertDraftToBlock(editedDraft).trackIds).toEqual(['B']);
 });
 
-test('songs beyond the 500th are not inserted', () => {
+test('tracks beyond the 500th are not inserted', () => {
   const draft = createDraft({ trackIds: Array(499).fill('A') });
 
   expect(insertTracks(draft, ['B', 'C']).picks).toHaveLength(500);

@@ -25,7 +25,7 @@ async function openTrackList(trackIds: string[]): Promise<void> {
 }
 
 describe('music', () => {
-  test('a new block plays each picked song once by default', async () => {
+  test('a new block plays each picked track once by default', async () => {
     await openSessionEditor([]);
     await pressButton('Add Block');
     await pressButton(/^Add songs/);
@@ -54,7 +54,7 @@ describe('music', () => {
     expect(getButton(/Playlist · Climb, shuffled$/)).toBeOnTheScreen();
   });
 
-  test('songs added to a saved Fixed block all play', async () => {
+  test('tracks added to a saved Fixed block all play', async () => {
     await openBlockEditor({
       endRule: 'songCount',
       endValue: 2,
@@ -89,7 +89,7 @@ describe('music', () => {
     expect(screen.getByRole('switch', { name: 'Allow repeats' })).toBeChecked();
   });
 
-  test('switching to Playlist warns that saving removes the picked songs', async () => {
+  test('switching to Playlist warns that saving removes the picked tracks', async () => {
     await openBlockEditor({ trackIds: ['A', 'B'] });
 
     await pressControl('tab', 'Playlist');
@@ -99,7 +99,7 @@ describe('music', () => {
     ).toBeOnTheScreen();
   });
 
-  test('switching the type and back keeps every picked song', async () => {
+  test('switching the type and back keeps every picked track', async () => {
     await openBlockEditor({ trackIds: ['A', 'B', 'A'] });
 
     await pressControl('tab', 'Random Pool');
@@ -110,7 +110,7 @@ describe('music', () => {
   });
 });
 
-describe('the song list', () => {
+describe('the track list', () => {
   test('removing the second A of A, B, A, C leaves A, B, C', async () => {
     await openTrackList(['A', 'B', 'A', 'C']);
 
@@ -125,7 +125,7 @@ describe('the song list', () => {
     ]);
   });
 
-  test('the Move up accessibility action reorders the songs', async () => {
+  test('the Move up accessibility action reorders the tracks', async () => {
     await openTrackList(['A', 'B']);
 
     await performAccessibilityAction(/^2\. Song B/, 'moveUp');
@@ -144,13 +144,13 @@ describe('the song list', () => {
     expect(getButton(/^2\. Song A/)).toBeOnTheScreen();
   });
 
-  test('a list of 500 songs renders only the rows in view', async () => {
+  test('a list of 500 tracks renders only the rows in view', async () => {
     await openTrackList(Array(500).fill('A'));
 
     expect(getButtonTitles(TRACK_LABEL).length).toBeLessThan(30);
   });
 
-  test('at 500 songs, Add songs is disabled and the limit is explained', async () => {
+  test('at 500 tracks, Add songs is disabled and the limit is explained', async () => {
     await openTrackList(Array(500).fill('A'));
 
     expect(getButton('Add songs')).toBeDisabled();
@@ -186,7 +186,7 @@ describe('a start position', () => {
     },
   );
 
-  test('past the song is refused with the range', async () => {
+  test('past the track is refused with the range', async () => {
     await openStartSheet();
 
     typeStart('4:00');
@@ -254,7 +254,7 @@ describe('leaving', () => {
 });
 
 describe('footer', () => {
-  test('says that a new block has no songs', async () => {
+  test('says that a new block has no tracks', async () => {
     await openSessionEditor([]);
 
     await pressButton('Add Block');

@@ -30,7 +30,7 @@ test('holding the stepper repeats up to the limit', async () => {
   expect(getButton('More songs')).toBeDisabled();
 });
 
-test('a Song Count below the number of Fixed songs is pointed out', async () => {
+test('a Song Count below the number of Fixed tracks is pointed out', async () => {
   await openBlockEditor({
     endRule: 'songCount',
     endValue: 2,

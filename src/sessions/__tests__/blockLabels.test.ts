@@ -23,7 +23,7 @@ test.each<[string, TestBlockFields]>([
   expect(formatEnding(block)).toBe(expectedText);
 });
 
-test('a block of one song shows its title', () => {
+test('a block of one track shows its title', () => {
   expect(formatBlockSource(createTestBlock(), createTestLookup())).toBe(
     'Fixed · Song A',
   );

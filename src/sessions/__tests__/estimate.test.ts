@@ -114,7 +114,7 @@ test('50 blocks of 240 minutes are shown as ≈ 200 h', () => {
   expect(formatEstimate(estimateSession(session, lookup))).toBe('≈ 200 h');
 });
 
-test('a Fixed block holds a song twice', () => {
+test('a Fixed block holds a track twice', () => {
   const block = createTestBlock({ trackIds: ['A', 'B', 'A'] });
 
   expect(getBlockTracks(block, lookup).map(({ id }) => id)).toEqual([
@@ -124,7 +124,7 @@ test('a Fixed block holds a song twice', () => {
   ]);
 });
 
-test('a pool counts each song once, also when a Fixed block shares its id list', () => {
+test('a pool counts each track once, also when a Fixed block shares its id list', () => {
   const trackIds = ['A', 'B', 'A'];
   const session = createTestSession([{ trackIds }, { type: 'pool', trackIds }]);
 

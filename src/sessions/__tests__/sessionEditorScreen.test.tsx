@@ -51,7 +51,7 @@ describe('a Song Count changed from 5 to 2', () => {
   });
 });
 
-test('a block whose songs all left the library is marked', async () => {
+test('a block whose tracks all left the library is marked', async () => {
   const services = createTestServices();
   const { relaunch } = await openSessionEditor(
     [{ trackIds: ['A', 'B'] }],

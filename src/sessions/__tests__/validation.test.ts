@@ -211,7 +211,7 @@ describe('before the library has loaded', () => {
     expect(getBlockStatus(block, library).kind).toBe('pending');
   });
 
-  test('a block without songs is invalid', () => {
+  test('a block without tracks is invalid', () => {
     const block = createTestBlock({ trackIds: [] });
 
     expect(getBlockStatus(block, library).kind).toBe('invalid');

@@ -78,7 +78,7 @@ describe('Share plan', () => {
 });
 
 describe('Import', () => {
-  test('a session exported on one library plays the same songs on another', async () => {
+  test('a session exported on one library plays the same tracks on another', async () => {
     const session = createTestSession([
       { endRule: 'songCount', endValue: 2, trackIds: ['sender-Q', 'sender-A'] },
       {
@@ -119,14 +119,14 @@ describe('Import', () => {
     expect(await screen.findByText('4 of 4 songs found')).toBeOnTheScreen();
   });
 
-  test('shows which songs were not found', async () => {
+  test('shows which tracks were not found', async () => {
     await openFile(planFile, catalogWithoutB);
 
     expect(await screen.findByText('3 of 4 songs found')).toBeOnTheScreen();
     expect(screen.getByText('Song B')).toBeOnTheScreen();
   });
 
-  test('Check again finds a song that was added to the library', async () => {
+  test('Check again finds a track that was added to the library', async () => {
     const { services } = await openFile(planFile, catalogWithoutB);
     services.music.setCatalog(receiverCatalog);
 
@@ -174,7 +174,7 @@ describe('Import', () => {
     ).toBeOnTheScreen();
   });
 
-  test('waits for a library that could not be read, instead of leaving out its songs', async () => {
+  test('waits for a library that could not be read, instead of leaving out its tracks', async () => {
     const services = createTestServices({ catalog: receiverCatalog });
     services.music.configure({ failsRequests: true });
     services.files.openFile(planFile);

@@ -76,7 +76,7 @@ test('the interval plan takes at most 12 taps from its template', async () => {
   expect(press.mock.calls.length).toBeLessThanOrEqual(12);
 });
 
-test('a library without playlists is asked for songs', async () => {
+test('a library without playlists is asked for tracks', async () => {
   await installApp([]);
   await pressButton(/^Tabata,/);
 
