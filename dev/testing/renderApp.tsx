@@ -16,8 +16,9 @@ async function launchApp(services: AppTestServices): Promise<void> {
   // Transitions and toasts end on real timers, so updates outside `act` are expected.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(<App services={services} />);
+  // Not `toBeNull`: each failed attempt would format the whole fiber tree, which doubles a test's time.
   await waitFor(() =>
-    expect(screen.queryByLabelText('Opening Splitbeat')).toBeNull(),
+    expect(screen.queryByLabelText('Opening Splitbeat')).not.toBeOnTheScreen(),
   );
   await act(() => services.clock.advanceBy(0));
 }
