@@ -2,6 +2,7 @@ import { createAppModules } from '../src/appModules';
 import { isRunActive, type RunState } from '../src/playback/models/runState';
 import type { Session } from '../src/sessions/models/session';
 import { createSeededRandom, type Random } from '../src/utils/seededRandom';
+import type { PlayLogEntry } from './music/scriptedPlayer';
 import type { ScriptedSettings } from './music/scriptedSettings';
 import {
   createTestSession,
@@ -26,10 +27,10 @@ export const queueEnds: ScriptedSettings['queueEnd'][] = [
 
 const LOCK_SEC = 10;
 const STEP_SEC = 5;
+const UNLOCK_SEC = 15;
 const TRACK_COUNT = 60;
 
 export interface WorkoutResult {
-  playedTrackCount: number;
   /** Tracks that made sound, and that History lacks. */
   lostTrackCount: number;
   /** Tracks in History that made no sound. */
@@ -90,14 +91,18 @@ function countMissing(items: string[], otherItems: string[]): number {
   }).length;
 }
 
+const sumPlayedSec = (items: { playedSec: number }[]): number =>
+  items.reduce((sum, item) => sum + item.playedSec, 0);
+
 /** A reload in the middle of a track starts a second stretch of sound. */
 const mergeRepeats = (trackIds: string[]): string[] =>
   trackIds.filter((id, index) => id !== trackIds[index - 1]);
 
 /**
  * Plays a random workout of 45 to 90 minutes on a locked phone, with one to
- * four lock-screen skips and one pause. The phone is unlocked up to ten minutes
- * after the music ends, and a run that is still open is ended, which takes the
+ * four lock-screen skips and one pause. In a quarter of the workouts, one of the
+ * skips is in the last track. The phone is unlocked up to two hours after the
+ * music ends, and a run that is still open is ended, which takes the
  * preselected answer.
  */
 export async function simulateWorkout(
@@ -138,6 +143,8 @@ export async function simulateWorkout(
   const isRunAudible = (): boolean =>
     music.getStatus() === 'playing' &&
     music.getCurrentTrack()?.id !== 'Autoplay';
+  const listRunPlays = (): PlayLogEntry[] =>
+    music.getPlayLog().filter(({ trackId }) => trackId !== 'Autoplay');
   let isSuspended = false;
 
   async function lockPhone(suspendsApp: boolean): Promise<void> {
@@ -152,37 +159,54 @@ export async function simulateWorkout(
 
   async function unlockPhone(): Promise<void> {
     const wasAudible = isRunAudible();
+    const previousSec = sumPlayedSec(listRunPlays());
     isSuspended = false;
     clock.setSuspended(false);
     lifecycle.setForeground(true);
-    await clock.advanceBy(3000);
-    result.hasStartedSoundOnUnlock ||= !wasAudible && isRunAudible();
+    await clock.advanceUntilSettled(modules.playback.reconcileRun());
+    await clock.advanceBy(UNLOCK_SEC * 1000);
+    result.hasStartedSoundOnUnlock ||=
+      !wasAudible && sumPlayedSec(listRunPlays()) > previousSec;
     result.hasAsked ||= getRun()?.pauseReason === 'unknownStop';
   }
 
   const pickStep = (): number =>
     pickInteger(random, 1, (0.9 * durationSec) / STEP_SEC);
-  const skipSteps = Array.from({ length: pickInteger(random, 1, 4) }, pickStep);
+  let skipsLastTrack = random() < 0.25;
+  const skipSteps = Array.from(
+    { length: pickInteger(random, 1, 4) - Number(skipsLastTrack) },
+    pickStep,
+  );
+  const { player } = music.nativeModule;
   const unlockSteps =
     mode === 'withUnlocks' ? [pickStep(), pickStep(), pickStep()] : [];
   const pauseStep = pickStep();
   await lockPhone(mode === 'withUnlocks' || mode === 'throughout');
   for (let step = 0; isRunAudible(); step += 1) {
-    if (skipSteps.includes(step)) music.pressSystemNext();
-    else if (step === pauseStep) {
+    if (step === pauseStep) {
       music.pressSystemPause();
       await lockPhone(mode === 'fromFirstPause');
       await clock.advanceBy(pickInteger(random, 20, 300) * 1000);
+      const unlocksInPause = mode === 'withUnlocks' && random() < 0.5;
+      if (unlocksInPause) await unlockPhone();
       music.pressSystemPlay();
+      if (unlocksInPause) await lockPhone(true);
     } else if (unlockSteps.includes(step)) {
       await unlockPhone();
       await lockPhone(true);
+    }
+    if (skipSteps.includes(step)) music.pressSystemNext();
+    else if (skipsLastTrack && player.currentEntry === player.entries.at(-1)) {
+      skipsLastTrack = false;
+      music.pressSystemNext();
     }
     await clock.advanceBy(STEP_SEC * 1000);
     // The player is silent for a moment between two entries, and during a load.
     if (!isRunAudible()) await clock.advanceBy(2000);
   }
-  await clock.advanceBy(pickInteger(random, 5, 600) * 1000);
+  await clock.advanceBy(
+    pickInteger(random, 5, random() < 0.5 ? 120 : 7200) * 1000,
+  );
   await unlockPhone();
   if (isRunActive(getRun()))
     await clock.advanceUntilSettled(
@@ -192,21 +216,16 @@ export async function simulateWorkout(
   const playEvents = (await modules.history.readAllRuns())[0]?.playEvents ?? [];
   modules.stop();
   // After a skip, the next queued track can sound for a moment before the rules replace it.
-  const plays = music
-    .getPlayLog()
-    .filter(
-      ({ trackId, playedSec }) => trackId !== 'Autoplay' && playedSec > 1,
-    );
+  const plays = listRunPlays().filter(({ playedSec }) => playedSec > 1);
   const playedIds = mergeRepeats(plays.map(({ trackId }) => trackId));
-  const soundedIds = mergeRepeats(
-    music.getPlayLog().map(({ trackId }) => trackId),
+  const soundedIds = mergeRepeats(listRunPlays().map(({ trackId }) => trackId));
+  const recordedIds = mergeRepeats(
+    playEvents
+      .filter(({ unavailable }) => !unavailable)
+      .map(({ track }) => track.id),
   );
-  const recordedIds = mergeRepeats(playEvents.map(({ track }) => track.id));
-  const sumPlayedSec = (items: { playedSec: number }[]): number =>
-    items.reduce((sum, item) => sum + item.playedSec, 0);
   return {
     ...result,
-    playedTrackCount: playedIds.length,
     lostTrackCount: countMissing(playedIds, recordedIds),
     inventedTrackCount: countMissing(recordedIds, soundedIds),
     timeErrorSec: sumPlayedSec(playEvents) - sumPlayedSec(plays),
