@@ -137,8 +137,8 @@ export function createRunArchive({
             : run,
         );
       }
-      // The estimate of where the run stopped then stays the same at the next launch.
-      if (interruptedRun?.unobservedStop) storeRun(interruptedRun);
+      // The next launch must not count the time until then as playing time.
+      if (interruptedRun) storeRun(interruptedRun);
       return interruptedRun;
     },
     storeRun,

@@ -54,14 +54,11 @@ export function applyEffectSuccess(
   effect: PlayerEffect,
   nowMs: number,
 ): RunState {
-  const queue = updateQueue(run.queue, effect);
-  const hasMovedPlayer =
-    isRunActive(run) &&
-    (effect.type === 'loadQueue' || effect.type === 'skipEntry');
+  const isReloaded = isRunActive(run) && effect.type === 'loadQueue';
   return {
     ...run,
-    queue,
-    play: hasMovedPlayer
+    queue: updateQueue(run.queue, effect),
+    play: isReloaded
       ? { ...run.play, observedAtMs: nowMs, isAdvancing: false }
       : run.play,
   };

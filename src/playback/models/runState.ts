@@ -158,9 +158,9 @@ export function hasMadeSound({ play, playEvents }: RunState): boolean {
   );
 }
 
-/** False for a run that was ended before its first track started. History does not get it. */
-export function hasRunRecord({ playEvents, status }: RunState): boolean {
-  return status === 'failed' || playEvents.length > 0;
+/** False for a run that was ended before it made sound. History does not get it. */
+export function hasRunRecord(run: RunState): boolean {
+  return run.status === 'failed' || hasMadeSound(run);
 }
 
 /** Differs for each play of a track in a run. */

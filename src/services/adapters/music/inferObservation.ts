@@ -5,7 +5,12 @@ import type {
 } from '../../musicProvider';
 import { describePassedEntries } from './passedEntries';
 import type { PlayerReading } from './playerReading';
-import { hasQueueEnded, isRewound, listHeldEntries } from './queueEnd';
+import {
+  canHaveStartedOver,
+  hasQueueEnded,
+  isRewound,
+  listHeldEntries,
+} from './queueEnd';
 import {
   getUnplayedSec,
   getUpcomingEntries,
@@ -116,8 +121,10 @@ export function inferObservation(
   // Between two polls, one press of "previous" does not also pause the player.
   const hasLeftPlayingEntry =
     queue.isPlaying && alignedEntry !== queue.currentEntry;
-  if (isRewound(queue, reading) && (wasSuspended || hasLeftPlayingEntry))
-    return { passedEntries: [], snapshot: { kind: 'unknown' } };
+  const isAmbiguous =
+    (isRewound(queue, reading) && (wasSuspended || hasLeftPlayingEntry)) ||
+    canHaveStartedOver(queue, reading, alignedEntry);
+  if (isAmbiguous) return { passedEntries: [], snapshot: { kind: 'unknown' } };
 
   return alignedEntry === queue.currentEntry
     ? inferProgress(queue, reading)

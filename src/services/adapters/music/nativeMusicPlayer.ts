@@ -28,6 +28,8 @@ import {
 
 /** The states between two entries last up to 350 ms. */
 const TRANSITION_TIMEOUT_MS = 400;
+/** The length of a background task. A longer load was suspended. */
+const MAX_LOAD_SEC = 30;
 const UNPLAYABLE_ERROR_CODE: NativeMusicErrorCode = 'ERR_UNPLAYABLE';
 
 interface Dependencies {
@@ -55,7 +57,7 @@ export function createNativeMusicPlayer({
   }
 
   function updateQueue(changes: Partial<TrackedQueue>): void {
-    queue = { ...getQueue(), observedAtMs: clock.getNowMs(), ...changes };
+    queue = { ...getQueue(), ...changes };
   }
 
   function releaseQueue(): void {
@@ -76,7 +78,7 @@ export function createNativeMusicPlayer({
 
   async function seekTo(positionSec: number): Promise<void> {
     await nativeModule.seekTo(positionSec);
-    updateQueue({ positionSec });
+    updateQueue({ positionSec, observedAtMs: clock.getNowMs() });
     await reader.readUntil(
       getQueue(),
       reading =>
@@ -84,17 +86,32 @@ export function createNativeMusicPlayer({
     );
   }
 
-  async function loadQueue(load: QueueLoad): Promise<void> {
+  async function prepareQueue(load: QueueLoad): Promise<void> {
     queue = await editor.assignQueue(load, clock.getNowMs());
     await nativeModule.disableShuffleAndRepeat();
     await nativeModule.prepareToPlay().catch(convertError);
     if (load.positionSec > 0) await nativeModule.seekTo(load.positionSec);
-    updateQueue({});
+    updateQueue({ observedAtMs: clock.getNowMs() });
     // Without these entries, the system's "previous" control only restarts the track.
     if (load.precedingEntries.length > 0)
       queue = await editor
         .prependEntries(getQueue(), load.precedingEntries)
         .catch(getQueue);
+  }
+
+  /** Rejects after a suspension, so that the music does not start when the user opens the app. */
+  async function loadQueue(load: QueueLoad): Promise<void> {
+    const startMs = clock.getNowMs();
+    try {
+      await prepareQueue(load).finally(() => {
+        if (getElapsedSec(startMs, clock.getNowMs()) > MAX_LOAD_SEC)
+          throw new Error(`The load took more than ${MAX_LOAD_SEC} s`);
+      });
+    } catch (error) {
+      // The previous queue would otherwise continue.
+      await stopPlayback();
+      throw error;
+    }
   }
 
   async function resumePlayback(): Promise<void> {
@@ -117,14 +134,25 @@ export function createNativeMusicPlayer({
           positionSec + state.elapsedSec + POSITION_TOLERANCE_SEC,
     );
     const hasIgnoredSeek =
+      isPlaying(reading) &&
       reading.alignedEntry === currentEntry &&
       reading.positionSec < positionSec - POSITION_TOLERANCE_SEC;
     if (hasIgnoredSeek) await seekTo(positionSec);
   }
 
   async function pausePlayback(): Promise<void> {
+    const isPaused = (reading: PlayerReading): boolean =>
+      reading.status !== 'playing' && !isTransitional(getQueue(), reading);
     await nativeModule.pause();
-    await reader.readUntil(getQueue(), ({ status }) => status !== 'playing');
+    if (
+      isPaused(
+        await reader.readUntil(getQueue(), isPaused, TRANSITION_TIMEOUT_MS),
+      )
+    )
+      return;
+    // The player can ignore a command that arrives between two entries.
+    await nativeModule.pause();
+    await reader.readUntil(getQueue(), isPaused);
   }
 
   async function skipEntry(): Promise<void> {
@@ -135,9 +163,11 @@ export function createNativeMusicPlayer({
         `The player holds no playable entry after "${currentEntry.key}"`,
       );
 
+    // After a suspension, the player can have finished and rewound to `currentEntry`.
     const hasLeftEntry = (reading: PlayerReading): boolean =>
-      reading.alignedEntry !== currentEntry &&
-      !isTransitional(getQueue(), reading);
+      isSuspensionGap(reading.elapsedSec) ||
+      (reading.alignedEntry !== currentEntry &&
+        !isTransitional(getQueue(), reading));
     const observedAtMs = clock.getNowMs();
     // If the entry has just ended by itself, a skip would pass the next one too.
     if ((await reader.readPlayer(getQueue())).alignedEntry === currentEntry)
@@ -213,7 +243,12 @@ export function createNativeMusicPlayer({
 
     if (snapshot.kind === 'atEntry' && alignedEntry) {
       const { isPlaying, positionSec } = snapshot;
-      updateQueue({ currentEntry: alignedEntry, isPlaying, positionSec });
+      updateQueue({
+        currentEntry: alignedEntry,
+        isPlaying,
+        positionSec,
+        observedAtMs: clock.getNowMs(),
+      });
       if (positionSec >= alignedEntry.startSec - POSITION_TOLERANCE_SEC)
         return observation;
       // The player ignored the entry's start position.
@@ -239,14 +274,7 @@ export function createNativeMusicPlayer({
   );
 
   return {
-    loadQueue: load =>
-      enqueueTask(() =>
-        loadQueue(load).catch(async (error: unknown) => {
-          // The previous queue would otherwise continue.
-          await stopPlayback();
-          throw error;
-        }),
-      ),
+    loadQueue: load => enqueueTask(() => loadQueue(load)),
     replaceUpcomingEntries: entries =>
       enqueueTask(async () => {
         queue = await editor.replaceUpcomingEntries(getQueue(), entries);

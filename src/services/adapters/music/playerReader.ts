@@ -1,7 +1,12 @@
 import type { NativeMusicModule } from '../../../../modules/splitbeat-music';
 import type { Clock } from '../../../utils/clock';
+import { waitForDelay } from '../../../utils/waitForDelay';
 import { createReading, type PlayerReading } from './playerReading';
-import type { TrackedQueue } from './trackedQueue';
+import {
+  getElapsedSec,
+  isSuspensionGap,
+  type TrackedQueue,
+} from './trackedQueue';
 
 const RETRY_INTERVAL_MS = 50;
 const COMMAND_TIMEOUT_MS = 2000;
@@ -25,7 +30,11 @@ export function createPlayerReader(
   clock: Clock,
 ): PlayerReader {
   async function readPlayer(queue: TrackedQueue): Promise<PlayerReading> {
-    const state = await nativeModule.getPlayerState();
+    const startMs = clock.getNowMs();
+    let state = await nativeModule.getPlayerState();
+    // An answer that waited through a suspension describes the time before it.
+    if (isSuspensionGap(getElapsedSec(startMs, clock.getNowMs())))
+      state = await nativeModule.getPlayerState();
     return createReading(state, queue, clock.getNowMs());
   }
 
@@ -38,9 +47,7 @@ export function createPlayerReader(
         waitedMs < timeoutMs && !predicate(reading);
         waitedMs += RETRY_INTERVAL_MS
       ) {
-        await new Promise<void>(resolve =>
-          clock.setTimeout(resolve, RETRY_INTERVAL_MS),
-        );
+        await waitForDelay(clock, RETRY_INTERVAL_MS);
         reading = await readPlayer(queue);
       }
       return reading;

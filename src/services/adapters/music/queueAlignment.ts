@@ -21,15 +21,15 @@ export function alignEntries(
   submittedEntries: QueueEntry[],
   nativeEntries: NativeEntry[],
 ): (QueueEntry | null)[] {
-  const isQueueReplaced = !nativeEntries.some(nativeEntry =>
-    submittedEntries.some(
-      entry =>
-        isSameTrack(entry, nativeEntry) ||
-        entry.track.artist === nativeEntry.artist,
-    ),
+  const hasSameCount = submittedEntries.length === nativeEntries.length;
+  const isSameQueue = nativeEntries.some(
+    (nativeEntry, index) =>
+      (hasSameCount &&
+        submittedEntries[index]?.track.artist === nativeEntry.artist) ||
+      submittedEntries.some(entry => isSameTrack(entry, nativeEntry)),
   );
-  if (isQueueReplaced) return nativeEntries.map(() => null);
-  if (submittedEntries.length === nativeEntries.length) return submittedEntries;
+  if (!isSameQueue) return nativeEntries.map(() => null);
+  if (hasSameCount) return submittedEntries;
 
   let submittedIndex = 0;
   return nativeEntries.map((nativeEntry, nativeIndex) => {

@@ -73,13 +73,12 @@ export function createQueueEditor(
     const playableTrailingEntries =
       await filterPlayableEntries(trailingEntries);
     // Entries that are added after a transient entry end up at the start of the queue.
-    const isResolved = ({
-      entries,
-    }: {
-      entries: { isTransient: boolean }[];
-    }): boolean =>
-      trailingEntries.length === 0 || !entries.some(entry => entry.isTransient);
-    const reading = await reader.readUntil(queue, isResolved);
+    const reading = await reader.readUntil(
+      queue,
+      ({ entries }) =>
+        trailingEntries.length === 0 ||
+        !entries.some(entry => entry.isTransient),
+    );
     const { alignedEntries, alignedEntry, currentIndex } = reading;
     if (currentIndex === null || alignedEntry !== queue.currentEntry)
       throw new Error(

@@ -1,7 +1,9 @@
 import type { QueueEntry } from '../../musicProvider';
+import { getEntryLengthSec } from '../../trackLength';
 import { isEntryDropped } from './passedEntries';
 import type { PlayerReading } from './playerReading';
 import {
+  getUnplayedSec,
   getUpcomingEntries,
   isSuspensionGap,
   sumUnplayedSec,
@@ -11,6 +13,8 @@ import {
 const REWOUND_POSITION_SEC = 0.25;
 /** The clock must allow this share of the unplayed time. Skips can explain the rest. */
 const MIN_PLAYED_SHARE = 0.5;
+/** A shorter time that a player in its first entry does not account for was a pause. */
+const MAX_ASSUMED_PAUSE_SEC = 600;
 
 /** The upcoming entries that the player still holds. */
 export function listHeldEntries(
@@ -19,6 +23,47 @@ export function listHeldEntries(
 ): QueueEntry[] {
   return getUpcomingEntries(queue).filter(
     entry => !isEntryDropped(queue, reading, entry),
+  );
+}
+
+function isEnoughTimeToFinish(
+  queue: TrackedQueue,
+  reading: PlayerReading,
+  availableSec: number,
+): boolean {
+  const entries = [queue.currentEntry, ...listHeldEntries(queue, reading)];
+  return availableSec >= MIN_PLAYED_SHARE * sumUnplayedSec(queue, entries);
+}
+
+/** Whether the queue can have ended unobserved, and a system control have played it again up to `entry`. */
+export function canHaveStartedOver(
+  queue: TrackedQueue,
+  reading: PlayerReading,
+  entry: QueueEntry,
+): boolean {
+  const { currentIndex, elapsedSec, positionSec, status } = reading;
+  if (
+    !queue.isPlaying ||
+    !isSuspensionGap(elapsedSec) ||
+    elapsedSec === Infinity
+  )
+    return false;
+  const entryIndex = queue.entries.indexOf(entry);
+  const secondPassSec = queue.entries
+    .slice(0, entryIndex)
+    .reduce(
+      (sum, item) => sum + getEntryLengthSec(item),
+      positionSec - entry.startSec,
+    );
+  const firstPassSec = elapsedSec - secondPassSec;
+  const isBehind = entryIndex < queue.entries.indexOf(queue.currentEntry);
+  const isLateInFirstEntry =
+    currentIndex === 0 &&
+    status === 'playing' &&
+    firstPassSec > MAX_ASSUMED_PAUSE_SEC;
+  return (
+    (isBehind || isLateInFirstEntry) &&
+    isEnoughTimeToFinish(queue, reading, firstPassSec)
   );
 }
 
@@ -31,11 +76,14 @@ export function isRewound(
   if (currentIndex !== 0 || !alignedEntry || reading.status === 'playing')
     return false;
   const maxPositionSec = alignedEntry.startSec + REWOUND_POSITION_SEC;
+  const canHavePlayedOn =
+    isSuspensionGap(elapsedSec) ||
+    elapsedSec >= getUnplayedSec(queue, queue.currentEntry);
   const wasFurther =
     queue.entries.indexOf(queue.currentEntry) >
       queue.entries.indexOf(alignedEntry) ||
     queue.positionSec > maxPositionSec ||
-    (queue.isPlaying && isSuspensionGap(elapsedSec));
+    (queue.isPlaying && canHavePlayedOn);
   return wasFurther && positionSec < maxPositionSec;
 }
 
@@ -68,10 +116,11 @@ export function hasQueueEnded(
     return heldEntries.length === 0 && !canBePrevious;
   }
 
-  const hadEnoughTime =
-    reading.elapsedSec >=
-    MIN_PLAYED_SHARE *
-      sumUnplayedSec(queue, [queue.currentEntry, ...heldEntries]);
+  const hadEnoughTime = isEnoughTimeToFinish(
+    queue,
+    reading,
+    reading.elapsedSec,
+  );
   if (isPastEnd) return queue.isPlaying || hadEnoughTime;
   const wasNearerToEnd = heldEntries.length < precedingCount;
   return queue.isPlaying && (hadEnoughTime || wasNearerToEnd);

@@ -55,6 +55,14 @@ describe('alignEntries', () => {
     ]);
   });
 
+  test('aligns no entry with another song by a queued artist', () => {
+    const nativeEntries = [
+      createNativeEntry(entryB, { songId: 'other', title: 'Other song' }),
+    ];
+
+    expect(alignEntries([entryA, entryB], nativeEntries)).toEqual([null]);
+  });
+
   test('aligns an inserted song with no entry', () => {
     const nativeEntries = [entryA, entryC, entryB].map(entry =>
       createNativeEntry(entry),
