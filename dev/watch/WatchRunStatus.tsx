@@ -126,11 +126,11 @@ const styles = StyleSheet.create({
   title: { fontSize: 15, fontWeight: '700' },
   shrinking: { flexShrink: 1 },
   elapsedTime: { fontSize: 13, marginLeft: 'auto' },
-  center: { height: 74, justifyContent: 'center' },
+  center: { height: 74, justifyContent: 'center', marginBottom: 3 },
   numberRow: { alignItems: 'flex-end', flexDirection: 'row', gap: 6 },
   number: { flexShrink: 0, lineHeight: 52 },
   unit: { flex: 1, paddingBottom: 6 },
-  interval: { fontSize: 14, fontWeight: '700' },
+  interval: { fontSize: 13, fontWeight: '700' },
   noticeTitle: { fontSize: 15, fontWeight: '700' },
   detail: { fontSize: 13, marginTop: 2 },
 });

@@ -104,6 +104,18 @@ test('before the first sync', async ({ preview }) => {
   await captureWatch(preview, 'not-synced', 'Your sessions appear here.');
 });
 
+test('a phone app of another version', async ({ preview }) => {
+  await openWatch(preview, { settings: { isWristLowered: true } });
+  await expect(preview.watch.getByText('Tuesday Tempo')).toBeVisible();
+  await preview.evaluate(({ watchBridge }) => {
+    watchBridge.subscribeToRequests(({ sendReply }) =>
+      sendReply('{"version":1}'),
+    );
+  });
+  await pressButton(preview, 'Raise wrist');
+  await captureWatch(preview, 'other-version', 'Update Splitbeat');
+});
+
 test('session list', async ({ preview }) => {
   await openWatch(preview);
   await captureWatch(preview, 'sessions', 'Tuesday Tempo');
@@ -190,6 +202,7 @@ test('rounds and an interval timer', async ({ preview }) => {
 
 test('a slow or lost link', async ({ preview }) => {
   await openWatch(preview);
+  await expect(preview.watch.getByText('Tuesday Tempo')).toBeVisible();
   await preview.configure({ messageDelayMs: 1000 });
   await pressButton(preview, 'Start Tuesday');
   await preview.advanceClock(1500);
@@ -198,6 +211,7 @@ test('a slow or lost link', async ({ preview }) => {
   await captureWatch(preview, 'start-unconfirmed', 'may have started');
 
   await preview.configure({ isPhoneReachable: true, messageDelayMs: 0 });
+  await expect(preview.watch.getByText('Warm-up')).toBeVisible();
   await preview.configure({ messageDelayMs: 5000 });
   await pressButton(preview, 'Skip song');
   await preview.advanceClock(8000);

@@ -21,19 +21,18 @@ const session = createTestSession([
   { name: 'Cool-down', endRule: 'manual', trackIds: ['D'] },
 ]);
 
-/** Renders the phone app beside the watch simulator. */
-async function renderBoth({
-  sessions = [session],
-  services = createTestServices(),
-} = {}) {
+/** Renders the watch simulator, and with `showsPhone` also the phone's screens. */
+async function renderWatch({ sessions = [session], showsPhone = false } = {}) {
+  const services = createTestServices();
   const advanceClock = (durationMs: number) =>
     act(() => services.clock.advanceBy(durationMs));
-  (await startTestModules(services, { sessions })).stop();
+  const modules = await startTestModules(services, { sessions });
+  if (showsPhone) modules.stop();
   // As in `renderApp`: screen transitions end on real timers, outside `act`.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   render(
     <View>
-      <App services={services} />
+      {showsPhone && <App services={services} />}
       <WatchSimulator
         bridge={services.watchBridge}
         clock={services.clock.systemClock}
@@ -41,7 +40,7 @@ async function renderBoth({
       />
     </View>,
   );
-  await screen.findByRole('button', { name: 'Settings' });
+  if (showsPhone) await screen.findByRole('button', { name: 'Settings' });
   await advanceClock(0);
   const watch = within(screen.getByLabelText('Apple Watch'));
 
@@ -60,15 +59,15 @@ async function renderBoth({
   };
 }
 
-async function renderRemote() {
-  const app = await renderBoth();
+async function renderRemote({ showsPhone = false } = {}) {
+  const app = await renderWatch({ showsPhone });
   await app.pressOnWatch(/^Start/);
   return app;
 }
 
 describe('Session List', () => {
   test('lists each session with its estimate', async () => {
-    const { watch } = await renderBoth();
+    const { watch } = await renderWatch();
 
     expect(
       watch.getByRole('button', { name: 'Start Tuesday Tempo, ≈ 16 min+' }),
@@ -76,13 +75,13 @@ describe('Session List', () => {
   });
 
   test('says where to create the first session', async () => {
-    const { watch } = await renderBoth({ sessions: [] });
+    const { watch } = await renderWatch({ sessions: [] });
 
     expect(watch.getByText('Create one on your phone.')).toBeOnTheScreen();
   });
 
   test('asks to open the app while the phone is unreachable', async () => {
-    const { watch, configureBridge, advanceClock } = await renderBoth();
+    const { watch, configureBridge, advanceClock } = await renderWatch();
 
     await configureBridge({ isPhoneReachable: false });
     await advanceClock(1000);
@@ -98,7 +97,7 @@ describe('start', () => {
   ] as const;
 
   test('an unlocked phone plays the session and opens Now Playing', async () => {
-    const { watch, services } = await renderRemote();
+    const { watch, services } = await renderRemote({ showsPhone: true });
 
     expect(await screen.findByText('Block 1 of 3')).toBeOnTheScreen();
     expect(watch.getByRole('heading', { name: 'Sprint' })).toBeOnTheScreen();
@@ -109,7 +108,7 @@ describe('start', () => {
     'a phone that is %s for less than 10 s starts the session afterward',
     async (_title, fault, recovery) => {
       const { watch, services, configureBridge, pressOnWatch, advanceClock } =
-        await renderBoth();
+        await renderWatch();
       await configureBridge(fault);
       await pressOnWatch(/^Start/);
       await advanceClock(9900);
@@ -127,7 +126,7 @@ describe('start', () => {
     'a phone that is %s for 10 s never starts the session',
     async (_title, fault, recovery) => {
       const { watch, services, configureBridge, pressOnWatch, advanceClock } =
-        await renderBoth();
+        await renderWatch();
       await configureBridge(fault);
       await pressOnWatch(/^Start/);
 
@@ -152,7 +151,7 @@ describe('start', () => {
       { authorizationStatus: 'denied' },
     ],
   ] as const)('a refusal names its cause: %s', async (text, settings) => {
-    const { watch, services, pressOnWatch } = await renderBoth();
+    const { watch, services, pressOnWatch } = await renderWatch();
     await act(async () => {
       services.lifecycle.setForeground(false);
       services.music.configure(settings);
@@ -166,7 +165,7 @@ describe('start', () => {
 
   test('an incomplete session is marked and refused', async () => {
     const sessions = [createTestSession([{ trackIds: [] }])];
-    const { watch, pressOnWatch } = await renderBoth({ sessions });
+    const { watch, pressOnWatch } = await renderWatch({ sessions });
 
     await pressOnWatch('Start Tuesday Tempo, Incomplete');
 
@@ -177,7 +176,7 @@ describe('start', () => {
 describe('Remote', () => {
   test('finish on the watch advances the phone within 2 s', async () => {
     const { configureBridge, pressOnWatch, advanceClock, services } =
-      await renderRemote();
+      await renderRemote({ showsPhone: true });
     await configureBridge({ messageDelayMs: 500 });
 
     await pressOnWatch('Finish');
@@ -252,7 +251,7 @@ describe('Remote', () => {
   });
 
   test('the end of the run leads back to the Session List', async () => {
-    const { watch, pressOnWatch } = await renderBoth({
+    const { watch, pressOnWatch } = await renderWatch({
       sessions: [createTestSession([{}])],
     });
     await pressOnWatch(/^Start/);
