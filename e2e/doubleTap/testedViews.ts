@@ -5,6 +5,7 @@ import {
   testTracks,
 } from '../../dev/testing/testData';
 import { createTestRun } from '../../dev/testing/testRuns';
+import { createCueScenario } from '../cueScenario';
 import { findButton } from '../flows/locators';
 import { expect, type PreviewDriver } from '../preview';
 import type { ControlName } from './DoubleTapDriver';
@@ -65,6 +66,7 @@ export const pathsByView: Record<string, ControlName[]> = {
   'the song menu': [...nowPlaying, 'Song options'],
   'the last block': [],
   'the end confirmation of the last block': ['End session'],
+  'the offer of block alerts': [],
   'the mini player': [...nowPlaying, 'Minimize'],
   History: ['History'],
   Summary: summary,
@@ -101,6 +103,15 @@ async function startLastBlock(preview: PreviewDriver): Promise<void> {
   await preview.advanceClock(15_000);
 }
 
+async function startFirstTimedRun(preview: PreviewDriver): Promise<void> {
+  await preview.evaluate(
+    ({ installScenario }, cueScenario) => installScenario(cueScenario),
+    createCueScenario(),
+  );
+  await findButton(preview.phone, 'Run Track Night').click();
+  await expect(findButton(preview.phone, 'Not now')).toBeVisible();
+}
+
 /** Starts a run, and terminates the app a minute later. */
 const createTermination =
   ({ isSuspended }: { isSuspended: boolean }): Setup =>
@@ -116,6 +127,7 @@ const createTermination =
 /** For a view that taps alone do not reach, the steps that precede its path. */
 export const setupsByView: Record<string, Setup | undefined> = {
   Onboarding: resetAuthorization,
+  'the offer of block alerts': startFirstTimedRun,
   'the last block': startLastBlock,
   'the end confirmation of the last block': startLastBlock,
   'the Resume sheet': createTermination({ isSuspended: false }),

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '../../../src/components/AppText';
@@ -49,8 +50,12 @@ export function CuesSection({ preview }: { preview: Preview }): ReactElement {
 
   return (
     <PanelSection icon="bullhorn" title="Cues">
-      {/* One line each, so that the controls below them stay in place. */}
-      <AppText variant="secondary" color={colors.text} numberOfLines={1}>
+      <AppText
+        variant="secondary"
+        color={colors.text}
+        numberOfLines={2}
+        style={styles.sound}
+      >
         {describeSound(lastSound)}
       </AppText>
       <AppText variant="caption" numberOfLines={1}>
@@ -69,3 +74,6 @@ export function CuesSection({ preview }: { preview: Preview }): ReactElement {
     </PanelSection>
   );
 }
+
+// Room for two lines, so that a longer cue moves no control.
+const styles = StyleSheet.create({ sound: { minHeight: 36 } });

@@ -90,13 +90,13 @@ export function PreviewPanel(props: PreviewPanelProps): ReactElement {
           <WatchAlert preview={preview} />
         </View>
         <WatchSection preview={preview} />
-        <CuesSection preview={preview} />
         <PlaybackSection preview={preview} />
+        <DataSection {...props} />
       </View>
       <View style={styles.column}>
+        <CuesSection preview={preview} />
         <MusicServiceSection preview={preview} />
         <PhoneSection preview={preview} />
-        <DataSection {...props} />
       </View>
     </View>
   );
