@@ -109,7 +109,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     gap: spacing.cardGap,
-    justifyContent: 'space-between',
   },
-  watch: { alignSelf: 'center', marginVertical: 'auto' },
+  watch: { alignSelf: 'center' },
 });
