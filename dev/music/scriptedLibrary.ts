@@ -19,7 +19,7 @@ type LibraryFunctions = Pick<
   | 'searchSongs'
 >;
 
-export interface ScriptedLibrary extends LibraryFunctions {
+interface ScriptedLibrary extends LibraryFunctions {
   findTrack(trackId: string): CatalogTrack | undefined;
   setCatalog(catalog: Catalog): void;
 }

@@ -20,7 +20,7 @@ interface VisitEvents {
   events: PlayEvent[];
 }
 
-const sumPlayedSec = (events: readonly PlayEvent[]): number =>
+export const sumPlayedSec = (events: readonly PlayEvent[]): number =>
   events.reduce((sum, event) => sum + event.playedSec, 0);
 
 function groupEventsByVisit({ blocks, playEvents }: RunRecord): VisitEvents[] {

@@ -98,6 +98,20 @@ describe('a run that was observed until the app was terminated', () => {
   });
 });
 
+test('blocks with the same tracks store them once', async () => {
+  const driver = await startTestRun([
+    createSongCountBlock('AB', 1),
+    createSongCountBlock('CD', 1),
+    createSongCountBlock('AB', 2),
+  ]);
+
+  await driver.relaunch();
+
+  const keys = [...driver.services.keyValueStore.items.keys()];
+  expect(keys.filter(key => /activeRun.*tracks/.test(key))).toHaveLength(2);
+  expect(listUpcomingTrackIds(driver)).toEqual([...'ACAB']);
+});
+
 test('an hour of a 5,000-track playlist writes less than 2 MB', async () => {
   const tracks = Array.from({ length: 5000 }, (_, index) =>
     createTestTrack(`i.${String(index).padStart(15, '0')}`, {

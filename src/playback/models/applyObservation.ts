@@ -83,7 +83,7 @@ function passUnobservedEntries(
   );
   let run = initialRun;
   for (const [index, passedEntry] of passedEntries.entries()) {
-    // The phone can have been offline when the player gave up on these entries, so they are tried again.
+    // The phone can have been offline when the player dropped these entries, so they are tried again.
     const isRetried = snapshot.kind === 'queueEnded' && index > lastPlayedIndex;
     if (isRetried)
       return pauseRun(
@@ -95,7 +95,12 @@ function passUnobservedEntries(
     const nextEntry = heldEntries[index + 1];
     if (nextEntry) run = followEntry(run, nextEntry);
     else if (listQueueEntries(run).length === 1) return endRun(run);
-    else return pauseUnlessOver(moveToNextEntry(run));
+    else {
+      const moved = moveToNextEntry(run);
+      return isRunActive(moved)
+        ? pauseRun(moved, 'stoppedInBackground')
+        : moved;
+    }
   }
   return passedEntries.length > 0 ? updateSchedule(run, initialRun) : run;
 }
@@ -108,10 +113,6 @@ function passEntries(
   return observation.isAfterSuspension
     ? passUnobservedEntries(run, entries.slice(currentIndex), observation)
     : passObservedEntries(run, observation);
-}
-
-function pauseUnlessOver(run: RunState): RunState {
-  return isRunActive(run) ? pauseRun(run, 'stoppedInBackground') : run;
 }
 
 /** The player is on the run's current entry. */

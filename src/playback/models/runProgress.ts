@@ -1,5 +1,5 @@
 import { isOvertimeBlock } from '../../history/models/runBlocks';
-import type { PlayEvent } from '../../history/models/runRecord';
+import { sumPlayedSec } from '../../history/models/visits';
 import { getEntryEndSec } from '../../services/trackLength';
 import type { IntervalTimer } from '../../sessions/models/session';
 import { FADE_SEC, getExpectedSec } from './planning/blockTiming';
@@ -51,10 +51,6 @@ export interface BlockEnd {
   remainingSec: number;
 }
 
-function sumPlayedSec(playEvents: PlayEvent[]): number {
-  return playEvents.reduce((sum, playEvent) => sum + playEvent.playedSec, 0);
-}
-
 function getFraction(part: number, whole: number): number {
   return whole > 0 ? Math.min(1, Math.max(0, part / whole)) : 0;
 }
@@ -74,7 +70,7 @@ export function getBlockElapsedSec({
   );
 }
 
-function getUnplayedSec(run: RunState): number {
+export function getUnplayedSec(run: RunState): number {
   return Math.max(
     0,
     getEntryEndSec(getCurrentEntry(run)) - run.play.positionSec,

@@ -4,10 +4,19 @@ import {
   type FailureReason,
   type RunRecord,
 } from '../../history/models/runRecord';
+import { sumPlayedSec } from '../../history/models/visits';
 import type { EntryPosition } from './planning/steerDraft';
 import type { RunDraft, RunEntry } from './planning/runDraft';
 
-export type RunStatus = 'preparing' | 'playing' | 'paused' | 'ended' | 'failed';
+export const runStatuses = [
+  'preparing',
+  'playing',
+  'paused',
+  'ended',
+  'failed',
+] as const;
+
+export type RunStatus = (typeof runStatuses)[number];
 
 /** Why a run is paused although nobody pressed pause. `play` continues it in every case. */
 export const pauseReasons = [
@@ -53,7 +62,7 @@ export interface CurrentPlay {
   isEstimated: boolean;
 }
 
-/** One stay in a block. Going back to a block starts another. */
+/** One contiguous period in a block. Going back to a block starts another. */
 export interface Visit {
   index: number;
   /** How far the exact block before this one ran past its time. It counts toward this block's. */
@@ -171,10 +180,6 @@ export function getPlayId({ cursor, playEvents, visit }: RunState): string {
 /** `run` must have ended or failed. */
 export function createRunRecord(run: RunState): RunRecord {
   const { cursor, plan, playEvents, startedAt } = run;
-  const playedMs = playEvents.reduce(
-    (sum, { playedSec }) => sum + playedSec * 1000,
-    0,
-  );
   const isListed = (blockIndex: number): boolean =>
     blockIndex === cursor.blockIndex ||
     playEvents.some(event => event.blockIndex === blockIndex);
@@ -186,7 +191,7 @@ export function createRunRecord(run: RunState): RunRecord {
     // The phone's clock can have been set back during the run.
     endedAt: Math.round(
       run.play.observedAtMs < startedAt
-        ? startedAt + playedMs
+        ? startedAt + sumPlayedSec(playEvents) * 1000
         : run.play.observedAtMs,
     ),
     state: run.status === 'failed' ? 'failed' : 'ended',

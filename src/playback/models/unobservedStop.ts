@@ -1,4 +1,3 @@
-import { getEntryEndSec } from '../../services/trackLength';
 import {
   correctCursorTime,
   followEntry,
@@ -7,6 +6,7 @@ import {
 } from './moveCursor';
 import { getCurrentEntry, isTrackAvailable } from './planning/runDraft';
 import { updateSchedule } from './planning/schedule';
+import { getUnplayedSec } from './runProgress';
 import { listQueueEntries } from './runQueue';
 import { isRunActive, type RunState, type StopChoice } from './runState';
 import {
@@ -32,7 +32,7 @@ export function getDefaultStopChoice({ unobservedStop }: RunState): StopChoice {
   return { kind: unobservedStop?.wasPlaying ? 'estimate' : 'lastObserved' };
 }
 
-/** Plays the queue on paper for `elapsedSec`, and at most up to the start of the block at `maxBlockIndex`. */
+/** Simulates playback of the queue for `elapsedSec`, and at most up to the start of the block at `maxBlockIndex`. */
 function projectRun(
   initialRun: RunState,
   elapsedSec: number,
@@ -42,12 +42,8 @@ function projectRun(
   let run = initialRun;
   let remainingSec = elapsedSec;
   while (remainingSec > 0 && run.cursor.blockIndex < maxBlockIndex) {
-    const entry = getCurrentEntry(run);
-    if (isTrackAvailable(run, entry.track)) {
-      const unplayedSec = Math.max(
-        0,
-        getEntryEndSec(entry) - run.play.positionSec,
-      );
+    if (isTrackAvailable(run, getCurrentEntry(run).track)) {
+      const unplayedSec = getUnplayedSec(run);
       const played = addPlayedTime(run, Math.min(unplayedSec, remainingSec));
       run = { ...played, play: { ...played.play, isEstimated: true } };
       if (unplayedSec > remainingSec) break;
@@ -74,10 +70,8 @@ export function applyStopChoice(
     pauseReason: null,
     unobservedStop: null,
   };
-  if (choice.kind !== 'block')
-    return choice.kind === 'estimate'
-      ? projectRun(run, elapsedSec, Infinity)
-      : run;
+  if (choice.kind === 'estimate') return projectRun(run, elapsedSec, Infinity);
+  if (choice.kind !== 'block') return run;
 
   // The blocks on the way count as played, as far as the clock allows.
   const projected = projectRun(run, elapsedSec, choice.blockIndex);

@@ -16,7 +16,7 @@ import {
   type PlanTrack,
 } from '../models/planning/runPlan';
 import { updateSchedule } from '../models/planning/schedule';
-import { pauseReasons, type RunState } from '../models/runState';
+import { pauseReasons, runStatuses, type RunState } from '../models/runState';
 import {
   migrateProgressToVersion2,
   migrateTracksToVersion2,
@@ -39,21 +39,30 @@ const planBlockSchema = runBlockSchema.and(
     sourceId: z.string(),
     drawMode: z.enum(drawModes),
     estimatedSec: z.number(),
-    /** Names the record of the block's tracks, which its rounds share. */
+    /** Names the record of the block's tracks, which blocks with the same tracks share. */
     tracksIndex: z.number().int(),
   }),
 );
 
-const progressSchema = z.object({
-  /** A position record applies to the progress record with the same revision. */
-  revision: z.number(),
+/** The fields of a run that are stored as they are. */
+const statusSchema = z.object({
   startedAt: z.number(),
-  status: z.enum(['preparing', 'playing', 'paused', 'ended', 'failed']),
+  status: z.enum(runStatuses),
   pauseReason: z.enum(pauseReasons).nullable(),
   failureReason: failureReasonSchema.nullable(),
   unobservedStop: z
     .object({ elapsedSec: z.number(), wasPlaying: z.boolean() })
     .nullable(),
+  visit: z.object({
+    index: z.number().int(),
+    carriedSec: z.number(),
+    extraSec: z.number(),
+  }),
+});
+
+const progressSchema = statusSchema.extend({
+  /** A position record applies to the progress record with the same revision. */
+  revision: z.number(),
   plan: z.object({
     sessionId: z.string().nullable(),
     sessionName: z.string(),
@@ -71,18 +80,13 @@ const progressSchema = z.object({
     entryIndex: z.number().int(),
     elapsedSec: z.number(),
   }),
-  visit: z.object({
-    index: z.number().int(),
-    carriedSec: z.number(),
-    extraSec: z.number(),
-  }),
   playEvents: z.array(playEventSchema),
   hiddenIdentities: z.array(z.string()),
   unavailableTrackIds: z.array(z.string()),
   position: positionSchema,
 });
 
-/** Written once for each block. */
+/** Written once for each distinct list of tracks. */
 export const tracksFormat = defineRecordFormat(
   z.array(z.object({ track: trackSchema, startSec: z.number() })).min(1),
   [migrateTracksToVersion2],
@@ -96,55 +100,29 @@ export const positionFormat = defineRecordFormat(
   positionSchema.extend({ revision: z.number() }),
 );
 
-export type PositionRecord = z.infer<typeof positionSchema>;
-export type ProgressRecord = z.infer<typeof progressSchema>;
+type ProgressRecord = z.infer<typeof progressSchema>;
 
-export function getTracksIndex(
-  blocks: readonly PlanBlock[],
-  tracks: PlanTrack[],
-): number {
-  return blocks.findIndex(block => block.tracks === tracks);
-}
-
+/** `tracksIndexes` has the `tracksIndex` of each block. */
 export function createProgressRecord(
   run: RunState,
-  position: PositionRecord,
-  revision: number,
-): ProgressRecord {
-  const {
-    startedAt,
-    status,
-    pauseReason,
-    failureReason,
-    unobservedStop,
-    plan,
-    cursor,
-    visit,
-    playEvents,
-  } = run;
+  tracksIndexes: number[],
+): Omit<ProgressRecord, 'position' | 'revision'> {
   return {
-    revision,
-    startedAt,
-    status,
-    pauseReason,
-    failureReason,
-    unobservedStop,
+    ...statusSchema.parse(run),
     plan: {
-      ...plan,
-      blocks: plan.blocks.map(({ tracks, ...block }) => ({
+      ...run.plan,
+      blocks: run.plan.blocks.map(({ tracks, ...block }, index) => ({
         ...block,
-        tracksIndex: getTracksIndex(plan.blocks, tracks),
+        tracksIndex: tracksIndexes[index] ?? index,
       })),
     },
     schedule: run.schedule.map(entries =>
       entries.map(({ track, sourceIndex }) => [track.id, sourceIndex]),
     ),
-    cursor,
-    visit,
-    playEvents,
+    cursor: run.cursor,
+    playEvents: run.playEvents,
     hiddenIdentities: [...run.hiddenIdentities],
     unavailableTrackIds: [...run.unavailableTrackIds],
-    position,
   };
 }
 
@@ -194,14 +172,6 @@ export function restoreRun(
   record: ProgressRecord,
   tracksByIndex: ReadonlyMap<number, PlanTrack[]>,
 ): RunState {
-  const {
-    startedAt,
-    status,
-    pauseReason,
-    failureReason,
-    unobservedStop,
-    visit,
-  } = record;
   const blocks = record.plan.blocks.map(
     ({ tracksIndex, ...block }): PlanBlock => {
       const tracks = tracksByIndex.get(tracksIndex) ?? [];
@@ -213,13 +183,8 @@ export function restoreRun(
   );
   return {
     ...restoreDraft(record, blocks),
+    ...statusSchema.parse(record),
     id,
-    startedAt,
-    status,
-    pauseReason,
-    failureReason,
-    unobservedStop,
-    visit,
     play: { ...record.position.play, isAdvancing: false },
     queue: null,
     seekCount: 0,

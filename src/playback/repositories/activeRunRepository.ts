@@ -1,12 +1,15 @@
 import type { RecordFormat } from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
 import { createTaskQueue } from '../../utils/taskQueue';
-import { createPlanTracks, type PlanTrack } from '../models/planning/runPlan';
+import {
+  createPlanTracks,
+  getPlanBlock,
+  type PlanTrack,
+} from '../models/planning/runPlan';
 import { hasStructureChanged } from '../models/runChanges';
 import type { RunState } from '../models/runState';
 import {
   createProgressRecord,
-  getTracksIndex,
   positionFormat,
   progressFormat,
   restoreRun,
@@ -20,6 +23,13 @@ export interface StoredRun {
   run: RunState;
   /** The player held the run and the app was in the background, so the music can have gone on. */
   canPlayUnobserved: boolean;
+}
+
+interface SavedProgress {
+  /** Null until this launch has written the run's progress. */
+  run: RunState | null;
+  revision: number;
+  tracksIndexes: number[];
 }
 
 /** Holds each run from its start until History has it. Operations run in call order. */
@@ -38,15 +48,21 @@ const getPositionKey = (runId: string): string =>
 const getTracksKey = (runId: string, tracksIndex: number): string =>
   `${KEY_PREFIX}${runId}/tracks/${tracksIndex}`;
 
+const hasSameTracks = (first: PlanTrack[], second: PlanTrack[]): boolean =>
+  first === second ||
+  (first.length === second.length &&
+    first.every(
+      ({ track, startSec }, index) =>
+        track.id === second[index]?.track.id &&
+        startSec === second[index].startSec,
+    ));
+
 export function createActiveRunRepository(
   storage: RecordStorage,
 ): ActiveRunRepository {
   const enqueue = createTaskQueue();
   /** The stored progress of each run whose tracks are stored. */
-  const progressByRunId = new Map<
-    string,
-    { run: RunState | null; revision: number }
-  >();
+  const progressByRunId = new Map<string, SavedProgress>();
 
   async function readRequiredRecord<Data>(
     key: string,
@@ -71,9 +87,8 @@ export function createActiveRunRepository(
         ? latestPosition
         : progress.position;
     const tracksByIndex = new Map<number, PlanTrack[]>();
-    for (const index of new Set(
-      progress.plan.blocks.map(({ tracksIndex }) => tracksIndex),
-    ))
+    const tracksIndexes = progress.plan.blocks.map(block => block.tracksIndex);
+    for (const index of new Set(tracksIndexes))
       tracksByIndex.set(
         index,
         createPlanTracks(
@@ -82,29 +97,35 @@ export function createActiveRunRepository(
       );
 
     const run = restoreRun(runId, { ...progress, position }, tracksByIndex);
-    progressByRunId.set(runId, { run: null, revision: progress.revision });
+    progressByRunId.set(runId, {
+      run: null,
+      revision: progress.revision,
+      tracksIndexes,
+    });
     return { run, canPlayUnobserved: position.canPlayUnobserved };
   }
 
-  async function writeTracks({
-    id,
-    plan: { blocks },
-  }: RunState): Promise<void> {
-    for (const tracks of new Set(blocks.map(block => block.tracks))) {
-      const items = tracks.map(({ track, startSec }) => ({ track, startSec }));
-      await storage.writeRecord(
-        getTracksKey(id, getTracksIndex(blocks, tracks)),
-        tracksFormat,
-        items,
+  async function writeTracks({ id, plan }: RunState): Promise<SavedProgress> {
+    const tracksIndexes = plan.blocks.map(({ tracks }) =>
+      plan.blocks.findIndex(block => hasSameTracks(block.tracks, tracks)),
+    );
+    for (const index of new Set(tracksIndexes)) {
+      const items = getPlanBlock(plan, index).tracks.map(
+        ({ track, startSec }) => ({ track, startSec }),
       );
+      await storage.writeRecord(getTracksKey(id, index), tracksFormat, items);
     }
-    progressByRunId.set(id, { run: null, revision: 0 });
+    const saved = { run: null, revision: 0, tracksIndexes };
+    progressByRunId.set(id, saved);
+    return saved;
   }
 
   async function saveRun({ run, canPlayUnobserved }: StoredRun): Promise<void> {
-    if (!progressByRunId.has(run.id)) await writeTracks(run);
-    const { run: savedRun = null, revision = 0 } =
-      progressByRunId.get(run.id) ?? {};
+    const {
+      run: savedRun,
+      revision,
+      tracksIndexes,
+    } = progressByRunId.get(run.id) ?? (await writeTracks(run));
     const position = { play: run.play, canPlayUnobserved };
     if (savedRun && !hasStructureChanged(savedRun, run))
       return storage.writeRecord(getPositionKey(run.id), positionFormat, {
@@ -112,12 +133,12 @@ export function createActiveRunRepository(
         revision,
       });
 
-    await storage.writeRecord(
-      getProgressKey(run.id),
-      progressFormat,
-      createProgressRecord(run, position, revision + 1),
-    );
-    progressByRunId.set(run.id, { run, revision: revision + 1 });
+    await storage.writeRecord(getProgressKey(run.id), progressFormat, {
+      ...createProgressRecord(run, tracksIndexes),
+      position,
+      revision: revision + 1,
+    });
+    progressByRunId.set(run.id, { run, revision: revision + 1, tracksIndexes });
   }
 
   async function removeRun(runId: string): Promise<void> {
