@@ -2,7 +2,10 @@ import { scenario } from '../doubleTap/testedViews';
 import { expect, test } from '../preview';
 import { findButton, findHeading } from './locators';
 
-test('a double tap on Skip song skips two songs', async ({ page, preview }) => {
+test('a double tap on Skip song skips two tracks', async ({
+  page,
+  preview,
+}) => {
   await preview.open(scenario);
   await findButton(page, 'Run Tuesday Tempo').click();
 

@@ -2,7 +2,7 @@ import { createSampleData } from '../../dev/samples/sampleData';
 import { expect, test } from '../preview';
 import { findButton } from './locators';
 
-test('a run resumes at the same song and position after a reload', async ({
+test('a run resumes at the same track and position after a reload', async ({
   page,
   preview,
 }) => {

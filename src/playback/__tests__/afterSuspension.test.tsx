@@ -56,6 +56,17 @@ describe('a player that still shows its position', () => {
     expect(app.services.music.getStatus()).not.toBe('playing');
   });
 
+  test('a run that outlasts the player’s queue says where the music stopped', async () => {
+    const app = await startAndSuspendAt10Seconds([
+      createSongCountBlock('ABC', 150),
+    ]);
+    await app.advanceClock(360 * MINUTE_MS);
+
+    await unlockPhone(app);
+
+    expect(await screen.findByText('The music stopped here')).toBeOnTheScreen();
+  });
+
   test('skipped time is taken from the current block', async () => {
     const app = await startAndSuspendAt10Seconds([
       createSongCountBlock('AB', 2),

@@ -97,7 +97,7 @@ describe('offline', () => {
 
 describe('a block whose only track is unplayable', () => {
   const unplayableBlock = createDurationBlock('X', 300, { name: 'Sprint' });
-  const expectedNotice = 'Skipped “Sprint”: none of its songs can play.';
+  const expectedNotice = 'Skipped “Sprint”: no song can play.';
 
   function createServices() {
     const services = createTestServices();

@@ -205,7 +205,7 @@ describe('after termination', () => {
     return app;
   }
 
-  test('offers to resume the same song on each launch', async () => {
+  test('offers to resume the same track on each launch', async () => {
     const { relaunch } = await terminateInThirdTrackOfBlockTwo();
 
     await relaunch();

@@ -4,6 +4,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShortScreen } from '../../components/useIsShortScreen';
 import { efforts } from '../../constants/efforts';
 import { colors, sizes, spacing } from '../../constants/theme';
@@ -18,7 +19,6 @@ import {
 } from './runLabels';
 
 const MAX_SHORT_NAME_LENGTH = 16;
-const counterSizes = { full: 124, shortScreen: 100, withNotice: 56 };
 /** An upper bound of the average width of the counter's characters, as a share of its font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
 
@@ -64,13 +64,21 @@ function IntervalTitle({ run }: { run: RunView }): ReactElement | null {
   );
 }
 
+/** The counter's largest font size. It leaves room for a notice, and on a short screen for the track. */
+function useCounterHeight({ pauseReason }: RunView): number {
+  const isShortScreen = useIsShortScreen();
+  const isLargeText = useIsLargeText();
+  if (pauseReason !== null) return 56;
+  if (!isShortScreen) return 124;
+  return isLargeText ? 76 : 100;
+}
+
 function BlockCounter({ run }: { run: RunView }): ReactElement | null {
   const progress = useRunProgress();
   const availableWidth = useSafeAreaFrame().width - 2 * spacing.textInset;
-  const screenSize = useIsShortScreen() ? 'shortScreen' : 'full';
+  const lineHeight = useCounterHeight(run);
   if (progress === null) return null;
   const { value } = formatBlockProgress(run.block, progress);
-  const lineHeight = counterSizes[run.pauseReason ? 'withNotice' : screenSize];
   const fontSize = Math.min(
     lineHeight,
     Math.floor(availableWidth / (value.length * CHARACTER_WIDTH_RATIO)),

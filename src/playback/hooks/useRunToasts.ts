@@ -17,8 +17,8 @@ function describePassedOverBlocks(
     run.passedOverBlockIndexes.slice(knownCount);
   if (firstIndex === undefined || run.status === 'failed') return null;
   return otherIndexes.length === 0
-    ? `Skipped “${getPlanBlock(run.plan, firstIndex).name}”: none of its songs can play.`
-    : `Skipped ${otherIndexes.length + 1} blocks: none of their songs can play.`;
+    ? `Skipped “${getPlanBlock(run.plan, firstIndex).name}”: no song can play.`
+    : `Skipped ${otherIndexes.length + 1} blocks: no song can play.`;
 }
 
 /** Offers Undo after Next block or Finish, also from the watch, and names the blocks that were passed over. */
