@@ -22,7 +22,7 @@ export default function createConfig(): ExpoConfig {
   return {
     name: 'Splitbeat',
     slug: 'splitbeat',
-    version: '1.0.0',
+    version: '1.1.0',
     platforms: ['ios'],
     orientation: 'portrait',
     userInterfaceStyle: 'dark',
@@ -33,6 +33,10 @@ export default function createConfig(): ExpoConfig {
       // The watch target copies this value. The App Store rejects a mismatch.
       buildNumber: process.env.BUILD_NUMBER || '1',
       supportsTablet: false,
+      // Lets a block alert pass a Focus.
+      entitlements: {
+        'com.apple.developer.usernotifications.time-sensitive': true,
+      },
       infoPlist: {
         CFBundleDocumentTypes: [
           {
