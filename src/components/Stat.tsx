@@ -8,15 +8,22 @@ interface StatProps {
   color: string;
   label: string;
   value: string;
+  /** `title` is smaller, so that three fit in a row. */
+  variant?: 'number' | 'title';
 }
 
-export function Stat({ color, label, value }: StatProps): ReactElement {
+export function Stat({
+  color,
+  label,
+  value,
+  variant = 'number',
+}: StatProps): ReactElement {
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.stat}>
       <AppText variant="secondary" color={colors.text}>
         {label}
       </AppText>
-      <AppText variant="number" color={color}>
+      <AppText variant={variant} color={color}>
         {value}
       </AppText>
     </View>

@@ -293,9 +293,8 @@ describe('replay', () => {
   test('is disabled without a subscription', async () => {
     const { services } = await openSummary(tempoRun);
 
-    await act(async () =>
-      services.music.configure({ subscriptionStatus: 'inactive' }),
-    );
+    services.music.configure({ subscriptionStatus: 'inactive' });
+    await act(() => services.clock.advanceBy(1000));
 
     expect(screen.getByRole('button', { name: 'Replay' })).toBeDisabled();
   });

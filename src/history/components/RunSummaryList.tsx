@@ -14,7 +14,7 @@ import { MusicAccessBanner } from '../../library/access/MusicAccessBanner';
 import { createHistoryEntry } from '../models/historyEntry';
 import type { RunRecord } from '../models/runRecord';
 import { summarizeRun } from '../models/runSummary';
-import { countSkipsByTrackId } from '../models/skipCounts';
+import { countSkipsAtLastPlays } from '../models/skipCounts';
 import { createSummaryRows } from '../models/summaryRows';
 import { KeepActions } from './KeepActions';
 import { SummaryActions } from './SummaryActions';
@@ -47,12 +47,8 @@ export function RunSummaryList({
     [expandedIndexes, summary],
   );
   const historyEntries = useStore(history.store, state => state.entries);
-  const skipCountsByTrackId = useMemo(
-    () =>
-      countSkipsByTrackId(
-        historyEntries,
-        run.playEvents.map(({ track }) => track),
-      ),
+  const skipCountsByEvent = useMemo(
+    () => countSkipsAtLastPlays(historyEntries, run.playEvents),
     [historyEntries, run],
   );
   const toggleSection = useCallback(
@@ -101,7 +97,7 @@ export function RunSummaryList({
           <SummaryListRow
             onToggleSection={toggleSection}
             row={item}
-            skipCountsByTrackId={skipCountsByTrackId}
+            skipCountsByEvent={skipCountsByEvent}
             trackMenu={trackMenu}
           />
         ),

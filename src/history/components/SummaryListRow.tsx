@@ -11,7 +11,7 @@ import { formatCount } from '../../formatting/formatCount';
 import type { TrackMenu } from '../../hiddenTracks/hooks/useTrackMenu';
 import { formatRound } from '../../sessions/models/rounds';
 import { formatPlayedTime } from '../models/playedTime';
-import type { RunBlock } from '../models/runRecord';
+import type { PlayEvent, RunBlock } from '../models/runRecord';
 import type { BlockTotal, SummarySection } from '../models/runSummary';
 import type { SummaryRow } from '../models/summaryRows';
 import type { Visit } from '../models/visits';
@@ -23,7 +23,7 @@ const outcomeLabels = { passed: 'Not played', notReached: 'Not reached' };
 interface SummaryListRowProps {
   onToggleSection: (sectionIndex: number) => void;
   row: SummaryRow;
-  skipCountsByTrackId: ReadonlyMap<string, number>;
+  skipCountsByEvent: ReadonlyMap<PlayEvent, number>;
   trackMenu: TrackMenu;
 }
 
@@ -99,7 +99,7 @@ function RoundLine({ visit }: { visit: Visit }): ReactElement {
 function RowContent({
   onToggleSection,
   row,
-  skipCountsByTrackId,
+  skipCountsByEvent,
   trackMenu,
 }: SummaryListRowProps): ReactElement {
   switch (row.type) {
@@ -113,7 +113,7 @@ function RowContent({
       return (
         <SummaryTrackRow
           play={row.play}
-          skipCount={skipCountsByTrackId.get(row.play.event.track.id) ?? 0}
+          skipCount={skipCountsByEvent.get(row.play.event) ?? 0}
           trackMenu={trackMenu}
         />
       );

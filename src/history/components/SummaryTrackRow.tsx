@@ -18,7 +18,7 @@ const MIN_SKIP_COUNT_TO_OFFER_HIDING = 3;
 
 interface SummaryTrackRowProps {
   play: TrackPlay;
-  /** The observed skips of the track in all of History. */
+  /** The observed skips of the track in all of History, or 0 unless this is its last row. */
   skipCount: number;
   trackMenu: TrackMenu;
 }

@@ -31,3 +31,21 @@ export function countSkipsByTrackId(
     ]),
   );
 }
+
+/** `countSkipsByTrackId` by the last of `events` for each track, so that a list shows a count once. */
+export function countSkipsAtLastPlays(
+  entries: readonly { skippedTrackKeys: readonly string[] }[],
+  events: readonly PlayEvent[],
+): Map<PlayEvent, number> {
+  const counts = countSkipsByTrackId(
+    entries,
+    events.map(({ track }) => track),
+  );
+  const lastEvents = new Map(events.map(event => [event.track.id, event]));
+  return new Map(
+    [...lastEvents].map(([trackId, event]) => [
+      event,
+      counts.get(trackId) ?? 0,
+    ]),
+  );
+}

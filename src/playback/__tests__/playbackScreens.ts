@@ -54,13 +54,14 @@ export async function unlockPhone({ advanceClock, services }: RenderedApp) {
 export async function openPreview(
   blocks: TestBlockFields[],
   services: TestServices = createTestServices(),
+  sessionFields: Partial<Session> = {},
 ) {
   const app = await renderApp({
     services,
-    sessions: [createTestSession(blocks)],
+    sessions: [createTestSession(blocks, sessionFields)],
   });
-  await pressButton(/^Tuesday Tempo/);
+  await pressButton('Options for Tuesday Tempo');
   await pressButton('Preview');
-  await findHeading('Songs');
+  await screen.findByLabelText(/^Estimated time: /);
   return app;
 }

@@ -2,9 +2,21 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
-import { createTestSession } from '../../../dev/testing/testData';
+import { createTestSession, testTracks } from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
-import { findButton, openPreview } from './playbackScreens';
+import {
+  findButton,
+  openPreview,
+  suspendApp,
+  unlockPhone,
+} from './playbackScreens';
+import {
+  createCatalog,
+  endAfterTracks,
+  orderedSource,
+  repeatBlocks,
+  shuffledSource,
+} from './songOrderScenario';
 
 const poolBlock = {
   type: 'pool' as const,
@@ -31,7 +43,7 @@ test('shows the estimate of each block', async () => {
 
   expect(screen.getByText('≈ 16 min')).toBeOnTheScreen();
   expect(screen.getByText('≈ 12 min+')).toBeOnTheScreen();
-  expect(screen.getByText('3 tracks')).toBeOnTheScreen();
+  expect(screen.getByText('3 tracks · open-ended')).toBeOnTheScreen();
 });
 
 test('Reshuffle lists other songs', async () => {
@@ -83,7 +95,7 @@ test('flags an unavailable song', async () => {
   await openPreview([{ trackIds: ['A', 'B'] }], services);
 
   expect(screen.getByText('1 song unavailable')).toBeOnTheScreen();
-  expect(screen.getByText('Unavailable')).toBeOnTheScreen();
+  expect(screen.getByText('· Unavailable')).toBeOnTheScreen();
 });
 
 test('marks the song that a Duration block fades out', async () => {
@@ -120,4 +132,144 @@ test('shows a skeleton until the first sync has read the songs', async () => {
   await pressButton('Preview');
 
   expect(await screen.findByLabelText('Loading your songs')).toBeOnTheScreen();
+});
+
+test('shows each round with its time, and a song’s start position', async () => {
+  const block = {
+    endRule: 'duration',
+    endValue: 60,
+    isExact: true,
+    skipsIntros: true,
+  } as const;
+  await openPreview([block], undefined, repeatBlocks(1, 2));
+
+  expect(
+    screen.getByRole('heading', {
+      name: 'Block 1, Steady, Round 2 of 2, 1:00',
+    }),
+  ).toBeOnTheScreen();
+  expect(screen.getAllByText('· from 0:30')).toHaveLength(2);
+});
+
+test('shows when a session ends', async () => {
+  await openPreview([poolBlock]);
+
+  expect(screen.getByLabelText(/^Ends at: 0?6:58/)).toBeOnTheScreen();
+});
+
+test('says that more songs follow in Overtime', async () => {
+  await openPreview([poolBlock], undefined, { continuesAfterEnd: true });
+
+  expect(screen.getByRole('heading', { name: /^Overtime/ })).toBeOnTheScreen();
+  expect(
+    screen.getByText('More songs follow until you move on'),
+  ).toBeOnTheScreen();
+});
+
+describe('the song menu', () => {
+  async function openFirstMenu(...args: Parameters<typeof openPreview>) {
+    await openPreview(...args);
+    const initialTitles = getListedTitles();
+    await pressButton(`Options for ${initialTitles[0]}`);
+    return initialTitles;
+  }
+
+  test('Swap replaces only its song', async () => {
+    const initialTitles = await openFirstMenu([poolBlock]);
+
+    await pressButton('Swap');
+
+    expect(
+      getListedTitles().filter(title => initialTitles.includes(title)),
+    ).toEqual(initialTitles.slice(1));
+  });
+
+  test.each([
+    [{ trackIds: ['A', 'B'] }, 'A Fixed block plays the songs you picked.'],
+    [
+      { ...poolBlock, trackIds: [...'ABCD'] },
+      'This block has no other song left to draw.',
+    ],
+  ])('a disabled Swap gives its reason (%#)', async (block, reason) => {
+    await openFirstMenu([block]);
+
+    expect(await findButton('Swap')).toBeDisabled();
+    expect(screen.getByText(reason)).toBeOnTheScreen();
+  });
+
+  test('Don’t play again removes the first song of an ordered playlist', async () => {
+    const services = createTestServices({ catalog: createCatalog(testTracks) });
+    await openFirstMenu([{ ...orderedSource, ...endAfterTracks(2) }], services);
+
+    await pressButton('Don’t play again');
+
+    await waitFor(() =>
+      expect(getListedTitles()).toEqual(['Song B', 'Song C']),
+    );
+  });
+
+  test('Undo puts a hidden song back in its position', async () => {
+    const initialTitles = await openFirstMenu([poolBlock]);
+    await pressButton('Don’t play again');
+    await waitFor(() =>
+      expect(getListedTitles()).not.toContain(initialTitles[0]),
+    );
+
+    await pressButton('Undo');
+
+    await waitFor(() => expect(getListedTitles()).toEqual(initialTitles));
+  });
+});
+
+describe('after the playlist changes while Preview is open', () => {
+  async function changePlaylist(nextTracks = testTracks.slice(10)) {
+    const services = createTestServices({
+      catalog: createCatalog(testTracks.slice(0, 10)),
+    });
+    const app = await openPreview(
+      [{ ...shuffledSource, ...endAfterTracks(3) }],
+      services,
+    );
+    const initialTitles = getListedTitles();
+    services.music.setCatalog({
+      ...createCatalog(nextTracks),
+      tracks: testTracks,
+    });
+    // The library syncs when the app returns after several minutes.
+    await suspendApp(app);
+    await app.advanceClock(6 * 60_000);
+    await unlockPhone(app);
+    await screen.findByText('Your library changed');
+    return { ...app, initialTitles };
+  }
+
+  test('Start plays the songs that Preview showed', async () => {
+    const { advanceClock, initialTitles, services } = await changePlaylist();
+
+    await pressButton('Start');
+    await findButton('Pause');
+    await advanceClock(3 * 240_000);
+
+    expect(
+      services.music.getPlayLog().map(({ trackId }) => `Song ${trackId}`),
+    ).toEqual(initialTitles);
+  });
+
+  test('Update draws from the changed playlist', async () => {
+    await changePlaylist(testTracks.slice(23));
+
+    await pressButton('Update');
+
+    await waitFor(() =>
+      expect(getListedTitles().sort()).toEqual(['Song X', 'Song Y', 'Song Z']),
+    );
+  });
+
+  test('Update names a block whose playlist is now empty', async () => {
+    await changePlaylist([]);
+
+    await pressButton('Update');
+
+    expect(await screen.findByText('“Block 1” can’t play')).toBeOnTheScreen();
+  });
 });

@@ -1,111 +1,134 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
 import { FloatingPanel } from '../../components/FloatingPanel';
+import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
-import { SectionTitle } from '../../components/SectionTitle';
-import { SkeletonGroup, SkeletonRow } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { colors } from '../../constants/theme';
 import { formatCount } from '../../formatting/formatCount';
 import { MusicAccessBanner } from '../../library/access/MusicAccessBanner';
-import type { LibraryLookup } from '../../library/models/track';
-import type { Block, Session } from '../../sessions/models/session';
-import { isSessionValid } from '../../sessions/models/validation';
-import { usePlaylistRefresh } from '../hooks/usePlaylistRefresh';
+import { useLibrarySnapshot } from '../../sessions/hooks/useLibrarySnapshot';
+import {
+  getBlockStatus,
+  type LibrarySnapshot,
+} from '../../sessions/models/blockStatus';
+import type { Session } from '../../sessions/models/session';
+import { useEntryMenu } from '../hooks/useEntryMenu';
 import { useRunDraft } from '../hooks/useRunDraft';
 import { useStartRun } from '../hooks/useStartRun';
-import { BlockEstimateCard, SessionEstimateCard } from './PreviewCards';
 import { isRandomBlock } from '../models/planning/runPlan';
-import { createListItems, type SongListItem } from '../models/songListItems';
-import { SongListRow } from './SongListRow';
-
-type PreviewItem =
-  | { type: 'block'; key: string; block: Block }
-  | { type: 'songsTitle'; key: 'songsTitle' }
-  | SongListItem;
+import {
+  createPreviewItems,
+  type TrackListItem,
+} from '../models/trackListItems';
+import { PreviewRow } from './trackList/PreviewRow';
+import { PreviewTotals } from './trackList/PreviewTotals';
 
 interface SessionPreviewProps {
-  lookup: LibraryLookup;
+  onEdit: () => void;
   session: Session;
 }
 
-/** The estimates of `session`, followed by the songs that Start will play. */
-export function SessionPreview({
-  lookup,
+/** Stands for the list until the tracks are drawn, or says why they cannot be. */
+function PreviewPlaceholder({
+  library,
+  onEdit,
   session,
-}: SessionPreviewProps): ReactElement {
-  const isValid = isSessionValid(session, lookup);
-  const { draft, reshuffleTracks } = useRunDraft(
-    isValid ? session : null,
-    lookup,
+}: SessionPreviewProps & { library: LibrarySnapshot }): ReactElement {
+  const [problem] = session.blocks.flatMap(block => {
+    const status = getBlockStatus(block, library);
+    return status.kind === 'invalid' ? [{ ...status, block }] : [];
+  });
+  return problem ? (
+    <EmptyState
+      action={{ label: 'Edit session', onPress: onEdit }}
+      icon="alert-outline"
+      illustration="blocks"
+      message={problem.reason}
+      tint={colors.warning}
+      title={`“${problem.block.name}” can’t play`}
+    />
+  ) : (
+    <SkeletonGroup label="Loading your songs">
+      <Skeleton height={126} />
+      <Skeleton height={236} />
+      <Skeleton height={112} />
+    </SkeletonGroup>
+  );
+}
+
+function countUnavailableTracks(items: readonly TrackListItem[]): number {
+  return new Set(
+    items.flatMap(item =>
+      item.type === 'track' && !item.isAvailable ? [item.entry.track.id] : [],
+    ),
+  ).size;
+}
+
+/** The blocks of `session` with their estimates, and the tracks that Start plays. */
+export function SessionPreview(props: SessionPreviewProps): ReactElement {
+  const { session } = props;
+  const library = useLibrarySnapshot();
+  const { draw, drawAgain, isOutdated, swapTrack } = useRunDraft(
+    session,
+    library.lookup,
   );
   const { canRun, startDraft } = useStartRun();
-  usePlaylistRefresh(session.blocks);
-  const order = useMemo(() => {
-    if (!draft) return null;
-    const items = createListItems(draft, 0);
-    return {
-      items,
-      canReshuffle: draft.plan.blocks.some(isRandomBlock),
-      unavailableCount: items.filter(
-        item => item.type === 'song' && !item.isAvailable,
-      ).length,
-    };
-  }, [draft]);
-
-  const items = useMemo(() => {
-    const blockItems = session.blocks.map((block): PreviewItem => ({
-      type: 'block',
-      key: block.id,
-      block,
-    }));
-    return order
-      ? blockItems.concat(
-          { type: 'songsTitle', key: 'songsTitle' },
-          order.items,
-        )
-      : blockItems;
-  }, [order, session.blocks]);
-
-  function renderItem({ item }: { item: PreviewItem }): ReactElement {
-    if (item.type === 'block') {
-      return <BlockEstimateCard block={item.block} lookup={lookup} />;
-    }
-    if (item.type !== 'songsTitle') return <SongListRow item={item} />;
-    return (
-      <SectionTitle
-        title="Songs"
-        trailing={
-          order?.canReshuffle && (
-            <Button
-              icon="shuffle-variant"
-              isCompact
-              label="Reshuffle"
-              onPress={reshuffleTracks}
-              variant="tinted"
-            />
-          )
-        }
+  const draft = draw?.draft ?? null;
+  const blockLabels = draw?.estimates.blockLabels;
+  const showEntryMenu = useEntryMenu(draft, swapTrack);
+  const items = useMemo(
+    () => (draft ? createPreviewItems(draft) : []),
+    [draft],
+  );
+  const unavailableCount = countUnavailableTracks(items);
+  const renderItem = useCallback(
+    ({ item }: { item: TrackListItem }) => (
+      <PreviewRow
+        blockLabels={blockLabels ?? []}
+        item={item}
+        onOpenMenu={showEntryMenu}
       />
-    );
-  }
+    ),
+    [blockLabels, showEntryMenu],
+  );
 
   return (
     <ListScreen
       title="Preview"
       largeTitle={session.name}
+      trailing={
+        draft?.plan.blocks.some(isRandomBlock) && (
+          <IconButton
+            icon="shuffle-variant"
+            label="Reshuffle"
+            onPress={drawAgain}
+          />
+        )
+      }
       header={
         <>
           <MusicAccessBanner />
-          <SessionEstimateCard lookup={lookup} session={session} />
-          {order !== null && order.unavailableCount > 0 && (
+          {isOutdated && (
+            <Banner
+              action={{ label: 'Update', onPress: drawAgain }}
+              icon="sync"
+              message="Start plays the songs below."
+              title="Your library changed"
+              tone="info"
+            />
+          )}
+          {draw && <PreviewTotals estimates={draw.estimates} />}
+          {unavailableCount > 0 && (
             <Banner
               icon="music-off"
-              title={`${formatCount(order.unavailableCount, 'song')} unavailable`}
+              title={`${formatCount(unavailableCount, 'song')} unavailable`}
               message="Unavailable songs are skipped. Three in a row stop the run."
             />
           )}
-          <SectionTitle title="Blocks" />
         </>
       }
       list={{
@@ -113,13 +136,7 @@ export function SessionPreview({
         getItemType: item => item.type,
         keyExtractor: item => item.key,
         renderItem,
-        ListFooterComponent:
-          isValid && order === null ? (
-            <SkeletonGroup label="Choosing songs">
-              <SkeletonRow />
-              <SkeletonRow />
-            </SkeletonGroup>
-          ) : null,
+        ListEmptyComponent: <PreviewPlaceholder {...props} library={library} />,
       }}
       footer={
         <FloatingPanel>

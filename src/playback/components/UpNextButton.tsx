@@ -28,7 +28,7 @@ export function UpNextButton({ run }: { run: RunView }): ReactElement {
         onClose={closeSheet}
         title="Up Next"
       >
-        <UpNextList />
+        <UpNextList onJump={closeSheet} />
       </Sheet>
     </>
   );

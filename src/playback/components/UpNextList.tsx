@@ -1,34 +1,128 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
-import { EmptyState } from '../../components/EmptyState';
+import { Button } from '../../components/Button';
 import { useAppModules } from '../../contexts/AppModulesContext';
-import { createListItems } from '../models/songListItems';
-import { SongListRow } from './SongListRow';
+import { formatCount } from '../../formatting/formatCount';
+import { useEntryMenu } from '../hooks/useEntryMenu';
+import {
+  getBlockEntries,
+  type RunDraft,
+  type RunEntry,
+} from '../models/planning/runDraft';
+import {
+  createUpNextItems,
+  type TrackListItem,
+} from '../models/trackListItems';
+import { BlockButton } from './trackList/BlockButton';
+import { EntryRow, NoteRow } from './trackList/EntryRow';
 
-export function UpNextList(): ReactElement {
-  const { playback } = useAppModules();
-  const run = useStore(playback.store, state => state.run);
-  const items = run ? createListItems(run, run.cursor.entryIndex + 1) : [];
+// With the default, the earlier blocks would open out of view.
+const fixedScrollOffset = { disabled: true };
 
-  if (items.length === 0) {
+/** Leaves out the fields of a run that change while a track plays. */
+function selectDraft(run: RunDraft): RunDraft {
+  return {
+    plan: run.plan,
+    schedule: run.schedule,
+    cursor: run.cursor,
+    playEvents: run.playEvents,
+    hiddenIdentities: run.hiddenIdentities,
+    unavailableTrackIds: run.unavailableTrackIds,
+  };
+}
+
+/** The rest of the run. `onJump` is called when the user starts a block from it. */
+export function UpNextList({ onJump }: { onJump: () => void }): ReactElement {
+  const { playback, services, toasts } = useAppModules();
+  const draft = useStore(
+    playback.store,
+    useShallow(({ run }) => run && selectDraft(run)),
+  );
+  const [showsEarlierBlocks, setShowsEarlierBlocks] = useState(false);
+  const currentBlockIndex = draft?.cursor.blockIndex ?? 0;
+  const firstBlockIndex = showsEarlierBlocks ? 0 : currentBlockIndex;
+  const items = useMemo(
+    () => (draft ? createUpNextItems(draft, firstBlockIndex) : []),
+    [draft, firstBlockIndex],
+  );
+
+  /** The run goes on while the menu is open, so the entry can have started or moved. */
+  async function swapTrack(entry: RunEntry): Promise<void> {
+    const { blockIndex, entryIndex } = entry;
+    const scheduledEntry =
+      draft && getBlockEntries(draft, blockIndex)[entryIndex];
+    const isSwapped =
+      scheduledEntry?.identity === entry.identity &&
+      (await playback.sendCommand({
+        action: 'swap',
+        blockIndex,
+        entryIndex,
+        seed: services.random.createSeed(),
+      }));
+    if (!isSwapped)
+      toasts.showToast({
+        kind: 'info',
+        text: 'The run has moved on, so nothing was swapped.',
+      });
+  }
+  const showEntryMenu = useEntryMenu(draft, swapTrack);
+
+  function jumpToBlock(blockIndex: number): Promise<boolean> {
+    onJump();
+    return playback.sendCommand({ action: 'jumpToBlock', blockIndex });
+  }
+
+  function renderItem({ item }: { item: TrackListItem }): ReactElement {
+    if (item.type === 'block')
+      return (
+        <BlockButton
+          block={item.block}
+          blockIndex={item.blockIndex}
+          currentBlockIndex={currentBlockIndex}
+          onPress={() => jumpToBlock(item.blockIndex)}
+        />
+      );
     return (
-      <EmptyState
-        icon="playlist-check"
-        illustration="tracks"
-        title="This is the last song"
-        message="Your summary opens when it ends."
-      />
+      <View style={styles.inset}>
+        {item.type === 'note' ? (
+          <NoteRow text={item.text} />
+        ) : (
+          <EntryRow
+            block={item.block}
+            entry={item.entry}
+            isAvailable={item.isAvailable}
+            onOpenMenu={showEntryMenu}
+          />
+        )}
+      </View>
     );
   }
+
   return (
     <FlashList
       data={items}
       getItemType={item => item.type}
       indicatorStyle="white"
       keyExtractor={item => item.key}
-      renderItem={({ item }) => <SongListRow item={item} />}
+      ListHeaderComponent={
+        firstBlockIndex > 0 ? (
+          <Button
+            icon="history"
+            isCompact
+            label={`Show ${formatCount(firstBlockIndex, 'earlier block')}`}
+            onPress={() => setShowsEarlierBlocks(true)}
+            variant="glass"
+          />
+        ) : null
+      }
+      maintainVisibleContentPosition={fixedScrollOffset}
+      renderItem={renderItem}
     />
   );
 }
+
+const styles = StyleSheet.create({ inset: { paddingHorizontal: 12 } });

@@ -6,15 +6,12 @@ import {
   moveToNextEntry,
   restartEntry,
 } from './moveCursor';
-import { convertToNeighbor, findNeighbors } from './planning/candidates';
 import { getCurrentEntry } from './planning/runDraft';
 import { getPlanBlock } from './planning/runPlan';
 import { updateSchedule } from './planning/schedule';
-import { setHiddenIdentities, swapEntry } from './planning/steerDraft';
-import { conflictsWithNeighbor } from './planning/trackOrder';
+import { swapEntry } from './planning/swapEntry';
 import { canFinishBlock, canUndo } from './runProgress';
 import {
-  createCurrentPlay,
   getPlayId,
   isRunActive,
   type RunCommand,
@@ -41,27 +38,8 @@ function applyPrevious(run: RunState): RunState {
     : restartEntry(run);
 }
 
-function followsSimilarTrack(run: RunState): boolean {
-  const { previous } = findNeighbors(run, run.cursor.blockIndex, []);
-  return (
-    previous !== undefined &&
-    conflictsWithNeighbor(convertToNeighbor(getCurrentEntry(run)), previous)
-  );
-}
-
-/** The user can leave a block at any track, so the next block's first draw is checked against that track. */
 function startBlock(run: RunState, blockIndex: number): RunState {
-  const moved = moveToBlock(recordPlayIfStarted(continueRun(run)), blockIndex);
-  if (!isRunActive(moved) || !followsSimilarTrack(moved)) return moved;
-  const swapped = swapEntry(moved, moved.cursor, run.plan.seed);
-  if (followsSimilarTrack(swapped)) return moved;
-  return {
-    ...swapped,
-    play: createCurrentPlay(
-      getCurrentEntry(swapped).startSec,
-      moved.play.observedAtMs,
-    ),
-  };
+  return moveToBlock(recordPlayIfStarted(continueRun(run)), blockIndex);
 }
 
 function leaveBlock(run: RunState, nowMs: number): RunState {
@@ -148,10 +126,7 @@ function applyToKnownPosition(
       return isUpcoming ? swapEntry(run, command, command.seed) : run;
     }
     case 'setHiddenTracks':
-      return setHiddenIdentities(run, command.identities, {
-        blockIndex,
-        entryIndex: entryIndex + 1,
-      });
+      return updateSchedule({ ...run, hiddenIdentities: command.identities });
     case 'chooseStop':
       return applyStopChoice(run, command.choice);
     case 'end':

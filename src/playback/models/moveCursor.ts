@@ -13,7 +13,11 @@ import {
   type RunEntry,
 } from './planning/runDraft';
 import { getPlanBlock, type PlanBlock } from './planning/runPlan';
-import { discardUnfittingEntries, updateSchedule } from './planning/schedule';
+import {
+  discardUnfittingEntries,
+  updateSchedule,
+  updateScheduleFromBlockStart,
+} from './planning/schedule';
 import { getBlockElapsedSec } from './runProgress';
 import { createCurrentPlay, type RunState } from './runState';
 import { endRun, failRun, recordPlayIfStarted } from './runTransitions';
@@ -37,13 +41,12 @@ function measureCursorTime(
     : measuredSec;
 }
 
-/** Schedules `run`, whose cursor is on an entry that has not started. */
-function startEntry(run: RunState, previousRun: RunState): RunState {
-  const scheduled = updateSchedule(run, previousRun);
+/** `run` is scheduled, and its cursor is on an entry that has not started. */
+function startEntry(run: RunState): RunState {
   return {
-    ...scheduled,
+    ...run,
     play: createCurrentPlay(
-      getCurrentEntry(scheduled).startSec,
+      getCurrentEntry(run).startSec,
       run.play.observedAtMs,
     ),
   };
@@ -108,8 +111,10 @@ export function moveToBlock(run: RunState, firstIndex: number): RunState {
   const carriedSec =
     blockIndex > run.cursor.blockIndex ? getCarriedSec(run, blockIndex) : 0;
   return startEntry(
-    { ...startVisit(run, blockIndex, carriedSec), passedOverBlockIndexes },
-    run,
+    updateScheduleFromBlockStart(
+      { ...startVisit(run, blockIndex, carriedSec), passedOverBlockIndexes },
+      run,
+    ),
   );
 }
 
@@ -140,8 +145,10 @@ export function moveToNextEntry(run: RunState): RunState {
     cursor: { blockIndex, entryIndex: entryIndex + 1, elapsedSec },
   };
   return startEntry(
-    elapsedSec === expectedSec ? moved : discardUnfittingEntries(moved),
-    run,
+    updateSchedule(
+      elapsedSec === expectedSec ? moved : discardUnfittingEntries(moved),
+      run,
+    ),
   );
 }
 
@@ -209,10 +216,12 @@ export function moveToEarlierEntry(
   const recorded = recordPlayIfStarted(run, { skipped: true });
   const elapsedSec = getBlockElapsedSec(recorded) - run.visit.extraSec;
   return startEntry(
-    discardUnfittingEntries({
-      ...recorded,
-      cursor: { blockIndex, entryIndex, elapsedSec },
-    }),
-    run,
+    updateSchedule(
+      discardUnfittingEntries({
+        ...recorded,
+        cursor: { blockIndex, entryIndex, elapsedSec },
+      }),
+      run,
+    ),
   );
 }

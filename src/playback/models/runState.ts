@@ -5,8 +5,7 @@ import {
   type RunRecord,
 } from '../../history/models/runRecord';
 import { sumPlayedSec } from '../../history/models/visits';
-import type { EntryPosition } from './planning/steerDraft';
-import type { RunDraft, RunEntry } from './planning/runDraft';
+import type { EntryPosition, RunDraft, RunEntry } from './planning/runDraft';
 
 export const runStatuses = [
   'preparing',

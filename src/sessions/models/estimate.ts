@@ -17,7 +17,7 @@ export const estimateSchema = z.object({
   isOpenEnded: z.boolean(),
 });
 
-type Estimate = z.infer<typeof estimateSchema>;
+export type Estimate = z.infer<typeof estimateSchema>;
 
 /** The estimate of one round. An invalid block counts no time and no tracks. */
 export function estimateBlock(block: Block, lookup: LibraryLookup): Estimate {

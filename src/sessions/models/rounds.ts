@@ -12,7 +12,7 @@ export const roundSchema = z.object({
 export type Round = z.infer<typeof roundSchema>;
 
 /** A block as a run plays it: a grouped block occurs once for each of its rounds. */
-type ExpandedBlock = Block & { round: Round | null };
+export type ExpandedBlock = Block & { round: Round | null };
 
 export type SessionStructure = Pick<Session, 'blocks' | 'repeatGroups'>;
 

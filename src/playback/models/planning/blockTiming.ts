@@ -11,7 +11,8 @@ import { getPlanBlock, getPlanTrackLengthSec, type PlanTrack } from './runPlan';
 export const FADE_SEC = 3;
 /** A smaller difference between two times is measurement noise. */
 export const TIME_TOLERANCE_SEC = 1;
-const MAX_OVERRUN_SEC = 60;
+/** A track that outlasts a Duration block by more than this is cut. */
+export const MAX_OVERRUN_SEC = 60;
 
 export interface TimedEntries {
   entries: RunEntry[];

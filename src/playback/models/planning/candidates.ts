@@ -10,7 +10,13 @@ import {
   type RunDraft,
 } from './runDraft';
 import { getPlanBlock, getPlanTrackLengthSec, type PlanTrack } from './runPlan';
-import { penalties, type Candidate, type Neighbors } from './trackOrder';
+import {
+  getNeighborPenalty,
+  penalties,
+  type Candidate,
+  type Neighbor,
+  type Neighbors,
+} from './trackOrder';
 
 export interface BlockCandidate extends Candidate {
   planTrack: PlanTrack;
@@ -19,12 +25,10 @@ export interface BlockCandidate extends Candidate {
 interface TrackUse {
   identity: string;
   blockIndex: number;
+  isPlayed: boolean;
 }
 
-export function convertToNeighbor({
-  identity,
-  artistIdentity,
-}: PlanTrack): NonNullable<Neighbors['next']> {
+function convertToNeighbor({ identity, artistIdentity }: PlanTrack): Neighbor {
   return { id: identity, artist: artistIdentity };
 }
 
@@ -38,6 +42,7 @@ function listUses(
   const uses = playEvents.map(event => ({
     identity: getTrackIdentity(event.track),
     blockIndex: event.blockIndex,
+    isPlayed: true,
   }));
   for (let index = cursor.blockIndex; index < plan.blocks.length; index += 1) {
     const tracks =
@@ -45,7 +50,7 @@ function listUses(
     for (const { identity } of tracks.slice(
       index === cursor.blockIndex ? cursor.entryIndex : 0,
     ))
-      uses.push({ identity, blockIndex: index });
+      uses.push({ identity, blockIndex: index, isPlayed: false });
   }
   return uses;
 }
@@ -55,7 +60,7 @@ function createPenaltyLookup(
   blockIndex: number,
   ownTracks: readonly PlanTrack[],
 ): (identity: string) => number {
-  const { cursor, plan } = draft;
+  const { plan } = draft;
   const { sourceId } = getPlanBlock(plan, blockIndex);
   const playCounts = new Map<string, number>();
   const blockDistances = new Map<string, number>();
@@ -66,7 +71,7 @@ function createPenaltyLookup(
       identity,
       Math.min(distance, blockDistances.get(identity) ?? Infinity),
     );
-    const isEarlier = use.blockIndex <= Math.max(blockIndex, cursor.blockIndex);
+    const isEarlier = use.isPlayed || use.blockIndex <= blockIndex;
     if (isEarlier && plan.blocks[use.blockIndex]?.sourceId === sourceId)
       playCounts.set(identity, (playCounts.get(identity) ?? 0) + 1);
   }
@@ -147,4 +152,15 @@ export function findNeighbors(
         },
     next: next && convertToNeighbor(next),
   };
+}
+
+/** Whether a block opens with the track or the artist that plays before it. */
+export function opensWithConflict(
+  draft: RunDraft,
+  blockIndex: number,
+): boolean {
+  const [firstEntry] = getBlockEntries(draft, blockIndex);
+  if (!firstEntry) return false;
+  const { previous } = findNeighbors(draft, blockIndex, []);
+  return getNeighborPenalty(convertToNeighbor(firstEntry), previous) > 0;
 }

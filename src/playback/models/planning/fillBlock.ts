@@ -9,6 +9,7 @@ import {
   listCandidates,
   type BlockCandidate,
 } from './candidates';
+import { fitTracksToDuration, MIN_FITTED_DURATION_SEC } from './durationFit';
 import {
   createHiddenFilter,
   getReservedCount,
@@ -23,16 +24,10 @@ import {
   type PlanBlock,
   type PlanTrack,
 } from './runPlan';
-import {
-  drawTracks,
-  drawTracksWithRepeats,
-  fitTracksToDuration,
-} from './trackOrder';
+import { drawTracks, drawTracksWithRepeats } from './trackOrder';
 
 /** A block schedules at most this many entries ahead, and more as it plays. */
 export const MAX_LOOKAHEAD_COUNT = 200;
-/** In a shorter block the best fit would always be the same few tracks. */
-const MIN_FITTED_DURATION_SEC = 600;
 
 export function isFittedBlock(block: PlanBlock): boolean {
   return (
@@ -48,23 +43,22 @@ function findPrecedingTrack(
   blockIndex: number,
 ): PlanTrack | undefined {
   const { sourceId } = getPlanBlock(draft.plan, blockIndex);
-  const earlierIndex = draft.plan.blocks.findLastIndex(
-    (block, index) =>
-      index < blockIndex &&
-      block.sourceId === sourceId &&
-      Boolean(draft.schedule[index]?.length),
-  );
-  return earlierIndex < 0
-    ? undefined
-    : listPlannedEntries(draft, earlierIndex).at(-1);
+  for (let index = blockIndex - 1; index >= 0; index -= 1) {
+    if (draft.plan.blocks[index]?.sourceId !== sourceId) continue;
+    const lastEntry = listPlannedEntries(draft, index).at(-1);
+    if (lastEntry) return lastEntry;
+  }
+  return undefined;
 }
 
 function continueInOrder(
   draft: RunDraft,
   blockIndex: number,
   { entries }: TimedEntries,
-  trackCount: number,
+  maxTrackCount: number,
 ): PlanTrack[] {
+  // Most blocks end after a few tracks, so the batches start small and double.
+  const trackCount = Math.min(maxTrackCount, entries.length + 4);
   const { tracks } = getPlanBlock(draft.plan, blockIndex);
   const isHidden = createHiddenFilter(draft, blockIndex);
   const previous = entries.at(-1) ?? findPrecedingTrack(draft, blockIndex);
@@ -106,7 +100,13 @@ function drawAtRandom(
   if (block.drawMode === 'independent')
     return drawTracksWithRepeats(candidates, goal, random, neighbors);
   return isFittedBlock(block)
-    ? fitTracksToDuration(candidates, remainingSec, random, neighbors)
+    ? fitTracksToDuration(
+        candidates,
+        remainingSec,
+        random,
+        neighbors,
+        elapsedSec,
+      )
     : drawTracks(candidates, goal, random, neighbors);
 }
 

@@ -9,6 +9,8 @@ import {
 
 /** How many tracks of an open-ended block the rest of the run counts on. */
 const RESERVED_COUNTS = { round: 1, random: 3, ordered: 20 };
+/** How many tracks of the current open-ended block are announced after the current one. */
+const ANNOUNCED_COUNT = 5;
 
 /** A track at its position in the run. Two entries have the same key only if they play alike. */
 export interface RunEntry extends PlanTrack, QueueEntry {
@@ -16,6 +18,8 @@ export interface RunEntry extends PlanTrack, QueueEntry {
   /** The index in its block, and so the count of the block's tracks before it. */
   entryIndex: number;
 }
+
+export type EntryPosition = Pick<RunEntry, 'blockIndex' | 'entryIndex'>;
 
 export interface Cursor {
   blockIndex: number;
@@ -121,4 +125,21 @@ export function listPlannedEntries(
       ? null
       : getReservedCount(draft, blockIndex);
   return reservedCount === null ? entries : entries.slice(0, reservedCount);
+}
+
+/** The entries that the user can see: the planned ones, and in the current open-ended block the next few. */
+export function listAnnouncedEntries(
+  draft: RunDraft,
+  blockIndex: number,
+): RunEntry[] {
+  const { cursor, plan } = draft;
+  const plannedEntries = listPlannedEntries(draft, blockIndex);
+  if (blockIndex !== cursor.blockIndex) return plannedEntries;
+  const otherCount = getPlanBlock(plan, blockIndex).tracks.length - 1;
+  const announcedCount =
+    cursor.entryIndex + 1 + Math.min(ANNOUNCED_COUNT, otherCount);
+  return getBlockEntries(draft, blockIndex).slice(
+    0,
+    Math.max(plannedEntries.length, announcedCount),
+  );
 }

@@ -1,16 +1,15 @@
 import type { SlicedTask } from '../../../utils/timeSlices';
 import { timeEntries } from './blockTiming';
 import { fillBlock, isFittedBlock, MAX_LOOKAHEAD_COUNT } from './fillBlock';
+import { createPlayCounts } from './playCounts';
+import { reviseRandomBlock, type Revision } from './reviseRandomBlock';
 import {
-  createHiddenFilter,
   getBlockEntries,
   getReservedCount,
   hasPlayableTrack,
-  isTrackAvailable,
   listPlannedEntries,
   setBlockEntries,
   type RunDraft,
-  type RunEntry,
 } from './runDraft';
 import { getPlanBlock, isRandomBlock, type RunPlan } from './runPlan';
 
@@ -23,53 +22,6 @@ function listRemainingBlockIndexes({ cursor, plan }: RunDraft): number[] {
   return [...plan.blocks.keys()].slice(cursor.blockIndex);
 }
 
-/** The entries of a block that no update changes: those up to the current one. */
-function getFixedCount({ cursor }: RunDraft, blockIndex: number): number {
-  return blockIndex === cursor.blockIndex ? cursor.entryIndex + 1 : 0;
-}
-
-/** An ordered block follows from where the blocks before it stop. */
-function scheduleOrderedBlock<Draft extends RunDraft>(
-  draft: Draft,
-  blockIndex: number,
-): Draft {
-  const entries = getBlockEntries(draft, blockIndex);
-  return fillBlock(
-    draft,
-    blockIndex,
-    entries.slice(0, getFixedCount(draft, blockIndex)),
-  );
-}
-
-/** A random block keeps its draws, up to the first one that can no longer play there. */
-function scheduleRandomBlock<Draft extends RunDraft>(
-  draft: Draft,
-  blockIndex: number,
-  takenIdentities: ReadonlySet<string>,
-): Draft {
-  const entries = getBlockEntries(draft, blockIndex);
-  const isHidden = createHiddenFilter(draft, blockIndex);
-  const isShuffled =
-    getPlanBlock(draft.plan, blockIndex).drawMode === 'shuffled';
-  const fixedCount = getFixedCount(draft, blockIndex);
-  const isInvalid = (entry: RunEntry): boolean =>
-    entry.entryIndex >= fixedCount &&
-    (isHidden(entry) ||
-      !isTrackAvailable(draft, entry.track) ||
-      (isShuffled && takenIdentities.has(entry.identity)));
-  const invalidIndex = entries.findIndex(isInvalid);
-  const isUnchanged =
-    invalidIndex < 0 &&
-    entries.length > 0 &&
-    blockIndex > draft.cursor.blockIndex;
-  if (isUnchanged) return draft;
-  return fillBlock(
-    draft,
-    blockIndex,
-    invalidIndex < 0 ? entries : entries.slice(0, invalidIndex),
-  );
-}
-
 /** The player stays in the next open-ended block until the user leaves it, so that block fills the queue. */
 function extendOpenEndedBlock<Draft extends RunDraft>(draft: Draft): Draft {
   const blockIndex = listRemainingBlockIndexes(draft).find(
@@ -78,10 +30,12 @@ function extendOpenEndedBlock<Draft extends RunDraft>(draft: Draft): Draft {
   );
   if (blockIndex === undefined) return draft;
   const entries = getBlockEntries(draft, blockIndex);
-  const fixedCount = getFixedCount(draft, blockIndex);
-  return entries.length - fixedCount > MAX_QUEUE_LENGTH
+  const { cursor } = draft;
+  const reachedCount =
+    blockIndex === cursor.blockIndex ? cursor.entryIndex + 1 : 0;
+  return entries.length - reachedCount > MAX_QUEUE_LENGTH
     ? draft
-    : fillBlock(draft, blockIndex, entries, fixedCount + MAX_LOOKAHEAD_COUNT);
+    : fillBlock(draft, blockIndex, entries, reachedCount + MAX_LOOKAHEAD_COUNT);
 }
 
 /** Ordered blocks come first, so that the random ones can leave their tracks to them. */
@@ -93,16 +47,6 @@ function listSchedulingOrder(draft: RunDraft): number[] {
     ...blockIndexes.filter(index => !isRandom(index)),
     ...blockIndexes.filter(isRandom),
   ];
-}
-
-function scheduleBlock<Draft extends RunDraft>(
-  draft: Draft,
-  blockIndex: number,
-  takenIdentities: ReadonlySet<string>,
-): Draft {
-  return isRandomBlock(getPlanBlock(draft.plan, blockIndex))
-    ? scheduleRandomBlock(draft, blockIndex, takenIdentities)
-    : scheduleOrderedBlock(draft, blockIndex);
 }
 
 /** Draws the tracks of a whole run. */
@@ -119,32 +63,64 @@ export function* createRunDraft(
     unavailableTrackIds: [],
   };
   for (const blockIndex of listSchedulingOrder(draft)) {
-    draft = scheduleBlock(draft, blockIndex, new Set());
+    draft = fillBlock(draft, blockIndex, []);
     yield;
   }
   return extendOpenEndedBlock(draft);
 }
 
-/**
- * Brings the schedule in line with the cursor, and changes no more than it has
- * to. A track that one block has gained since `previous` is taken from the
- * shuffled blocks that are scheduled after it.
- */
-export function updateSchedule<Draft extends RunDraft>(
+/** The current block keeps its first `currentFixedCount` entries. */
+function reviseBlocks<Draft extends RunDraft>(
   initialDraft: Draft,
-  previous: RunDraft = initialDraft,
+  previous: RunDraft,
+  currentFixedCount: number,
 ): Draft {
-  const takenIdentities = new Set<string>();
+  const revision: Revision = {
+    previous,
+    takenIdentities: new Set(),
+    playCounts: createPlayCounts(initialDraft),
+  };
   let draft = initialDraft;
   for (const blockIndex of listSchedulingOrder(draft)) {
-    const previousIdentities = new Set(
-      listPlannedEntries(previous, blockIndex).map(({ identity }) => identity),
-    );
-    draft = scheduleBlock(draft, blockIndex, takenIdentities);
-    for (const { identity } of listPlannedEntries(draft, blockIndex))
-      if (!previousIdentities.has(identity)) takenIdentities.add(identity);
+    const fixedCount =
+      blockIndex === draft.cursor.blockIndex ? currentFixedCount : 0;
+    // An ordered block follows from where the blocks before it stop.
+    draft = isRandomBlock(getPlanBlock(draft.plan, blockIndex))
+      ? reviseRandomBlock(draft, blockIndex, fixedCount, revision)
+      : fillBlock(
+          draft,
+          blockIndex,
+          getBlockEntries(draft, blockIndex).slice(0, fixedCount),
+        );
+
+    const previousEntries = listPlannedEntries(previous, blockIndex);
+    for (const { entryIndex, identity } of listPlannedEntries(
+      draft,
+      blockIndex,
+    ))
+      if (previousEntries[entryIndex]?.identity !== identity)
+        revision.takenIdentities.add(identity);
   }
   return extendOpenEndedBlock(draft);
+}
+
+/**
+ * Brings the entries after the current one in line with the cursor, and changes
+ * no more than it has to. `previous` is the draft before the cursor moved.
+ */
+export function updateSchedule<Draft extends RunDraft>(
+  draft: Draft,
+  previous: RunDraft = draft,
+): Draft {
+  return reviseBlocks(draft, previous, draft.cursor.entryIndex + 1);
+}
+
+/** Like `updateSchedule`, but the cursor is at a block's start, and its first entry can change too. */
+export function updateScheduleFromBlockStart<Draft extends RunDraft>(
+  draft: Draft,
+  previous: RunDraft = draft,
+): Draft {
+  return reviseBlocks(draft, previous, 0);
 }
 
 /** Gives up the current block's later draws if they no longer end with its time, so that they are fitted again. */

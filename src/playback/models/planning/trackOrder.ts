@@ -10,13 +10,7 @@ export const penalties = {
   eachRunOfRecency: 1,
 };
 
-const MAX_FIT_ATTEMPT_COUNT = 64;
-/** Searching for a smaller overrun than this makes runs more alike. */
-const NEGLIGIBLE_OVERRUN_SEC = 5;
-/** Only a block's last tracks are chosen for their length. */
-const FITTED_TRACK_COUNT = 4;
-
-interface Neighbor {
+export interface Neighbor {
   id: string;
   artist: string;
 }
@@ -39,10 +33,11 @@ export interface DrawGoal {
   durationSec: number;
 }
 
-const sumDurationSec = (tracks: readonly Candidate[]): number =>
-  tracks.reduce((sum, track) => sum + getTrackLengthSec(track), 0);
+/** How often the block has already played or planned the candidate. */
+const getPlayCount = ({ penalty = 0 }: Candidate): number =>
+  Math.floor(penalty / penalties.eachPlayInBlock);
 
-function getNeighborPenalty(
+export function getNeighborPenalty(
   { id, artist }: Neighbor,
   neighbor: Neighbor | undefined,
 ): number {
@@ -52,11 +47,11 @@ function getNeighborPenalty(
     : 0;
 }
 
-export function conflictsWithNeighbor(
-  track: Neighbor,
-  neighbor: Neighbor,
-): boolean {
-  return getNeighborPenalty(track, neighbor) > 0;
+export function pickItem<Item>(
+  items: readonly Item[],
+  random: Random,
+): Item | undefined {
+  return items[Math.floor(random() * items.length)];
 }
 
 /** One list for each penalty, the lowest first. */
@@ -80,10 +75,11 @@ function pickTrack<Item extends Candidate>(
   getConflictPenalty: (track: Item) => number,
   random: Random,
 ): Item | undefined {
-  const pickFrom = (tracks: Item[]): Item | undefined =>
-    tracks[Math.floor(random() * tracks.length)];
   // The first try nearly always succeeds, which spares a pass over a large pool.
-  const firstTry = pickFrom(groups.find(group => group.length > 0) ?? []);
+  const firstTry = pickItem(
+    groups.find(group => group.length > 0) ?? [],
+    random,
+  );
   if (!firstTry || getConflictPenalty(firstTry) === 0) return firstTry;
 
   let bestTracks: Item[] = [];
@@ -93,17 +89,16 @@ function pickTrack<Item extends Candidate>(
     if (penalty < bestPenalty) [bestTracks, bestPenalty] = [[track], penalty];
     else if (penalty === bestPenalty) bestTracks.push(track);
   }
-  return pickFrom(bestTracks);
+  return pickItem(bestTracks, random);
 }
 
 function drawFromGroups<Item extends Candidate>(
-  sourceGroups: Item[][],
+  groups: Item[][],
   goal: DrawGoal,
   random: Random,
   { previous, next }: Neighbors,
   allowsRepeats = false,
 ): Item[] {
-  const groups = sourceGroups.map(group => group.slice());
   const drawn: Item[] = [];
   let totalSec = 0;
   const isReached = (trackCount: number, durationSec: number): boolean =>
@@ -122,9 +117,16 @@ function drawFromGroups<Item extends Candidate>(
     const group = groups.find(items => items.includes(track));
     if (!allowsRepeats) group?.splice(group.indexOf(track), 1);
   }
-  // A track that the next block opens with is drawn last, since the run has planned it.
-  if (drawn.length > 1 && drawn.at(-1)?.id === next?.id)
-    drawn.push(...drawn.splice(-2).reverse());
+  // The track that the next block opens with has a penalty for that use, so a
+  // pool that needs all of its tracks draws it last.
+  const [secondLast, last] = drawn.slice(-2);
+  if (
+    secondLast &&
+    last &&
+    last.id === next?.id &&
+    getPlayCount(secondLast) === getPlayCount(last)
+  )
+    drawn.splice(-2, 2, last, secondLast);
   return drawn;
 }
 
@@ -146,47 +148,4 @@ export function drawTracksWithRepeats<Item extends Candidate>(
   neighbors: Neighbors,
 ): Item[] {
   return drawFromGroups(groupByPenalty(tracks), goal, random, neighbors, true);
-}
-
-/** Like `drawTracks`, but of several draws it returns the one that ends soonest after `durationSec`. */
-export function fitTracksToDuration<Item extends Candidate>(
-  tracks: readonly Item[],
-  durationSec: number,
-  random: Random,
-  neighbors: Neighbors = {},
-): Item[] {
-  const fittedSec =
-    (FITTED_TRACK_COUNT * sumDurationSec(tracks)) / tracks.length;
-  const headTracks = drawTracks(
-    tracks,
-    { trackCount: Infinity, durationSec: durationSec - fittedSec },
-    random,
-    { previous: neighbors.previous },
-  );
-  // A long last track would leave too little time to fit.
-  if (durationSec - sumDurationSec(headTracks) < fittedSec / 2)
-    headTracks.pop();
-
-  const groups = groupByPenalty(
-    tracks.filter(track => !headTracks.includes(track)),
-  );
-  const goal = {
-    trackCount: Infinity,
-    durationSec: durationSec - sumDurationSec(headTracks),
-  };
-  const tailNeighbors = {
-    ...neighbors,
-    previous: headTracks.at(-1) ?? neighbors.previous,
-  };
-  let best = { tailTracks: [] as Item[], overrunSec: Infinity };
-  for (
-    let count = 0;
-    count < MAX_FIT_ATTEMPT_COUNT && best.overrunSec > NEGLIGIBLE_OVERRUN_SEC;
-    count += 1
-  ) {
-    const tailTracks = drawFromGroups(groups, goal, random, tailNeighbors);
-    const overrunSec = sumDurationSec(tailTracks) - goal.durationSec;
-    if (overrunSec < best.overrunSec) best = { tailTracks, overrunSec };
-  }
-  return [...headTracks, ...best.tailTracks];
 }

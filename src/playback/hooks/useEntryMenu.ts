@@ -1,0 +1,45 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+
+import { useTrackMenu } from '../../hiddenTracks/hooks/useTrackMenu';
+import { listReplacements } from '../models/planning/replaceEntry';
+import type { RunDraft, RunEntry } from '../models/planning/runDraft';
+import { getPlanBlock } from '../models/planning/runPlan';
+
+function getSwapRefusal(draft: RunDraft, entry: RunEntry): string | undefined {
+  const { drawMode } = getPlanBlock(draft.plan, entry.blockIndex);
+  if (draft.plan.replayOfRunId !== null)
+    return 'A replay plays the same songs again.';
+  if (drawMode === 'fixed') return 'A Fixed block plays the songs you picked.';
+  if (drawMode === 'ordered') return 'This playlist plays in its own order.';
+  return listReplacements(draft, entry).length === 0
+    ? 'This block has no other song left to draw.'
+    : undefined;
+}
+
+/** Shows the menu of an entry of `draft`. The function keeps its identity, so that a change renders only its rows. */
+export function useEntryMenu(
+  draft: RunDraft | null,
+  onSwap: (entry: RunEntry) => unknown,
+): (entry: RunEntry) => void {
+  const { showTrackMenu } = useTrackMenu();
+  const latestRef = useRef({ draft, onSwap });
+  useLayoutEffect(() => {
+    latestRef.current = { draft, onSwap };
+  });
+
+  return useCallback(
+    entry => {
+      const latestDraft = latestRef.current.draft;
+      if (!latestDraft) return;
+      showTrackMenu(entry.track, [
+        {
+          icon: 'swap-horizontal',
+          label: 'Swap',
+          disabledReason: getSwapRefusal(latestDraft, entry),
+          onPress: () => latestRef.current.onSwap(entry),
+        },
+      ]);
+    },
+    [showTrackMenu],
+  );
+}
