@@ -21,18 +21,21 @@ export function alignEntries(
   submittedEntries: QueueEntry[],
   nativeEntries: NativeEntry[],
 ): (QueueEntry | null)[] {
-  const hasSameCount = submittedEntries.length === nativeEntries.length;
-  const isSameQueue = nativeEntries.some(
-    (nativeEntry, index) =>
-      (hasSameCount &&
-        submittedEntries[index]?.track.artist === nativeEntry.artist) ||
-      submittedEntries.some(entry => isSameTrack(entry, nativeEntry)),
+  const lastMatchIndex = nativeEntries.findLastIndex(nativeEntry =>
+    submittedEntries.some(entry => isSameTrack(entry, nativeEntry)),
   );
-  if (!isSameQueue) return nativeEntries.map(() => null);
-  if (hasSameCount) return submittedEntries;
+  const isSameQueue =
+    lastMatchIndex >= 0 ||
+    nativeEntries.some(
+      ({ artist }, index) => artist === submittedEntries[index]?.track.artist,
+    );
+  if (isSameQueue && submittedEntries.length === nativeEntries.length)
+    return submittedEntries;
 
   let submittedIndex = 0;
   return nativeEntries.map((nativeEntry, nativeIndex) => {
+    // Autoplay appends tracks, also when the player has dropped the last entries.
+    if (nativeIndex > lastMatchIndex) return null;
     const droppedCount =
       submittedEntries.length -
       submittedIndex -

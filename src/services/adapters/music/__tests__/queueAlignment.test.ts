@@ -63,6 +63,17 @@ describe('alignEntries', () => {
     expect(alignEntries([entryA, entryB], nativeEntries)).toEqual([null]);
   });
 
+  test('aligns no entry with a song that follows dropped ones', () => {
+    const nativeEntries = createEntries('A', 'Z').map(entry =>
+      createNativeEntry(entry),
+    );
+
+    expect(alignEntries([entryA, entryB, entryC], nativeEntries)).toEqual([
+      entryA,
+      null,
+    ]);
+  });
+
   test('aligns an inserted song with no entry', () => {
     const nativeEntries = [entryA, entryC, entryB].map(entry =>
       createNativeEntry(entry),
