@@ -1,3 +1,5 @@
+import { startTestModules } from '../../../dev/testing/startTestModules';
+import { createTestSession } from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
 import type { History } from '../history';
 import { RETRY_DELAY_MS } from '../repositories/runWriter';
@@ -155,6 +157,29 @@ describe('a run whose write failed', () => {
 
     expect(services.keyValueStore.items.size).toBe(0);
   });
+});
+
+test('a run that ends while writes fail is listed after they recover and a relaunch', async () => {
+  const services = createTestServices();
+  const session = createTestSession([{}]);
+  const { playback, stop } = await startTestModules(services, {
+    sessions: [session],
+  });
+  await playback.startSession(session.id);
+  await services.clock.advanceBy(10_000);
+
+  services.keyValueStore.failWrites(() => true);
+  await playback.sendCommand({ action: 'end' });
+  await services.clock.advanceBy(RETRY_DELAY_MS);
+  services.keyValueStore.failWrites(() => false);
+  await services.clock.advanceBy(RETRY_DELAY_MS);
+  stop();
+
+  const { history } = await startTestModules(services);
+  await history.waitForIndex();
+  expect(history.store.getState().entries).toMatchObject([
+    { sessionId: session.id },
+  ]);
 });
 
 describe('deleting', () => {

@@ -7,10 +7,32 @@ import {
 } from '../../../dev/testing/testRuns';
 import type { RunRecord } from '../models/runRecord';
 import { formatShareText } from '../models/shareText';
+import { tempoRun } from './tempoRun';
 
 const { GB, US } = dateConventionsByRegion;
 
 const getLines = (run: RunRecord) => formatShareText(run, GB).split('\n');
+
+test('has the name, date, total, blocks and tracks', () => {
+  const expectedLines = [
+    'Tuesday Tempo',
+    'Tuesday 5 January 2027, 06:42–06:54',
+    '≈ 12:42 · 4 songs',
+    '',
+    'Warm-up · 8:00',
+    '1. Song A – Artist A',
+    '2. Song B – Artist B',
+    '',
+    'Tempo · ≈ 4:42',
+    '1. Song C – Artist C (skipped)',
+    '2. Song D – Artist D (unavailable)',
+    '3. Song E – Artist E',
+    '',
+    'Played with Splitbeat',
+  ];
+
+  expect(getLines(tempoRun)).toEqual(expectedLines);
+});
 
 test('a track with line breaks in its names takes one line', () => {
   const track = createTestTrack('A', {

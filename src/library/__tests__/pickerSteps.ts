@@ -7,7 +7,10 @@ import {
   createTestServices,
   type TestServices,
 } from '../../../dev/testing/testServices';
-import { openBlockEditor } from '../../sessions/__tests__/editorSteps';
+import {
+  openBlockEditor,
+  pressControl,
+} from '../../sessions/__tests__/editorSteps';
 import type { Block } from '../../sessions/models/session';
 
 const climb = { id: 'climb', name: 'Climb', trackIds: ['C', 'A', 'B'] };
@@ -36,15 +39,10 @@ export async function openPlaylistPicker(services = createServices()) {
   await pressButton(/^Choose a playlist/);
 }
 
-export async function pressOption(
+export const pressOption = (
   role: 'checkbox' | 'radio' | 'tab',
   title: string,
-) {
-  const option = await screen.findByRole(role, {
-    name: new RegExp(`^${title}`),
-  });
-  await act(async () => fireEvent.press(option));
-}
+): Promise<void> => pressControl(role, new RegExp(`^${title}`));
 
 /** Resolves once the local results follow `query`. */
 export async function typeQuery(query: string): Promise<void> {

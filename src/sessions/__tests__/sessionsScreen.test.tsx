@@ -180,7 +180,7 @@ describe('search', () => {
     'Swim',
   ];
 
-  const search = (query: string) =>
+  const typeQuery = (query: string) =>
     act(async () =>
       fireEvent.changeText(screen.getByLabelText('Search sessions'), query),
     );
@@ -194,14 +194,14 @@ describe('search', () => {
   test('ignores case, accents, spaces and word order', async () => {
     await renderApp({ sessions: createSessions(names) });
 
-    await search(' REP  cote ');
+    await typeQuery(' REP  cote ');
 
     expect(getButtonTitles(CARD_LABEL)).toEqual(['Côte Repeats']);
   });
 
   test('offers all sessions when none matches', async () => {
     await renderApp({ sessions: createSessions(names) });
-    await search('squash');
+    await typeQuery('squash');
 
     await pressButton('Show all sessions');
 
@@ -210,7 +210,7 @@ describe('search', () => {
 
   test('is cleared when a session is added', async () => {
     await renderApp({ sessions: createSessions(names) });
-    await search('hills');
+    await typeQuery('hills');
     await pressButton('Options for Hills');
 
     await pressButton('Duplicate');
@@ -220,7 +220,7 @@ describe('search', () => {
 
   test('ends when a deletion leaves six sessions', async () => {
     await renderApp({ sessions: createSessions(names) });
-    await search('hills');
+    await typeQuery('hills');
     await pressButton('Options for Hills');
     await pressButton('Delete');
 

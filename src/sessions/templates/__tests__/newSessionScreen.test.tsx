@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Catalog } from '../../../../dev/catalog';
 import { pressButton } from '../../../../dev/testing/pressButton';
@@ -9,6 +9,7 @@ import {
   doubleTapButton,
   getButton,
   getButtonTitles,
+  pressControl,
 } from '../../__tests__/editorSteps';
 
 const threePlaylists = [
@@ -29,17 +30,12 @@ async function installApp(playlists: Catalog['playlists'] = threePlaylists) {
   return app;
 }
 
-async function pressOption(role: string, name: RegExp): Promise<void> {
-  const option = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(option));
-}
-
 async function choosePlaylist(
   part: 'Easy' | 'Hard',
   name: string,
 ): Promise<void> {
   await pressButton(new RegExp(`^${part} parts,`));
-  await pressOption('radio', new RegExp(`^${name},`));
+  await pressControl('radio', new RegExp(`^${name},`));
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -81,7 +77,7 @@ test('a library without playlists is asked for tracks', async () => {
   await pressButton(/^Tabata,/);
 
   await pressButton(/^Hard parts, Choose songs/);
-  await pressOption('checkbox', /^Song A,/);
+  await pressControl('checkbox', /^Song A,/);
   await pressButton('Done');
   await pressButton('Create session');
 
