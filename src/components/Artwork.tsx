@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { applyOpacity, colors, durationsMs } from '../constants/theme';
 import type { CoverTrack } from '../utils/coverTracks';
@@ -15,6 +15,8 @@ interface ArtworkProps {
   size: number;
   track: CoverTrack;
   radius?: number;
+  /** For layout only. */
+  style?: Pick<ViewStyle, 'bottom' | 'left' | 'position' | 'right' | 'top'>;
 }
 
 function getPlaceholderColors(album: string): [string, string] {
@@ -25,44 +27,54 @@ function getPlaceholderColors(album: string): [string, string] {
   return [`hsl(${hue}, 48%, 38%)`, `hsl(${(hue + 50) % 360}, 55%, 16%)`];
 }
 
-/** The cover of a track, over a gradient that shows until or unless it loads. */
+/** The cover of a track, or a gradient while it has none that loads. */
 export const Artwork = memo(function Artwork({
   size,
   track,
   radius = Math.round(size * 0.21),
+  style,
 }: ArtworkProps): ReactElement {
   const uri = useArtworkUri(track.id, size);
-  return (
-    <LinearGradient
-      aria-hidden
-      colors={getPlaceholderColors(track.album)}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
-      style={[
-        styles.frame,
-        { borderRadius: radius, height: size, width: size },
-      ]}
-    >
-      <Icon
-        name="music-note"
-        size={size * 0.44}
-        color={applyOpacity(colors.text, 0.6)}
-      />
-      {uri !== null && (
-        <Image
-          accessibilityIgnoresInvertColors
-          // The source is a cached file, and a second copy would outlive Delete all data.
-          cachePolicy="memory"
-          recyclingKey={track.id}
-          source={{ uri }}
-          style={StyleSheet.absoluteFill}
-          transition={durationsMs.press}
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const placeholderColors = getPlaceholderColors(track.album);
+  const shape = { borderRadius: radius, height: size, width: size };
+
+  if (uri === null || uri === failedUri) {
+    return (
+      <LinearGradient
+        aria-hidden
+        colors={placeholderColors}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={[styles.placeholder, shape, style]}
+      >
+        <Icon
+          name="music-note"
+          size={size * 0.44}
+          color={applyOpacity(colors.text, 0.6)}
         />
-      )}
-    </LinearGradient>
+      </LinearGradient>
+    );
+  }
+  return (
+    <Image
+      accessibilityIgnoresInvertColors
+      aria-hidden
+      // The source is a cached file, and a second copy would outlive Delete all data.
+      cachePolicy="memory"
+      onError={() => setFailedUri(uri)}
+      recyclingKey={track.id}
+      source={{ uri }}
+      style={[shape, { backgroundColor: placeholderColors[1] }, style]}
+      transition={durationsMs.press}
+    />
   );
 });
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '../constants/theme';
@@ -8,6 +8,12 @@ import { Icon } from './Icon';
 
 /** By cover count, the cover of each tile. A repeated cover lies on a diagonal. */
 const coverIndexesByCount = [[], [0], [0, 1, 1, 0], [0, 1, 2, 0], [0, 1, 2, 3]];
+const tilePositions = [
+  { left: 0, position: 'absolute', top: 0 },
+  { position: 'absolute', right: 0, top: 0 },
+  { bottom: 0, left: 0, position: 'absolute' },
+  { bottom: 0, position: 'absolute', right: 0 },
+] as const;
 
 interface ArtworkMosaicProps {
   size: number;
@@ -25,6 +31,8 @@ export function ArtworkMosaic({
   const tiles = (coverIndexesByCount[covers.length] ?? []).flatMap(
     coverIndex => covers[coverIndex] ?? [],
   );
+  // Images appear asynchronously anyway, so a new row does not wait for them.
+  const showsTiles = useDeferredValue(true, false);
   const tileSize = tiles.length === 1 ? size : size / 2;
 
   return (
@@ -42,17 +50,16 @@ export function ArtworkMosaic({
           color={colors.secondaryText}
         />
       )}
-      {tiles.map((track, index) => (
-        <View
-          key={index}
-          style={[
-            styles.tile,
-            { left: (index % 2) * tileSize, top: index < 2 ? 0 : tileSize },
-          ]}
-        >
-          <Artwork radius={0} size={tileSize} track={track} />
-        </View>
-      ))}
+      {showsTiles &&
+        tiles.map((track, index) => (
+          <Artwork
+            key={index}
+            radius={0}
+            size={tileSize}
+            style={tilePositions[index]}
+            track={track}
+          />
+        ))}
     </View>
   );
 }
@@ -65,5 +72,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
-  tile: { position: 'absolute' },
 });

@@ -59,13 +59,13 @@ export function EffortProfile({
     const bars = spans.flatMap(listBars);
     return (
       <Svg height={height} width={width}>
-        {Object.entries(efforts).map(([effort, { color }]) => (
+        {[...new Set(bars.map(bar => bar.effort))].map(effort => (
           <Path
             d={bars
               .filter(bar => bar.effort === effort)
               .map(bar => createBarPath(bar, height))
               .join('')}
-            fill={color}
+            fill={efforts[effort].color}
             key={effort}
           />
         ))}

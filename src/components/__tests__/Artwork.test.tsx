@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 
 import { startTestModules } from '../../../dev/testing/startTestModules';
 import { createTestTrack } from '../../../dev/testing/testData';
@@ -60,6 +61,28 @@ test('shows a cached cover at once after a remount', async () => {
   renderComponent(createArtwork('A'), services);
 
   expect(getImageUris()).toEqual(['cover://A']);
+});
+
+test('shows the placeholder when a cover fails to load', async () => {
+  const { services, answerRequest } = createArtworkService();
+  renderComponent(createArtwork('A'), services);
+  await answerRequest('A');
+
+  fireEvent(screen.UNSAFE_getByType(Image), 'error');
+
+  expect(screen.UNSAFE_getAllByType(LinearGradient)).toHaveLength(1);
+});
+
+test('shows the next cover in a recycled row whose cover failed', async () => {
+  const { services, answerRequest } = createArtworkService();
+  renderComponent(createArtwork('A'), services);
+  await answerRequest('A');
+  fireEvent(screen.UNSAFE_getByType(Image), 'error');
+
+  screen.rerender(createArtwork('B'));
+  await answerRequest('B');
+
+  expect(getImageUris()).toEqual(['cover://B']);
 });
 
 test('requests a cover again after all data was deleted', async () => {
