@@ -22,6 +22,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { colors, durationsMs, radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
+import { DeferredMount } from './DeferredMount';
 import { FloatingPanel, usePanelBottomInset } from './FloatingPanel';
 import type { SheetContent } from './overlayContext';
 import { ToastSlot } from './Toast';
@@ -139,7 +140,7 @@ export function SheetView({
             {hasList ? (
               <View style={styles.fill}>
                 {messageElement}
-                {children}
+                <DeferredMount>{children}</DeferredMount>
               </View>
             ) : (
               <ScrollView

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { DeferredMount } from '../components/DeferredMount';
 import { MiniPlayerContext } from '../components/ScreenFrame';
 import { ToastScope } from '../components/Toast';
 import { MiniPlayer } from '../playback/components/MiniPlayer';
@@ -11,20 +12,24 @@ interface LayoutProps {
 
 const miniPlayer = <MiniPlayer />;
 
-function ScreenToastScope({ children }: LayoutProps): ReactElement {
-  return <ToastScope isFrontmost={useIsFocused()}>{children}</ToastScope>;
+function ScreenLayout({ children }: LayoutProps): ReactElement {
+  return (
+    <ToastScope isFrontmost={useIsFocused()}>
+      <DeferredMount>{children}</DeferredMount>
+    </ToastScope>
+  );
 }
 
 /** For a screen that slides up over the others. */
 export function renderModalLayout({ children }: LayoutProps): ReactElement {
-  return <ScreenToastScope>{children}</ScreenToastScope>;
+  return <ScreenLayout>{children}</ScreenLayout>;
 }
 
 /** For every other screen. It shows the mini player during a run. */
 export function renderBrowsingLayout({ children }: LayoutProps): ReactElement {
   return (
     <MiniPlayerContext value={miniPlayer}>
-      <ScreenToastScope>{children}</ScreenToastScope>
+      <ScreenLayout>{children}</ScreenLayout>
     </MiniPlayerContext>
   );
 }
