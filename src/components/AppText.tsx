@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, typography } from '../constants/theme';
@@ -17,7 +17,7 @@ export function getMaxFontScale(variant: keyof typeof typography): number {
   return Math.min(2, Math.max(1.4, scale));
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = variant === 'secondary' || variant === 'caption'
     ? colors.secondaryText
@@ -42,7 +42,7 @@ export function AppText({
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

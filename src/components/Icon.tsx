@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { colors } from '../constants/theme';
 
@@ -15,7 +15,7 @@ interface IconProps {
 }
 
 /** Decorative: the surrounding control or text supplies the accessible label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 24,
   color = colors.text,
@@ -23,4 +23,4 @@ export function Icon({
   return (
     <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />
   );
-}
+});

@@ -97,7 +97,11 @@ export function RunSummaryList({
           <SummaryListRow
             onToggleSection={toggleSection}
             row={item}
-            skipCountsByEvent={skipCountsByEvent}
+            skipCount={
+              item.type === 'track'
+                ? (skipCountsByEvent.get(item.play.event) ?? 0)
+                : 0
+            }
             trackMenu={trackMenu}
           />
         ),

@@ -11,7 +11,7 @@ import { formatCount } from '../../formatting/formatCount';
 import type { TrackMenu } from '../../hiddenTracks/hooks/useTrackMenu';
 import { formatRound } from '../../sessions/models/rounds';
 import { formatPlayedTime } from '../models/playedTime';
-import type { PlayEvent, RunBlock } from '../models/runRecord';
+import type { RunBlock } from '../models/runRecord';
 import type { BlockTotal, SummarySection } from '../models/runSummary';
 import type { SummaryRow } from '../models/summaryRows';
 import type { Visit } from '../models/visits';
@@ -23,7 +23,8 @@ const outcomeLabels = { passed: 'Not played', notReached: 'Not reached' };
 interface SummaryListRowProps {
   onToggleSection: (sectionIndex: number) => void;
   row: SummaryRow;
-  skipCountsByEvent: ReadonlyMap<PlayEvent, number>;
+  /** Of the track in a `track` row. */
+  skipCount: number;
   trackMenu: TrackMenu;
 }
 
@@ -99,7 +100,7 @@ function RoundLine({ visit }: { visit: Visit }): ReactElement {
 function RowContent({
   onToggleSection,
   row,
-  skipCountsByEvent,
+  skipCount,
   trackMenu,
 }: SummaryListRowProps): ReactElement {
   switch (row.type) {
@@ -113,7 +114,7 @@ function RowContent({
       return (
         <SummaryTrackRow
           play={row.play}
-          skipCount={skipCountsByEvent.get(row.play.event) ?? 0}
+          skipCount={skipCount}
           trackMenu={trackMenu}
         />
       );
