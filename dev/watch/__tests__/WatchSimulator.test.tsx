@@ -174,7 +174,7 @@ describe('start', () => {
 });
 
 describe('Remote', () => {
-  test('finish on the watch advances the phone within 2 s', async () => {
+  test('acceptance check 6: finish on the watch advances the phone within 2 s', async () => {
     const { configureBridge, pressOnWatch, advanceClock, services } =
       await renderRemote({ showsPhone: true });
     await configureBridge({ messageDelayMs: 500 });
@@ -186,7 +186,7 @@ describe('Remote', () => {
     expect(services.music.getCurrentTrack()?.id).toBe('C');
   });
 
-  test('an unreachable phone greys the controls out and shows Reconnecting', async () => {
+  test('acceptance check 7: an unreachable phone greys the controls out and shows Reconnecting', async () => {
     const { watch, configureBridge, advanceClock } = await renderRemote();
 
     await configureBridge({ isPhoneReachable: false });
