@@ -1,5 +1,6 @@
 import { startTestModules } from '../../../dev/testing/startTestModules';
 import { createTestTrack } from '../../../dev/testing/testData';
+import { expectedVersion1Session } from '../../../dev/testing/version1Session';
 import type { AppModules } from '../../appModules';
 // Installed apps have stored this format. A change needs a migration, not a new fixture.
 import fixture from '../__fixtures__/backup-v1.json';
@@ -31,26 +32,7 @@ describe('a restored version 1 backup', () => {
 
   test('has the music and the ending of each block', async () => {
     expect(await phone.sessions.readAllSessions()).toMatchObject([
-      {
-        name: 'Tuesday Tempo',
-        blocks: [
-          { type: 'fixed', endRule: 'songCount', endValue: 1, trackIds: ['A'] },
-          {
-            type: 'fixed',
-            endRule: 'duration',
-            endValue: 600,
-            isExact: false,
-            trackIds: ['B', 'C'],
-          },
-          { type: 'pool', endRule: 'finishSignal', trackIds: ['C', 'D'] },
-          {
-            type: 'playlist',
-            endRule: 'manual',
-            playlistId: 'playlist',
-            shuffle: true,
-          },
-        ],
-      },
+      expectedVersion1Session,
     ]);
   });
 

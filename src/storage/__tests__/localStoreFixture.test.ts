@@ -5,6 +5,7 @@ import {
   testTracks,
 } from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
+import { expectedVersion1Session } from '../../../dev/testing/version1Session';
 import type { AppModules } from '../../appModules';
 import type { RunCommand } from '../../playback/models/runState';
 // Installed apps have stored this format. A change needs a migration, not a new fixture.
@@ -35,26 +36,7 @@ describe('a version 1 local store', () => {
 
   test('has the music and the ending of each block', async () => {
     expect(await modules.sessions.readAllSessions()).toMatchObject([
-      {
-        name: 'Tuesday Tempo',
-        blocks: [
-          { type: 'fixed', endRule: 'songCount', endValue: 1, trackIds: ['A'] },
-          {
-            type: 'fixed',
-            endRule: 'duration',
-            endValue: 600,
-            isExact: false,
-            trackIds: ['B', 'C'],
-          },
-          { type: 'pool', endRule: 'finishSignal', trackIds: ['C', 'D'] },
-          {
-            type: 'playlist',
-            endRule: 'manual',
-            playlistId: 'playlist',
-            shuffle: true,
-          },
-        ],
-      },
+      expectedVersion1Session,
     ]);
   });
 
