@@ -31,7 +31,7 @@ import { createScaledClock, type ScaledClock } from './scaledClock';
 const secretFormat = defineRecordFormat(z.string());
 
 /** What iOS would show over the app: the share sheet or another app. */
-export interface SystemSheet {
+interface SystemSheet {
   title: string;
   content: string;
 }

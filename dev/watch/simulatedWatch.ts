@@ -15,7 +15,7 @@ import type {
 } from './core/watchState';
 import { createWatchStateMachine } from './core/watchStateMachine';
 
-export interface SimulatedWatch {
+interface SimulatedWatch {
   store: StoreApi<{ state: WatchState; playedHaptics: WatchHaptic[] }>;
   sendEvent(event: WatchEvent): void;
   /** Launches the watch app and returns a function that terminates it. */

@@ -19,7 +19,7 @@ export interface Cue {
 }
 
 /** Plays sounds over the music. A failure is logged, and never affects the run. */
-export interface CuePlayer {
+interface CuePlayer {
   /** Replaces a cue that is still playing. */
   playCue(cue: Cue): void;
   /** Leaves a cue that is still playing alone. */

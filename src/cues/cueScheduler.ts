@@ -22,7 +22,7 @@ const TICK_COUNT = 3;
 const MAX_RUN_AGE_MS = 7000;
 const MIN_TIMER_DELAY_MS = 20;
 
-export interface CueScheduler {
+interface CueScheduler {
   /** Call with each published run. */
   handleRunChange(run: RunState | null, previousRun: RunState | null): void;
   stop(): void;

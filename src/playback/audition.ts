@@ -27,7 +27,7 @@ export function createAudition(
   const store: Audition['store'] = createStore(() => ({
     trackId: null as string | null,
   }));
-  const enqueue = createTaskQueue();
+  const enqueueTask = createTaskQueue();
   let unsubscribe: Unsubscribe | null = null;
   /** Identifies the latest request, so that an earlier one that is still loading stays silent. */
   let requestCount = 0;
@@ -42,7 +42,7 @@ export function createAudition(
   function stopTrack(): Promise<void> {
     requestCount += 1;
     store.setState({ trackId: null });
-    return enqueue(releasePlayer).catch((error: unknown) =>
+    return enqueueTask(releasePlayer).catch((error: unknown) =>
       reportError('The song couldn’t be stopped.', error, 'playback'),
     );
   }
@@ -64,7 +64,7 @@ export function createAudition(
     if (requestNumber !== requestCount) return;
     unsubscribe?.();
     unsubscribe = music.subscribe(
-      () => void enqueue(() => stopIfSilent(requestNumber)),
+      () => void enqueueTask(() => stopIfSilent(requestNumber)),
     );
     await music.loadQueue({
       precedingEntries: [],
@@ -82,7 +82,7 @@ export function createAudition(
       if (isRunActive()) return;
       const requestNumber = ++requestCount;
       store.setState({ trackId: track.id });
-      await enqueue(() => startTrack(track, startSec, requestNumber)).catch(
+      await enqueueTask(() => startTrack(track, startSec, requestNumber)).catch(
         (error: unknown) => {
           if (requestNumber !== requestCount) return;
           reportError('This song can’t play right now.', error, 'playback');

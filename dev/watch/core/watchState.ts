@@ -19,7 +19,7 @@ export type Press =
   | { kind: 'confirmEnd' }
   | { kind: 'dismiss' };
 
-export type Touch = Omit<Tap, 'target'>;
+type Touch = Omit<Tap, 'target'>;
 
 export type RequestFailure = 'undelivered' | 'unanswered' | 'otherVersion';
 
@@ -36,7 +36,7 @@ export type WatchHaptic =
 
 export type WatchEffect = { command: WatchCommand } | { haptic: WatchHaptic };
 
-export interface PendingStart {
+interface PendingStart {
   commandId: string;
   session: WatchSession;
   expiresAtMs: number;
@@ -83,7 +83,7 @@ export const initialWatchState: WatchState = {
   finishedRun: null,
 };
 
-export type WatchScreen =
+type WatchScreen =
   | { kind: 'otherVersion' }
   | { kind: 'remote'; run: WatchRun }
   | { kind: 'confirmEnd' }

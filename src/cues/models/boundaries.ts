@@ -18,14 +18,14 @@ import {
 } from './segment';
 
 /** A change that comes by itself, and the segment that starts with it. */
-export interface Boundary extends Segment {
+interface Boundary extends Segment {
   /** Playing time until the boundary. */
   remainingSec: number;
   /** A timer ends the segment before it, and not the end of a track. */
   isExact: boolean;
 }
 
-export interface CurrentSegment extends Segment {
+interface CurrentSegment extends Segment {
   /** The index of the work or rest phase in its block; 0 without an interval timer. */
   phaseIndex: number;
   /** Playing time since the run entered the segment. */

@@ -6,6 +6,7 @@ import type {
   IntervalProgress,
   RunProgress,
 } from '../../playback/models/runProgress';
+import { formatEnding } from '../../sessions/models/blockLabels';
 import { formatRound } from '../../sessions/models/rounds';
 
 /** What starts at a boundary: a block, the work or rest of an interval, or the time after the session. */
@@ -68,21 +69,17 @@ export function createEndSegment(sessionName: string): Segment {
   };
 }
 
-function formatEnding(block: RunBlock): { written: string; spoken: string } {
+function describeEnding(block: RunBlock): { written: string; spoken: string } {
   switch (block.endRule) {
     case 'duration':
       return {
         written: formatClock(block.endValue),
         spoken: formatSpokenDuration(block.endValue),
       };
-    case 'songCount': {
-      const text = formatCount(block.endValue, 'song');
-      return { written: text, spoken: text };
+    default: {
+      const text = formatEnding(block);
+      return { written: text, spoken: text.toLowerCase() };
     }
-    case 'manual':
-      return { written: 'Until you move on', spoken: 'until you move on' };
-    case 'finishSignal':
-      return { written: 'Until you finish', spoken: 'until you finish' };
   }
 }
 
@@ -100,7 +97,7 @@ export function createBlockSegment(
       spokenText: 'Session complete. The music keeps playing',
     };
   }
-  const ending = formatEnding(block);
+  const ending = describeEnding(block);
   return {
     id,
     blockIndex,

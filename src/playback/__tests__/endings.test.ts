@@ -1,3 +1,4 @@
+import { createTestTrack } from '../../../dev/testing/testData';
 import {
   createDurationBlock,
   createFinishSignalBlock,
@@ -74,6 +75,24 @@ describe('Duration', () => {
       duckedStates.push(driver.services.audioSession.isDucked);
     }
     expect(duckedStates).toEqual([false, true, true, false]);
+  });
+
+  test('cuts a track of unknown duration 60 s after the time is reached', async () => {
+    const driver = await startTestRun(
+      [createDurationBlock('L', 300), createManualBlock('Z')],
+      {
+        catalog: {
+          tracks: [
+            createTestTrack('L', { durationSec: 3600 }),
+            createTestTrack('Z'),
+          ],
+          playlists: [],
+        },
+        musicSettings: { unknownDurationTrackIds: ['L'] },
+      },
+    );
+    await driver.advanceClock(361);
+    expect(driver.getTrackId()).toBe('Z');
   });
 
   test('advances on a skip after the time is reached', async () => {

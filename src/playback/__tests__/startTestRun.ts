@@ -20,10 +20,7 @@ interface TestRunOptions extends TestServiceOptions {
   session?: Partial<Session>;
 }
 
-export function createRunDriver(
-  services: TestServices,
-  initialModules: AppModules,
-) {
+function createRunDriver(services: TestServices, initialModules: AppModules) {
   const { clock, lifecycle, music } = services;
   const driver = {
     services,

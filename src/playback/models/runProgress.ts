@@ -45,7 +45,7 @@ export interface RunProgress {
 }
 
 /** The end of a block that the schedule predicts. */
-export interface BlockEnd {
+interface BlockEnd {
   blockIndex: number;
   /** Playing time from the last observation. */
   remainingSec: number;

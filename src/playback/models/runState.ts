@@ -48,7 +48,7 @@ export type RunCommand =
   | { action: 'setHiddenTracks'; identities: ReadonlySet<string> };
 
 /** The current entry, as last observed in the player. */
-export interface CurrentPlay {
+interface CurrentPlay {
   /** Null until the player has started it. */
   startedAt: number | null;
   observedAtMs: number;
@@ -62,7 +62,7 @@ export interface CurrentPlay {
 }
 
 /** One contiguous period in a block. Going back to a block starts another. */
-export interface Visit {
+interface CurrentVisit {
   index: number;
   /** How far the exact block before this one ran past its time. It counts toward this block's. */
   carriedSec: number;
@@ -81,7 +81,7 @@ export interface PlayerQueue {
   isEditRefused: boolean;
 }
 
-export type UndoPoint = Pick<
+type UndoPoint = Pick<
   RunState,
   'cursor' | 'play' | 'playEvents' | 'schedule' | 'visit'
 > & {
@@ -94,7 +94,7 @@ export interface RunState extends RunDraft {
   status: RunStatus;
   pauseReason: PauseReason | null;
   failureReason: FailureReason | null;
-  visit: Visit;
+  visit: CurrentVisit;
   play: CurrentPlay;
   /** Null while the player does not hold this run. */
   queue: PlayerQueue | null;

@@ -60,7 +60,7 @@ const hasSameTracks = (first: PlanTrack[], second: PlanTrack[]): boolean =>
 export function createActiveRunRepository(
   storage: RecordStorage,
 ): ActiveRunRepository {
-  const enqueue = createTaskQueue();
+  const enqueueTask = createTaskQueue();
   /** The stored progress of each run whose tracks are stored. */
   const progressByRunId = new Map<string, SavedProgress>();
 
@@ -163,9 +163,9 @@ export function createActiveRunRepository(
   }
 
   return {
-    listRunIds: () => enqueue(listRunIds),
-    readRun: runId => enqueue(() => readRun(runId)),
-    saveRun: storedRun => enqueue(() => saveRun(storedRun)),
-    removeRun: runId => enqueue(() => removeRun(runId)),
+    listRunIds: () => enqueueTask(listRunIds),
+    readRun: runId => enqueueTask(() => readRun(runId)),
+    saveRun: storedRun => enqueueTask(() => saveRun(storedRun)),
+    removeRun: runId => enqueueTask(() => removeRun(runId)),
   };
 }

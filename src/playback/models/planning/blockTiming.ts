@@ -47,14 +47,13 @@ function getEndSec(
     Math.round((ending.endValue - elapsedSec) * 1000) / 1000,
   );
   const overrunSec = getPlanTrackLengthSec(planTrack) - remainingSec;
-  if (!ending.isExact)
-    return overrunSec > MAX_OVERRUN_SEC
-      ? startSec + remainingSec + FADE_SEC
-      : null;
   const isDurationUnknown = track.durationSec === 0;
-  return overrunSec > 0 || isDurationUnknown
-    ? startSec + Math.max(remainingSec, TIME_TOLERANCE_SEC)
-    : null;
+  if (ending.isExact) {
+    const isCut = overrunSec > 0 || isDurationUnknown;
+    return isCut ? startSec + Math.max(remainingSec, TIME_TOLERANCE_SEC) : null;
+  }
+  if (overrunSec > MAX_OVERRUN_SEC) return startSec + remainingSec + FADE_SEC;
+  return isDurationUnknown ? startSec + remainingSec + MAX_OVERRUN_SEC : null;
 }
 
 /** The time that `entry` takes if nobody interferes. */

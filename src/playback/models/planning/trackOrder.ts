@@ -28,7 +28,7 @@ export interface Neighbors {
 }
 
 /** A draw ends at whichever it reaches first. */
-export interface DrawGoal {
+interface DrawGoal {
   trackCount: number;
   durationSec: number;
 }
