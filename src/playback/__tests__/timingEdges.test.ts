@@ -126,6 +126,23 @@ test('a run of one 1-second track ends', async () => {
   expect(driver.getRun().status).toBe('ended');
 });
 
+test.each([0, 30])(
+  'after %d s, the time left includes the entries that are not scheduled yet',
+  async elapsedSec => {
+    const block = createDurationBlock('A', 600);
+    const driver = await startTestRun([block, block], {
+      catalog: {
+        tracks: [createTestTrack('A', { durationSec: 1 })],
+        playlists: [],
+      },
+    });
+
+    await driver.advanceClock(elapsedSec);
+
+    expect(driver.getProgress().sessionRemainingSec).toBe(1200 - elapsedSec);
+  },
+);
+
 test('a run that is ended after only an unplayable track is not saved', async () => {
   const driver = await prepareTestRun(twoBlocks, {
     musicSettings: { hasLatency: true, unplayableTrackIds: ['A'] },

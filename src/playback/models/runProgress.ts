@@ -3,6 +3,7 @@ import { sumPlayedSec } from '../../history/models/visits';
 import { getEntryEndSec } from '../../services/trackLength';
 import type { IntervalTimer } from '../../sessions/models/session';
 import { FADE_SEC, getExpectedSec } from './planning/blockTiming';
+import { MAX_LOOKAHEAD_COUNT } from './planning/fillBlock';
 import {
   getBlockEntries,
   getCurrentEntry,
@@ -86,11 +87,29 @@ export function getUnobservedSec(run: RunState, nowMs: number): number {
   );
 }
 
+function sumExpectedSec(run: RunState, entries: readonly RunEntry[]): number {
+  return entries.reduce((sum, entry) => sum + getExpectedSec(run, entry), 0);
+}
+
+/** The time of a Duration block that follows its last entry, if the schedule stops at `MAX_LOOKAHEAD_COUNT`. */
+function getUnscheduledSec(run: RunState, blockIndex: number): number {
+  const block = getPlanBlock(run.plan, blockIndex);
+  const { entryIndex, elapsedSec } =
+    blockIndex === run.cursor.blockIndex
+      ? run.cursor
+      : { entryIndex: 0, elapsedSec: 0 };
+  const entries = getBlockEntries(run, blockIndex).slice(entryIndex);
+  if (block.endRule !== 'duration' || entries.length < MAX_LOOKAHEAD_COUNT)
+    return 0;
+  return Math.max(
+    0,
+    block.endValue - elapsedSec - sumExpectedSec(run, entries),
+  );
+}
+
 /** The ends of the current block and of those after it, up to the first open-ended block. */
 export function listBlockEnds(run: RunState): BlockEnd[] {
   const { cursor, plan } = run;
-  const sumExpectedSec = (entries: RunEntry[]): number =>
-    entries.reduce((sum, entry) => sum + getExpectedSec(run, entry), 0);
   const blockEnds: BlockEnd[] = [];
   let remainingSec = getUnplayedSec(run);
   for (
@@ -102,10 +121,12 @@ export function listBlockEnds(run: RunState): BlockEnd[] {
     if (entries.length === 0) continue;
     if (getPlanBlock(plan, blockIndex).endValue === null) break;
     remainingSec += sumExpectedSec(
+      run,
       blockIndex === cursor.blockIndex
         ? entries.slice(cursor.entryIndex + 1)
         : entries,
     );
+    remainingSec += getUnscheduledSec(run, blockIndex);
     blockEnds.push({ blockIndex, remainingSec });
   }
   return blockEnds;
