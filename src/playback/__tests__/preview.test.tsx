@@ -46,6 +46,12 @@ test('shows the estimate of each block', async () => {
   expect(screen.getByText('3 tracks · open-ended')).toBeOnTheScreen();
 });
 
+test('marks the track count of a Duration block as an estimate', async () => {
+  await openPreview([{ endRule: 'duration', endValue: 600 }]);
+
+  expect(screen.getByText('≈ 3 tracks')).toBeOnTheScreen();
+});
+
 test('Reshuffle lists other songs', async () => {
   await openPreview([poolBlock]);
   const initialTitles = getListedTitles();

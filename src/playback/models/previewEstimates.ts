@@ -41,9 +41,12 @@ const isCounted = ({ endValue, round }: ExpandedBlock): boolean =>
 function formatDetail(block: ExpandedBlock, estimate: Estimate): string {
   const hasTrackCount =
     isCounted(block) && (block.round === null || estimate.trackCount > 1);
+  const countText = formatCount(estimate.trackCount, 'track');
+  // The draw for a Duration block can list more or fewer tracks than the estimate.
+  const countPrefix = block.endRule === 'duration' ? '≈ ' : '';
   return [
     block.round && formatRound(block.round),
-    hasTrackCount && formatCount(estimate.trackCount, 'track'),
+    hasTrackCount && `${countPrefix}${countText}`,
     isCounted(block) && estimate.isOpenEnded && OPEN_ENDED_TEXT.toLowerCase(),
   ]
     .filter(Boolean)
