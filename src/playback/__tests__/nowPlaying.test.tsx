@@ -170,6 +170,14 @@ describe('going back', () => {
     expect(screen.getByLabelText(/^Song at 0:42/)).toBeOnTheScreen();
   });
 
+  test('the offer of Undo names the block that ended', async () => {
+    await startRun([{ name: 'Warm-up' }, coolDownBlock]);
+
+    await pressButton('Next: Cool-down');
+
+    expect(await screen.findByText('“Warm-up” ended')).toBeOnTheScreen();
+  });
+
   test('Undo follows Finish', async () => {
     await startRun([{ endRule: 'finishSignal' }, coolDownBlock]);
     await pressButton('Finish');

@@ -38,10 +38,15 @@ export function useRunToasts(): void {
         toasts.dismissToast();
 
       const notice = run && describePassedOverBlocks(run, previousRun);
-      if (undoPoint && (notice || undoPoint !== previousRun?.undoPoint)) {
+      if (
+        run &&
+        undoPoint &&
+        (notice || undoPoint !== previousRun?.undoPoint)
+      ) {
+        const { name } = getPlanBlock(run.plan, undoPoint.cursor.blockIndex);
         toasts.showToast({
           kind: 'info',
-          text: notice ?? `Block ${undoPoint.cursor.blockIndex + 1} ended`,
+          text: notice ?? `“${name}” ended`,
           action: undoAction,
           durationMs:
             undoPoint.createdAtMs + UNDO_TIMEOUT_MS - services.clock.getNowMs(),
