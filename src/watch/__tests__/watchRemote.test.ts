@@ -330,6 +330,17 @@ describe("the phone's reasons", () => {
   });
 });
 
+test('the total time of an ended run is rounded as on its Summary', async () => {
+  const { clock, watch } = await startRemote([
+    { endRule: 'finishSignal', trackIds: ['A'] },
+  ]);
+  await clock.advanceBy(66_700);
+
+  await watch.pressControl('finish');
+
+  expect(watch.getScreen()).toMatchObject({ run: { elapsedMs: 67_000 } });
+});
+
 describe('a run that asks where it stopped', () => {
   async function interruptInThirdBlock() {
     const remote = await startRemote(fourBlocks);

@@ -38,7 +38,10 @@ export function createWatchRun(run: RunState, nowMs: number): WatchRun {
     status,
     notice: describeInterruption(run),
     isCounting,
-    elapsedMs: Math.round(elapsedSec * 1000 + unobservedMs),
+    // The watch drops fractions of a second, and the Summary rounds its total.
+    elapsedMs: isRunActive(run)
+      ? Math.round(elapsedSec * 1000 + unobservedMs)
+      : Math.round(elapsedSec) * 1000,
     playId: getPlayId(run),
     trackTitle: truncateText(
       getCurrentEntry(run).track.title,
