@@ -170,12 +170,15 @@ describe('going back', () => {
     expect(screen.getByLabelText(/^Song at 0:42/)).toBeOnTheScreen();
   });
 
-  test('the offer of Undo names the block that ended', async () => {
-    await startRun([{ name: 'Warm-up' }, coolDownBlock]);
+  test.each([
+    ['Warm-up', '“Warm-up” ended'],
+    ['Hill repetitions in the park', '“Hill repetition…” ended'],
+  ])('the offer of Undo names the block "%s"', async (name, expectedText) => {
+    await startRun([{ name }, coolDownBlock]);
 
     await pressButton('Next: Cool-down');
 
-    expect(await screen.findByText('“Warm-up” ended')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test('Undo follows Finish', async () => {

@@ -2,9 +2,13 @@ import { useEffect } from 'react';
 
 import type { ToastMessage } from '../../components/toastStore';
 import { useAppModules } from '../../contexts/AppModulesContext';
+import { truncateText } from '../../formatting/truncateText';
 import { getPlanBlock } from '../models/planning/runPlan';
 import { canUndo, UNDO_TIMEOUT_MS } from '../models/runProgress';
 import type { RunState } from '../models/runState';
+
+/** The toast takes its height from Now Playing, so a long name must not add lines. */
+const MAX_NAME_CODE_POINTS = 16;
 
 /** Null if `run` has passed over no block since `previousRun`, or has failed and so explains itself. */
 function describePassedOverBlocks(
@@ -46,7 +50,7 @@ export function useRunToasts(): void {
         const { name } = getPlanBlock(run.plan, undoPoint.cursor.blockIndex);
         toasts.showToast({
           kind: 'info',
-          text: notice ?? `“${name}” ended`,
+          text: notice ?? `“${truncateText(name, MAX_NAME_CODE_POINTS)}” ended`,
           action: undoAction,
           durationMs:
             undoPoint.createdAtMs + UNDO_TIMEOUT_MS - services.clock.getNowMs(),

@@ -7,6 +7,7 @@ import {
   getCurrentSegment,
   listBoundaries,
 } from '../../cues/models/boundaries';
+import { truncateText } from '../../formatting/truncateText';
 import { findNextBlockIndex } from '../../playback/models/blockNeighbors';
 import { getExpectedSec } from '../../playback/models/planning/blockTiming';
 import { getBlockEntries } from '../../playback/models/planning/runDraft';
@@ -40,13 +41,6 @@ interface Counter extends Pick<TimeRange, 'startSec' | 'endSec'> {
   unitText: string;
   countText?: string;
   fractions: [start: number, end: number];
-}
-
-export function truncateText(text: string, maxCodePointCount: number): string {
-  const codePoints = [...text];
-  return codePoints.length > maxCodePointCount
-    ? `${codePoints.slice(0, maxCodePointCount - 1).join('')}…`
-    : text;
 }
 
 function listTimeRanges(run: RunState, progress: RunProgress): TimeRange[] {

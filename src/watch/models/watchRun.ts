@@ -1,3 +1,4 @@
+import { truncateText } from '../../formatting/truncateText';
 import { isOvertimeBlock } from '../../history/models/runBlocks';
 import { getCurrentEntry } from '../../playback/models/planning/runDraft';
 import {
@@ -12,7 +13,7 @@ import {
 } from '../../playback/models/runState';
 import { createPlannedSegment } from '../../sessions/models/profile';
 import { describeInterruption } from './watchNotices';
-import { listPhases, truncateText } from './watchPhases';
+import { listPhases } from './watchPhases';
 import { encodeProfile } from './watchProfile';
 import type { WatchRun } from './watchProtocol';
 
