@@ -3,6 +3,7 @@ import { equalBytes } from '@noble/ciphers/utils.js';
 import { useConfirmation } from '../../components/useConfirmation';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatDayAndTime } from '../../formatting/formatDate';
+import { preventUnitBreaks } from '../../formatting/preventUnitBreaks';
 import { useDateConventions } from '../../formatting/useDateConventions';
 import { isRunActive } from '../../playback/models/runState';
 import type { RestoreResult } from '../backups';
@@ -32,7 +33,8 @@ export function useRestore(currentSecret: Uint8Array | null): ConfirmRestore {
     );
     const { backupsEnabled } = backups.store.getState().settings;
     const consequence = backupsEnabled ? '' : ', and turns backups on';
-    return `${date} · ${formatBackupSize(sizeBytes)}\n\nIt replaces the sessions and history on this phone${consequence}.`;
+    const size = preventUnitBreaks(formatBackupSize(sizeBytes));
+    return `${date} · ${size}\n\nIt replaces the sessions and history on this phone${consequence}.`;
   }
 
   async function askToRestore(

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { formatClock } from '../formatClock';
 import { formatCount } from '../formatCount';
 import { formatDuration } from '../formatDuration';
+import { preventUnitBreaks } from '../preventUnitBreaks';
 
 describe('formatClock', () => {
   test('shows 4,080 s as 1:08:00', () => {
@@ -51,4 +52,18 @@ test.each([
   [21_502, '21,502 songs'],
 ])('formatCount shows %d as %s', (count, expectedText) => {
   expect(formatCount(count, 'song')).toBe(expectedText);
+});
+
+describe('preventUnitBreaks', () => {
+  test.each([
+    ['11 blocks · ≈ 4 h 33 min+', ['11', 'blocks', '·', '≈ 4 h 33 min+']],
+    ['12 min of music', ['12 min', 'of', 'music']],
+    ['07:17 · 1.1 MB', ['07:17', '·', '1.1 MB']],
+    ['5 hills', ['5', 'hills']],
+  ])('lets %s wrap only between %j', (text, expectedParts) => {
+    const parts = preventUnitBreaks(text).split(' ');
+    expect(parts.map(part => part.replaceAll('\u00A0', ' '))).toEqual(
+      expectedParts,
+    );
+  });
 });

@@ -10,6 +10,7 @@ import {
 } from '../../../components/PressableSurface';
 import { useIsLargeText } from '../../../components/useIsLargeText';
 import { colors } from '../../../constants/theme';
+import { preventUnitBreaks } from '../../../formatting/preventUnitBreaks';
 import type { CoverTrack } from '../../../utils/coverTracks';
 
 const TILE_SIZE = 48;
@@ -58,7 +59,7 @@ export function SourceRow({
           variant="secondary"
           color={invalidReason ? colors.warning : colors.secondaryText}
         >
-          {note}
+          {preventUnitBreaks(note)}
         </AppText>
       </View>
       <View style={styles.action}>

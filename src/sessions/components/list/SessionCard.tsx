@@ -8,6 +8,7 @@ import { EffortProfile } from '../../../components/EffortProfile';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { colors, radii } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
+import { preventUnitBreaks } from '../../../formatting/preventUnitBreaks';
 import { useDateConventions } from '../../../formatting/useDateConventions';
 import { describeSession } from '../../models/sessionRows';
 import { SessionControls, type SessionItemProps } from './SessionControls';
@@ -45,7 +46,7 @@ export const SessionCard = memo(function SessionCard(
                 color={colors.accent}
                 style={styles.size}
               >
-                {sizeText}
+                {preventUnitBreaks(sizeText)}
               </AppText>
               <AppText
                 variant="secondary"

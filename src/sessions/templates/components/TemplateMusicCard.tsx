@@ -14,6 +14,7 @@ import { efforts } from '../../../constants/efforts';
 import { colors } from '../../../constants/theme';
 import { formatCount } from '../../../formatting/formatCount';
 import { formatDuration } from '../../../formatting/formatDuration';
+import { preventUnitBreaks } from '../../../formatting/preventUnitBreaks';
 import { useLibraryLookup } from '../../../library/hooks/useLibraryLookup';
 import {
   getPlaylistName,
@@ -93,7 +94,7 @@ export function TemplateMusicCard({
             color={invalidReason ? colors.warning : colors.secondaryTextOnTint}
             numberOfLines={2}
           >
-            {invalidReason ?? detail}
+            {invalidReason ?? preventUnitBreaks(detail)}
           </AppText>
         </View>
         <Icon name="chevron-right" color={colors.secondaryTextOnTint} />
