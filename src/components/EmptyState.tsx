@@ -33,7 +33,7 @@ export function EmptyState({
   const Illustration = illustrations[illustration];
   const isError = tint === colors.warning || tint === colors.destructive;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isLargeText && styles.largeTextContainer]}>
       {!isLargeText && (
         <View aria-hidden style={styles.figure}>
           <View style={[styles.illustration, isError && styles.dimmed]}>
@@ -64,6 +64,12 @@ const styles = StyleSheet.create({
     paddingBottom: 32,
     paddingHorizontal: 24,
     paddingTop: 48,
+  },
+  // Wider lines and less padding keep the action above a floating panel.
+  largeTextContainer: {
+    paddingBottom: 16,
+    paddingHorizontal: 7,
+    paddingTop: 16,
   },
   figure: { marginBottom: 16 },
   illustration: { height: 128, width: 224 },
