@@ -54,15 +54,18 @@ export function SheetView({
   const dragOffset = useSharedValue(0);
   const acceptBackdropTap = useTapFilter();
   const headerRef = useRef<View>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
     openProgress.set(withTiming(isOpen ? 1 : 0, timing));
   }, [isOpen, openProgress]);
 
-  // VoiceOver cannot focus the title until the sheet has slid onto the screen.
+  // Once the sheet is on the screen, VoiceOver can focus its title, and the
+  // scroll indicator shows whether the content continues below the footer.
   useEffect(() => {
     if (!isOpen) return;
     const timerId = setTimeout(() => {
+      scrollViewRef.current?.flashScrollIndicators();
       if (headerRef.current === null) return;
       AccessibilityInfo.sendAccessibilityEvent(headerRef.current, 'focus');
     }, durationsMs.transition);
@@ -144,6 +147,7 @@ export function SheetView({
               </View>
             ) : (
               <ScrollView
+                ref={scrollViewRef}
                 alwaysBounceVertical={false}
                 contentContainerStyle={styles.content}
                 indicatorStyle="white"
