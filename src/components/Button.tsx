@@ -21,6 +21,7 @@ interface ButtonProps extends ControlProps {
   isCompact?: boolean;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
+  maxFontSizeMultiplier?: number;
   /** Truncates a label that holds a name of the user's. */
   numberOfLines?: number;
   /** For layout only, such as `flex: 1`. */
@@ -37,6 +38,7 @@ export function Button({
   isCompact = false,
   isDisabled = false,
   isLoading = false,
+  maxFontSizeMultiplier = 1.5,
   meaning,
   numberOfLines,
   style,
@@ -73,7 +75,7 @@ export function Button({
       <AppText
         variant={isCompact ? 'label' : 'headline'}
         color={content}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         numberOfLines={numberOfLines}
         style={styles.label}
       >

@@ -65,6 +65,7 @@ export function BlockControls({ run }: { run: RunView }): ReactElement {
       />
       <Button
         {...(canFinish ? finishControl : nextControl)}
+        maxFontSizeMultiplier={1.2}
         meaning={blockIndex}
         numberOfLines={2}
         style={styles.wideButton}
@@ -80,5 +81,5 @@ export function BlockControls({ run }: { run: RunView }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: 8 },
-  wideButton: { flex: 1, paddingHorizontal: 12 },
+  wideButton: { flex: 1, paddingHorizontal: 8 },
 });

@@ -68,7 +68,7 @@ function IntervalTitle({ run }: { run: RunView }): ReactElement | null {
 function useCounterHeight({ pauseReason }: RunView): number {
   const isShortScreen = useIsShortScreen();
   const isLargeText = useIsLargeText();
-  if (pauseReason !== null) return 56;
+  if (pauseReason !== null) return isShortScreen && isLargeText ? 40 : 56;
   if (!isShortScreen) return 124;
   return isLargeText ? 76 : 100;
 }

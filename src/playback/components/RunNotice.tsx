@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: 12,
-    paddingVertical: 10,
+    paddingVertical: 7,
   },
   lines: { flex: 1, gap: 1 },
 });
