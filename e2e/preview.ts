@@ -102,6 +102,8 @@ class PreviewDriver {
     await this.captureElement(`${name}-large-text`, this.page);
     await this.configure({ fontScale: 1 });
     await this.page.setViewportSize(PHONE_SIZE);
+    // A click is lost if its target moves between `mousedown` and `mouseup`.
+    await this.page.evaluate(waitForStableLayout);
   }
 
   /** Writes `screenshots/<name>.png`. */

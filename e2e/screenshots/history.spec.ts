@@ -188,6 +188,7 @@ test('history filters and weeks', async ({ page, preview }) => {
   await pressButton(page, 'Previous week');
   await preview.capture('history-earlier-week');
   await pressButton(page, 'All sessions');
+  await expect(page.getByText('Show runs of')).toBeVisible();
   await preview.capture('history-session-menu');
   await page.getByRole('button', { name: LONG_NAME, exact: true }).click();
   await preview.capture('history-filtered');

@@ -1,7 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import type { Scenario } from '../../dev/preview/scenario';
-import { defaultCatalog } from '../../dev/samples/defaultCatalog';
+import {
+  defaultCatalog,
+  selectTrackIds,
+} from '../../dev/samples/defaultCatalog';
 import { createTestSession } from '../../dev/testing/testData';
 import type { Block } from '../../src/sessions/models/session';
 import { expect, test, type PreviewDriver } from '../preview';
@@ -67,6 +70,25 @@ test('picking songs', async ({ page, preview }) => {
   await clickButton(page, /^Review selection/);
   await clickButton(page, 'Remove all');
   await preview.capture('library-undo');
+});
+
+test('listening during a run', async ({ page, preview }) => {
+  const session = createTestSession([
+    { type: 'pool', trackIds: selectTrackIds(['steady'], 5) },
+  ]);
+  await preview.open({ sessions: [session] });
+  await clickButton(page, 'Run Tuesday Tempo');
+  await clickButton(page, 'Minimize');
+  await clickButton(page, /^Tuesday Tempo,/);
+  await clickButton(page, /^Block 1,/);
+  await clickButton(page, /Edit$/);
+  await clickButton(page, 'Add songs');
+  await page
+    .getByRole('button', { name: /^Listen to / })
+    .first()
+    .click();
+  await expect(page.getByText(/^You can listen once/)).toBeVisible();
+  await preview.capture('library-listen-during-run');
 });
 
 test('artists and albums', async ({ page, preview }) => {
@@ -183,9 +205,15 @@ test('first sync', async ({ page, preview }) => {
   await expect(page.getByText(/songs so far$/)).toBeVisible();
   await preview.capture('library-first-sync-search');
 
+  // The search answers at once, while the sync's pending request keeps its delay.
+  await preview.configure({ responseDelayMs: 0 });
+  await page.getByRole('searchbox').fill('xylophone');
+  await expect(page.getByText('No songs found yet')).toBeVisible();
+  await preview.capture('library-first-sync-no-results');
+
   await page.getByRole('searchbox').fill('');
 
-  await preview.configure({ failsRequests: true, responseDelayMs: 0 });
+  await preview.configure({ failsRequests: true });
   await preview.advanceClock(10_000);
   await expect(page.getByText('Library not updated')).toBeVisible();
   await preview.capture('library-sync-error');

@@ -53,7 +53,7 @@ async function terminateInBackground(
 
 test('Now Playing in rounds', async ({ page, preview }) => {
   await startRun(page, preview, 'Track Night');
-  await preview.advanceClock(15 * MINUTE_MS + 45_000);
+  await preview.advanceClock(15 * MINUTE_MS + 58_000);
   await preview.capture('now-playing-rounds');
 
   await pressButton(page, 'Song options');

@@ -17,5 +17,6 @@ test('first launch', async ({ page, preview }) => {
 test('workbench', async ({ page, preview }) => {
   await preview.openWorkbench(createSampleData(Date.now()));
   await expect(preview.phone.getByText('3 blocks · ≈')).toBeVisible();
+  await page.setViewportSize({ width: 1440, height: 1040 });
   await preview.captureElement('preview-workbench', page);
 });

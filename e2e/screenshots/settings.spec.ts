@@ -125,6 +125,7 @@ test('diagnostics', async ({ page, preview }) => {
   await preview.capture('diagnostics-loading');
 
   await openDiagnostics({});
+  await expect(page.getByText('Library updated')).toBeVisible();
   // The events of the launch expire, and the next filter change drops them.
   await preview.evaluate(
     ({ clock }, expiryMs) => clock.setNowMs(expiryMs),
@@ -132,5 +133,6 @@ test('diagnostics', async ({ page, preview }) => {
   );
   await page.getByRole('button', { name: 'Error', exact: true }).click();
   await pressButton(page, 'Show all events');
+  await expect(page.getByText('No events yet')).toBeVisible();
   await preview.capture('diagnostics-empty');
 });
