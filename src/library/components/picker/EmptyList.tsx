@@ -11,7 +11,7 @@ export function EmptyList(
 ): ReactElement {
   const isLargeText = useIsLargeText();
   return (
-    <View style={!isLargeText && styles.raised}>
+    <View style={isLargeText ? styles.largeTextContainer : styles.container}>
       <EmptyState {...props} />
     </View>
   );
@@ -19,5 +19,7 @@ export function EmptyList(
 
 const styles = StyleSheet.create({
   // The blank results bar above it already provides this much space.
-  raised: { marginTop: -sizes.touchTarget, pointerEvents: 'box-none' },
+  container: { marginTop: -sizes.touchTarget, pointerEvents: 'box-none' },
+  // Without an illustration, the title must stay below the bar's Offline badge.
+  largeTextContainer: { marginTop: -20, pointerEvents: 'box-none' },
 });
