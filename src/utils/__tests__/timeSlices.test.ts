@@ -1,7 +1,5 @@
 import { runInSlices, type SlicedTask } from '../timeSlices';
 
-jest.unmock('../timeSlices');
-
 /** Runs four steps of `stepMs`, and resolves to their order with a timer that was already due. */
 function runStepsWithDueTimer(stepMs: number): Promise<string[]> {
   const log: string[] = [];
