@@ -1,5 +1,6 @@
 import { createTestTrack } from '../../../dev/testing/testData';
 import { waitForDelay } from '../../utils/waitForDelay';
+import { getSessionRemainingSec } from '../models/runProgress';
 import {
   createDurationBlock,
   createSongCountBlock,
@@ -139,7 +140,9 @@ test.each([0, 30])(
 
     await driver.advanceClock(elapsedSec);
 
-    expect(driver.getProgress().sessionRemainingSec).toBe(1200 - elapsedSec);
+    expect(
+      getSessionRemainingSec(driver.getRun(), driver.services.clock.getNowMs()),
+    ).toBe(1200 - elapsedSec);
   },
 );
 

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
 import { colors, spacing } from '../../constants/theme';
-import { useServices } from '../../contexts/ServicesContext';
+import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatClock } from '../../formatting/formatClock';
 import { formatTimeOfDay } from '../../formatting/formatDate';
 import { useDateConventions } from '../../formatting/useDateConventions';
 import { useRunProgress } from '../hooks/useRunProgress';
 import type { RunView } from '../hooks/useRunView';
+import { getSessionRemainingSec } from '../models/runProgress';
 import type { RunStatus } from '../models/runState';
 import { formatBlocksToGo, formatCountdown } from './runLabels';
 import { RunProfile } from './RunProfile';
@@ -32,11 +34,17 @@ export function SessionProgress({
 }: {
   run: RunView;
 }): ReactElement | null {
-  const { clock } = useServices();
+  const { playback, services } = useAppModules();
+  const { clock } = services;
+  const runState = useStore(playback.store, state => state.run);
   const conventions = useDateConventions();
   const progress = useRunProgress();
-  if (progress === null) return null;
-  const { blockFraction, elapsedSec, sessionRemainingSec } = progress;
+  if (progress === null || runState === null) return null;
+  const { blockFraction, elapsedSec } = progress;
+  const sessionRemainingSec = getSessionRemainingSec(
+    runState,
+    clock.getNowMs(),
+  );
 
   function formatRemainingTime(remainingSec: number): string {
     const timeLeft = `${formatCountdown(remainingSec)} left`;

@@ -38,8 +38,6 @@ export interface RunProgress {
   blockFraction: number;
   /** Null in a block without an interval timer. */
   interval: IntervalProgress | null;
-  /** Playing time until the session's last block ends; null while an open-ended block lies before that. */
-  sessionRemainingSec: number | null;
   positionSec: number;
   /** The track's duration, or the position at which it is cut. */
   endSec: number;
@@ -132,13 +130,16 @@ export function listBlockEnds(run: RunState): BlockEnd[] {
   return blockEnds;
 }
 
-function getSessionRemainingSec(run: RunState): number | null {
+/** Playing time until the session's last block ends; null while an open-ended block lies before that. */
+export function getSessionRemainingSec(
+  run: RunState,
+  nowMs: number,
+): number | null {
   const hasOpenEndedBlock = run.plan.blocks
     .slice(run.cursor.blockIndex)
     .some(block => block.endValue === null && !isOvertimeBlock(block));
-  return hasOpenEndedBlock
-    ? null
-    : (listBlockEnds(run).at(-1)?.remainingSec ?? null);
+  const lastEnd = hasOpenEndedBlock ? undefined : listBlockEnds(run).at(-1);
+  return lastEnd ? lastEnd.remainingSec - getUnobservedSec(run, nowMs) : null;
 }
 
 export function getIntervalProgress(
@@ -183,7 +184,6 @@ export function getRunProgress(run: RunState, nowMs: number): RunProgress {
     positionSec - entry.startSec,
     endSec - entry.startSec,
   );
-  const sessionRemainingSec = getSessionRemainingSec(run);
 
   return {
     elapsedSec: sumPlayedSec(run.playEvents) + play.playedSec + unobservedSec,
@@ -200,8 +200,6 @@ export function getRunProgress(run: RunState, nowMs: number): RunProgress {
       intervalTimer && targetSec !== null
         ? getIntervalProgress(intervalTimer, blockElapsedSec, targetSec)
         : null,
-    sessionRemainingSec:
-      sessionRemainingSec === null ? null : sessionRemainingSec - unobservedSec,
     positionSec,
     endSec,
   };
