@@ -7,6 +7,9 @@ const LONG_NAME = 'Walk it off, shake out the legs and get some water in you';
 async function startRunWithAlerts(preview: PreviewDriver) {
   await findButton(preview.phone, 'Run Track Night').click();
   await findButton(preview.phone, 'Turn on block alerts').click();
+  await expect(
+    preview.phone.getByLabel('Get an alert at each block?'),
+  ).toHaveCount(0);
 }
 
 test('the offer of block alerts', async ({ page, preview }) => {
