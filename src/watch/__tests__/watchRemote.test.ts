@@ -290,6 +290,45 @@ describe("a change of the phone's clock", () => {
   });
 });
 
+describe('a run that awaits a connection', () => {
+  async function startOfflineRemote() {
+    const remote = await startRemote([createSongCountBlock('ABCDE', 5)]);
+    remote.network.setOnline(false);
+    await remote.clock.advanceBy(250_000);
+    return remote;
+  }
+
+  test('offers Pause, as the phone does', async () => {
+    const { watch } = await startOfflineRemote();
+
+    expect(watch.getRemote()).toMatchObject({
+      buttons: { 0: { action: 'pause', isEnabled: true } },
+      notice: { detail: 'This song needs a connection. Wait, or skip it.' },
+    });
+  });
+
+  test('stays silent after Pause when the connection returns', async () => {
+    const { clock, getRun, network, watch } = await startOfflineRemote();
+
+    await watch.pressControl('pause');
+    network.setOnline(true);
+    await clock.advanceBy(2000);
+
+    expect(getRun()?.status).toBe('paused');
+  });
+
+  test('offers Resume once it no longer continues by itself', async () => {
+    const { clock, watch } = await startOfflineRemote();
+
+    await clock.advanceBy(120_000);
+
+    expect(watch.getRemote()).toMatchObject({
+      buttons: { 0: { action: 'play', isEnabled: true } },
+      notice: { detail: 'Resume when it’s back online, or skip this song.' },
+    });
+  });
+});
+
 describe("the phone's reasons", () => {
   test.each(pauseReasons)(
     'the pause reason %s has words',

@@ -22,7 +22,7 @@ import type { Notice } from './watchProtocol';
 const pauseNotices: Record<Exclude<PauseReason, 'unknownStop'>, Notice> = {
   offline: {
     title: 'Phone is offline',
-    detail: 'This song needs a connection. Wait, or skip it.',
+    detail: 'Resume when it’s back online, or skip this song.',
   },
   externalTrack: {
     title: 'Another song took over',
@@ -40,6 +40,11 @@ const pauseNotices: Record<Exclude<PauseReason, 'unknownStop'>, Notice> = {
     title: 'Splitbeat was closed',
     detail: 'Resume to continue from the same spot.',
   },
+};
+
+const awaitingConnectionNotice: Notice = {
+  ...pauseNotices.offline,
+  detail: 'This song needs a connection. Wait, or skip it.',
 };
 
 /** Each follows a title of the watch's own, such as "Didn’t skip". */
@@ -77,6 +82,7 @@ export function describeInterruption(run: RunState): Notice | null {
     const { title, remedy } = describeFailure(failureReason, isReplay);
     return { title, detail: remedy };
   }
+  if (run.isAwaitingConnection) return awaitingConnectionNotice;
   if (pauseReason === null) return null;
   return pauseReason === 'unknownStop'
     ? describeUnknownStop(run)

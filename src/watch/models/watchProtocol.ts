@@ -90,10 +90,11 @@ const phaseSchema = z.object({
 const watchRunSchema = z.object({
   runId: z.string(),
   sessionName: z.string(),
+  /** A run that awaits a connection is `playing`, because it continues without a command. */
   status: z.enum(['preparing', 'playing', 'paused', 'ended', 'failed']),
   /** Why the run failed, or paused without a command. */
   notice: noticeSchema.nullable(),
-  /** `elapsedMs` advances. False while paused and while a track loads. */
+  /** `elapsedMs` advances. False while paused, and while a track loads or awaits a connection. */
   isCounting: z.boolean(),
   elapsedMs: z.number(),
   playId: z.string(),

@@ -36,7 +36,8 @@ export function createWatchRun(run: RunState, nowMs: number): WatchRun {
   return {
     runId: run.id,
     sessionName: plan.sessionName,
-    status,
+    // The watch then offers Pause, as the phone does, and not Resume.
+    status: run.isAwaitingConnection ? 'playing' : status,
     notice: describeInterruption(run),
     isCounting,
     // The watch drops fractions of a second, and the Summary rounds its total.
