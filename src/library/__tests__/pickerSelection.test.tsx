@@ -204,3 +204,43 @@ describe('a Playlist block', () => {
     expect(await findChosenPlaylist()).toBeOnTheScreen();
   });
 });
+
+describe('an empty playlist', () => {
+  const playlist = { id: 'someday', name: 'Someday', trackIds: [] };
+
+  test('disables Use this playlist', async () => {
+    await openPlaylistPicker(createServices({ playlists: [playlist] }));
+
+    await pressButton('Show songs in Someday');
+
+    expect(
+      await screen.findByRole('button', { name: 'Use this playlist' }),
+    ).toBeDisabled();
+  });
+
+  test('is refused with the reason when its row is tapped', async () => {
+    await openPlaylistPicker(createServices({ playlists: [playlist] }));
+
+    await pressOption('radio', 'Someday');
+
+    expect(
+      await screen.findByRole('alert', { name: 'This playlist is empty' }),
+    ).toBeOnTheScreen();
+  });
+
+  test('is taken if it was filled since the last sync', async () => {
+    const services = createServices({ playlists: [playlist] });
+    await openPlaylistPicker(services);
+    await screen.findByRole('radio', { name: 'Someday, 0 songs' });
+    services.music.setCatalog({
+      tracks: [createTestTrack('A')],
+      playlists: [{ ...playlist, trackIds: ['A'] }],
+    });
+
+    await pressOption('radio', 'Someday');
+
+    expect(
+      await screen.findByRole('button', { name: /^Someday, 1 song.*Change$/ }),
+    ).toBeOnTheScreen();
+  });
+});

@@ -26,10 +26,13 @@ export function PlaylistPicker({
   const [openPlaylist, setOpenPlaylist] = useState<Playlist | null>(null);
   const closePlaylist = (): void => setOpenPlaylist(null);
   const selectedId = lookup.getPlaylist(request.selectedPlaylistId ?? '')?.id;
+  const hasTracks = ({ id }: Playlist): boolean =>
+    Boolean(lookup.getPlaylist(id)?.trackIds.length);
 
   async function submitPlaylist(playlist: Playlist): Promise<void> {
     try {
-      if (!lookup.getPlaylist(playlist.id)) {
+      // A cached playlist that is empty may have been filled since.
+      if (!hasTracks(playlist)) {
         setLoadingId(playlist.id);
         await library.addPlaylist(playlist);
       }
@@ -38,10 +41,11 @@ export function PlaylistPicker({
     } finally {
       setLoadingId(null);
     }
-    if (!library.store.getState().lookup.getPlaylist(playlist.id)) {
+    const loaded = library.store.getState().lookup.getPlaylist(playlist.id);
+    if (!loaded?.trackIds.length) {
       return toasts.showToast({
         kind: 'error',
-        text: 'This playlist was deleted',
+        text: loaded ? 'This playlist is empty' : 'This playlist was deleted',
       });
     }
     library.pickerRequests.closeRequest(request, [playlist.id]);
@@ -73,6 +77,7 @@ export function PlaylistPicker({
               <FloatingPanel>
                 <AuditionBar />
                 <Button
+                  isDisabled={!hasTracks(openPlaylist)}
                   label="Use this playlist"
                   onPress={() => submitPlaylist(openPlaylist)}
                 />
