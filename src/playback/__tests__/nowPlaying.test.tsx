@@ -69,6 +69,23 @@ describe('controls', () => {
     expect(await findHeading('Cool-down')).toBeOnTheScreen();
   });
 
+  test('the last block says that Finish ends the session', async () => {
+    await startRun([{ endRule: 'finishSignal' }]);
+
+    expect(
+      await screen.findByText('so far · Finish ends the session'),
+    ).toBeOnTheScreen();
+  });
+
+  test('Finish in the last block opens Summary without a question', async () => {
+    const { services } = await startRun([{ endRule: 'finishSignal' }]);
+    await act(() => services.clock.advanceBy(5000));
+
+    await pressButton('Finish');
+
+    expect(await findButton('Replay')).toBeOnTheScreen();
+  });
+
   test('Finish is disabled in any other block', async () => {
     await startRun([twoTrackBlock]);
 

@@ -108,9 +108,11 @@ function CounterCaption({ run }: { run: RunView }): ReactElement | null {
   if (progress === null) return null;
   const { block, canFinish, nextBlock } = run;
   const { value, caption } = formatBlockProgress(block, progress);
-  // In every other block, the wide button names the next one.
-  const text =
-    canFinish && nextBlock ? `${caption} · then ${nextBlock.name}` : caption;
+  const finishResult = nextBlock
+    ? `then ${nextBlock.name}`
+    : 'Finish ends the session';
+  // In every other block, the wide button names what follows.
+  const text = canFinish ? `${caption} · ${finishResult}` : caption;
   return (
     <AppText
       aria-label={`${value} ${text}`}
