@@ -145,3 +145,24 @@ export async function startRemote(
   await phone.startRun();
   return { ...phone, ...phone.services, watch: await phone.launchWatch() };
 }
+
+export type Remote = Awaited<ReturnType<typeof startRemote>>;
+
+/** The last request of the watch keeps the phone app awake for this long. */
+export const REQUEST_LIFETIME_MS = 15_000;
+
+export async function lowerWristAndSuspend({
+  clock,
+  lifecycle,
+  watchBridge,
+}: Remote) {
+  watchBridge.configure({ isWristLowered: true, isPhoneLocked: true });
+  lifecycle.setForeground(false);
+  clock.setSuspended(true);
+  await clock.advanceBy(REQUEST_LIFETIME_MS);
+}
+
+export async function raiseWrist({ clock, watchBridge }: Remote) {
+  watchBridge.configure({ isWristLowered: false });
+  await clock.advanceBy(0);
+}
