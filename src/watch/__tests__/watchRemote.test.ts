@@ -132,7 +132,7 @@ describe('a run that awaits a connection', () => {
 
     expect(watch.getRemote()).toMatchObject({
       buttons: { 0: { action: 'play', isEnabled: true } },
-      notice: { detail: 'Resume when it’s back online, or skip this song.' },
+      notice: { detail: 'Resume once it’s online, or skip this song.' },
     });
   });
 });

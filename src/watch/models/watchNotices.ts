@@ -22,7 +22,7 @@ import type { Notice } from './watchProtocol';
 const pauseNotices: Record<Exclude<PauseReason, 'unknownStop'>, Notice> = {
   offline: {
     title: 'Phone is offline',
-    detail: 'Resume when it’s back online, or skip this song.',
+    detail: 'Resume once it’s online, or skip this song.',
   },
   externalTrack: {
     title: 'Another song took over',
