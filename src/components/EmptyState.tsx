@@ -5,19 +5,22 @@ import { colors, radii } from '../constants/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { illustrations } from './illustrations';
+import {
+  Illustration,
+  type IllustrationName,
+} from './illustrations/Illustration';
 import type { PressHandler } from './PressableSurface';
 import { useIsLargeText } from './useIsLargeText';
 
 interface EmptyStateProps {
   /** Drawn in a badge on the illustration, to show the cause or the next step. */
   icon: IconName;
-  /** The kind of content that the screen would hold. */
-  illustration: keyof typeof illustrations;
+  /** A miniature of what the screen would hold. Each state has its own. */
+  illustration: IllustrationName;
   message: string;
   title: string;
   action?: { label: string; icon?: IconName; onPress: PressHandler };
-  /** For an error, use `colors.warning` or `colors.destructive`. The illustration then dims. */
+  /** For an error, use `colors.warning` or `colors.destructive`. */
   tint?: string;
 }
 
@@ -30,15 +33,11 @@ export function EmptyState({
   tint = colors.accent,
 }: EmptyStateProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const Illustration = illustrations[illustration];
-  const isError = tint === colors.warning || tint === colors.destructive;
   return (
     <View style={[styles.container, isLargeText && styles.largeTextContainer]}>
       {!isLargeText && (
         <View aria-hidden style={styles.figure}>
-          <View style={[styles.illustration, isError && styles.dimmed]}>
-            <Illustration />
-          </View>
+          <Illustration name={illustration} />
           <View style={[styles.badge, { backgroundColor: tint }]}>
             <Icon name={icon} color={colors.textOnAccent} />
           </View>
@@ -72,8 +71,6 @@ const styles = StyleSheet.create({
     paddingTop: 16,
   },
   figure: { marginBottom: 16 },
-  illustration: { height: 128, width: 224 },
-  dimmed: { opacity: 0.55 },
   badge: {
     alignItems: 'center',
     borderColor: colors.background,

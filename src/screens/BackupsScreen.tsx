@@ -34,7 +34,7 @@ export function BackupsScreen(): ReactElement {
       <Screen largeTitle="Backups">
         <EmptyState
           icon="cloud-off-outline"
-          illustration="backups"
+          illustration="backupsUnavailable"
           tint={colors.warning}
           title="Backups aren’t available"
           message="This version of Splitbeat has no backup service, but your iPhone’s own backup includes your sessions and history."
@@ -62,7 +62,7 @@ export function BackupsScreen(): ReactElement {
       ) : (
         <EmptyState
           icon="cloud-lock-outline"
-          illustration="backups"
+          illustration="backupsOff"
           title="Backups are off"
           message="Add a daily encrypted copy to what your iPhone’s own backup keeps. It needs no account."
         />

@@ -59,7 +59,7 @@ export function HiddenTracksScreen(): ReactElement {
         ListEmptyComponent: (
           <EmptyState
             icon="eye-off-outline"
-            illustration="tracks"
+            illustration="noHiddenTracks"
             title="No hidden songs"
             message="Choose “Don’t play again” in a song’s menu, and pools and playlists leave it out."
           />

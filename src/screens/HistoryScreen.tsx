@@ -26,7 +26,7 @@ export function HistoryScreen({
       {status === 'failed' && (
         <EmptyState
           icon="alert-outline"
-          illustration="week"
+          illustration="runsNotLoaded"
           tint={colors.warning}
           title="History couldn’t be loaded"
           message="Your runs are still on this iPhone."
@@ -36,7 +36,7 @@ export function HistoryScreen({
       {status === 'loaded' && (
         <EmptyState
           icon="history"
-          illustration="week"
+          illustration="noRuns"
           title="Run a session to see it here"
           message="Every run keeps its times and songs, ready to share or replay."
           action={{

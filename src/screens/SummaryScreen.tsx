@@ -69,7 +69,7 @@ export function SummaryScreen({
       {query.status === 'missing' && (
         <EmptyState
           icon="history"
-          illustration="profile"
+          illustration="deletedRun"
           title="This run is no longer here"
           message="It was deleted, or replaced by a restored backup."
           action={{ label: 'Go back', onPress: closeScreen }}
@@ -78,7 +78,7 @@ export function SummaryScreen({
       {query.status === 'unreadable' && (
         <EmptyState
           icon="alert-outline"
-          illustration="profile"
+          illustration="unreadableRun"
           tint={colors.warning}
           title="This run couldn’t be read"
           message="Your other runs aren’t affected. If it keeps happening, delete this run."

@@ -30,7 +30,7 @@ export function RecoveryScreen({
     >
       <EmptyState
         icon="alert-outline"
-        illustration="profile"
+        illustration="renderError"
         tint={colors.warning}
         title="Splitbeat missed a beat"
         message="This screen couldn’t be shown. Your sessions and history are safe, and a run in progress keeps playing."

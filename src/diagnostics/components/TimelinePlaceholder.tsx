@@ -32,7 +32,7 @@ export function TimelinePlaceholder({
     return (
       <EmptyState
         icon="pulse"
-        illustration="events"
+        illustration="noEvents"
         title="No events yet"
         message={`Playback, watch and backup events appear here and stay for ${MAX_EVENT_AGE_DAYS} days.`}
       />
@@ -42,7 +42,7 @@ export function TimelinePlaceholder({
   return (
     <EmptyState
       icon={icon}
-      illustration="events"
+      illustration="noMatchingEvents"
       tint={color}
       title={`No ${label.toLowerCase()} events`}
       message={`Nothing of this kind was logged in the last ${MAX_EVENT_AGE_DAYS} days.`}

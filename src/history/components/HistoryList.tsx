@@ -83,15 +83,16 @@ export function HistoryList(): ReactElement {
           ),
         ListEmptyComponent: (
           <EmptyState
-            illustration="profile"
             {...(filter.isStarredOnly
               ? {
                   icon: 'star',
+                  illustration: 'noStarredRuns',
                   title: 'No starred runs',
                   message: 'Open a run and tap Star to find it here.',
                 }
               : {
                   icon: 'filter-variant',
+                  illustration: 'noMatchingRuns',
                   title: 'No runs of this session',
                   message: 'Your other runs are still here.',
                 })}

@@ -40,7 +40,7 @@ export function RunFailure({
     >
       <EmptyState
         icon="music-off"
-        illustration="covers"
+        illustration="failedRun"
         message={failure.remedy}
         tint={colors.destructive}
         title={failure.title}

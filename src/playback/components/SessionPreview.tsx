@@ -46,7 +46,7 @@ function PreviewPlaceholder({
     <EmptyState
       action={{ label: 'Edit session', onPress: onEdit }}
       icon="alert-outline"
-      illustration="blocks"
+      illustration="invalidBlock"
       message={problem.reason}
       tint={colors.warning}
       title={`“${problem.block.name}” can’t play`}

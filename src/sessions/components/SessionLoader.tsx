@@ -36,7 +36,7 @@ export function SessionLoader({
         <EmptyState
           action={{ label: 'Retry', icon: 'refresh', onPress: reloadSession }}
           icon="file-alert-outline"
-          illustration="blocks"
+          illustration="unreadableSession"
           message="Try again, or restore it from a backup in Settings."
           tint={colors.warning}
           title="This session can’t be read"

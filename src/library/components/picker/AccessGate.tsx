@@ -29,7 +29,7 @@ export function AccessGate({
       <EmptyState
         action={accessAction}
         icon="music-note-off"
-        illustration="covers"
+        illustration="noLibraryAccess"
         message="Turn on Media & Apple Music to pick from your songs and playlists."
         tint={colors.warning}
         title="Library access is off"

@@ -19,7 +19,7 @@ export function ServiceError({
     <EmptyList
       action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
       icon={isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'}
-      illustration="tracks"
+      illustration="libraryNotLoaded"
       message={
         isOnline
           ? 'Apple Music didn’t answer. Try again in a moment.'
@@ -63,7 +63,7 @@ export function EmptyResults({
     return (
       <EmptyList
         icon="magnify"
-        illustration="tracks"
+        illustration="noMatchesYet"
         message="Your library is still being read. Matches appear as they load."
         title={`No ${pluralNoun} found yet`}
       />
@@ -74,7 +74,7 @@ export function EmptyResults({
       <EmptyList
         action={{ label: `Show all ${pluralNoun}`, onPress: onClearSearch }}
         icon="magnify"
-        illustration="tracks"
+        illustration="noMatches"
         message={
           isOnline
             ? 'Check the spelling, or try fewer words.'
@@ -97,7 +97,7 @@ export function EmptyResults({
         onPress: library.syncLibrary,
       }}
       icon={section === 'playlists' ? 'playlist-music' : 'music-box-multiple'}
-      illustration="covers"
+      illustration="emptyLibrary"
       message={`Add ${pluralNoun} to your library in the Music app, and they appear here.`}
       title={`No ${pluralNoun} in your library`}
     />

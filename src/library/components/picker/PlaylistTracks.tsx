@@ -24,7 +24,7 @@ export function PlaylistTracks({
       return (
         <EmptyList
           icon="playlist-music"
-          illustration="tracks"
+          illustration="emptyPlaylist"
           message="Add songs to it in the Music app, or pick another one."
           title="This playlist is empty"
         />
@@ -35,7 +35,7 @@ export function PlaylistTracks({
     return (
       <EmptyList
         icon="playlist-remove"
-        illustration="covers"
+        illustration="deletedPlaylist"
         message="It’s no longer in your library. Pick another one."
         title="This playlist was deleted"
       />

@@ -24,7 +24,7 @@ export function UnknownStop({ title }: { title: string }): ReactElement {
     >
       <EmptyState
         {...pauseNotices.unknownStop}
-        illustration="profile"
+        illustration="unknownStop"
         tint={colors.warning}
       />
     </Screen>

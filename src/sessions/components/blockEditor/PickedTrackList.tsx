@@ -75,7 +75,7 @@ export function PickedTrackList({
     return (
       <EmptyState
         icon="music-note-plus"
-        illustration="tracks"
+        illustration="noPickedTracks"
         message="Add at least one song to run this block."
         title="No songs"
       />

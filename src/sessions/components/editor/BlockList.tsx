@@ -49,7 +49,7 @@ export const BlockList = memo(function BlockList({
       <EmptyState
         action={addAction}
         icon="playlist-plus"
-        illustration="blocks"
+        illustration="noBlocks"
         message="A block is one part of your workout, with its own music and ending."
         title="Add your first block"
       />

@@ -12,7 +12,7 @@ export function NoMatchingSessions({
     <EmptyState
       action={{ label: 'Show all sessions', onPress: onClear }}
       icon="magnify"
-      illustration="profile"
+      illustration="noMatchingSessions"
       message="Check the spelling, or try a part of the name."
       title="No matching sessions"
     />

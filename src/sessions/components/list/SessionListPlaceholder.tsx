@@ -33,7 +33,7 @@ export function SessionListPlaceholder({
         <EmptyState
           action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
           icon="file-alert-outline"
-          illustration="profile"
+          illustration="sessionsNotLoaded"
           message="Nothing was changed or deleted. Try again, or restart the app."
           tint={colors.warning}
           title="Couldn’t load your sessions"
@@ -44,7 +44,7 @@ export function SessionListPlaceholder({
         <EmptyState
           action={{ label: 'Create', icon: 'plus', onPress: onCreate }}
           icon="playlist-music"
-          illustration="profile"
+          illustration="noSessions"
           message="Line up a warm-up, a main set and a cool-down, each with its own music."
           title="No sessions yet"
         />

@@ -39,7 +39,7 @@ export function ImportPlaceholder({
         {...problem}
         action={{ label: 'Choose another file', onPress: onPickFile }}
         icon="file-alert-outline"
-        illustration="blocks"
+        illustration="unreadablePlanFile"
         tint={colors.warning}
       />
     );
@@ -49,7 +49,7 @@ export function ImportPlaceholder({
       <EmptyState
         action={accessAction}
         icon="playlist-music"
-        illustration="covers"
+        illustration="planWithoutAccess"
         message="Splitbeat needs access to your library to find this plan’s songs."
         title="Find the songs"
       />
@@ -64,7 +64,7 @@ export function ImportPlaceholder({
           onPress: library.syncLibrary,
         }}
         icon="sync-alert"
-        illustration="covers"
+        illustration="planWithoutLibrary"
         message="Splitbeat needs it to find this plan’s songs. Check your connection."
         tint={colors.warning}
         title="Couldn’t read your library"
