@@ -62,8 +62,13 @@ export function createAppModules(services: Services): AppModules {
     toasts,
   });
   const { logEvent } = diagnostics;
-  const reportError: ReportError = (userMessage, error, kind = 'error') => {
-    toasts.showToast({ kind: 'error', text: userMessage });
+  const reportError: ReportError = (
+    userMessage,
+    error,
+    kind = 'error',
+    action,
+  ) => {
+    toasts.showToast({ kind: 'error', text: userMessage, action });
     logEvent(kind, userMessage, { error: getErrorMessage(error) });
   };
   const common = { services, logEvent, reportError };

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { quoteName } from '../formatting/quoteName';
 import type { ModuleDependencies } from '../moduleDependencies';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { createTaskQueue } from '../utils/taskQueue';
@@ -106,7 +107,13 @@ export function createSessionPersistence(
     try {
       await repository.writeSession(session);
     } catch (error) {
-      reportError(`“${session.name}” couldn’t be saved.`, error);
+      // The toast can cover the banner that has the same action.
+      reportError(
+        `${quoteName(session.name)} couldn’t be saved.`,
+        error,
+        'error',
+        { label: 'Retry', onPress: writeChanges },
+      );
       return false;
     }
     if (store.getState().sessionsById[sessionId] === session) {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { ToastMessage } from '../../components/toastStore';
+
 export const diagnosticKinds = [
   'playback',
   'watch',
@@ -36,4 +38,5 @@ export type ReportError = (
   userMessage: string,
   error: unknown,
   kind?: DiagnosticKind,
+  action?: ToastMessage['action'],
 ) => void;

@@ -4,6 +4,7 @@ import { formatClock } from '../formatClock';
 import { formatCount } from '../formatCount';
 import { formatDuration } from '../formatDuration';
 import { preventUnitBreaks } from '../preventUnitBreaks';
+import { quoteName } from '../quoteName';
 
 describe('formatClock', () => {
   test('shows 4,080 s as 1:08:00', () => {
@@ -65,5 +66,14 @@ describe('preventUnitBreaks', () => {
     expect(parts.map(part => part.replaceAll('\u00A0', ' '))).toEqual(
       expectedParts,
     );
+  });
+});
+
+describe('quoteName', () => {
+  test.each([
+    ['Track Night copy', '“Track Night copy”'],
+    ['Wednesday morning threshold intervals', '“Wednesday morning thres…”'],
+  ])('shows %s as %s', (name, expectedText) => {
+    expect(quoteName(name)).toBe(expectedText);
   });
 });

@@ -141,19 +141,29 @@ test('a failed write shows an error and keeps the edit', async () => {
   expect(getButtonTitles(BLOCK_LABEL)).toEqual(['Block 2', 'Block 1']);
 });
 
-test('Retry stores the edit of a failed write', async () => {
-  const { relaunch, services } = await openSessionEditor([{}, {}]);
-  services.keyValueStore.failWrites(key => key.includes('/sessions/'));
-  await performAccessibilityAction(/^Block 2,/, 'moveUp');
-  await screen.findByText('Changes not saved');
-  services.keyValueStore.failWrites(() => false);
+test.each([
+  ['banner', 0],
+  ['toast', 1],
+])(
+  'Retry in the %s stores the edit of a failed write',
+  async (_, buttonIndex) => {
+    const { relaunch, services } = await openSessionEditor([{}, {}]);
+    services.keyValueStore.failWrites(key => key.includes('/sessions/'));
+    await performAccessibilityAction(/^Block 2,/, 'moveUp');
+    await screen.findByText('Changes not saved');
+    services.keyValueStore.failWrites(() => false);
 
-  await pressButton('Retry');
-  await relaunch();
-  await pressButton(/^Tuesday Tempo,/);
+    await act(async () =>
+      fireEvent.press(
+        screen.getAllByRole('button', { name: 'Retry' })[buttonIndex],
+      ),
+    );
+    await relaunch();
+    await pressButton(/^Tuesday Tempo,/);
 
-  expect(getButtonTitles(BLOCK_LABEL)).toEqual(['Block 2', 'Block 1']);
-});
+    expect(getButtonTitles(BLOCK_LABEL)).toEqual(['Block 2', 'Block 1']);
+  },
+);
 
 test('no block is marked while the library cache is loading', async () => {
   const { relaunch, services } = await openSessionEditor([{}]);
