@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { useMenu, type MenuItem } from '../../components/useMenu';
 import { useAppModules } from '../../contexts/AppModulesContext';
+import { quoteName } from '../../formatting/quoteName';
 import { getTrackTitle } from '../../library/models/track';
 import { getTrackIdentity } from '../../library/models/trackIdentity';
 import type { Track } from '../../services/musicProvider';
@@ -31,7 +32,7 @@ export function useTrackMenu(): TrackMenu {
     async function hideTrack(track: Track): Promise<boolean> {
       const isStored = await hiddenTracks.hideTrack(track);
       if (isStored)
-        showUndoToast(`“${getTrackTitle(track)}” is hidden.`, () =>
+        showUndoToast(`${quoteName(getTrackTitle(track))} is hidden.`, () =>
           hiddenTracks.unhideTrack(track),
         );
       return isStored;
@@ -40,8 +41,9 @@ export function useTrackMenu(): TrackMenu {
     async function unhideTrack(track: Track): Promise<boolean> {
       const isStored = await hiddenTracks.unhideTrack(track);
       if (isStored)
-        showUndoToast(`“${getTrackTitle(track)}” can play again.`, () =>
-          hiddenTracks.hideTrack(track),
+        showUndoToast(
+          `${quoteName(getTrackTitle(track))} can play again.`,
+          () => hiddenTracks.hideTrack(track),
         );
       return isStored;
     }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import type { ToastMessage } from '../../components/toastStore';
 import { useAppModules } from '../../contexts/AppModulesContext';
-import { truncateText } from '../../formatting/truncateText';
+import { quoteName } from '../../formatting/quoteName';
 import { getPlanBlock } from '../models/planning/runPlan';
 import { canUndo, UNDO_TIMEOUT_MS } from '../models/runProgress';
 import type { RunState } from '../models/runState';
@@ -21,7 +21,7 @@ function describePassedOverBlocks(
     run.passedOverBlockIndexes.slice(knownCount);
   if (firstIndex === undefined || run.status === 'failed') return null;
   return otherIndexes.length === 0
-    ? `Skipped “${getPlanBlock(run.plan, firstIndex).name}”: no song can play.`
+    ? `Skipped ${quoteName(getPlanBlock(run.plan, firstIndex).name, MAX_NAME_CODE_POINTS)}: no song can play.`
     : `Skipped ${otherIndexes.length + 1} blocks: no song can play.`;
 }
 
@@ -50,7 +50,7 @@ export function useRunToasts(): void {
         const { name } = getPlanBlock(run.plan, undoPoint.cursor.blockIndex);
         toasts.showToast({
           kind: 'info',
-          text: notice ?? `“${truncateText(name, MAX_NAME_CODE_POINTS)}” ended`,
+          text: notice ?? `${quoteName(name, MAX_NAME_CODE_POINTS)} ended`,
           action: undoAction,
           durationMs:
             undoPoint.createdAtMs + UNDO_TIMEOUT_MS - services.clock.getNowMs(),

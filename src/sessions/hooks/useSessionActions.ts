@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useConfirmation } from '../../components/useConfirmation';
 import { useMenu, type MenuItem } from '../../components/useMenu';
 import { useAppModules } from '../../contexts/AppModulesContext';
+import { quoteName } from '../../formatting/quoteName';
 import { useSharePlan } from '../files/hooks/useSharePlan';
 import type { Session } from '../models/session';
 import {
@@ -46,7 +47,10 @@ export function useSessionActions(): SessionActions {
     ): Promise<Session | null> {
       const copy = await sessions.duplicateSession(sessionId);
       if (copy) {
-        toasts.showToast({ kind: 'success', text: `Created “${copy.name}”` });
+        toasts.showToast({
+          kind: 'success',
+          text: `Created ${quoteName(copy.name)}`,
+        });
       }
       return copy;
     }
