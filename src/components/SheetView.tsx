@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, type ReactElement } from 'react';
 import {
   AccessibilityInfo,
@@ -20,7 +21,13 @@ import {
 } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { colors, durationsMs, radii, spacing } from '../constants/theme';
+import {
+  applyOpacity,
+  colors,
+  durationsMs,
+  radii,
+  spacing,
+} from '../constants/theme';
 import { AppText } from './AppText';
 import { DeferredMount } from './DeferredMount';
 import { FloatingPanel, usePanelBottomInset } from './FloatingPanel';
@@ -32,6 +39,9 @@ import { useTapFilter } from './useTapFilter';
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 800;
 const LIST_HEIGHT_SHARE = 0.72;
+/** Content that overflows fades out in the gap above the footer. */
+const FOOTER_GAP = 20;
+const fadeColors = [applyOpacity(colors.card, 0), colors.card] as const;
 const timing = {
   duration: durationsMs.transition,
   easing: Easing.out(Easing.cubic),
@@ -146,16 +156,19 @@ export function SheetView({
                 <DeferredMount>{children}</DeferredMount>
               </View>
             ) : (
-              <ScrollView
-                ref={scrollViewRef}
-                alwaysBounceVertical={false}
-                contentContainerStyle={styles.content}
-                indicatorStyle="white"
-                keyboardShouldPersistTaps="handled"
-              >
-                {messageElement}
-                {children}
-              </ScrollView>
+              <View style={styles.scrollArea}>
+                <ScrollView
+                  ref={scrollViewRef}
+                  alwaysBounceVertical={false}
+                  contentContainerStyle={styles.content}
+                  indicatorStyle="white"
+                  keyboardShouldPersistTaps="handled"
+                >
+                  {messageElement}
+                  {children}
+                </ScrollView>
+                <LinearGradient colors={fadeColors} style={styles.fade} />
+              </View>
             )}
             {footer && <View style={styles.footer}>{footer}</View>}
           </FloatingPanel>
@@ -193,6 +206,15 @@ const styles = StyleSheet.create({
     width: 36,
   },
   text: { paddingHorizontal: 7 },
-  content: { gap: 16 },
-  footer: { gap: 8, paddingTop: 20 },
+  scrollArea: { flexShrink: 1, marginBottom: -FOOTER_GAP },
+  content: { gap: 16, paddingBottom: FOOTER_GAP },
+  fade: {
+    bottom: 0,
+    height: FOOTER_GAP,
+    left: 0,
+    pointerEvents: 'none',
+    position: 'absolute',
+    right: 0,
+  },
+  footer: { gap: 8, paddingTop: FOOTER_GAP },
 });
