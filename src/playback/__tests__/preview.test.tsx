@@ -168,7 +168,7 @@ test('says that more songs follow in Overtime', async () => {
 
   expect(screen.getByRole('heading', { name: /^Overtime/ })).toBeOnTheScreen();
   expect(
-    screen.getByText('More songs follow until you move on'),
+    screen.getByText('More songs follow until you end the session'),
   ).toBeOnTheScreen();
 });
 

@@ -1,3 +1,4 @@
+import { isOvertimeBlock } from '../../history/models/runBlocks';
 import { formatEnding } from '../../sessions/models/blockLabels';
 import {
   hasPlayableTrack,
@@ -29,7 +30,9 @@ function getNoteText(
   const block = getPlanBlock(draft.plan, blockIndex);
   if (!hasPlayableTrack(draft, blockIndex)) return 'Nothing to play';
   if (block.endValue !== null) return null;
-  const ending = formatEnding(block).toLowerCase();
+  const ending = isOvertimeBlock(block)
+    ? 'until you end the session'
+    : formatEnding(block).toLowerCase();
   return listedCount < block.tracks.length
     ? `More songs follow ${ending}`
     : `Repeats ${ending}`;
