@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingLeft: 14,
   },
-  input: { flex: 1, minHeight: sizes.iconButton },
+  input: { flex: 1, minHeight: sizes.iconButton, paddingVertical: 8 },
 });

@@ -24,10 +24,14 @@ export function BackgroundCover({
     <LinearGradient colors={['#1B2350', '#06070F']} style={styles.cover}>
       <View style={styles.heading}>
         <Icon name={isPhoneLocked ? 'lock' : 'sleep'} size={44} />
-        <AppText variant="title">
+        <AppText variant="title" style={styles.text}>
           {isPhoneLocked ? 'iPhone is locked' : 'Splitbeat is suspended'}
         </AppText>
-        <AppText variant="callout" color={colors.secondaryTextOnTint}>
+        <AppText
+          variant="callout"
+          color={colors.secondaryTextOnTint}
+          style={styles.text}
+        >
           The system player keeps playing.
         </AppText>
       </View>
@@ -54,5 +58,6 @@ const styles = StyleSheet.create({
     paddingVertical: 60,
   },
   heading: { alignItems: 'center', flex: 1, gap: 8, justifyContent: 'center' },
+  text: { textAlign: 'center' },
   player: { backgroundColor: colors.glass, borderRadius: 26, padding: 16 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { applyOpacity, colors, radii } from '../../constants/theme';
 
 interface OnboardingPointProps {
@@ -18,8 +19,9 @@ export function OnboardingPoint({
   tint,
   title,
 }: OnboardingPointProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={[styles.row, isLargeText && styles.tallRow]}>
       <View
         style={[styles.disc, { backgroundColor: applyOpacity(tint, 0.18) }]}
       >
@@ -37,6 +39,7 @@ export function OnboardingPoint({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: 16 },
+  tallRow: { alignItems: 'flex-start' },
   disc: {
     alignItems: 'center',
     borderRadius: radii.full,

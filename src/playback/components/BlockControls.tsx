@@ -11,6 +11,8 @@ import { useEndRun } from '../hooks/useEndRun';
 import type { RunView } from '../hooks/useRunView';
 
 const ICON_SIZE = 26;
+/** A longer label needs the whole wide button on a small phone. */
+const MAX_LABEL_LENGTH_WITH_ICON = 16;
 
 /** Previous block, Next block and Finish. The one that usually ends the block is the wide button. */
 export function BlockControls({ run }: { run: RunView }): ReactElement {
@@ -39,6 +41,7 @@ export function BlockControls({ run }: { run: RunView }): ReactElement {
         label: 'End session',
         onPress: endRun,
       };
+  const wideControl = canFinish ? finishControl : nextControl;
   const roundButtonProps = {
     iconSize: ICON_SIZE,
     meaning: blockIndex,
@@ -64,7 +67,12 @@ export function BlockControls({ run }: { run: RunView }): ReactElement {
         onPress={startPreviousBlock}
       />
       <Button
-        {...(canFinish ? finishControl : nextControl)}
+        {...wideControl}
+        icon={
+          wideControl.label.length > MAX_LABEL_LENGTH_WITH_ICON
+            ? undefined
+            : wideControl.icon
+        }
         maxFontSizeMultiplier={1.2}
         meaning={blockIndex}
         numberOfLines={2}
