@@ -1,34 +1,40 @@
 import { startTestModules } from '../../../dev/testing/startTestModules';
 import { createTestTrack } from '../../../dev/testing/testData';
 import { expectedVersion1Session } from '../../../dev/testing/version1Session';
+import {
+  expectedVersion2Run,
+  expectedVersion2Session,
+} from '../../../dev/testing/version2Data';
 import type { AppModules } from '../../appModules';
-// Installed apps have stored this format. A change needs a migration, not a new fixture.
-import fixture from '../__fixtures__/backup-v1.json';
+// Installed apps have stored these formats. A change needs a migration, not a new fixture.
+import version1Backup from '../__fixtures__/backup-v1.json';
+import version2Backup from '../__fixtures__/backup-v2.json';
 import { deriveBackupKeys } from '../models/backupKeys';
 import { parseRecoveryCode } from '../models/recoveryCode';
 import { createTestBackupService, getSettings } from './testBackupService';
 
-describe('a restored version 1 backup', () => {
-  let phone: AppModules;
+let phone: AppModules;
 
-  beforeEach(async () => {
-    const code = parseRecoveryCode(fixture.recoveryCode);
-    if (!code.isValid) throw new Error(code.userMessage);
-    const { schemaVersion, nonce, ciphertext } = fixture.file;
-    const service = createTestBackupService();
-    const { id } = await service.store.insertBackup(
-      deriveBackupKeys(code.secret).deviceBackupId,
-      {
-        schemaVersion,
-        nonce: Buffer.from(nonce, 'base64'),
-        ciphertext: Buffer.from(ciphertext, 'base64'),
-      },
-    );
-    // An empty library, so that every cached entry comes from the backup.
-    const catalog = { tracks: [], playlists: [] };
-    phone = await startTestModules(service.createPhoneServices({ catalog }));
-    await phone.backups.restoreBackup(code.secret, id);
-  });
+async function restoreOnNewPhone({ file, recoveryCode }) {
+  const code = parseRecoveryCode(recoveryCode);
+  if (!code.isValid) throw new Error(code.userMessage);
+  const service = createTestBackupService();
+  const { id } = await service.store.insertBackup(
+    deriveBackupKeys(code.secret).deviceBackupId,
+    {
+      schemaVersion: file.schemaVersion,
+      nonce: Buffer.from(file.nonce, 'base64'),
+      ciphertext: Buffer.from(file.ciphertext, 'base64'),
+    },
+  );
+  // An empty library, so that every cached entry comes from the backup.
+  const catalog = { tracks: [], playlists: [] };
+  phone = await startTestModules(service.createPhoneServices({ catalog }));
+  await phone.backups.restoreBackup(code.secret, id);
+}
+
+describe('a restored version 1 backup', () => {
+  beforeEach(() => restoreOnNewPhone(version1Backup));
 
   test('has the music and the ending of each block', async () => {
     expect(await phone.sessions.readAllSessions()).toMatchObject([
@@ -79,6 +85,47 @@ describe('a restored version 1 backup', () => {
   test('has its diagnostics', async () => {
     expect(await phone.diagnostics.readAllEvents()).toContainEqual(
       expect.objectContaining({ kind: 'backup', message: 'Backups turned on' }),
+    );
+  });
+});
+
+describe('a restored version 2 backup', () => {
+  beforeEach(() => restoreOnNewPhone(version2Backup));
+
+  test('has its session with every option', async () => {
+    expect(await phone.sessions.readAllSessions()).toMatchObject([
+      expectedVersion2Session,
+    ]);
+  });
+
+  test('has its run with rounds and start positions', async () => {
+    expect(await phone.history.readAllRuns()).toMatchObject([
+      expectedVersion2Run,
+    ]);
+  });
+
+  test('has its library entries', async () => {
+    const { getPlaylist, getTrack } = await phone.library.getBackupLookup();
+
+    expect([...'ABCDE'].map(getTrack)).toEqual(
+      [...'ABCDE'].map(id => createTestTrack(id, { playable: false })),
+    );
+    expect(getPlaylist('playlist')?.trackIds).toEqual(['D', 'E']);
+  });
+
+  test('has its hidden track', () => {
+    expect(phone.hiddenTracks.store.getState().records).toMatchObject([
+      { track: createTestTrack('F') },
+    ]);
+  });
+
+  test('has its settings', () => {
+    expect(getSettings(phone).backupsEnabled).toBe(true);
+  });
+
+  test('has its diagnostics', async () => {
+    expect(await phone.diagnostics.readAllEvents()).toContainEqual(
+      expect.objectContaining({ kind: 'playback', message: 'Run started' }),
     );
   });
 });

@@ -6,33 +6,57 @@ import {
 } from '../../../dev/testing/testData';
 import { createTestServices } from '../../../dev/testing/testServices';
 import { expectedVersion1Session } from '../../../dev/testing/version1Session';
+import {
+  expectedVersion2Run,
+  expectedVersion2Session,
+} from '../../../dev/testing/version2Data';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import type { AppModules } from '../../appModules';
 import type { RunCommand } from '../../playback/models/runState';
-// Installed apps have stored this format. A change needs a migration, not a new fixture.
-import storedItems from '../__fixtures__/local-store-v1.json';
+// Installed apps have stored these formats. A change needs a migration, not a new fixture.
+import version1Items from '../__fixtures__/local-store-v1.json';
+import version2Items from '../__fixtures__/local-store-v2.json';
+
+let services: ReturnType<typeof createTestServices>;
+let modules: AppModules;
+
+async function launchWithItems(storedItems: Record<string, string>) {
+  services = createTestServices({ seed: 2 });
+  // Offline, so that no sync replaces the stored library.
+  services.network.setOnline(false);
+  services.clock.jumpBy(600_000);
+  for (const [key, value] of Object.entries(storedItems)) {
+    services.keyValueStore.items.set(key, value);
+  }
+  modules = await startTestModules(services);
+  await modules.history.waitForIndex();
+}
+
+const sendCommand = (command: RunCommand) =>
+  services.clock.advanceUntilSettled(modules.playback.sendCommand(command));
+
+async function resumeRun(playlistTrackIds: string[]) {
+  services.music.setCatalog({
+    tracks: testTracks,
+    playlists: [{ id: 'playlist', name: 'Cadence', trackIds: playlistTrackIds }],
+  });
+  services.network.setOnline(true);
+  await sendCommand({ action: 'play' });
+}
+
+test.each([
+  [1, version1Items],
+  [2, version2Items],
+])('a version %i local store opens without an error', async (_, items) => {
+  await launchWithItems(items);
+
+  const events = await modules.diagnostics.readAllEvents();
+  expect(modules.toasts.store.getState().toast).toBeNull();
+  expect(events.filter(({ kind }) => kind === 'error')).toEqual([]);
+});
 
 describe('a version 1 local store', () => {
-  let services: ReturnType<typeof createTestServices>;
-  let modules: AppModules;
-
-  beforeEach(async () => {
-    services = createTestServices({ seed: 2 });
-    // Offline, so that no sync replaces the stored library.
-    services.network.setOnline(false);
-    services.clock.jumpBy(600_000);
-    for (const [key, value] of Object.entries(storedItems)) {
-      services.keyValueStore.items.set(key, value);
-    }
-    modules = await startTestModules(services);
-    await modules.history.waitForIndex();
-  });
-
-  test('opens without an error', async () => {
-    const events = await modules.diagnostics.readAllEvents();
-
-    expect(modules.toasts.store.getState().toast).toBeNull();
-    expect(events.filter(({ kind }) => kind === 'error')).toEqual([]);
-  });
+  beforeEach(() => launchWithItems(version1Items));
 
   test('has the music and the ending of each block', async () => {
     expect(await modules.sessions.readAllSessions()).toMatchObject([
@@ -107,17 +131,7 @@ describe('a version 1 local store', () => {
   });
 
   describe('after its paused run is resumed', () => {
-    const sendCommand = (command: RunCommand) =>
-      services.clock.advanceUntilSettled(modules.playback.sendCommand(command));
-
-    beforeEach(async () => {
-      services.music.setCatalog({
-        tracks: testTracks,
-        playlists: [{ id: 'playlist', name: 'Cadence', trackIds: ['E', 'F'] }],
-      });
-      services.network.setOnline(true);
-      await sendCommand({ action: 'play' });
-    });
+    beforeEach(() => resumeRun(['E', 'F']));
 
     test('continues the track at its stored position', () => {
       expect(services.music.getStatus()).toBe('playing');
@@ -146,5 +160,89 @@ describe('a version 1 local store', () => {
         [3, expect.stringMatching(/E|F/)],
       ]);
     });
+  });
+});
+
+describe('a version 2 local store', () => {
+  beforeEach(() => launchWithItems(version2Items));
+
+  test('has its session with every option', async () => {
+    expect(await modules.sessions.readAllSessions()).toMatchObject([
+      expectedVersion2Session,
+    ]);
+  });
+
+  test('has its finished run with rounds and start positions', async () => {
+    expect(await modules.history.readAllRuns()).toMatchObject([
+      expectedVersion2Run,
+    ]);
+  });
+
+  test('lists its session and its run', () => {
+    expect(modules.sessions.store.getState().summaries).toMatchObject([
+      { name: 'Tuesday Tempo', isPinned: true, isValid: true },
+    ]);
+    expect(modules.history.store.getState().entries).toMatchObject([
+      { durationSec: 50, isStarred: true },
+    ]);
+  });
+
+  test('has its hidden track', () => {
+    expect(modules.hiddenTracks.store.getState().records).toMatchObject([
+      { track: createTestTrack('F') },
+    ]);
+  });
+
+  test('has its backup and cue settings', () => {
+    expect(modules.backups.store.getState().settings.backupsEnabled).toBe(true);
+    expect(modules.cues.store.getState().settings).toEqual({
+      blockAlertsChoice: 'on',
+      keepsScreenAwake: false,
+    });
+  });
+
+  test('has its diagnostics', async () => {
+    expect(await modules.diagnostics.readAllEvents()).toContainEqual(
+      expect.objectContaining({ message: 'Backup stored' }),
+    );
+  });
+
+  test('finds a track in its search index', async () => {
+    const getIndex = () => modules.library.store.getState().trackIndex;
+    await waitUntil(() => getIndex() !== null);
+
+    expect(getIndex()?.searchTracks('song e', 0, 1).tracks).toEqual([createTestTrack('E')]);
+  });
+
+  test('resumes its paused run at the stored position', async () => {
+    await resumeRun(['D', 'E']);
+
+    expect(services.music.getCurrentTrack()?.id).toBe('B');
+    expect(services.music.getPositionSec()).toBe(55);
+  });
+
+  test('plays the added minute, the later rounds and Overtime of that run', async () => {
+    await resumeRun(['D', 'E']);
+
+    // The 95 s that are left of Hard, and 30 s of Recover.
+    await services.clock.advanceBy(125_000);
+    await sendCommand({ action: 'finish', blockIndex: 2 });
+    await services.clock.advanceBy(70_000);
+    await sendCommand({ action: 'end' });
+
+    const [, run] = await modules.history.readAllRuns();
+    expect(
+      run?.playEvents.map(({ blockIndex, playedSec, track }) => [
+        run.blocks[blockIndex]?.name,
+        track.id,
+        Math.round(playedSec),
+      ]),
+    ).toEqual([
+      ['Warm-up', 'A', 20],
+      ['Hard', 'B', 120],
+      ['Recover', 'D', 30],
+      ['Hard', 'C', 60],
+      ['Overtime', 'B', 10],
+    ]);
   });
 });
