@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 
 import { createApp } from '../../server/src/app';
+import { DELETION_COUNT_HEADER } from '../../server/src/backupRoutes';
 import {
   StoreUnavailableError,
   type BackupStore,
@@ -24,7 +25,10 @@ export function createFakeBackupService(store: BackupStore): FastifyInstance {
   const app = createApp({ store, rateLimitPerMinute: RATE_LIMIT_PER_MINUTE });
   let isFailing = false;
 
-  app.register(cors, { methods: ['GET', 'PUT', 'DELETE'] });
+  app.register(cors, {
+    methods: ['GET', 'PUT', 'DELETE'],
+    exposedHeaders: [DELETION_COUNT_HEADER],
+  });
   app.addHook('preHandler', async request => {
     if (isFailing && request.routeOptions.url !== '/failure') {
       throw new StoreUnavailableError('isFailing is true');

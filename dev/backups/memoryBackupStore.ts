@@ -18,9 +18,13 @@ export function createMemoryBackupStore(
   const backupsByDevice = new Map<string, StoredBackup[]>();
   const getBackups = (deviceBackupId: string): StoredBackup[] =>
     backupsByDevice.get(deviceBackupId) ?? [];
+  const deletionCountsByDevice = new Map<string, number>();
+  const getDeletionCount = (deviceBackupId: string): number =>
+    deletionCountsByDevice.get(deviceBackupId) ?? 0;
 
   return {
-    async insertBackup(deviceBackupId, content) {
+    async insertBackup(deviceBackupId, content, maxDeletionCount) {
+      if (getDeletionCount(deviceBackupId) > maxDeletionCount) return null;
       const metadata = {
         id: randomUUID(),
         createdAt: new Date(getNowMs()),
@@ -39,8 +43,14 @@ export function createMemoryBackupStore(
     findBackup: async (deviceBackupId, id) =>
       getBackups(deviceBackupId).find(backup => backup.metadata.id === id)
         ?.content ?? null,
-    deleteBackups: async deviceBackupId =>
-      void backupsByDevice.delete(deviceBackupId),
+    async deleteBackups(deviceBackupId) {
+      backupsByDevice.delete(deviceBackupId);
+      deletionCountsByDevice.set(
+        deviceBackupId,
+        getDeletionCount(deviceBackupId) + 1,
+      );
+    },
+    countDeletions: async deviceBackupId => getDeletionCount(deviceBackupId),
     checkHealth: () => Promise.resolve(),
     close: () => Promise.resolve(),
   };

@@ -10,6 +10,11 @@ import { sendBusyError, type TransferBudget } from './transferBudget';
 export const MAX_BODY_BYTE_COUNT = 32 * 1024 * 1024;
 const NONCE_BYTE_COUNT = 24;
 const TAG_BYTE_COUNT = 16;
+/**
+ * The list sends it, and an upload sends it back. An upload that a proxy or a
+ * slow instance delays therefore cannot be stored after a later deletion.
+ */
+export const DELETION_COUNT_HEADER = 'deletion-count';
 
 // Buffer.from skips invalid characters, so only a round trip proves the text valid.
 const base64Schema = z.string().transform((text, context) => {
@@ -29,6 +34,9 @@ const backupBodySchema = z.object({
     `must have at least ${TAG_BYTE_COUNT} bytes`,
   ),
 });
+
+// An older app sends no header, and its upload is always stored.
+const deletionCountSchema = z.coerce.number().int().default(Infinity);
 
 interface DeviceRoute {
   Params: { deviceBackupId: string };
@@ -86,12 +94,33 @@ export async function registerBackupRoutes(
     if (!body.success) {
       return sendError(reply, 400, z.prettifyError(body.error));
     }
-    const metadata = await store.insertBackup(deviceBackupId, body.data);
+    const deletionCount = deletionCountSchema.safeParse(
+      request.headers[DELETION_COUNT_HEADER],
+    );
+    if (!deletionCount.success) {
+      return sendError(reply, 400, 'Deletion-Count must be an integer');
+    }
+    const metadata = await store.insertBackup(
+      deviceBackupId,
+      body.data,
+      deletionCount.data,
+    );
+    if (!metadata) {
+      return sendError(
+        reply,
+        409,
+        'The backups were deleted during this upload',
+      );
+    }
     return reply.code(201).send(toBackupRecord(deviceBackupId, metadata));
   });
 
-  app.get<DeviceRoute>('/backups/:deviceBackupId', async request => {
+  app.get<DeviceRoute>('/backups/:deviceBackupId', async (request, reply) => {
     const { deviceBackupId } = request.params;
+    reply.header(
+      DELETION_COUNT_HEADER,
+      await store.countDeletions(deviceBackupId),
+    );
     const backups = await store.listBackups(deviceBackupId);
     return backups.map(metadata => toBackupRecord(deviceBackupId, metadata));
   });

@@ -18,16 +18,23 @@ export class StoreUnavailableError extends Error {}
 
 /** Every method rejects with `StoreUnavailableError` if the database fails. */
 export interface BackupStore {
-  /** Inserts the backup and keeps the device's newest `MAX_BACKUPS_PER_DEVICE`, atomically. */
+  /**
+   * Inserts the backup and keeps the device's newest `MAX_BACKUPS_PER_DEVICE`,
+   * atomically. Resolves to null, and inserts nothing, if `countDeletions`
+   * exceeds `maxDeletionCount`.
+   */
   insertBackup(
     deviceBackupId: string,
     content: BackupContent,
-  ): Promise<BackupMetadata>;
+    maxDeletionCount: number,
+  ): Promise<BackupMetadata | null>;
   /** Newest first. */
   listBackups(deviceBackupId: string): Promise<BackupMetadata[]>;
   /** `id` must be a UUID. */
   findBackup(deviceBackupId: string, id: string): Promise<BackupContent | null>;
   deleteBackups(deviceBackupId: string): Promise<void>;
+  /** The number of `deleteBackups` calls for the device. */
+  countDeletions(deviceBackupId: string): Promise<number>;
   checkHealth(): Promise<void>;
   close(): Promise<void>;
 }

@@ -36,12 +36,28 @@ async function beginDeviceTransaction(
   ]);
 }
 
-async function insertAndPrune(
+async function countDeletions(
+  client: PoolClient,
+  deviceBackupId: string,
+): Promise<number> {
+  const { rows } = await client.query<{ deletion_count: number }>(
+    'SELECT deletion_count FROM deletion_counts WHERE device_backup_id = $1',
+    [deviceBackupId],
+  );
+  return rows[0]?.deletion_count ?? 0;
+}
+
+async function insertBackup(
   client: PoolClient,
   deviceBackupId: string,
   { schemaVersion, nonce, ciphertext }: BackupContent,
-): Promise<BackupMetadata> {
+  maxDeletionCount: number,
+): Promise<BackupMetadata | null> {
   await beginDeviceTransaction(client, deviceBackupId);
+  if ((await countDeletions(client, deviceBackupId)) > maxDeletionCount) {
+    await client.query('ROLLBACK');
+    return null;
+  }
   const {
     rows: [metadata],
   } = await client.query<BackupMetadata>(
@@ -91,8 +107,10 @@ export function createPostgresBackupStore(databaseUrl: string): BackupStore {
   }
 
   return {
-    insertBackup: (deviceBackupId, content) =>
-      runWithClient(client => insertAndPrune(client, deviceBackupId, content)),
+    insertBackup: (deviceBackupId, content, maxDeletionCount) =>
+      runWithClient(client =>
+        insertBackup(client, deviceBackupId, content, maxDeletionCount),
+      ),
 
     listBackups: deviceBackupId =>
       runWithClient(async client => {
@@ -120,8 +138,16 @@ export function createPostgresBackupStore(databaseUrl: string): BackupStore {
         await client.query('DELETE FROM backups WHERE device_backup_id = $1', [
           deviceBackupId,
         ]);
+        await client.query(
+          `INSERT INTO deletion_counts VALUES ($1, 1)
+           ON CONFLICT (device_backup_id)
+           DO UPDATE SET deletion_count = deletion_counts.deletion_count + 1`,
+          [deviceBackupId],
+        );
         await client.query('COMMIT');
       }),
+    countDeletions: deviceBackupId =>
+      runWithClient(client => countDeletions(client, deviceBackupId)),
 
     checkHealth: () =>
       runWithClient(async client => void (await client.query('SELECT 1'))),

@@ -18,9 +18,9 @@ export async function uploadSnapshot(
   const keys = deriveBackupKeys(secret);
   const api = createBackupApi(services, keys, transfer.signal);
 
-  // A large upload has a long timeout, so a small request detects a silent service first.
+  // A large upload has a long timeout, so this small request also detects a silent service first.
   await transfer.beginStep('connecting');
-  await api.listBackups();
+  const deletionCount = await api.readDeletionCount();
 
   await transfer.beginStep('reading');
   const { snapshot, settings } = await readSnapshot(dependencies);
@@ -30,8 +30,10 @@ export async function uploadSnapshot(
   const fileText = encodeBackupFile(snapshot, keys.encryptionKey, nonce);
 
   await transfer.beginStep('uploading');
-  const { sizeBytes } = await api.uploadBackup(fileText, fraction =>
-    transfer.setProgress({ step: 'uploading', fraction }),
+  const { sizeBytes } = await api.uploadBackup(
+    fileText,
+    deletionCount,
+    fraction => transfer.setProgress({ step: 'uploading', fraction }),
   );
 
   transfer.throwIfCancelled();

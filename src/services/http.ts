@@ -8,7 +8,11 @@ export interface HttpRequest {
   onProgress(byteCount: number): void;
 }
 
+export interface HttpResponse {
+  status: number;
+  body: string;
+  getHeader(name: string): string | null;
+}
+
 /** Resolves with any status. Rejects after a network error, or when `signal` aborts. */
-export type SendHttpRequest = (
-  request: HttpRequest,
-) => Promise<{ status: number; body: string }>;
+export type SendHttpRequest = (request: HttpRequest) => Promise<HttpResponse>;

@@ -101,6 +101,46 @@ describe.each([
     expect((await device.listBackups(app)).json()).toHaveLength(1);
   });
 
+  describe('an upload with a Deletion-Count', () => {
+    const readDeletionCount = async () =>
+      (await device.listBackups(app)).headers['deletion-count'];
+    const uploadBackup = deletionCount =>
+      app.inject({
+        method: 'PUT',
+        url: device.path,
+        headers: { ...device.headers, 'deletion-count': deletionCount },
+        body: createTestBody(),
+      });
+
+    beforeEach(() => device.deleteBackups(app));
+
+    test('from after the last deletion is stored', async () => {
+      const response = await uploadBackup(await readDeletionCount());
+
+      expect(response.statusCode).toBe(201);
+    });
+
+    test('from before the last deletion answers 409 and stores nothing', async () => {
+      const deletionCount = await readDeletionCount();
+      await device.deleteBackups(app);
+
+      const response = await uploadBackup(deletionCount);
+
+      expect(response.statusCode).toBe(409);
+      expect((await device.listBackups(app)).json()).toEqual([]);
+    });
+
+    test('that is no integer answers 400', async () => {
+      expect((await uploadBackup('latest')).statusCode).toBe(400);
+    });
+  });
+
+  test('an upload without a Deletion-Count is stored after a deletion', async () => {
+    await device.deleteBackups(app);
+
+    expect((await device.uploadBackup(app)).statusCode).toBe(201);
+  });
+
   test("another device's token reads, writes and deletes nothing", async () => {
     const { id } = (await device.uploadBackup(app)).json();
     const { headers } = createTestDevice();

@@ -69,7 +69,7 @@ describe.each([
   [
     'upload',
     (api: Api) =>
-      api.uploadBackup('A'.repeat(LARGE_FILE_BYTE_COUNT), ignoreProgress),
+      api.uploadBackup('A'.repeat(LARGE_FILE_BYTE_COUNT), null, ignoreProgress),
     record,
   ],
   [
@@ -115,7 +115,7 @@ test('an upload reports the sent part of the file', async () => {
   });
   const onProgress = jest.fn();
 
-  await api.uploadBackup('AAAA', onProgress);
+  await api.uploadBackup('AAAA', null, onProgress);
 
   expect(onProgress).toHaveBeenCalledWith(0.25);
 });
@@ -144,7 +144,9 @@ test('a network error has the reason unreachable', async () => {
 test('a 200 response that is no BackupRecord fails the upload', async () => {
   const { api } = createTestApi(async () => ({ status: 200, body: '<html>' }));
 
-  await expect(api.uploadBackup('{}', ignoreProgress)).rejects.toMatchObject({
+  await expect(
+    api.uploadBackup('{}', null, ignoreProgress),
+  ).rejects.toMatchObject({
     reason: 'serviceFailure',
   });
 });

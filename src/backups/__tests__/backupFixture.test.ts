@@ -26,6 +26,7 @@ async function restoreOnNewPhone({ file, recoveryCode }) {
       nonce: Buffer.from(file.nonce, 'base64'),
       ciphertext: Buffer.from(file.ciphertext, 'base64'),
     },
+    0,
   );
   // An empty library, so that every cached entry comes from the backup.
   const catalog = { tracks: [], playlists: [] };

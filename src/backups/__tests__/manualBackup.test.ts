@@ -1,6 +1,7 @@
 import { startTestModules } from '../../../dev/testing/startTestModules';
 import { createTestSession } from '../../../dev/testing/testData';
 import { createTestRun } from '../../../dev/testing/testRuns';
+import { waitUntil } from '../../../dev/testing/waitUntil';
 import { deriveBackupKeys } from '../models/backupKeys';
 import {
   createBackup,
@@ -205,6 +206,31 @@ describe('deleting the stored backups', () => {
 
     expect(await phone.backups.deleteStoredBackups()).toBe(false);
     expect(getSettings(phone).backupsEnabled).toBe(true);
+  });
+
+  test('keeps out an upload that reaches the service afterwards', async () => {
+    const { secret } = await createBackup(phone);
+    let deliverUpload;
+    service.interceptTransfers(forwardRequest => {
+      deliverUpload = forwardRequest;
+      return createPendingPromise();
+    });
+    void phone.backups.backUpNow();
+    await waitUntil(() => deliverUpload !== undefined);
+
+    await phone.backups.deleteStoredBackups();
+    await deliverUpload();
+
+    expect(await phone.backups.listBackups(secret)).toEqual([]);
+  });
+
+  test('allows a backup once backups are on again', async () => {
+    await phone.backups.deleteStoredBackups();
+    await phone.backups.setBackupsEnabled(true);
+
+    await phone.backups.backUpNow();
+
+    expect(getToast(phone)?.text).toBe('Backup complete');
   });
 
   test('cancels a backup that starts meanwhile', async () => {

@@ -36,7 +36,12 @@ export function createTestBackupService() {
     requests.push(request);
     async function forwardRequest() {
       const response = await app.inject({ method, url, headers, body });
-      return { status: response.statusCode, body: response.body };
+      return {
+        status: response.statusCode,
+        body: response.body,
+        getHeader: (name: string) =>
+          response.headers[name.toLowerCase()]?.toString() ?? null,
+      };
     }
     return Promise.race([
       rejectOnAbort(signal),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { HttpRequest } from '../../services/http';
+import type { HttpRequest, HttpResponse } from '../../services/http';
 import type { Services } from '../../services/services';
 import { withTimeout } from '../../utils/withTimeout';
 import {
@@ -15,6 +15,7 @@ import { backupRecordSchema, type BackupRecord } from '../models/backupRecord';
 const BASE_TIMEOUT_SEC = 15;
 /** 256 kbit/s. A transfer gets the time that its file needs at this speed. */
 const MIN_BYTES_PER_SEC = 32_000;
+const DELETION_COUNT_HEADER = 'Deletion-Count';
 
 const errorReasonsByStatus: Partial<Record<number, BackupErrorReason>> = {
   413: 'tooLarge',
@@ -27,6 +28,7 @@ type ProgressListener = (fraction: number) => void;
 interface ApiRequest {
   method: HttpRequest['method'];
   backupId?: string;
+  headers?: HttpRequest['headers'];
   body?: string;
   fileByteCount?: number;
   onProgress?: ProgressListener;
@@ -37,8 +39,12 @@ interface BackupApi {
   /** Newest first. */
   listBackups(): Promise<BackupRecord[]>;
   deleteBackups(): Promise<void>;
+  /** Null from a service that does not count deletions. */
+  readDeletionCount(): Promise<string | null>;
+  /** The service refuses the file if a deletion follows the read of `deletionCount`. */
   uploadBackup(
     fileText: string,
+    deletionCount: string | null,
     onProgress: ProgressListener,
   ): Promise<BackupRecord>;
   downloadBackup(
@@ -47,9 +53,12 @@ interface BackupApi {
   ): Promise<string>;
 }
 
-function parseResponse<Data>(text: string, schema: z.ZodType<Data>): Data {
+function parseResponse<Data>(
+  { body }: HttpResponse,
+  schema: z.ZodType<Data>,
+): Data {
   try {
-    return schema.parse(JSON.parse(text));
+    return schema.parse(JSON.parse(body));
   } catch (cause) {
     throw new BackupError('serviceFailure', cause);
   }
@@ -61,10 +70,17 @@ export function createBackupApi(
   { accessToken, deviceBackupId }: BackupKeys,
   cancelSignal?: AbortSignal,
 ): BackupApi {
-  async function requestText(
-    { method, backupId, body, fileByteCount = 0, onProgress }: ApiRequest,
+  async function sendAuthorizedRequest(
+    {
+      method,
+      backupId,
+      headers,
+      body,
+      fileByteCount = 0,
+      onProgress,
+    }: ApiRequest,
     signal: AbortSignal,
-  ): Promise<string> {
+  ): Promise<HttpResponse> {
     if (backupEndpoint === null) {
       throw new BackupError('notConfigured', 'backupEndpoint is null');
     }
@@ -78,14 +94,14 @@ export function createBackupApi(
       url: backupId ? `${collectionUrl}/${backupId}` : collectionUrl,
       headers: {
         Authorization: `Bearer ${accessToken}`,
-        ...(body && { 'Content-Type': 'application/json' }),
+        ...headers,
       },
       body,
       signal,
       onProgress: byteCount =>
         onProgress?.(Math.min(1, byteCount / fileByteCount)),
     });
-    if (response.status >= 200 && response.status < 300) return response.body;
+    if (response.status >= 200 && response.status < 300) return response;
     throw new BackupError(
       response.status === 404 && backupId
         ? 'notFound'
@@ -94,7 +110,7 @@ export function createBackupApi(
     );
   }
 
-  async function sendRequest(request: ApiRequest): Promise<string> {
+  async function sendRequest(request: ApiRequest): Promise<HttpResponse> {
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     const transferSec = Math.floor(
@@ -104,7 +120,9 @@ export function createBackupApi(
     try {
       return await withTimeout(
         clock,
-        requestText(request, controller.signal).catch(rethrowAs('unreachable')),
+        sendAuthorizedRequest(request, controller.signal).catch(
+          rethrowAs('unreachable'),
+        ),
         (BASE_TIMEOUT_SEC + transferSec) * 1000,
       );
     } catch (error) {
@@ -117,27 +135,37 @@ export function createBackupApi(
 
   return {
     async listBackups() {
-      const text = await sendRequest({ method: 'GET' });
-      return parseResponse(text, z.array(backupRecordSchema));
+      const response = await sendRequest({ method: 'GET' });
+      return parseResponse(response, z.array(backupRecordSchema));
     },
     async deleteBackups() {
       await sendRequest({ method: 'DELETE' });
     },
-    async uploadBackup(fileText, onProgress) {
-      const text = await sendRequest({
+    async readDeletionCount() {
+      const response = await sendRequest({ method: 'GET' });
+      return response.getHeader(DELETION_COUNT_HEADER);
+    },
+    async uploadBackup(fileText, deletionCount, onProgress) {
+      const response = await sendRequest({
         method: 'PUT',
+        headers: {
+          'Content-Type': 'application/json',
+          ...(deletionCount && { [DELETION_COUNT_HEADER]: deletionCount }),
+        },
         body: fileText,
         fileByteCount: fileText.length,
         onProgress,
       });
-      return parseResponse(text, backupRecordSchema);
+      return parseResponse(response, backupRecordSchema);
     },
-    downloadBackup: ({ id, sizeBytes }, onProgress) =>
-      sendRequest({
+    async downloadBackup({ id, sizeBytes }, onProgress) {
+      const response = await sendRequest({
         method: 'GET',
         backupId: id,
         fileByteCount: estimateFileByteCount(sizeBytes),
         onProgress,
-      }),
+      });
+      return response.body;
+    },
   };
 }

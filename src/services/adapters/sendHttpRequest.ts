@@ -20,7 +20,11 @@ export const sendHttpRequest: SendHttpRequest = ({
     const progressSource = body === undefined ? request : request.upload;
     progressSource.onprogress = ({ loaded }) => onProgress(loaded);
     request.onload = () =>
-      resolve({ status: request.status, body: request.responseText });
+      resolve({
+        status: request.status,
+        body: request.responseText,
+        getHeader: name => request.getResponseHeader(name),
+      });
     request.onerror = rejectWith('failed');
     request.ontimeout = rejectWith('timed out');
     request.onabort = rejectWith('was aborted');

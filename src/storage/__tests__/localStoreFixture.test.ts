@@ -38,7 +38,9 @@ const sendCommand = (command: RunCommand) =>
 async function resumeRun(playlistTrackIds: string[]) {
   services.music.setCatalog({
     tracks: testTracks,
-    playlists: [{ id: 'playlist', name: 'Cadence', trackIds: playlistTrackIds }],
+    playlists: [
+      { id: 'playlist', name: 'Cadence', trackIds: playlistTrackIds },
+    ],
   });
   services.network.setOnline(true);
   await sendCommand({ action: 'play' });
@@ -211,7 +213,9 @@ describe('a version 2 local store', () => {
     const getIndex = () => modules.library.store.getState().trackIndex;
     await waitUntil(() => getIndex() !== null);
 
-    expect(getIndex()?.searchTracks('song e', 0, 1).tracks).toEqual([createTestTrack('E')]);
+    expect(getIndex()?.searchTracks('song e', 0, 1).tracks).toEqual([
+      createTestTrack('E'),
+    ]);
   });
 
   test('resumes its paused run at the stored position', async () => {
