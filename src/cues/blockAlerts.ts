@@ -52,18 +52,21 @@ export function createAlertSync(
     await backgroundTasks.runTask('Block alerts', () => applyChanges(changes));
   }
 
-  return createCoalescedTask(createTaskQueue(), async () => {
+  const requestSync = createCoalescedTask(createTaskQueue(), async () => {
     try {
       await syncAlerts();
       hasFailed = false;
     } catch (error) {
       scheduledAlerts = null;
       // Each published run repeats the attempt, which would flood the log.
-      if (!hasFailed)
-        logEvent('playback', 'Scheduling block alerts failed', {
-          error: getErrorMessage(error),
-        });
+      if (hasFailed) return;
       hasFailed = true;
+      logEvent('playback', 'Scheduling block alerts failed', {
+        error: getErrorMessage(error),
+      });
+      // A paused run is not published again, so its alerts need this attempt.
+      void requestSync();
     }
   });
+  return requestSync;
 }
