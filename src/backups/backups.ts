@@ -22,7 +22,7 @@ import { createSecretRepository } from './repositories/secretRepository';
 import { readSettings, writeSettings } from './repositories/settingsRepository';
 import { restoreSnapshot } from './restoreSnapshot';
 import { createTransferQueue, type Transfer } from './transferQueue';
-import { uploadSnapshot } from './uploadSnapshot';
+import { uploadSnapshot, type BackupTrigger } from './uploadSnapshot';
 
 export type RestoreResult = 'restored' | 'cancelled' | 'notFound' | 'failed';
 
@@ -86,12 +86,20 @@ export function createBackups(dependencies: BackupDependencies): Backups {
     );
   }
 
-  async function storeBackup(transfer: Transfer): Promise<BackupSettings> {
+  async function storeBackup(
+    transfer: Transfer,
+    trigger: BackupTrigger,
+  ): Promise<BackupSettings> {
     const secret = await secretRepository.readSecret();
     // A new secret would make backups that the user's saved code cannot open.
     if (secret === null)
       throw new BackupError('missingSecret', 'secret is null');
-    const settings = await uploadSnapshot(dependencies, secret, transfer);
+    const settings = await uploadSnapshot(
+      dependencies,
+      secret,
+      transfer,
+      trigger,
+    );
     markListChanged();
     await enqueueSettingsTask(async () => {
       transfer.throwIfCancelled();
@@ -101,11 +109,17 @@ export function createBackups(dependencies: BackupDependencies): Backups {
   }
 
   /** Resolves to null unless a backup was stored. */
-  async function runBackup(): Promise<BackupSettings | null> {
+  async function runBackup(
+    trigger: BackupTrigger,
+  ): Promise<BackupSettings | null> {
     if (!getSettings().backupsEnabled) return null;
     try {
-      return await runTransfer('backup', storeBackup);
+      return await runTransfer('backup', transfer =>
+        storeBackup(transfer, trigger),
+      );
     } catch (error) {
+      // The end of that run starts the automatic backup again.
+      if (getErrorReason(error) === 'runActive') return null;
       reportFailure('Backup failed.', error);
       // The Backups screen shows the connection's state, and nothing was attempted.
       if (getErrorReason(error) !== 'offline') {
@@ -118,7 +132,8 @@ export function createBackups(dependencies: BackupDependencies): Backups {
   async function runBackupIfDue(): Promise<void> {
     const data = await getListedData(dependencies);
     const nowMs = services.clock.getNowMs();
-    if (isAutomaticBackupDue(getSettings(), data, nowMs)) await runBackup();
+    if (isAutomaticBackupDue(getSettings(), data, nowMs))
+      await runBackup('automatic');
   }
 
   async function deleteAndTurnOff(): Promise<void> {
@@ -177,7 +192,7 @@ export function createBackups(dependencies: BackupDependencies): Backups {
       ),
 
     async backUpNow() {
-      const settings = await runBackup();
+      const settings = await runBackup('manual');
       if (settings === null) return;
       const omittedCount = settings.omittedRecordNames.length;
       toasts.showToast(

@@ -1,4 +1,5 @@
 import { createTaskQueue } from '../utils/taskQueue';
+import { yieldToEventLoop } from '../utils/timeSlices';
 import type {
   BackupStore,
   TransferKind,
@@ -56,7 +57,7 @@ export function createTransferQueue(store: BackupStore): TransferQueue {
       },
       async beginStep(step) {
         transfer.setProgress({ step, fraction: null });
-        await new Promise(resolve => setTimeout(resolve, 0));
+        await yieldToEventLoop();
         transfer.throwIfCancelled();
       },
     };

@@ -4,15 +4,19 @@ import { deriveBackupKeys } from './models/backupKeys';
 import type { BackupSettings } from './models/backupSettings';
 import { readSnapshot } from './readSnapshot';
 import { createBackupApi } from './repositories/backupApi';
+import { runBlockingTask } from './runBlockingTask';
 import type { Transfer } from './transferQueue';
 
 const BACKUP_FILE_NAME = 'splitbeat-backup.json';
+
+export type BackupTrigger = 'manual' | 'automatic';
 
 /** Stores a backup on the service, and resolves to the settings that record it. */
 export async function uploadSnapshot(
   dependencies: BackupDependencies,
   secret: Uint8Array,
   transfer: Transfer,
+  trigger: BackupTrigger,
 ): Promise<BackupSettings> {
   const { diagnostics, logEvent, services } = dependencies;
   const keys = deriveBackupKeys(secret);
@@ -27,7 +31,13 @@ export async function uploadSnapshot(
 
   await transfer.beginStep('encrypting');
   const nonce = services.random.getRandomBytes(NONCE_BYTE_COUNT);
-  const fileText = encodeBackupFile(snapshot, keys.encryptionKey, nonce);
+  const encodeFile = (): string =>
+    encodeBackupFile(snapshot, keys.encryptionKey, nonce);
+  // Only a manual backup has the progress bar of the Backups screen.
+  const fileText =
+    trigger === 'manual'
+      ? encodeFile()
+      : await runBlockingTask(dependencies, encodeFile);
 
   await transfer.beginStep('uploading');
   const { sizeBytes } = await api.uploadBackup(

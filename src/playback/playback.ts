@@ -53,6 +53,8 @@ export interface Playback {
   /** Plays exactly the tracks of `draft`, which Preview has shown. */
   startDraft(draft: RunDraft, options?: StartOptions): Promise<StartResult>;
   startReplay(runId: string, options?: StartOptions): Promise<StartResult>;
+  /** Resolves once each start so far has made its run active, or was refused. */
+  waitForStarts(): Promise<void>;
   /** Resolves, once the player has followed, to whether the command changed the run. */
   sendCommand(command: RunCommand): Promise<boolean>;
   submitCommand: RunController['submitCommand'];
@@ -218,6 +220,7 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
         async () => offerDraft(await planner.draftReplay(runId)),
         options,
       ),
+    waitForStarts: () => enqueueStart(() => Promise.resolve()),
     sendCommand: async command =>
       (await controller?.sendCommand(command)) ?? false,
     submitCommand: async (command, isApplicable) =>

@@ -3,6 +3,11 @@ const SLICE_BUDGET_MS = 8;
 /** A long computation that yields wherever it may be interrupted. */
 export type SlicedTask<Result> = Generator<void, Result, void>;
 
+/** Resolves after pending touches and renders could run. */
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
 /** Runs `task`, and returns to the event loop after each half frame of work. */
 export async function runInSlices<Result>(
   task: SlicedTask<Result>,
@@ -12,7 +17,7 @@ export async function runInSlices<Result>(
     const step = task.next();
     if (step.done) return step.value;
     if (performance.now() - sliceStartMs >= SLICE_BUDGET_MS) {
-      await new Promise(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartMs = performance.now();
     }
   }

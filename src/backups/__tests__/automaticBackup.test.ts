@@ -4,6 +4,7 @@ import { createTestSession } from '../../../dev/testing/testData';
 import { createTestRun } from '../../../dev/testing/testRuns';
 import {
   createTestBackupService,
+  getSettings,
   getToast,
   relaunchPhone,
   startEnabledPhone,
@@ -82,6 +83,95 @@ test('does not start during a run', async () => {
   await returnToForeground(10_000);
 
   expect(service.requests).toEqual([]);
+});
+
+describe('with a run that starts while it is prepared', () => {
+  /** Calls `listener` once, right after the backup has begun `step`. */
+  function onStep(step: string, listener: () => unknown) {
+    const unsubscribe = phone.backups.store.subscribe(({ progressByKind }) => {
+      if (progressByKind.backup?.step !== step) return;
+      unsubscribe();
+      listener();
+    });
+  }
+
+  const startRun = () => phone.playback.startSession('session');
+
+  test.each(['connecting', 'reading', 'encrypting'])(
+    'is not encrypted after a start during the step %s',
+    async step => {
+      onStep(step, startRun);
+
+      await returnToForeground();
+
+      expect(service.countUploads()).toBe(0);
+    },
+  );
+
+  test('is not encrypted after a start while its toast appears', async () => {
+    const unsubscribe = phone.toasts.store.subscribe(() => {
+      unsubscribe();
+      void startRun();
+    });
+
+    await returnToForeground();
+
+    expect(service.countUploads()).toBe(0);
+  });
+
+  test('waits for a start that is still reading the library', async () => {
+    let finishReading;
+    phone.library.waitForCache = () =>
+      new Promise(resolve => (finishReading = resolve));
+    onStep('encrypting', () => setTimeout(() => finishReading(), 20));
+    void startRun();
+
+    await returnToForeground();
+
+    expect(service.countUploads()).toBe(0);
+  });
+
+  test('reports no failure', async () => {
+    onStep('reading', startRun);
+
+    await returnToForeground();
+
+    expect(getToast(phone)).toBeNull();
+    expect(getSettings(phone).failure).toBeNull();
+  });
+
+  test('follows the end of that run', async () => {
+    onStep('reading', startRun);
+    await returnToForeground();
+
+    await phone.playback.sendCommand({ action: 'end' });
+    await waitForBackup(phone);
+
+    expect(service.countUploads()).toBe(1);
+  });
+});
+
+test('shows a toast only while it encrypts', async () => {
+  const changes: unknown[] = [];
+  phone.toasts.store.subscribe(({ toast }) => {
+    const step = phone.backups.store.getState().progressByKind.backup?.step;
+    changes.push([step, toast?.text]);
+  });
+
+  await returnToForeground();
+
+  expect(changes).toEqual([
+    ['encrypting', 'Backing up your data…'],
+    ['encrypting', undefined],
+  ]);
+});
+
+test('shows the toast that it interrupted again', async () => {
+  phone.toasts.showToast({ kind: 'info', text: 'Block deleted' });
+
+  await returnToForeground();
+
+  expect(getToast(phone)?.text).toBe('Block deleted');
 });
 
 describe('after a run', () => {
