@@ -1,7 +1,8 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 
 import { useConfirmation } from './useConfirmation';
+import { useStableCallback } from './useStableCallback';
 
 /**
  * Asks before a button or a swipe leaves a screen that `hasChanges`. Returns
@@ -13,22 +14,33 @@ export function useDiscardGuard(
 ): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const [isSaved, setIsSaved] = useState(false);
+  const isSavedRef = useRef(false);
+  const isGuarded = useStableCallback(() => hasChanges && !isSavedRef.current);
 
-  usePreventRemove(hasChanges && !isSaved, ({ data }) => {
-    void requestConfirmation({
+  const confirmAction = useStableCallback(async (action: NavigationAction) => {
+    const isConfirmed = await requestConfirmation({
       title: 'Discard your changes?',
       message,
       confirmLabel: 'Discard changes',
       cancelLabel: 'Keep editing',
       isDestructive: true,
-    }).then(isConfirmed => isConfirmed && navigation.dispatch(data.action));
+    });
+    if (isConfirmed) navigation.dispatch(action);
   });
 
-  // The guard lifts only with the next render, so the screen is left after it.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  // `usePreventRemove` would render every guarded screen, covered or not, when `hasChanges` changes.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        if (!isGuarded()) return;
+        event.preventDefault();
+        void confirmAction(event.data.action);
+      }),
+    [confirmAction, isGuarded, navigation],
+  );
 
-  return () => setIsSaved(true);
+  return () => {
+    isSavedRef.current = true;
+    if (navigation.isFocused()) navigation.goBack();
+  };
 }
