@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import type { ToastMessage } from '../../components/toastStore';
+import { useStableCallback } from '../../components/useStableCallback';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatCount } from '../../formatting/formatCount';
 import type { Track } from '../../services/musicProvider';
@@ -19,6 +20,7 @@ export interface TrackSelection {
   isExcluded(track: Track): boolean;
   /** Whether `selectTracks` would add the track, if the limit allowed. */
   isSelectable(track: Track): boolean;
+  /** Keeps its identity. */
   toggleTrack(track: Track): void;
   /** Leaves out unavailable tracks, which only `toggleTrack` selects. */
   selectTracks(tracks: readonly Track[]): void;
@@ -63,6 +65,10 @@ export function useTrackSelection({
     setTracks(current => current.filter(track => !ids.has(track.id)));
   }
 
+  const toggleTrack = useStableCallback((track: Track) =>
+    positionsById.has(track.id) ? deselectTracks([track]) : addTracks([track]),
+  );
+
   function clearSelection(): void {
     setTracks([]);
     undoToastRef.current = {
@@ -95,10 +101,7 @@ export function useTrackSelection({
     getPosition: track => positionsById.get(track.id),
     isExcluded: track => excludedIds.has(track.id),
     isSelectable,
-    toggleTrack: track =>
-      positionsById.has(track.id)
-        ? deselectTracks([track])
-        : addTracks([track]),
+    toggleTrack,
     selectTracks: additions => addTracks(additions.filter(isSelectable)),
     deselectTracks,
   };

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { ArtworkMosaic } from '../../../components/ArtworkMosaic';
+import { Artwork } from '../../../components/Artwork';
 import type { PickerGroup } from '../../models/pickerResults';
 
 interface GroupArtworkProps {
@@ -9,12 +9,14 @@ interface GroupArtworkProps {
 }
 
 /** The cover of the first track: round for an artist, and square for an album. */
-export function GroupArtwork({ group, size }: GroupArtworkProps): ReactElement {
-  return (
-    <ArtworkMosaic
-      radius={Math.round(size * (group.kind === 'artist' ? 0.5 : 0.21))}
-      size={size}
-      tracks={group.tracks.slice(0, 1)}
-    />
-  );
+export function GroupArtwork({
+  group: {
+    kind,
+    tracks: [track],
+  },
+  size,
+}: GroupArtworkProps): ReactElement | null {
+  if (!track) return null;
+  const radius = kind === 'artist' ? size / 2 : undefined;
+  return <Artwork radius={radius} size={size} track={track} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
@@ -16,7 +16,10 @@ interface GroupOptionProps {
 }
 
 /** The row of an artist or an album. */
-export function GroupOption({ group, onOpen }: GroupOptionProps): ReactElement {
+export const GroupOption = memo(function GroupOption({
+  group,
+  onOpen,
+}: GroupOptionProps): ReactElement {
   const countText = formatCount(group.tracks.length, 'song');
   const isAlbum = group.kind === 'album';
   return (
@@ -34,6 +37,6 @@ export function GroupOption({ group, onOpen }: GroupOptionProps): ReactElement {
       />
     </PressableSurface>
   );
-}
+});
 
 const styles = StyleSheet.create({ option: { paddingHorizontal: ROW_INSET } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
 
 import { ArtworkMosaic } from '../../../components/ArtworkMosaic';
@@ -17,13 +17,13 @@ import { SelectionMark } from './SelectionMark';
 const COVER_TRACK_COUNT = 60;
 
 interface PlaylistOptionProps {
-  onOpen: () => void;
+  onOpen: (playlist: Playlist) => void;
   playlist: Playlist;
   /** Makes the row a radio button, and moves `onOpen` to a button beside it. */
   choice?: { isLoading: boolean; isSelected: boolean; onSelect: () => unknown };
 }
 
-export function PlaylistOption({
+export const PlaylistOption = memo(function PlaylistOption({
   onOpen,
   playlist,
   choice,
@@ -38,7 +38,7 @@ export function PlaylistOption({
 
   function openPlaylist(): void {
     Keyboard.dismiss();
-    onOpen();
+    onOpen(playlist);
   }
 
   function renderTrailing(): ReactElement | null {
@@ -83,7 +83,7 @@ export function PlaylistOption({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   option: { alignItems: 'center', flexDirection: 'row' },

@@ -63,7 +63,7 @@ export function PlaylistPicker({
                 isSelected: playlist.id === selectedId,
                 onSelect: () => submitPlaylist(playlist),
               }}
-              onOpen={() => setOpenPlaylist(playlist)}
+              onOpen={setOpenPlaylist}
               playlist={playlist}
             />
           )}

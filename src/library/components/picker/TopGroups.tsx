@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -16,7 +16,7 @@ interface TopGroupsProps {
 }
 
 /** Matching artists and albums in one row, so that tracks stay in view above the keyboard. */
-export function TopGroups({
+export const TopGroups = memo(function TopGroups({
   groups,
   onOpen,
 }: TopGroupsProps): ReactElement | null {
@@ -54,7 +54,7 @@ export function TopGroups({
       ))}
     </Shelf>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -16,79 +16,98 @@ export function getTrackDetail(track: Track): string {
   return track.playable ? formatClock(track.durationSec) : 'Unavailable';
 }
 
-interface TrackOptionProps {
-  /** Null only shows the track. */
-  selection: TrackSelection | null;
+interface TrackCheckboxProps {
+  isExcluded: boolean;
+  onToggle: (track: Track) => void;
+  /** In the selection, from 1. */
+  position: number | undefined;
   track: Track;
 }
 
-function TrackCheckbox({
-  selection,
+const TrackCheckbox = memo(function TrackCheckbox({
+  isExcluded,
+  onToggle,
+  position,
   track,
-}: {
-  selection: TrackSelection;
-  track: Track;
-}): ReactElement {
-  const position = selection.getPosition(track);
+}: TrackCheckboxProps): ReactElement {
   const isSelected = position !== undefined;
-  const isExcluded = selection.isExcluded(track);
+  const isDimmed = isExcluded || !track.playable;
   const detail = getTrackDetail(track);
   const labelParts = [getTrackTitle(track), getTrackArtist(track), detail];
   if (isSelected) labelParts.push(`number ${position}`);
   if (isExcluded) labelParts.push('already added');
 
   return (
-    <PressableSurface
-      role="checkbox"
-      aria-checked={isSelected || isExcluded}
-      aria-label={labelParts.join(', ')}
-      isDisabled={isExcluded}
-      onPress={() => selection.toggleTrack(track)}
-      style={styles.details}
-    >
-      <TrackRow
-        detail={detail}
-        hasArtwork={false}
-        isDimmed={isExcluded || !track.playable}
-        track={track}
-        trailing={
-          isExcluded ? (
-            <AppText variant="secondary">Added</AppText>
-          ) : (
-            <SelectionMark isSelected={isSelected} position={position} />
-          )
-        }
-      />
-    </PressableSurface>
-  );
-}
-
-/** The cover plays the track, and the rest of the row selects it. */
-export const TrackOption = memo(function TrackOption({
-  selection,
-  track,
-}: TrackOptionProps): ReactElement {
-  return (
     <View style={styles.option}>
-      <AuditionArtwork
-        isDimmed={!track.playable || selection?.isExcluded(track) === true}
-        track={track}
-      />
-      {selection ? (
-        <TrackCheckbox selection={selection} track={track} />
-      ) : (
-        <View accessible style={styles.details}>
-          <TrackRow
-            detail={getTrackDetail(track)}
-            hasArtwork={false}
-            isDimmed={!track.playable}
-            track={track}
-          />
-        </View>
-      )}
+      <AuditionArtwork isDimmed={isDimmed} track={track} />
+      <PressableSurface
+        role="checkbox"
+        aria-checked={isSelected || isExcluded}
+        aria-label={labelParts.join(', ')}
+        isDisabled={isExcluded}
+        onPress={() => onToggle(track)}
+        style={styles.details}
+      >
+        <TrackRow
+          detail={detail}
+          hasArtwork={false}
+          isDimmed={isDimmed}
+          track={track}
+          trailing={
+            isExcluded ? (
+              <AppText variant="secondary">Added</AppText>
+            ) : (
+              <SelectionMark isSelected={isSelected} position={position} />
+            )
+          }
+        />
+      </PressableSurface>
     </View>
   );
 });
+
+const ReadOnlyTrack = memo(function ReadOnlyTrack({
+  track,
+}: {
+  track: Track;
+}): ReactElement {
+  return (
+    <View style={styles.option}>
+      <AuditionArtwork isDimmed={!track.playable} track={track} />
+      <View accessible style={styles.details}>
+        <TrackRow
+          detail={getTrackDetail(track)}
+          hasArtwork={false}
+          isDimmed={!track.playable}
+          track={track}
+        />
+      </View>
+    </View>
+  );
+});
+
+interface TrackOptionProps {
+  /** Null only shows the track. */
+  selection: TrackSelection | null;
+  track: Track;
+}
+
+/** The cover plays the track, and the rest of the row selects it. */
+export function TrackOption({
+  selection,
+  track,
+}: TrackOptionProps): ReactElement {
+  if (!selection) return <ReadOnlyTrack track={track} />;
+  // The row gets only its own part of `selection`, so that a tap renders no other row.
+  return (
+    <TrackCheckbox
+      isExcluded={selection.isExcluded(track)}
+      onToggle={selection.toggleTrack}
+      position={selection.getPosition(track)}
+      track={track}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   option: {

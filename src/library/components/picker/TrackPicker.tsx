@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppModules } from '../../../contexts/AppModulesContext';
@@ -67,10 +67,10 @@ export function TrackPicker({
     />
   );
 
-  function openGroup(group: PickerGroup): void {
+  const openGroup = useCallback((group: PickerGroup) => {
     Keyboard.dismiss();
     setOpenItem(group);
-  }
+  }, []);
 
   function renderLayer(): ReactElement | null {
     if (!openItem) return null;
@@ -90,10 +90,7 @@ export function TrackPicker({
             <LibraryBrowser
               footer={footer}
               renderPlaylist={playlist => (
-                <PlaylistOption
-                  onOpen={() => setOpenItem(playlist)}
-                  playlist={playlist}
-                />
+                <PlaylistOption onOpen={setOpenItem} playlist={playlist} />
               )}
               title="Library"
               tracksTab={{ selection, onOpenGroup: openGroup }}
