@@ -5,6 +5,7 @@ import { colors, radii, sizes } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableSurface } from './PressableSurface';
+import { useIsLargeText } from './useIsLargeText';
 
 interface ChipProps {
   isSelected: boolean;
@@ -21,6 +22,7 @@ export function Chip({
   icon,
   tint = colors.accent,
 }: ChipProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <PressableSurface
       aria-label={label}
@@ -30,7 +32,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && { backgroundColor: tint }]}>
-        {icon && (
+        {icon && !isLargeText && (
           <Icon
             name={icon}
             size={17}
@@ -40,6 +42,7 @@ export function Chip({
         <AppText
           variant="callout"
           color={isSelected ? colors.textOnAccent : colors.text}
+          maxFontSizeMultiplier={1.5}
           numberOfLines={1}
           style={styles.label}
         >

@@ -27,6 +27,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         onChangeText={onChangeText}
         placeholder={label}
         style={styles.input}
@@ -55,5 +56,5 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingLeft: 14,
   },
-  input: { flex: 1, minHeight: sizes.iconButton, paddingVertical: 8 },
+  input: { flex: 1, minHeight: sizes.iconButton },
 });

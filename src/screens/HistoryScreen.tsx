@@ -30,7 +30,11 @@ export function HistoryScreen({
           tint={colors.warning}
           title="History couldn’t be loaded"
           message="Your runs are still on this iPhone."
-          action={{ label: 'Retry', onPress: history.retryLoad }}
+          action={{
+            label: 'Retry',
+            icon: 'refresh',
+            onPress: history.retryLoad,
+          }}
         />
       )}
       {status === 'loaded' && (

@@ -99,5 +99,5 @@ export function SessionEditorScreen({
 }
 
 const styles = StyleSheet.create({
-  profile: { marginTop: -6, paddingBottom: 2, paddingHorizontal: 6 },
+  profile: { paddingBottom: 2, paddingHorizontal: 6 },
 });

@@ -82,7 +82,7 @@ export function SummaryScreen({
           tint={colors.warning}
           title="This run couldn’t be read"
           message="Your other runs aren’t affected. If it keeps happening, delete this run."
-          action={{ label: 'Retry', onPress: retryRead }}
+          action={{ label: 'Retry', icon: 'refresh', onPress: retryRead }}
         />
       )}
     </Screen>

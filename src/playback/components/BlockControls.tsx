@@ -89,5 +89,5 @@ export function BlockControls({ run }: { run: RunView }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'center', flexDirection: 'row', gap: 8 },
-  wideButton: { flex: 1, paddingHorizontal: 8 },
+  wideButton: { flex: 1, paddingHorizontal: 14 },
 });

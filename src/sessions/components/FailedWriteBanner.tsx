@@ -15,7 +15,7 @@ export function FailedWriteBanner(): ReactElement | null {
     <Banner
       action={{ label: 'Retry', onPress: sessions.retryWrites }}
       icon="content-save-alert-outline"
-      message="Free up storage and retry before you quit the app."
+      message="Free up storage, and retry before you quit."
       title="Changes not saved"
       tone="error"
     />
