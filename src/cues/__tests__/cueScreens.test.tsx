@@ -134,6 +134,17 @@ describe('the Block alerts setting', () => {
     expect(services.systemLinks.openedLinks).toEqual(['appSettings']);
   });
 
+  test('says so if the Settings app does not open', async () => {
+    const { systemLinks } = (await turnOnInSettings(true)).services;
+    systemLinks.openAppSettings = () => Promise.reject(new Error('Refused'));
+
+    await pressButton(/^Allow notifications/);
+
+    expect(
+      await screen.findByText('Couldn’t open Settings.'),
+    ).toBeOnTheScreen();
+  });
+
   test('turns on after notifications were allowed in the Settings app', async () => {
     const { lifecycle, notifications } = (await turnOnInSettings(true))
       .services;

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { useAppModules } from '../../contexts/AppModulesContext';
+import { useOpenAppSettings } from '../../library/access/useOpenAppSettings';
 import type { RunState } from '../../playback/models/runState';
 import { getSegmentAfterBlock } from '../models/boundaries';
 import { canOfferBlockAlerts } from '../models/cueSettings';
@@ -14,22 +15,20 @@ const isTimedRunPlaying = (run: RunState): boolean =>
   run.plan.blocks.some(({ endRule }) => endRule === 'duration');
 
 function OfferSheet(): ReactElement | null {
-  const { cues, playback, services, toasts } = useAppModules();
+  const { cues, playback, toasts } = useAppModules();
+  const openAppSettings = useOpenAppSettings();
   const run = useStore(playback.store, state => state.run);
   if (run === null || !isTimedRunPlaying(run)) return null;
   const { title, detail } = getSegmentAfterBlock(run, run.cursor.blockIndex);
-  const decline = (): void => void cues.setBlockAlertsEnabled(false);
+  const declineOffer = (): void => void cues.setBlockAlertsEnabled(false);
 
-  async function accept(): Promise<void> {
+  async function acceptOffer(): Promise<void> {
     await cues.setBlockAlertsEnabled(true);
     if (cues.store.getState().permission !== 'denied') return;
     toasts.showToast({
       kind: 'error',
       text: 'Block alerts need notifications.',
-      action: {
-        label: 'Open Settings',
-        onPress: services.systemLinks.openAppSettings,
-      },
+      action: { label: 'Open Settings', onPress: openAppSettings },
     });
   }
 
@@ -38,11 +37,11 @@ function OfferSheet(): ReactElement | null {
       isOpen
       title="Get an alert at each block?"
       message="Your watch or locked iPhone tells you what’s next, even with another workout app open."
-      onClose={decline}
+      onClose={declineOffer}
       footer={
         <>
-          <Button label="Turn on block alerts" onPress={accept} />
-          <Button label="Not now" variant="secondary" onPress={decline} />
+          <Button label="Turn on block alerts" onPress={acceptOffer} />
+          <Button label="Not now" variant="secondary" onPress={declineOffer} />
         </>
       }
     >

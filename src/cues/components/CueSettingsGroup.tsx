@@ -5,11 +5,12 @@ import { ListGroup, ListRow } from '../../components/ListRow';
 import { Toggle } from '../../components/Toggle';
 import { colors } from '../../constants/theme';
 import { useAppModules } from '../../contexts/AppModulesContext';
+import { useOpenAppSettings } from '../../library/access/useOpenAppSettings';
 import { getBlockAlertsStatus } from '../models/cueSettings';
 
 export function CueSettingsGroup(): ReactElement {
-  const { cues, services } = useAppModules();
-  const { openAppSettings } = services.systemLinks;
+  const { cues } = useAppModules();
+  const openAppSettings = useOpenAppSettings();
   const alertsStatus = useStore(cues.store, getBlockAlertsStatus);
   const keepsScreenAwake = useStore(
     cues.store,
