@@ -12,7 +12,7 @@ function shouldReplace(summary: SessionSummary, next: SessionSummary): boolean {
   return JSON.stringify(next) !== JSON.stringify(summary);
 }
 
-/** Yields after each session. It runs for each page of a sync, and 30 sessions of 600 tracks take two frames. */
+/** A generator, because each page of a sync runs it, and 30 sessions of 600 tracks take two frames. */
 function* updateSummaries(
   store: StoreApi<SessionsState>,
   createSummary: (session: Session) => SessionSummary,
@@ -36,12 +36,7 @@ export async function refreshSummaries(
   persistence: SessionPersistence,
   createSummary: (session: Session) => SessionSummary,
 ): Promise<void> {
-  for (const { id } of store.getState().summaries) {
-    if (!store.getState().unreadableIds.includes(id)) {
-      await persistence.getSession(id);
-    }
-  }
-
+  await persistence.loadSessions();
   await runInSlices(updateSummaries(store, createSummary));
   await persistence.writeChanges();
 }

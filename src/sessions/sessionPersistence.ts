@@ -25,6 +25,8 @@ import { createSessionRepository } from './repositories/sessionRepository';
 export interface SessionPersistence {
   loadSummaries(): Promise<void>;
   getSession(sessionId: string): Promise<Session | null>;
+  /** Puts each listed session into the store, unless its last read failed. */
+  loadSessions(): Promise<void>;
   readAllSessions(onUnreadable?: UnreadableRecordHandler): Promise<Session[]>;
   addChangedId(sessionId: string): void;
   /** Writes each changed session as it is by then, and the index. */
@@ -150,6 +152,12 @@ export function createSessionPersistence(
     writeChanges,
     addChangedId: sessionId => void changedIds.add(sessionId),
     revokeAccess: revocableStorage.revoke,
+
+    async loadSessions() {
+      for (const { id } of store.getState().summaries) {
+        if (!store.getState().unreadableIds.includes(id)) await getSession(id);
+      }
+    },
 
     loadSummaries: () =>
       enqueueTask(async () => {

@@ -30,7 +30,10 @@ import {
 } from './models/sessionsState';
 import { summarizeSession, type SessionSummary } from './models/sessionSummary';
 import { refreshSummaries } from './refreshSummaries';
-import { createSessionPersistence } from './sessionPersistence';
+import {
+  createSessionPersistence,
+  type SessionPersistence,
+} from './sessionPersistence';
 
 /** Only `readAllSessions` and `applyIdChanges` reject. Every other method reports its own errors. */
 export interface Sessions {
@@ -74,11 +77,9 @@ export function createSessions(
 
   const createSummary = (session: Session): SessionSummary =>
     summarizeSession(session, selectLibrarySnapshot(library.store.getState()));
-  let persistence = createSessionPersistence(
-    dependencies,
-    store,
-    createSummary,
-  );
+  const createPersistence = (): SessionPersistence =>
+    createSessionPersistence(dependencies, store, createSummary);
+  let persistence = createPersistence();
 
   const requestRefresh = createCoalescedTask(createTaskQueue(), async () => {
     const isStarted = unsubscribers.length > 0;
@@ -128,11 +129,7 @@ export function createSessions(
 
     async load() {
       persistence.revokeAccess();
-      persistence = createSessionPersistence(
-        dependencies,
-        store,
-        createSummary,
-      );
+      persistence = createPersistence();
       store.setState(initialSessionsState);
       await persistence.loadSummaries();
       void requestRefresh();
@@ -148,7 +145,7 @@ export function createSessions(
             next.isComplete !== previous.isComplete;
           if (hasChanged) void requestRefresh();
         }),
-        // Leaving the foreground is the last chance to repeat a failed write.
+        // Repeats a failed write, because iOS can terminate an app in the background.
         services.lifecycle.subscribe(() => void persistence.writeChanges()),
       ];
       void requestRefresh();
@@ -159,13 +156,10 @@ export function createSessions(
     },
 
     async applyIdChanges(changes) {
-      for (const { id } of store.getState().summaries) {
-        if (store.getState().unreadableIds.includes(id)) continue;
-        await persistence.getSession(id);
-        const session = store.getState().sessionsById[id];
-        const nextSession = session && replaceLibraryIds(session, changes);
-        if (nextSession && nextSession !== session)
-          void saveSession(nextSession);
+      await persistence.loadSessions();
+      for (const session of Object.values(store.getState().sessionsById)) {
+        const nextSession = replaceLibraryIds(session, changes);
+        if (nextSession !== session) void saveSession(nextSession);
       }
       await persistence.writeChanges();
       if (store.getState().hasFailedWrite) {

@@ -5,45 +5,34 @@ interface FailureDescription {
   remedy: string;
 }
 
-const titlesByReason: Record<FailureReason, string> = {
-  subscriptionLost: 'Your Apple Music subscription stopped',
-  // The cause is either several tracks in a row, or a run with no playable track.
-  unplayableTracks: 'Songs couldn’t be played',
-};
-
-/** A replay plays recorded tracks, so an edit of the session does not repair it. */
-const remediesByReason: Record<
-  FailureReason,
-  { session: string; replay: string }
-> = {
+const textsByReason = {
   subscriptionLost: {
-    session: 'Renew it in the Music app, then run the session again.',
-    replay: 'Renew it in the Music app, then replay the original run.',
+    title: 'Your Apple Music subscription stopped',
+    sessionRemedy: 'Renew it in the Music app, then run the session again.',
+    replayRemedy: 'Renew it in the Music app, then replay the original run.',
+    sharedText: 'Failed: the Apple Music subscription stopped',
   },
+  // The cause is either several tracks in a row, or a run with no playable track.
   unplayableTracks: {
-    session:
+    title: 'Songs couldn’t be played',
+    sessionRemedy:
       'They may have left your library or Apple Music. Replace them in the session, then run it again.',
-    replay:
+    replayRemedy:
       'They may have left your library or Apple Music. Add them back in the Music app, or save the original run as a session and replace them there.',
+    sharedText: 'Failed: songs couldn’t be played',
   },
 };
 
-const sharedTextsByReason: Record<FailureReason, string> = {
-  subscriptionLost: 'Failed: the Apple Music subscription stopped',
-  unplayableTracks: 'Failed: songs couldn’t be played',
-};
-
+/** A replay has its own remedy, because no edit of the session changes its tracks. */
 export function describeFailure(
   reason: FailureReason,
   isReplay: boolean,
 ): FailureDescription {
-  return {
-    title: titlesByReason[reason],
-    remedy: remediesByReason[reason][isReplay ? 'replay' : 'session'],
-  };
+  const { title, replayRemedy, sessionRemedy } = textsByReason[reason];
+  return { title, remedy: isReplay ? replayRemedy : sessionRemedy };
 }
 
 /** One line for readers other than the athlete, so it has no remedy. */
 export function formatSharedFailure(reason: FailureReason): string {
-  return sharedTextsByReason[reason];
+  return textsByReason[reason].sharedText;
 }

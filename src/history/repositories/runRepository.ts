@@ -1,3 +1,4 @@
+import { readRecords } from '../../storage/readRecords';
 import type { RecordStorage } from '../../storage/recordStorage';
 import { createHistoryEntry } from '../models/historyEntry';
 import { runRecordFormat, type RunRecord } from '../models/runRecord';
@@ -47,14 +48,13 @@ export async function openRepairedIndex(
   const runIds = await listRunIds(storage);
   const index = await openRunIndex(storage, new Set(runIds), onUnreadableChunk);
   const errorsByRunId = new Map<string, unknown>();
-  for (const runId of runIds.filter(id => !index.hasEntry(id))) {
-    try {
-      const run = await readRun(storage, runId);
-      if (run) index.putEntry(createHistoryEntry(run));
-    } catch (error) {
-      errorsByRunId.set(runId, error);
-    }
-  }
+  const missingEntries = await readRecords(
+    runIds.filter(runId => !index.hasEntry(runId)),
+    runId =>
+      readRun(storage, runId).then(run => run && createHistoryEntry(run)),
+    (runId, error) => errorsByRunId.set(runId, error),
+  );
+  missingEntries.forEach(index.putEntry);
   return { index, errorsByRunId };
 }
 
