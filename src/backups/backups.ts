@@ -66,7 +66,7 @@ export function createBackups(dependencies: BackupDependencies): Backups {
     reportError(`${summary} ${describeBackupError(error)}`, error, 'backup');
   }
 
-  function markListChanged(): void {
+  function incrementListRevision(): void {
     store.setState(({ listRevision }) => ({ listRevision: listRevision + 1 }));
   }
 
@@ -100,7 +100,7 @@ export function createBackups(dependencies: BackupDependencies): Backups {
       transfer,
       trigger,
     );
-    markListChanged();
+    incrementListRevision();
     await enqueueSettingsTask(async () => {
       transfer.throwIfCancelled();
       await saveSettings(settings);
@@ -121,7 +121,7 @@ export function createBackups(dependencies: BackupDependencies): Backups {
       // The end of that run starts the automatic backup again.
       if (getErrorReason(error) === 'runActive') return null;
       reportFailure('Backup failed.', error);
-      // The Backups screen shows the connection's state, and nothing was attempted.
+      // No request was sent while offline, and the Backups screen has a banner for that.
       if (getErrorReason(error) !== 'offline') {
         await enqueueSettingsTask(() => recordFailure(error));
       }
@@ -136,12 +136,12 @@ export function createBackups(dependencies: BackupDependencies): Backups {
       await runBackup('automatic');
   }
 
-  async function deleteAndTurnOff(): Promise<void> {
+  async function deleteAndDisableBackups(): Promise<void> {
     const secret = await secretRepository.readSecret();
     if (secret === null) return;
     await createBackupApi(services, deriveBackupKeys(secret)).deleteBackups();
     logEvent('backup', 'Stored backups deleted');
-    markListChanged();
+    incrementListRevision();
     await enqueueSettingsTask(() => saveSettings(defaultBackupSettings));
     // A backup can have joined the queue during the request.
     cancelTransfer('backup');
@@ -160,7 +160,7 @@ export function createBackups(dependencies: BackupDependencies): Backups {
         return defaultBackupSettings;
       });
       store.setState({ settings });
-      markListChanged();
+      incrementListRevision();
       // Until this succeeds, `readSecret` answers from the staged secret.
       await secretRepository
         .settleStagedSecret()
@@ -235,7 +235,9 @@ export function createBackups(dependencies: BackupDependencies): Backups {
     async deleteStoredBackups() {
       cancelTransfer('backup');
       try {
-        return (await runTransfer('deletion', deleteAndTurnOff)) !== null;
+        return (
+          (await runTransfer('deletion', deleteAndDisableBackups)) !== null
+        );
       } catch (error) {
         reportFailure('Your backups weren’t deleted.', error);
         return false;

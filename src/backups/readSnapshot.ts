@@ -4,7 +4,7 @@ import type { UnreadableRecordHandler } from '../storage/readRecords';
 import { isNewerVersionError } from '../storage/recordFormat';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import type { BackupDependencies } from './backupDependencies';
-import { BackupError, rethrowAs } from './models/backupError';
+import { BackupError, rethrowWithReason } from './models/backupError';
 import { computeDataChecksum, type ListedData } from './models/backupSchedule';
 import type { BackupSettings } from './models/backupSettings';
 import { collectLibraryEntries } from './models/libraryEntries';
@@ -75,7 +75,7 @@ export async function readSnapshot(
       omitRecord(() => 'A hidden song'),
     ),
     library.getBackupLookup(),
-  ]).catch(rethrowAs('unreadableData'));
+  ]).catch(rethrowWithReason('unreadableData'));
   // An empty backup would displace a stored one that has these records.
   if (omittedRecordNames.length > 0 && sessions.length + runs.length === 0) {
     throw new BackupError('unreadableData', 'every record is unreadable');

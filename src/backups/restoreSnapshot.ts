@@ -3,12 +3,12 @@ import { writeAllEvents } from '../diagnostics/repositories/diagnosticRepository
 import { writeHiddenTracks } from '../hiddenTracks/repositories/hiddenTrackRepository';
 import { writeAllRuns } from '../history/repositories/runRepository';
 import type { IdChanges } from '../library/models/idChanges';
-import { isRunActive } from '../playback/models/runState';
 import { replaceLibraryIds } from '../sessions/models/libraryIds';
 import { writeAllSessions } from '../sessions/repositories/sessionRepository';
 import type { RecordStorage } from '../storage/recordStorage';
+import { assertNoActiveRun } from './assertNoActiveRun';
 import type { BackupDependencies } from './backupDependencies';
-import { BackupError, rethrowAs } from './models/backupError';
+import { BackupError, rethrowWithReason } from './models/backupError';
 import { decodeBackupFile } from './models/backupFile';
 import { deriveBackupKeys } from './models/backupKeys';
 import { defaultBackupSettings } from './models/backupSettings';
@@ -88,9 +88,7 @@ export async function restoreSnapshot(
   const { library, logEvent, playback, storage } = dependencies;
   function assertCanReplace(): void {
     transfer.throwIfCancelled();
-    if (isRunActive(playback.store.getState().run)) {
-      throw new BackupError('runActive', 'a run is active');
-    }
+    assertNoActiveRun(playback);
   }
 
   assertCanReplace();
@@ -108,7 +106,7 @@ export async function restoreSnapshot(
         assertCanReplace();
       }),
     )
-    .catch(rethrowAs('unwritableData'));
+    .catch(rethrowWithReason('unwritableData'));
 
   logEvent('sync', 'Restored songs matched', importCounts);
   logEvent('backup', 'Backup restored', { backupId: request.backupId });

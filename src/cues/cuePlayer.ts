@@ -50,19 +50,19 @@ export function createCuePlayer({
       isForeground: lifecycle.isForeground(),
     });
 
-  /** Checked before each step, because the app can be suspended between two. */
-  function checkCue(cue: Cue): boolean {
+  /** Logs a late cue. Call it before each sound, because a suspension can precede any of them. */
+  function shouldContinueCue(cue: Cue): boolean {
     if (cue !== currentCue) return false;
     if (isOnTime(cue.dueAtMs, MAX_CUE_DELAY_MS)) return true;
     logCue('Cue dropped', cue);
     return false;
   }
 
-  async function performCue(cue: Cue): Promise<void> {
-    if (!checkCue(cue)) return;
+  async function playToneAndSpeech(cue: Cue): Promise<void> {
+    if (!shouldContinueCue(cue)) return;
     logCue('Cue played', cue);
     await playTone(cue.tone);
-    if (!cue.isSpoken || !checkCue(cue)) return;
+    if (!cue.isSpoken || !shouldContinueCue(cue)) return;
     try {
       await withTimeout(clock, speech.speakText(cue.text), SPEECH_TIMEOUT_MS);
     } catch (error) {
@@ -82,8 +82,10 @@ export function createCuePlayer({
     playCue(cue) {
       stopCue();
       currentCue = cue;
-      if (checkCue(cue))
-        ducking.runDucked('Cue', () => performCue(cue)).catch(logFailure);
+      if (shouldContinueCue(cue))
+        ducking
+          .runDucked('Cue', () => playToneAndSpeech(cue))
+          .catch(logFailure);
     },
     playTick(dueAtMs) {
       if (!isOnTime(dueAtMs, MAX_TICK_DELAY_MS)) return;

@@ -45,8 +45,8 @@ function hasReachedEnd(run: RunState): boolean {
 }
 
 /**
- * Cues the segment that the run is in, however it got there. A timer only
- * prompts another look at the run, so no cue outlives the state that it describes.
+ * Plays a cue whenever the run is in another segment than at the last cue. Each
+ * published run cancels the timer, so no cue comes from an outdated run.
  */
 export function createCueScheduler(
   dependencies: CueDependencies,
@@ -94,7 +94,7 @@ export function createCueScheduler(
   }
 
   /** Plays the tick that is due before an exact boundary, and sets the timer for the next tick or the boundary. */
-  function countDown(run: RunState, nowMs: number): void {
+  function updateCountdown(run: RunState, nowMs: number): void {
     const [boundary] = listBoundaries(run, nowMs, 1);
     if (!boundary?.isExact || boundary.remainingSec <= 0) return;
     const { remainingSec } = boundary;
@@ -106,17 +106,17 @@ export function createCueScheduler(
     }
     const delaySec = remainingSec - Math.min(TICK_COUNT, wholeSec - 1);
     cancelTimer = clock.setTimeout(
-      () => followRun(run),
+      () => updateCues(run),
       Math.max(MIN_TIMER_DELAY_MS, Math.ceil(delaySec * 1000)),
     );
   }
 
-  function followRun(run: RunState): void {
+  function updateCues(run: RunState): void {
     const nowMs = clock.getNowMs();
     const { isAdvancing, observedAtMs } = run.play;
     if (isAdvancing && nowMs - observedAtMs > MAX_RUN_AGE_MS) return;
     cueCurrentSegment(run, nowMs);
-    if (isAdvancing) countDown(run, nowMs);
+    if (isAdvancing) updateCountdown(run, nowMs);
   }
 
   return {
@@ -124,7 +124,7 @@ export function createCueScheduler(
       cancelTimer?.();
       if (run === null) return player.stopCue();
       if (run.plan.cueMode === 'off') return;
-      if (run.status === 'playing') return followRun(run);
+      if (run.status === 'playing') return updateCues(run);
       if (isRunActive(run) || previousRun?.status !== 'playing') return;
       if (!hasReachedEnd(run)) return player.stopCue();
       const segment = createEndSegment(run.plan.sessionName);

@@ -43,7 +43,7 @@ export function createCues(dependencies: CueDependencies): Cues {
   const syncAlerts = createAlertSync(dependencies, () =>
     getBlockAlertsStatus(store.getState()) === 'on' ? getRun() : null,
   );
-  let unsubscribes: Unsubscribe[] = [];
+  let unsubscribers: Unsubscribe[] = [];
   let isScreenKeptAwake = false;
 
   const logFailure = (message: string) => (error: unknown) =>
@@ -65,15 +65,15 @@ export function createCues(dependencies: CueDependencies): Cues {
         isNowPlayingVisible &&
         run?.status === 'playing',
     );
-    // Summary opens at the end, and says the same as the last alert.
+    // Now Playing shows each change itself, and so does Summary after the end.
     notifications.setShownInForeground(
       isRunActive(run) && !isNowPlayingVisible,
     );
     void syncAlerts();
   }
 
-  /** The user can have changed the permission in the Settings app, and the app now shows what the delivered alerts say. */
-  function handleForeground(): void {
+  /** Reads the permission, which the Settings app can change, and dismisses the delivered alerts. */
+  function refreshNotifications(): void {
     notifications
       .getPermission()
       .then(permission => store.setState({ permission }))
@@ -105,19 +105,21 @@ export function createCues(dependencies: CueDependencies): Cues {
       if (settings) store.setState({ settings });
     },
     start() {
-      unsubscribes = [
+      unsubscribers = [
         playback.store.subscribe(({ run }, { run: previousRun }) => {
           scheduler.handleRunChange(run, previousRun);
           updateDevice();
         }),
         store.subscribe(updateDevice),
-        lifecycle.subscribe(isForeground => isForeground && handleForeground()),
+        lifecycle.subscribe(
+          isForeground => isForeground && refreshNotifications(),
+        ),
       ];
-      handleForeground();
+      refreshNotifications();
       updateDevice();
     },
     stop() {
-      unsubscribes.forEach(unsubscribe => unsubscribe());
+      unsubscribers.forEach(unsubscribe => unsubscribe());
       scheduler.stop();
       setScreenKeptAwake(false);
     },

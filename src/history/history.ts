@@ -161,7 +161,7 @@ export function createHistory({
     }
   }
 
-  /** A termination between the writes of a record and its index leaves the earlier star. */
+  /** After a termination between the writes of a record and its index, `isStarred` can differ. */
   function repairEntry(run: RunRecord | null): void {
     if (!run || unsavedRuns.has(run.id)) return;
     const { entries } = store.getState();

@@ -56,7 +56,7 @@ export function createCacheUpdater(
     cache: LibraryCache,
     tracks: readonly Track[],
   ): Promise<void> {
-    const trackIds = cache.tracks.retireEntries(tracks);
+    const trackIds = cache.tracks.retireTracks(tracks);
     await moveReferences(cache, { trackIds, playlistIds: new Map() });
     cache.tracks.putTracks(tracks);
   }
@@ -69,7 +69,7 @@ export function createCacheUpdater(
       enqueueTask(async () => {
         await putTracks(cache, tracks);
         const playlist = { id, name, trackIds: tracks.map(track => track.id) };
-        const playlistIds = cache.playlists.retireRecord(playlist);
+        const playlistIds = cache.playlists.retirePlaylist(playlist);
         await moveReferences(cache, { trackIds: new Map(), playlistIds });
         cache.playlists.putPlaylist(playlist);
       }),

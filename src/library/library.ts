@@ -162,7 +162,7 @@ export function createLibrary(
       const cache = await getCache();
       const { getReferenceId, getTrack } = cache.tracks;
       const trackIds = tracks.map(getReferenceId);
-      // A track with a retired id was picked before the ids changed.
+      // A track whose reference id is a retired id is in the cache under that id.
       const uncachedTracks = tracks.filter((track, index) => {
         const cached = getTrack(track.id);
         const isCached = cached?.playable && isSameRecording(cached, track);
@@ -176,7 +176,7 @@ export function createLibrary(
 
     async importEntries({ playlists, ...entries }, writeReferences) {
       const cache = await getCache();
-      // A session's track precedes a run's earlier recording under the same id.
+      // `entries.tracks` lists the sessions' tracks first, so they win over a run's copy with the same id.
       const tracks = selectDistinct(entries.tracks, track => track.id);
       await updater.importEntries(cache, { tracks, playlists }, changes => {
         publishChanges(cache);

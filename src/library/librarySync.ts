@@ -33,7 +33,7 @@ interface SyncOptions extends RequestOptions {
   onIdsChanged(): void;
 }
 
-async function awaitResponse<Result>(
+async function waitForResponse<Result>(
   { clock, isCancelled, timeoutMs }: RequestOptions,
   request: Promise<Result>,
 ): Promise<Result> {
@@ -81,7 +81,8 @@ async function syncTracks(options: SyncOptions): Promise<boolean> {
   let trackCount = 0;
   const isComplete = await readPages(
     resumeOffset ?? 0,
-    offset => awaitResponse(options, music.searchSongs('', offset, PAGE_SIZE)),
+    offset =>
+      waitForResponse(options, music.searchSongs('', offset, PAGE_SIZE)),
     async (tracks, endOffset) => {
       const isFirstPageOfUpdate = resumeOffset === null && trackCount === 0;
       if (isFirstPageOfUpdate && areMostIdsNew(cache, tracks))
@@ -103,14 +104,17 @@ export async function fetchPlaylist(
   playlist: Playlist,
 ): Promise<void> {
   const { cache, music, updater } = options;
-  const tracks = await awaitResponse(
+  const tracks = await waitForResponse(
     options,
     music.getPlaylistTracks(playlist.id),
   );
   const cached = cache.playlists.getPlaylist(playlist.id);
   if (cached?.trackIds.length && !tracks?.length) {
     // A library that lists no track at all says nothing about this playlist.
-    const { items } = await awaitResponse(options, music.searchSongs('', 0, 1));
+    const { items } = await waitForResponse(
+      options,
+      music.searchSongs('', 0, 1),
+    );
     if (items.length === 0) return;
   }
   if (tracks) await updater.putPlaylist(cache, playlist, tracks);
@@ -126,7 +130,7 @@ async function syncPlaylists(
   const isComplete = await readPages(
     0,
     offset =>
-      awaitResponse(options, music.searchPlaylists('', offset, PAGE_SIZE)),
+      waitForResponse(options, music.searchPlaylists('', offset, PAGE_SIZE)),
     playlists =>
       playlists.forEach(playlist => playlistsById.set(playlist.id, playlist)),
   );

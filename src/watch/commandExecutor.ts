@@ -17,7 +17,7 @@ import { observeRun } from './observeRun';
 import type { WatchDependencies } from './watchDependencies';
 
 /** More than a user can send before the first of them expires. */
-const MAX_REMEMBERED_COMMAND_COUNT = 100;
+const MAX_CACHED_OUTCOME_COUNT = 100;
 
 type PlaybackCommand = StartCommand | ControlCommand;
 
@@ -145,7 +145,7 @@ export function createCommandExecutor(
       const outcome = executeAndLog(command, isPhoneLocked);
       outcomesById.set(commandId, outcome);
       [...outcomesById.keys()]
-        .slice(0, -MAX_REMEMBERED_COMMAND_COUNT)
+        .slice(0, -MAX_CACHED_OUTCOME_COUNT)
         .forEach(id => outcomesById.delete(id));
       return outcome;
     },

@@ -29,11 +29,11 @@ export function createStatePublisher({
   /** Returns whether the list changed. */
   function refreshSessionList(): boolean {
     const state = sessions.store.getState();
-    const isListed =
+    const isUnchanged =
       state.summaries === listedState.summaries &&
       state.unreadableIds === listedState.unreadableIds;
     // A restore empties the store until it has read the new sessions.
-    if (state.status === 'loading' || isListed) return false;
+    if (state.status === 'loading' || isUnchanged) return false;
     const previousJson = JSON.stringify(sessionList);
     listedState = state;
     sessionList = createSessionList(state);
@@ -50,7 +50,7 @@ export function createStatePublisher({
     nowMs = clock.getNowMs(),
     run = readRun(nowMs),
   ): WatchSnapshot {
-    // The time orders the launches of the app. If the clock was set back, `knownRevision` does.
+    // `nowMs` exceeds the revisions of earlier launches. If the clock was set back, `knownRevision + 1` does.
     revision = Math.max(revision + 1, knownRevision + 1, Math.floor(nowMs));
     return { revision, createdAtMs: nowMs, ...sessionList, run };
   }

@@ -25,7 +25,7 @@ export function createWatchController(
   const { services, logEvent, playback, sessions } = dependencies;
   const { watchBridge } = services;
   const executor = createCommandExecutor(dependencies);
-  let subscriptions: Unsubscribe[] = [];
+  let unsubscribers: Unsubscribe[] = [];
 
   function readCommand(json: string): WatchCommand | null {
     try {
@@ -51,7 +51,7 @@ export function createWatchController(
     let outcome = ACCEPTED;
     if (command.action === 'requestState') await observeRun(dependencies);
     else outcome = await executor.executeCommand(command, isPhoneLocked);
-    const isStopped = subscriptions.length === 0;
+    const isStopped = unsubscribers.length === 0;
     if (isStopped) return;
     await sendReply(
       encodePhoneMessage(createSnapshot(knownRevision), {
@@ -66,7 +66,7 @@ export function createWatchController(
     start() {
       const publisher = createStatePublisher(dependencies);
       publisher.publishChanges();
-      subscriptions = [
+      unsubscribers = [
         playback.store.subscribe(publisher.publishChanges),
         sessions.store.subscribe(publisher.publishChanges),
         watchBridge.subscribeToStatus(status =>
@@ -83,7 +83,7 @@ export function createWatchController(
       ];
     },
     stop() {
-      subscriptions.splice(0).forEach(unsubscribe => unsubscribe());
+      unsubscribers.splice(0).forEach(unsubscribe => unsubscribe());
     },
   };
 }

@@ -36,7 +36,7 @@ export class BackupError extends Error {
 }
 
 /** Returns a rejection handler that assigns `reason` to an error that has none. */
-export function rethrowAs(
+export function rethrowWithReason(
   reason: BackupErrorReason,
 ): (cause: unknown) => never {
   return cause => {

@@ -5,7 +5,7 @@ import type { Services } from '../../services/services';
 import { withTimeout } from '../../utils/withTimeout';
 import {
   BackupError,
-  rethrowAs,
+  rethrowWithReason,
   type BackupErrorReason,
 } from '../models/backupError';
 import { estimateFileByteCount } from '../models/backupFile';
@@ -121,13 +121,15 @@ export function createBackupApi(
       return await withTimeout(
         clock,
         sendAuthorizedRequest(request, controller.signal).catch(
-          rethrowAs('unreachable'),
+          rethrowWithReason('unreachable'),
         ),
         (BASE_TIMEOUT_SEC + transferSec) * 1000,
       );
     } catch (error) {
       abortRequest();
-      return rethrowAs(transferSec > 0 ? 'slowTransfer' : 'timeout')(error);
+      return rethrowWithReason(transferSec > 0 ? 'slowTransfer' : 'timeout')(
+        error,
+      );
     } finally {
       cancelSignal?.removeEventListener('abort', abortRequest);
     }

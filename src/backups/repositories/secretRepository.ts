@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Services } from '../../services/services';
 import type { GenerationStorage } from '../../storage/generationStorage';
 import { createTaskQueue } from '../../utils/taskQueue';
-import { rethrowAs } from '../models/backupError';
+import { rethrowWithReason } from '../models/backupError';
 import { SECRET_BYTE_COUNT } from '../models/recoveryCode';
 
 const SECRET_KEY = 'backupSecret';
@@ -38,7 +38,7 @@ export function createSecretRepository(
   const enqueueTask = createTaskQueue();
   const enqueueAccess = <Result>(
     task: () => Promise<Result>,
-  ): Promise<Result> => enqueueTask(task).catch(rethrowAs('keychain'));
+  ): Promise<Result> => enqueueTask(task).catch(rethrowWithReason('keychain'));
 
   /** Resolves to null unless a secret is staged for the current generation. */
   async function readStagedSecret(): Promise<{ hex: string | null } | null> {

@@ -27,7 +27,7 @@ function listExpectedAlerts(
   maxCount: number,
 ): BlockAlert[] {
   if (run?.status !== 'playing') return [];
-  // Counting from the observation is also right for a run that a suspension has outdated.
+  // `observedAtMs` gives the right times also if the app was suspended since then.
   const startMs = run.play.isAdvancing ? run.play.observedAtMs : nowMs;
   return listBoundaries(run, startMs, maxCount).map(
     ({ id, title, detail, remainingSec }) => ({

@@ -70,17 +70,14 @@ export function createEndSegment(sessionName: string): Segment {
 }
 
 function describeEnding(block: RunBlock): { written: string; spoken: string } {
-  switch (block.endRule) {
-    case 'duration':
-      return {
-        written: formatClock(block.endValue),
-        spoken: formatSpokenDuration(block.endValue),
-      };
-    default: {
-      const text = formatEnding(block);
-      return { written: text, spoken: text.toLowerCase() };
-    }
+  if (block.endRule === 'duration') {
+    return {
+      written: formatClock(block.endValue),
+      spoken: formatSpokenDuration(block.endValue),
+    };
   }
+  const text = formatEnding(block);
+  return { written: text, spoken: text.toLowerCase() };
 }
 
 /** The segment of a block without an interval timer. */

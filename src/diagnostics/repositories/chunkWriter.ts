@@ -20,6 +20,7 @@ export function createChunkWriter(
 ): ChunkWriter {
   /** Null stands for a removal. */
   const changesByKey = new Map<string, EventChunk | null>();
+  // Also true during `onFailure`, whose own log event therefore starts no write.
   let isFlushing = false;
 
   async function flushChanges(): Promise<void> {

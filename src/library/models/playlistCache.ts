@@ -18,7 +18,7 @@ export interface PlaylistCache {
   /** The playlists that are in the library. */
   listPlaylists(): CachedPlaylist[];
   /** If `putPlaylist` would overwrite another playlist, copies that one to a retired id. */
-  retireRecord(playlist: CachedPlaylist): Map<string, string>;
+  retirePlaylist(playlist: CachedPlaylist): Map<string, string>;
   putPlaylist(playlist: CachedPlaylist): void;
   /** Adds unknown playlists as missing. Returns the retired ids of those whose id is taken. */
   importPlaylists(playlists: readonly CachedPlaylist[]): Map<string, string>;
@@ -126,7 +126,7 @@ export function createPlaylistCache(
     getRevision: () => revision,
     getRecord: playlistId => recordsById.get(playlistId),
 
-    retireRecord(playlist) {
+    retirePlaylist(playlist) {
       const cached = recordsById.get(playlist.id)?.playlist;
       if (!cached || isSamePlaylist(cached, playlist, getTrack))
         return new Map();

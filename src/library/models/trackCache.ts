@@ -35,7 +35,7 @@ export interface TrackCache {
   /** The tracks that are in the library, in an order that the fingerprint determines. */
   listTracks(): SlicedTask<Track[]>;
   /** Copies each entry that `putTracks` would overwrite with another recording to a retired id. */
-  retireEntries(tracks: readonly Track[]): Map<string, string>;
+  retireTracks(tracks: readonly Track[]): Map<string, string>;
   /** Adds or updates tracks that the service has just listed. */
   putTracks(tracks: readonly Track[]): void;
   /** Adds unknown tracks as missing. Returns the retired ids of those whose id is taken. */
@@ -212,14 +212,15 @@ export function createTrackCache(
       return tracks;
     },
 
-    retireEntries(tracks) {
+    retireTracks(tracks) {
       const conflicts = tracks.flatMap(successor => {
         const track = findConflict(successor)?.track;
         return track ? [{ track, successor }] : [];
       });
       if (conflicts.length === 0) return new Map();
 
-      // A match follows its recording to the retired id, unless that was only edited.
+      // A `replacementId` that names a retired recording changes to its retired id.
+      // If the successor is only an edited copy, the id stays.
       const movedIds = new Map(
         conflicts
           .filter(({ track, successor }) => !isEditedCopy(track, successor))

@@ -94,7 +94,7 @@ export async function loadLibraryCache(
     tracks.getTrack,
     getNowMs,
   );
-  // Version 1 stored no matches.
+  // A playlist record that was migrated from version 1 has no `replacementId` yet.
   playlists.matchMissingPlaylists();
   let syncState: SyncState = (await readRecord(
     SYNC_STATE_KEY,

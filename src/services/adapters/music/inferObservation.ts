@@ -6,10 +6,10 @@ import type {
 import { describePassedEntries } from './passedEntries';
 import type { PlayerReading } from './playerReading';
 import {
-  canHaveStartedOver,
+  canQueueHaveRestarted,
   hasQueueEnded,
   isRewound,
-  listHeldEntries,
+  listRemainingEntries,
 } from './queueEnd';
 import {
   getUnplayedSec,
@@ -118,12 +118,12 @@ export function inferObservation(
       snapshot: wasSuspended ? { kind: 'unknown' } : snapshot,
     };
   }
-  // Between two polls, one press of "previous" does not also pause the player.
+  // The "previous" control keeps a playing player playing, so it cannot explain a rewind.
   const hasLeftPlayingEntry =
     queue.isPlaying && alignedEntry !== queue.currentEntry;
   const isAmbiguous =
     (isRewound(queue, reading) && (wasSuspended || hasLeftPlayingEntry)) ||
-    canHaveStartedOver(queue, reading, alignedEntry);
+    canQueueHaveRestarted(queue, reading, alignedEntry);
   if (isAmbiguous) return { passedEntries: [], snapshot: { kind: 'unknown' } };
 
   return alignedEntry === queue.currentEntry
@@ -139,7 +139,7 @@ export function isTransitional(
   const { alignedEntry, currentEntry, elapsedSec, positionSec, status } =
     reading;
   if (currentEntry === null || (status === 'stopped' && queue.isPlaying))
-    return listHeldEntries(queue, reading).length > 0;
+    return listRemainingEntries(queue, reading).length > 0;
   if (alignedEntry === null || status !== 'playing') return false;
 
   const isPositionReset =

@@ -76,7 +76,7 @@ export function createNativeMusicPlayer({
     throw error;
   }
 
-  async function seekTo(positionSec: number): Promise<void> {
+  async function seekToPosition(positionSec: number): Promise<void> {
     await nativeModule.seekTo(positionSec);
     updateQueue({ positionSec, observedAtMs: clock.getNowMs() });
     await reader.readUntil(
@@ -137,7 +137,7 @@ export function createNativeMusicPlayer({
       isPlaying(reading) &&
       reading.alignedEntry === currentEntry &&
       reading.positionSec < positionSec - POSITION_TOLERANCE_SEC;
-    if (hasIgnoredSeek) await seekTo(positionSec);
+    if (hasIgnoredSeek) await seekToPosition(positionSec);
   }
 
   async function pausePlayback(): Promise<void> {
@@ -252,7 +252,7 @@ export function createNativeMusicPlayer({
       if (positionSec >= alignedEntry.startSec - POSITION_TOLERANCE_SEC)
         return observation;
       // The player ignored the entry's start position.
-      await seekTo(alignedEntry.startSec);
+      await seekToPosition(alignedEntry.startSec);
       return {
         ...observation,
         snapshot: { ...snapshot, positionSec: alignedEntry.startSec },

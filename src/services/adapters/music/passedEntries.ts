@@ -12,7 +12,7 @@ import {
 /** A track that the player passed made some sound, however little time the clock leaves. */
 const MIN_ESTIMATED_SEC = 1;
 
-/** The player silently removes an entry that it cannot play. An empty list says nothing about that. */
+/** The player silently removes an entry that it cannot play. An empty queue does not show which. */
 export function isEntryDropped(
   queue: TrackedQueue,
   { alignedEntries }: PlayerReading,
@@ -21,13 +21,13 @@ export function isEntryDropped(
   const hasPlayed =
     entry === queue.currentEntry &&
     queue.positionSec > entry.startSec + POSITION_TOLERANCE_SEC;
-  const heldEntries =
+  const playerEntries =
     alignedEntries.length > 0 ? alignedEntries : queue.submittedEntries;
-  return !hasPlayed && !heldEntries.includes(entry);
+  return !hasPlayed && !playerEntries.includes(entry);
 }
 
-/** The unplayed time of each entry, also for a player that ignores start or end positions. */
-function listPossibleTimes(
+/** The unplayed time of each entry if the player ignored its start position, its end position, or both. */
+function listAlternativeTimes(
   queue: TrackedQueue,
   entries: QueueEntry[],
 ): number[][] {
@@ -46,9 +46,9 @@ function listPossibleTimes(
 }
 
 /**
- * Divides `availableSec` among entries that played unobserved. Time that is
- * left over was a pause. Time that is lacking was skipped, and is taken from
- * the latest entries first.
+ * Divides `availableSec` among entries that played unobserved. A surplus counts
+ * as a pause. A deficit counts as skips, and is taken from the latest entries
+ * first.
  */
 function estimateTimes(
   queue: TrackedQueue,
@@ -56,23 +56,23 @@ function estimateTimes(
   availableSec: number,
 ): number[] {
   const timesSec = entries.map(entry => getUnplayedSec(queue, entry));
-  let lackingSec = sumUnplayedSec(queue, entries) - availableSec;
-  if (lackingSec < -NATURAL_END_TOLERANCE_SEC) {
+  let deficitSec = sumUnplayedSec(queue, entries) - availableSec;
+  if (deficitSec < -NATURAL_END_TOLERANCE_SEC) {
     const matchesClock = (times: number[]): boolean =>
       Math.abs(
         times.reduce((sum, timeSec) => sum + timeSec, 0) - availableSec,
       ) < NATURAL_END_TOLERANCE_SEC;
-    return listPossibleTimes(queue, entries).find(matchesClock) ?? timesSec;
+    return listAlternativeTimes(queue, entries).find(matchesClock) ?? timesSec;
   }
-  if (lackingSec <= POSITION_TOLERANCE_SEC) return timesSec;
+  if (deficitSec <= POSITION_TOLERANCE_SEC) return timesSec;
   return timesSec
     .reverse()
     .map(timeSec => {
       const skippedSec = Math.min(
-        lackingSec,
+        deficitSec,
         Math.max(0, timeSec - MIN_ESTIMATED_SEC),
       );
-      lackingSec -= skippedSec;
+      deficitSec -= skippedSec;
       return timeSec - skippedSec;
     })
     .reverse();
@@ -98,20 +98,20 @@ function describeObservedEnd(
     : { key, cause: 'skipped', addedSec };
 }
 
-/** The outcome of each of `entries`, which the player left `successorSec` ago, or at an unknown time if that is null. */
+/** The outcome of each of `entries`, which the player left `sinceLeftSec` ago, or at an unknown time if that is null. */
 export function describePassedEntries(
   queue: TrackedQueue,
   reading: PlayerReading,
   entries: QueueEntry[],
-  successorSec: number | null,
+  sinceLeftSec: number | null,
 ): PassedEntry[] {
-  const availableSec = Math.max(0, reading.elapsedSec - (successorSec ?? 0));
+  const availableSec = Math.max(0, reading.elapsedSec - (sinceLeftSec ?? 0));
   const playedEntries = entries.filter(
     entry => !isEntryDropped(queue, reading, entry),
   );
   // The silence after the queue's end must not be taken for intros or outros that played.
   const maxPlayedSec =
-    successorSec === null ? sumUnplayedSec(queue, playedEntries) : Infinity;
+    sinceLeftSec === null ? sumUnplayedSec(queue, playedEntries) : Infinity;
   const estimatesSec = isSuspensionGap(reading.elapsedSec)
     ? estimateTimes(queue, playedEntries, Math.min(availableSec, maxPlayedSec))
     : [];

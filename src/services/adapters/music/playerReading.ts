@@ -37,8 +37,8 @@ function findCurrentIndex(
   const lastIndex = alignedEntries.indexOf(queue.currentEntry);
   const canHaveEnded =
     isSuspensionGap(elapsedSec) || lastIndex === alignedEntries.length - 1;
-  const isAtRest = reading.status !== 'playing' && positionSec === 0;
-  if (canHaveEnded && isAtRest && copyIndexes[0] === 0) return 0;
+  const isStoppedAtStart = reading.status !== 'playing' && positionSec === 0;
+  if (canHaveEnded && isStoppedAtStart && copyIndexes[0] === 0) return 0;
 
   const getClockErrorSec = (index: number): number => {
     const passedEntries = alignedEntries

@@ -10,7 +10,7 @@ import {
 import type { PlayerReader } from './playerReader';
 import { getUpcomingEntries, type TrackedQueue } from './trackedQueue';
 
-/** MusicKit fails with about 300 entries, so a long run has to shed played ones. */
+/** MusicKit fails with about 300 entries, so a long run removes played ones. */
 const MAX_ENTRY_COUNT = 200;
 const KEPT_PLAYED_COUNT = 10;
 

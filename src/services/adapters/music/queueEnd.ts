@@ -11,13 +11,13 @@ import {
 } from './trackedQueue';
 
 const REWOUND_POSITION_SEC = 0.25;
-/** The clock must allow this share of the unplayed time. Skips can explain the rest. */
-const MIN_PLAYED_SHARE = 0.5;
-/** A shorter time that a player in its first entry does not account for was a pause. */
+/** Skips shorten a queue, so it can have ended once this fraction of its unplayed time has passed. */
+const MIN_PLAYED_FRACTION = 0.5;
+/** In the first entry, unexplained time up to this counts as a pause, and more as a restart of the queue. */
 const MAX_ASSUMED_PAUSE_SEC = 600;
 
 /** The upcoming entries that the player still holds. */
-export function listHeldEntries(
+export function listRemainingEntries(
   queue: TrackedQueue,
   reading: PlayerReading,
 ): QueueEntry[] {
@@ -31,12 +31,12 @@ function isEnoughTimeToFinish(
   reading: PlayerReading,
   availableSec: number,
 ): boolean {
-  const entries = [queue.currentEntry, ...listHeldEntries(queue, reading)];
-  return availableSec >= MIN_PLAYED_SHARE * sumUnplayedSec(queue, entries);
+  const entries = [queue.currentEntry, ...listRemainingEntries(queue, reading)];
+  return availableSec >= MIN_PLAYED_FRACTION * sumUnplayedSec(queue, entries);
 }
 
 /** Whether the queue can have ended unobserved, and a system control have played it again up to `entry`. */
-export function canHaveStartedOver(
+export function canQueueHaveRestarted(
   queue: TrackedQueue,
   reading: PlayerReading,
   entry: QueueEntry,
@@ -76,15 +76,15 @@ export function isRewound(
   if (currentIndex !== 0 || !alignedEntry || reading.status === 'playing')
     return false;
   const maxPositionSec = alignedEntry.startSec + REWOUND_POSITION_SEC;
-  const canHavePlayedOn =
+  const canHaveLeftEntry =
     isSuspensionGap(elapsedSec) ||
     elapsedSec >= getUnplayedSec(queue, queue.currentEntry);
-  const wasFurther =
+  const wasPastStart =
     queue.entries.indexOf(queue.currentEntry) >
       queue.entries.indexOf(alignedEntry) ||
     queue.positionSec > maxPositionSec ||
-    (queue.isPlaying && canHavePlayedOn);
-  return wasFurther && positionSec < maxPositionSec;
+    (queue.isPlaying && canHaveLeftEntry);
+  return wasPastStart && positionSec < maxPositionSec;
 }
 
 /** The player has no current entry, has stopped on its last one, or plays a track that it appended. */
@@ -93,9 +93,9 @@ function isPastLastEntry(queue: TrackedQueue, reading: PlayerReading): boolean {
   const lastIndex = alignedEntries.findLastIndex(entry => entry !== null);
   if (lastIndex < 0) return false;
   if (currentIndex === null || currentIndex > lastIndex) return true;
-  const hasPlayedOn =
+  const hasAdvanced =
     queue.isPlaying || reading.alignedEntry !== queue.currentEntry;
-  return currentIndex === lastIndex && status === 'stopped' && hasPlayedOn;
+  return currentIndex === lastIndex && status === 'stopped' && hasAdvanced;
 }
 
 /**
@@ -109,11 +109,11 @@ export function hasQueueEnded(
   const isPastEnd = isPastLastEntry(queue, reading);
   if (!isPastEnd && !isRewound(queue, reading)) return false;
 
-  const heldEntries = listHeldEntries(queue, reading);
+  const remainingEntries = listRemainingEntries(queue, reading);
   const precedingCount = queue.entries.indexOf(queue.currentEntry);
   if (!isSuspensionGap(reading.elapsedSec)) {
     const canBePrevious = !isPastEnd && !queue.isPlaying && precedingCount <= 1;
-    return heldEntries.length === 0 && !canBePrevious;
+    return remainingEntries.length === 0 && !canBePrevious;
   }
 
   const hadEnoughTime = isEnoughTimeToFinish(
@@ -122,6 +122,6 @@ export function hasQueueEnded(
     reading.elapsedSec,
   );
   if (isPastEnd) return queue.isPlaying || hadEnoughTime;
-  const wasNearerToEnd = heldEntries.length < precedingCount;
+  const wasNearerToEnd = remainingEntries.length < precedingCount;
   return queue.isPlaying && (hadEnoughTime || wasNearerToEnd);
 }

@@ -21,7 +21,7 @@ export interface TrackedQueue {
   observedAtMs: number;
 }
 
-/** Infinity if the phone's clock was set back, because it then limits nothing. */
+/** Infinity if the phone's clock was set back, because any time can then have passed. */
 export function getElapsedSec(sinceMs: number, nowMs: number): number {
   return nowMs < sinceMs ? Infinity : (nowMs - sinceMs) / 1000;
 }

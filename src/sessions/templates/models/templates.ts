@@ -26,12 +26,12 @@ function createBlock(
   return { id: name, name, effort, skipsIntros: false, ...ending };
 }
 
-/** A short effort would be over before an intro is. */
+/** For a block that is so short that a track's intro would fill most of it. */
 function skipIntros(block: TemplateBlock): TemplateBlock {
   return { ...block, skipsIntros: true };
 }
 
-function endAfterMinutes(
+function createDurationEnding(
   minuteCount: number,
 ): Extract<Ending, { endRule: 'duration' }> {
   return {
@@ -42,8 +42,8 @@ function endAfterMinutes(
   };
 }
 
-function endExactlyAfterMinutes(minuteCount: number): Ending {
-  return { ...endAfterMinutes(minuteCount), isExact: true };
+function createExactEnding(minuteCount: number): Ending {
+  return { ...createDurationEnding(minuteCount), isExact: true };
 }
 
 export const templates = {
@@ -53,9 +53,9 @@ export const templates = {
     outline: '40 min',
     description: 'Half an hour at an even pace, with an easy start and finish.',
     blocks: [
-      createBlock('Warm-up', 'easy', endAfterMinutes(5)),
-      createBlock('Steady', 'steady', endAfterMinutes(30)),
-      createBlock('Cool-down', 'easy', endAfterMinutes(5)),
+      createBlock('Warm-up', 'easy', createDurationEnding(5)),
+      createBlock('Steady', 'steady', createDurationEnding(30)),
+      createBlock('Cool-down', 'easy', createDurationEnding(5)),
     ],
     repeatGroups: [],
   },
@@ -66,10 +66,10 @@ export const templates = {
     description:
       'Eight hard minutes, each with a new song, and 1:30 to recover between them.',
     blocks: [
-      createBlock('Warm-up', 'easy', endExactlyAfterMinutes(10)),
-      skipIntros(createBlock('Hard', 'hard', endExactlyAfterMinutes(1))),
-      createBlock('Recover', 'easy', endExactlyAfterMinutes(1.5)),
-      createBlock('Cool-down', 'easy', endExactlyAfterMinutes(10)),
+      createBlock('Warm-up', 'easy', createExactEnding(10)),
+      skipIntros(createBlock('Hard', 'hard', createExactEnding(1))),
+      createBlock('Recover', 'easy', createExactEnding(1.5)),
+      createBlock('Cool-down', 'easy', createExactEnding(10)),
     ],
     repeatGroups: [
       {
@@ -87,15 +87,15 @@ export const templates = {
     description:
       'Flats, climbs and sprints in nine blocks that end exactly on time.',
     blocks: [
-      createBlock('Warm-up', 'easy', endExactlyAfterMinutes(6)),
-      createBlock('Flat road', 'steady', endExactlyAfterMinutes(5)),
-      createBlock('Seated climb', 'hard', endExactlyAfterMinutes(5)),
-      createBlock('Recover', 'easy', endExactlyAfterMinutes(3)),
-      createBlock('Sprints', 'max', endExactlyAfterMinutes(5)),
-      createBlock('Standing climb', 'hard', endExactlyAfterMinutes(6)),
-      createBlock('Tempo', 'steady', endExactlyAfterMinutes(5)),
-      createBlock('Final push', 'max', endExactlyAfterMinutes(5)),
-      createBlock('Cool-down', 'easy', endExactlyAfterMinutes(5)),
+      createBlock('Warm-up', 'easy', createExactEnding(6)),
+      createBlock('Flat road', 'steady', createExactEnding(5)),
+      createBlock('Seated climb', 'hard', createExactEnding(5)),
+      createBlock('Recover', 'easy', createExactEnding(3)),
+      createBlock('Sprints', 'max', createExactEnding(5)),
+      createBlock('Standing climb', 'hard', createExactEnding(6)),
+      createBlock('Tempo', 'steady', createExactEnding(5)),
+      createBlock('Final push', 'max', createExactEnding(5)),
+      createBlock('Cool-down', 'easy', createExactEnding(5)),
     ],
     repeatGroups: [],
   },
@@ -106,12 +106,12 @@ export const templates = {
     description:
       'Each set plays until you tap Finish, and each rest until you’re ready for the next.',
     blocks: [
-      createBlock('Warm-up', 'easy', endAfterMinutes(8)),
+      createBlock('Warm-up', 'easy', createDurationEnding(8)),
       skipIntros(
         createBlock('Set', 'max', { endRule: 'finishSignal', endValue: null }),
       ),
       createBlock('Rest', 'easy', { endRule: 'manual', endValue: null }),
-      createBlock('Accessories', 'steady', endAfterMinutes(15)),
+      createBlock('Accessories', 'steady', createDurationEnding(15)),
     ],
     repeatGroups: [
       {
@@ -129,7 +129,7 @@ export const templates = {
     description:
       'Eight rounds of 20 seconds all out and 10 off. Cues mark them while the music plays on.',
     blocks: [
-      createBlock('Warm-up', 'easy', endExactlyAfterMinutes(5)),
+      createBlock('Warm-up', 'easy', createExactEnding(5)),
       skipIntros(
         createBlock('Tabata', 'max', {
           endRule: 'duration',
@@ -138,7 +138,7 @@ export const templates = {
           intervalTimer: { workSec: 20, restSec: 10 },
         }),
       ),
-      createBlock('Cool-down', 'easy', endExactlyAfterMinutes(5)),
+      createBlock('Cool-down', 'easy', createExactEnding(5)),
     ],
     repeatGroups: [],
   },

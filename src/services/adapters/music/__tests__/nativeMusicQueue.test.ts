@@ -181,7 +181,7 @@ describe('replaceUpcomingEntries', () => {
     expect(harness.listPlayedIds()).toEqual(['A', 'B', 'C']);
   });
 
-  test('sheds played entries, so that 400 entries stay within the limit of the player', async () => {
+  test('removes played entries, so that 400 entries stay within the limit of the player', async () => {
     const harness = createHarness();
     const keys = Array.from(
       { length: 400 },

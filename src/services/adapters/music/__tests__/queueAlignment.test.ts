@@ -32,7 +32,7 @@ describe('alignEntries', () => {
     ]);
   });
 
-  test('aligns a renamed song that precedes a dropped one', () => {
+  test('aligns a renamed track that precedes a dropped one', () => {
     const nativeEntries = [
       createNativeEntry(entryA, { title: 'Remastered' }),
       createNativeEntry(entryC),
@@ -44,7 +44,7 @@ describe('alignEntries', () => {
     ]);
   });
 
-  test('distinguishes songs of one title by artist', () => {
+  test('distinguishes tracks of one title by artist', () => {
     const cover = {
       ...entryB,
       track: { ...entryB.track, title: entryA.track.title },
@@ -55,7 +55,7 @@ describe('alignEntries', () => {
     ]);
   });
 
-  test('aligns no entry with another song by a queued artist', () => {
+  test('aligns no entry with another track by a queued artist', () => {
     const nativeEntries = [
       createNativeEntry(entryB, { songId: 'other', title: 'Other song' }),
     ];
@@ -63,7 +63,7 @@ describe('alignEntries', () => {
     expect(alignEntries([entryA, entryB], nativeEntries)).toEqual([null]);
   });
 
-  test('aligns no entry with a song that follows dropped ones', () => {
+  test('aligns no entry with a track that follows dropped ones', () => {
     const nativeEntries = createEntries('A', 'Z').map(entry =>
       createNativeEntry(entry),
     );
@@ -74,7 +74,7 @@ describe('alignEntries', () => {
     ]);
   });
 
-  test('aligns an inserted song with no entry', () => {
+  test('aligns an inserted track with no entry', () => {
     const nativeEntries = [entryA, entryC, entryB].map(entry =>
       createNativeEntry(entry),
     );
@@ -86,7 +86,7 @@ describe('alignEntries', () => {
     ]);
   });
 
-  test('finds the remaining entries for any set of dropped songs', () => {
+  test('finds the remaining entries for any set of dropped tracks', () => {
     const trackId = fc.constantFrom(...'ABCDE');
     fc.assert(
       fc.property(
