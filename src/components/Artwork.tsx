@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { applyOpacity, colors, durationsMs } from '../constants/theme';
 import type { CoverTrack } from '../utils/coverTracks';
 import { Icon } from './Icon';
-import { useArtworkUri } from './useArtworkUri';
+import { isThumbnail, useArtworkUri } from './useArtworkUri';
 
 /** The golden angle, so that names that differ in one character get distant hues. */
 const HUE_STEP = 137;
@@ -27,7 +27,7 @@ function getPlaceholderColors(album: string): [string, string] {
   return [`hsl(${hue}, 48%, 38%)`, `hsl(${(hue + 50) % 360}, 55%, 16%)`];
 }
 
-/** The cover of a track, or a gradient while it has none that loads. */
+/** The cover of a track, or a gradient if it has none that loads. */
 export const Artwork = memo(function Artwork({
   size,
   track,
@@ -37,8 +37,14 @@ export const Artwork = memo(function Artwork({
   const uri = useArtworkUri(track.id, size);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const placeholderColors = getPlaceholderColors(track.album);
-  const shape = { borderRadius: radius, height: size, width: size };
+  const shape = {
+    backgroundColor: placeholderColors[1],
+    borderRadius: radius,
+    height: size,
+    width: size,
+  };
 
+  if (uri === undefined) return <View style={[shape, style]} />;
   if (uri === null || uri === failedUri) {
     return (
       <LinearGradient
@@ -65,8 +71,9 @@ export const Artwork = memo(function Artwork({
       onError={() => setFailedUri(uri)}
       recyclingKey={track.id}
       source={{ uri }}
-      style={[shape, { backgroundColor: placeholderColors[1] }, style]}
-      transition={durationsMs.press}
+      style={[shape, style]}
+      // A thumbnail would fade in again each time its row is recycled.
+      transition={isThumbnail(size) ? null : durationsMs.press}
     />
   );
 });

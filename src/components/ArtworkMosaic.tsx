@@ -6,6 +6,8 @@ import { selectCoverTracks, type CoverTrack } from '../utils/coverTracks';
 import { Artwork } from './Artwork';
 import { Icon } from './Icon';
 
+/** A smaller mosaic shows one cover, because its tiles would be illegible. */
+const MIN_TILED_SIZE = 52;
 /** By cover count, the cover of each tile. A repeated cover lies on a diagonal. */
 const coverIndexesByCount = [[], [0], [0, 1, 1, 0], [0, 1, 2, 0], [0, 1, 2, 3]];
 const tilePositions = [
@@ -28,7 +30,8 @@ export function ArtworkMosaic({
   radius = Math.round(size * 0.26),
 }: ArtworkMosaicProps): ReactElement {
   const covers = selectCoverTracks(tracks);
-  const tiles = (coverIndexesByCount[covers.length] ?? []).flatMap(
+  const coverCount = size < MIN_TILED_SIZE ? 1 : covers.length;
+  const tiles = (coverIndexesByCount[coverCount] ?? []).flatMap(
     coverIndex => covers[coverIndex] ?? [],
   );
   // Images appear asynchronously anyway, so a new row does not wait for them.

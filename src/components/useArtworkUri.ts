@@ -9,6 +9,10 @@ const THUMBNAIL_PX = 180;
 const FULL_SIZE_PX = 1024;
 const MAX_THUMBNAIL_POINTS = 90;
 
+export function isThumbnail(size: number): boolean {
+  return size <= MAX_THUMBNAIL_POINTS;
+}
+
 function addToCache(
   cache: Map<string, string>,
   key: string,
@@ -19,34 +23,35 @@ function addToCache(
   if (cache.size > MAX_CACHED_URI_COUNT && oldestKey) cache.delete(oldestKey);
 }
 
-/** Null while loading and without artwork. Never the URI of a previous `trackId`. */
-export function useArtworkUri(trackId: string, size: number): string | null {
+/** Undefined while loading, and null without artwork. Never the URI of a previous `trackId`. */
+export function useArtworkUri(
+  trackId: string,
+  size: number,
+): string | null | undefined {
   const { music } = useServices();
-  const sizePx = size > MAX_THUMBNAIL_POINTS ? FULL_SIZE_PX : THUMBNAIL_PX;
+  const sizePx = isThumbnail(size) ? THUMBNAIL_PX : FULL_SIZE_PX;
   const key = `${sizePx}:${trackId}`;
-  const [resolved, setResolved] = useState<{ key: string; uri: string }>();
+  const [result, setResult] = useState<{ key: string; uri: string | null }>();
   const uri =
-    resolved?.key === key
-      ? resolved.uri
-      : (getArtworkUriCache(music).get(key) ?? null);
-  const isResolved = uri !== null;
+    result?.key === key ? result.uri : getArtworkUriCache(music).get(key);
+  const isLoading = uri === undefined;
 
   useEffect(() => {
-    if (isResolved) return;
+    if (!isLoading) return;
     let isCurrent = true;
-    music.resolveArtwork(trackId, sizePx).then(
-      resolvedUri => {
-        if (resolvedUri === null) return;
-        addToCache(getArtworkUriCache(music), key, resolvedUri);
-        if (isCurrent) setResolved({ key, uri: resolvedUri });
-      },
-      // The placeholder stays, and the next mount requests the artwork again.
-      () => undefined,
-    );
+    void music
+      .resolveArtwork(trackId, sizePx)
+      // Null is not cached, so the next mount requests the artwork again.
+      .catch(() => null)
+      .then(resolvedUri => {
+        if (resolvedUri !== null)
+          addToCache(getArtworkUriCache(music), key, resolvedUri);
+        if (isCurrent) setResult({ key, uri: resolvedUri });
+      });
     return () => {
       isCurrent = false;
     };
-  }, [isResolved, key, music, sizePx, trackId]);
+  }, [isLoading, key, music, sizePx, trackId]);
 
   return uri;
 }

@@ -63,6 +63,24 @@ test('shows a cached cover at once after a remount', async () => {
   expect(getImageUris()).toEqual(['cover://A']);
 });
 
+test('shows no placeholder while a cover loads', () => {
+  const { services } = createArtworkService();
+
+  renderComponent(createArtwork('A'), services);
+
+  expect(screen.UNSAFE_queryAllByType(LinearGradient)).toEqual([]);
+});
+
+test('shows the placeholder when the request for a cover fails', async () => {
+  const { services, resolveArtwork } = createArtworkService();
+  resolveArtwork.mockRejectedValue(new Error('offline'));
+
+  renderComponent(createArtwork('A'), services);
+  await act(async () => undefined);
+
+  expect(screen.UNSAFE_getAllByType(LinearGradient)).toHaveLength(1);
+});
+
 test('shows the placeholder when a cover fails to load', async () => {
   const { services, answerRequest } = createArtworkService();
   renderComponent(createArtwork('A'), services);
@@ -107,4 +125,13 @@ test('a mosaic requests the first track of the first four albums', () => {
   renderComponent(<ArtworkMosaic size={60} tracks={tracks} />, services);
 
   expect(resolveArtwork.mock.calls.map(([id]) => id)).toEqual([...'ACDE']);
+});
+
+test('a small mosaic shows only the first cover', () => {
+  const { services, resolveArtwork } = createArtworkService();
+  const tracks = [...'ABCD'].map(id => createTestTrack(id));
+
+  renderComponent(<ArtworkMosaic size={44} tracks={tracks} />, services);
+
+  expect(resolveArtwork.mock.calls.map(([id]) => id)).toEqual(['A']);
 });
