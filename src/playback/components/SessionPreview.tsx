@@ -2,6 +2,7 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { DeferredMount } from '../../components/DeferredMount';
 import { EmptyState } from '../../components/EmptyState';
 import { FloatingPanel } from '../../components/FloatingPanel';
 import { IconButton } from '../../components/IconButton';
@@ -72,7 +73,7 @@ function countUnavailableTracks(items: readonly TrackListItem[]): number {
 export function SessionPreview(props: SessionPreviewProps): ReactElement {
   const { session } = props;
   const library = useLibrarySnapshot();
-  const { draw, drawAgain, isOutdated, swapTrack } = useRunDraft(
+  const { draw, drawAgain, isLoading, isOutdated, swapTrack } = useRunDraft(
     session,
     library.lookup,
   );
@@ -97,57 +98,61 @@ export function SessionPreview(props: SessionPreviewProps): ReactElement {
   );
 
   return (
-    <ListScreen
-      title="Preview"
-      largeTitle={session.name}
-      trailing={
-        draft?.plan.blocks.some(isRandomBlock) && (
-          <IconButton
-            icon="shuffle-variant"
-            label="Reshuffle"
-            onPress={drawAgain}
-          />
-        )
-      }
-      header={
-        <>
-          <MusicAccessBanner />
-          {isOutdated && (
-            <Banner
-              action={{ label: 'Update', onPress: drawAgain }}
-              icon="sync"
-              message="Start plays the songs below."
-              title="Your library changed"
-              tone="info"
+    <DeferredMount isReady={!isLoading}>
+      <ListScreen
+        title="Preview"
+        largeTitle={session.name}
+        trailing={
+          draft?.plan.blocks.some(isRandomBlock) && (
+            <IconButton
+              icon="shuffle-variant"
+              label="Reshuffle"
+              onPress={drawAgain}
             />
-          )}
-          {draw && <PreviewTotals estimates={draw.estimates} />}
-          {unavailableCount > 0 && (
-            <Banner
-              icon="music-off"
-              title={`${formatCount(unavailableCount, 'song')} unavailable`}
-              message="Unavailable songs are skipped. Three in a row stop the run."
+          )
+        }
+        header={
+          <>
+            <MusicAccessBanner />
+            {isOutdated && (
+              <Banner
+                action={{ label: 'Update', onPress: drawAgain }}
+                icon="sync"
+                message="Start plays the songs below."
+                title="Your library changed"
+                tone="info"
+              />
+            )}
+            {draw && <PreviewTotals estimates={draw.estimates} />}
+            {unavailableCount > 0 && (
+              <Banner
+                icon="music-off"
+                title={`${formatCount(unavailableCount, 'song')} unavailable`}
+                message="Unavailable songs are skipped. Three in a row stop the run."
+              />
+            )}
+          </>
+        }
+        list={{
+          data: items,
+          getItemType: item => item.type,
+          keyExtractor: item => item.key,
+          renderItem,
+          ListEmptyComponent: (
+            <PreviewPlaceholder {...props} library={library} />
+          ),
+        }}
+        footer={
+          <FloatingPanel>
+            <Button
+              icon="play"
+              isDisabled={!canRun || draft === null}
+              label="Start"
+              onPress={() => (draft ? startDraft(draft) : undefined)}
             />
-          )}
-        </>
-      }
-      list={{
-        data: items,
-        getItemType: item => item.type,
-        keyExtractor: item => item.key,
-        renderItem,
-        ListEmptyComponent: <PreviewPlaceholder {...props} library={library} />,
-      }}
-      footer={
-        <FloatingPanel>
-          <Button
-            icon="play"
-            isDisabled={!canRun || draft === null}
-            label="Start"
-            onPress={() => (draft ? startDraft(draft) : undefined)}
-          />
-        </FloatingPanel>
-      }
-    />
+          </FloatingPanel>
+        }
+      />
+    </DeferredMount>
   );
 }

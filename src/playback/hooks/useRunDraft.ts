@@ -27,6 +27,8 @@ interface Draw {
 interface RunDraftState {
   /** Null until the first draw is ready, and if the session has become invalid before a draw. */
   draw: Draw | null;
+  /** The first draw is under way. */
+  isLoading: boolean;
   /** The library has changed since `draw`, which stays as it is until `drawAgain`. */
   isOutdated: boolean;
   drawAgain(): void;
@@ -92,6 +94,7 @@ export function useRunDraft(
 
   return {
     draw: isDrawn || isValid ? draw : null,
+    isLoading: isValid && draw === null,
     isOutdated: isDrawn && isOutdated,
     drawAgain: () => setSeed(services.random.createSeed()),
     swapTrack(position) {

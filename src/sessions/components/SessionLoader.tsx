@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DeferredMount } from '../../components/DeferredMount';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
@@ -14,17 +15,15 @@ interface SessionLoaderProps {
   sessionId: string;
 }
 
-/** Renders `children` once the session is read, and a whole screen until then. */
-export function SessionLoader({
-  children,
-  sessionId,
-}: SessionLoaderProps): ReactElement {
-  const { session, isLoading, reloadSession } = useSession(sessionId);
-  if (session) return children(session);
-  // Without the key, a `Screen` of `children` would reuse this scroll view,
-  // and Reanimated does not attach a ref that arrives after the mount.
+function SessionPlaceholder({
+  isLoading,
+  onRetry,
+}: {
+  isLoading: boolean;
+  onRetry: () => unknown;
+}): ReactElement {
   return (
-    <Screen key="placeholder">
+    <Screen>
       {isLoading ? (
         <SkeletonGroup label="Loading session">
           <Skeleton height={44} radius={12} width="60%" />
@@ -34,7 +33,7 @@ export function SessionLoader({
         </SkeletonGroup>
       ) : (
         <EmptyState
-          action={{ label: 'Retry', icon: 'refresh', onPress: reloadSession }}
+          action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
           icon="file-alert-outline"
           illustration="unreadableSession"
           message="Try again, or restore it from a backup in Settings."
@@ -43,5 +42,22 @@ export function SessionLoader({
         />
       )}
     </Screen>
+  );
+}
+
+/** Renders `children` once the session is read, and a whole screen until then. */
+export function SessionLoader({
+  children,
+  sessionId,
+}: SessionLoaderProps): ReactElement {
+  const { session, isLoading, reloadSession } = useSession(sessionId);
+  return (
+    <DeferredMount isReady={!isLoading}>
+      {session ? (
+        children(session)
+      ) : (
+        <SessionPlaceholder isLoading={isLoading} onRetry={reloadSession} />
+      )}
+    </DeferredMount>
   );
 }
