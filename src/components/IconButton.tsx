@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, sizes } from '../constants/theme';
 import { getControlColors, type ControlVariant } from './controlColors';
@@ -12,6 +12,8 @@ interface IconButtonProps extends ControlProps {
   label: string;
   iconSize?: number;
   size?: number;
+  /** For layout only, such as a margin. */
+  style?: StyleProp<ViewStyle>;
   tint?: string;
   variant?: ControlVariant;
 }
@@ -24,6 +26,7 @@ export function IconButton({
   meaning,
   size = sizes.iconButton,
   iconSize = Math.round(size * 0.54),
+  style,
   tint,
   variant = 'glass',
 }: IconButtonProps): ReactElement {
@@ -39,6 +42,7 @@ export function IconButton({
       style={[
         styles.button,
         { backgroundColor: fill, height: size, width: size },
+        style,
       ]}
     >
       <Icon name={icon} size={iconSize} color={content} />

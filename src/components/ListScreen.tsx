@@ -22,6 +22,11 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
 // With the default, an item inserted at the top would stay out of view.
 const fixedScrollOffset = { disabled: true };
 
+/** An opening screen renders little beyond its visible rows. VoiceOver needs the next one. */
+const drawDistances = { atTop: 30, scrolled: 250 };
+// By default FlashList fills the screen two rows at a time, with a render and a layout for each two.
+const initialBatch = { initialDrawBatchSize: 12 };
+
 /** The `ItemSeparatorComponent` of a list of cards. */
 export function CardGap(): ReactElement {
   return <View style={styles.cardGap} />;
@@ -37,7 +42,12 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame
       {...frameProps}
-      renderScrollView={({ scrollProps, contentInsets, titleElement }) => (
+      renderScrollView={({
+        scrollProps,
+        contentInsets,
+        isScrolled,
+        titleElement,
+      }) => (
         <FlashList
           ref={listRef}
           // Growing lets an empty state center itself, as it does in a `Screen`.
@@ -45,7 +55,11 @@ export function ListScreen<Item>({
             ...contentInsets,
             flexGrow: list.data?.length ? 0 : 1,
           }}
+          drawDistance={
+            isScrolled ? drawDistances.scrolled : drawDistances.atTop
+          }
           maintainVisibleContentPosition={fixedScrollOffset}
+          overrideProps={initialBatch}
           ListHeaderComponent={
             titleElement || header ? (
               <View style={styles.header}>

@@ -59,6 +59,8 @@ interface ScrollLayout {
     | 'scrollEventThrottle'
   >;
   contentInsets: { paddingBottom: number; paddingHorizontal: number };
+  /** The content has left its top position. */
+  isScrolled: boolean;
   titleElement: ReactNode;
 }
 
@@ -85,7 +87,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const panelBottomInset = usePanelBottomInset();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
   const [footerHeight, setFooterHeight] = useState(panelBottomInset);
   const hasHeaderBar = Boolean(leading ?? trailing ?? title ?? largeTitle);
   // Above the keyboard the footer is docked, so it cannot cover the focused field.
@@ -98,7 +100,7 @@ export function ScreenFrame({
       {background}
       {hasHeaderBar ? (
         <HeaderBar
-          collapsedTitle={isCollapsed ? largeTitle : undefined}
+          collapsedTitle={isScrolled ? largeTitle : undefined}
           leading={leading}
           title={title}
           trailing={trailing}
@@ -114,13 +116,14 @@ export function ScreenFrame({
             keyboardDismissMode: 'on-drag',
             keyboardShouldPersistTaps: 'handled',
             onScroll: ({ nativeEvent }) =>
-              setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
+              setIsScrolled(nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
             scrollEventThrottle: 16,
           },
           contentInsets: {
             paddingBottom: coveredHeight + spacing.cardInset,
             paddingHorizontal: spacing.cardInset,
           },
+          isScrolled,
           titleElement: largeTitle !== undefined && (
             <View style={styles.largeTitle}>
               {largeTitleContent ?? (
@@ -131,7 +134,7 @@ export function ScreenFrame({
             </View>
           ),
         })}
-        {isCollapsed && !background && (
+        {isScrolled && !background && (
           <LinearGradient
             colors={[colors.background, transparentBackground]}
             style={styles.topFade}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import type { ControlProps } from '../../components/PressableSurface';
@@ -13,17 +13,16 @@ export function TrackMenuButton({
   ...controlProps
 }: ControlProps & { track: Track }): ReactElement {
   return (
-    <View style={styles.button}>
-      <IconButton
-        {...controlProps}
-        icon="dots-horizontal"
-        iconSize={22}
-        label={`Options for ${getTrackTitle(track)}`}
-        size={sizes.touchTarget}
-        tint={colors.secondaryText}
-        variant="plain"
-      />
-    </View>
+    <IconButton
+      {...controlProps}
+      icon="dots-horizontal"
+      iconSize={22}
+      label={`Options for ${getTrackTitle(track)}`}
+      size={sizes.touchTarget}
+      style={styles.button}
+      tint={colors.secondaryText}
+      variant="plain"
+    />
   );
 }
 
