@@ -99,6 +99,7 @@ test('an empty playlist is refused with the reason', async () => {
   await choosePlaylist('Easy', 'Empty');
 
   expect(await screen.findByText('This playlist is empty')).toBeOnTheScreen();
+  await pressButton('Close');
   expect(getButton('Create session')).toBeDisabled();
 });
 
