@@ -1,4 +1,8 @@
-import { createTestSession } from '../../../dev/testing/testData';
+import {
+  createTestSession,
+  createTestTrack,
+} from '../../../dev/testing/testData';
+import { createTestServices } from '../../../dev/testing/testServices';
 import { readWatchLog, startPhone, testSession } from './startPhone';
 
 describe('run', () => {
@@ -19,6 +23,18 @@ describe('run', () => {
     await services.clock.advanceBy(240_000);
 
     expect(getPublishedSnapshot().run?.trackTitle).toBe('Song B');
+  });
+
+  test('a track without a title is named as on the phone', async () => {
+    const tracks = [createTestTrack('A', { title: ' ' })];
+    const { startRun, getPublishedSnapshot } = await startPhone({
+      services: createTestServices({ catalog: { tracks, playlists: [] } }),
+      sessions: [createTestSession([{ trackIds: ['A'] }])],
+    });
+
+    await startRun();
+
+    expect(getPublishedSnapshot().run?.trackTitle).toBe('Untitled song');
   });
 
   test('a replay shows each block as a count of its recorded tracks', async () => {

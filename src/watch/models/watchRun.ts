@@ -1,5 +1,6 @@
 import { truncateText } from '../../formatting/truncateText';
 import { isOvertimeBlock } from '../../history/models/runBlocks';
+import { getTrackTitle } from '../../library/models/track';
 import { getCurrentEntry } from '../../playback/models/planning/runDraft';
 import {
   canUndo,
@@ -46,7 +47,7 @@ export function createWatchRun(run: RunState, nowMs: number): WatchRun {
       : Math.round(elapsedSec) * 1000,
     playId: getPlayId(run),
     trackTitle: truncateText(
-      getCurrentEntry(run).track.title,
+      getTrackTitle(getCurrentEntry(run).track),
       MAX_TITLE_CODE_POINTS,
     ),
     trackEndMs: Math.round((elapsedSec + endSec - positionSec) * 1000),
