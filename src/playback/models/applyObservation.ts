@@ -56,7 +56,7 @@ function recordPassedEntry(
 }
 
 /** The app saw each entry end, so the rules choose what follows. They can leave the player's queue. */
-function passObservedEntries(
+function applyObservedEntries(
   initialRun: RunState,
   { passedEntries, isOnline }: Observation,
 ): RunState {
@@ -72,7 +72,7 @@ function passObservedEntries(
 }
 
 /** These entries are past, so the run follows the queue as the player held it. */
-function passUnobservedEntries(
+function applyUnobservedEntries(
   initialRun: RunState,
   heldEntries: RunEntry[],
   observation: Observation,
@@ -105,18 +105,18 @@ function passUnobservedEntries(
   return passedEntries.length > 0 ? updateSchedule(run, initialRun) : run;
 }
 
-function passEntries(
+function applyPassedEntries(
   run: RunState,
   { entries, currentIndex }: PlayerQueue,
   observation: Observation,
 ): RunState {
   return observation.isAfterSuspension
-    ? passUnobservedEntries(run, entries.slice(currentIndex), observation)
-    : passObservedEntries(run, observation);
+    ? applyUnobservedEntries(run, entries.slice(currentIndex), observation)
+    : applyObservedEntries(run, observation);
 }
 
 /** The player is on the run's current entry. */
-function followPosition(
+function applyPosition(
   run: RunState,
   { addedSec, isPlaying, positionSec }: EntrySnapshot,
   nowMs: number,
@@ -154,7 +154,7 @@ function followPrevious(
   const [target] = isInBlock ? [entry] : listEarlierEntries(run);
   if (!target) return restartEntry(played);
   const moved = moveToEarlierEntry(played, target);
-  return isInBlock ? followPosition(moved, snapshot, observation.nowMs) : moved;
+  return isInBlock ? applyPosition(moved, snapshot, observation.nowMs) : moved;
 }
 
 function followEntrySnapshot(
@@ -181,7 +181,7 @@ function followEntrySnapshot(
   if (currentIndex < queue.currentIndex)
     return followPrevious(run, entry, snapshot, observation);
 
-  const passed = passEntries(run, queue, observation);
+  const passed = applyPassedEntries(run, queue, observation);
   if (!isRunActive(passed) || passed.pauseReason === 'offline') return passed;
   // The end position can differ. If the rules chose another track, `getPlayerEffect` corrects the player.
   const { blockIndex, entryIndex, track } = getCurrentEntry(passed);
@@ -190,7 +190,7 @@ function followEntrySnapshot(
     entryIndex === entry.entryIndex &&
     track.id === entry.track.id;
   return isOnEntry
-    ? followPosition(passed, snapshot, observation.nowMs)
+    ? applyPosition(passed, snapshot, observation.nowMs)
     : passed;
 }
 
@@ -221,7 +221,7 @@ export function applyObservation(
   const run = { ...previousRun, queue: null };
   switch (snapshot.kind) {
     case 'queueEnded':
-      return passEntries(run, queue, observation);
+      return applyPassedEntries(run, queue, observation);
     case 'externalChange':
       return pauseRun(run, 'externalTrack');
     case 'stopped':
