@@ -20,8 +20,14 @@ export async function flushMicrotasks(): Promise<void> {
   for (let turn = 0; turn < MICROTASK_TURN_COUNT; turn += 1) await undefined;
 }
 
-/** A clock for tests and benchmarks that moves only when it is told to. */
-export function createManualClock(startMs: number): ManualClock {
+/**
+ * A clock for tests and benchmarks that moves only when it is told to.
+ * It awaits `flushPromises` after each timer.
+ */
+export function createManualClock(
+  startMs: number,
+  flushPromises = flushMicrotasks,
+): ManualClock {
   let nowMs = startMs;
   const timers = new Set<Timer>();
 
@@ -39,7 +45,7 @@ export function createManualClock(startMs: number): ManualClock {
     },
     async advanceBy(durationMs) {
       const targetMs = nowMs + durationMs;
-      await flushMicrotasks();
+      await flushPromises();
       for (
         let timer = findDueTimer(targetMs);
         timer;
@@ -48,7 +54,7 @@ export function createManualClock(startMs: number): ManualClock {
         timers.delete(timer);
         nowMs = Math.max(nowMs, timer.dueAtMs);
         timer.callback();
-        await flushMicrotasks();
+        await flushPromises();
       }
       nowMs = targetMs;
     },

@@ -1,10 +1,10 @@
-const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
+const { TestEnvironment } = require('jest-environment-node');
 
 /**
  * Runs a test file in Europe/Berlin, which has daylight saving time. A test
  * cannot set `TZ` itself, because Jest gives it a copy of `process.env`.
  */
-module.exports = class BerlinEnvironment extends ReactNativeEnvironment {
+module.exports = class BerlinEnvironment extends TestEnvironment {
   async setup() {
     await super.setup();
     this.originalTimeZone = process.env.TZ;

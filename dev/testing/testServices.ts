@@ -12,15 +12,24 @@ import { TEST_START_MS, testTracks } from './testData';
 
 export interface TestServiceOptions {
   catalog?: Catalog;
+  /** The default needs Node. On another engine, pass `flushMicrotasks`. */
+  flushPromises?: () => Promise<void>;
   seed?: number;
+}
+
+/** Node runs a tick that a microtask has queued only once no microtask is left. */
+async function waitForNextTick(): Promise<void> {
+  await undefined;
+  await new Promise(resolve => process.nextTick(resolve));
 }
 
 /** The services of an online phone with library access and a subscription. */
 export function createTestServices({
   catalog = { tracks: testTracks, playlists: [] },
+  flushPromises = waitForNextTick,
   seed = 1,
 }: TestServiceOptions = {}) {
-  const systemClock = createManualClock(TEST_START_MS);
+  const systemClock = createManualClock(TEST_START_MS, flushPromises);
   const clock = {
     ...systemClock,
     ...createSuspendableClock(systemClock),
