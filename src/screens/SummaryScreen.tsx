@@ -2,6 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { BackButton } from '../components/BackButton';
+import { DeferredMount } from '../components/DeferredMount';
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
@@ -52,39 +53,40 @@ export function SummaryScreen({
     ? { leading: <BackButton />, trailing: deleteButton }
     : { leading: null, trailing: doneButton };
 
-  if (query.status === 'loaded') {
-    return (
-      <RunSummaryList
-        key={query.run.id}
-        {...headerButtons}
-        canRun={canRun}
-        onReplay={() => startReplay(runId)}
-        run={query.run}
-      />
-    );
-  }
   return (
-    <Screen {...headerButtons}>
-      {query.status === 'loading' && <SummarySkeleton />}
-      {query.status === 'missing' && (
-        <EmptyState
-          icon="history"
-          illustration="deletedRun"
-          title="This run is no longer here"
-          message="It was deleted, or replaced by a restored backup."
-          action={{ label: 'Go back', onPress: closeScreen }}
+    <DeferredMount isReady={query.status !== 'loading'}>
+      {query.status === 'loaded' ? (
+        <RunSummaryList
+          key={query.run.id}
+          {...headerButtons}
+          canRun={canRun}
+          onReplay={() => startReplay(runId)}
+          run={query.run}
         />
+      ) : (
+        <Screen {...headerButtons}>
+          {query.status === 'loading' && <SummarySkeleton />}
+          {query.status === 'missing' && (
+            <EmptyState
+              icon="history"
+              illustration="deletedRun"
+              title="This run is no longer here"
+              message="It was deleted, or replaced by a restored backup."
+              action={{ label: 'Go back', onPress: closeScreen }}
+            />
+          )}
+          {query.status === 'unreadable' && (
+            <EmptyState
+              icon="alert-outline"
+              illustration="unreadableRun"
+              tint={colors.warning}
+              title="This run couldn’t be read"
+              message="Your other runs aren’t affected. If it keeps happening, delete this run."
+              action={{ label: 'Retry', icon: 'refresh', onPress: retryRead }}
+            />
+          )}
+        </Screen>
       )}
-      {query.status === 'unreadable' && (
-        <EmptyState
-          icon="alert-outline"
-          illustration="unreadableRun"
-          tint={colors.warning}
-          title="This run couldn’t be read"
-          message="Your other runs aren’t affected. If it keeps happening, delete this run."
-          action={{ label: 'Retry', icon: 'refresh', onPress: retryRead }}
-        />
-      )}
-    </Screen>
+    </DeferredMount>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -25,7 +25,7 @@ interface SummaryHeaderProps {
   run: RunRecord;
 }
 
-export function SummaryHeader({
+export const SummaryHeader = memo(function SummaryHeader({
   entry,
   playedTrackCount,
   run,
@@ -79,7 +79,7 @@ export function SummaryHeader({
       </Card>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', flexDirection: 'row', gap: 16, padding: 5 },

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { DeferredMount } from '../../../components/DeferredMount';
 import { durationsMs } from '../../../constants/theme';
 
 interface PickerLayersProps {
@@ -31,7 +32,7 @@ export function PickerLayers({
           onAccessibilityEscape={onCloseLayer}
           style={StyleSheet.absoluteFill}
         >
-          {layer}
+          <DeferredMount>{layer}</DeferredMount>
         </Animated.View>
       )}
     </View>
