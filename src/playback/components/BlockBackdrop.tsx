@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -9,7 +9,11 @@ import Animated, {
 import { applyOpacity, colors, durationsMs } from '../../constants/theme';
 
 /** A glow in the active block's color, which blends into the next block's. */
-export function BlockBackdrop({ color }: { color: string }): ReactElement {
+export const BlockBackdrop = memo(function BlockBackdrop({
+  color,
+}: {
+  color: string;
+}): ReactElement {
   const tintStyle = useAnimatedStyle(() => ({
     backgroundColor: withTiming(color, { duration: durationsMs.tint }),
   }));
@@ -22,4 +26,4 @@ export function BlockBackdrop({ color }: { color: string }): ReactElement {
       />
     </Animated.View>
   );
-}
+});
