@@ -1,12 +1,9 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
+import { RecyclingList } from './RecyclingList';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
@@ -18,14 +15,6 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   >;
   listRef?: Ref<FlashListRef<Item>>;
 }
-
-// With the default, an item inserted at the top would stay out of view.
-const fixedScrollOffset = { disabled: true };
-
-/** An opening screen renders little beyond its visible rows. VoiceOver needs the next one. */
-const drawDistances = { atTop: 30, scrolled: 250 };
-// By default FlashList fills the screen two rows at a time, with a render and a layout for each two.
-const initialBatch = { initialDrawBatchSize: 12 };
 
 /** The `ItemSeparatorComponent` of a list of cards. */
 export function CardGap(): ReactElement {
@@ -42,24 +31,14 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame
       {...frameProps}
-      renderScrollView={({
-        scrollProps,
-        contentInsets,
-        isScrolled,
-        titleElement,
-      }) => (
-        <FlashList
+      renderScrollView={({ scrollProps, contentInsets, titleElement }) => (
+        <RecyclingList
           ref={listRef}
           // Growing lets an empty state center itself, as it does in a `Screen`.
           contentContainerStyle={{
             ...contentInsets,
             flexGrow: list.data?.length ? 0 : 1,
           }}
-          drawDistance={
-            isScrolled ? drawDistances.scrolled : drawDistances.atTop
-          }
-          maintainVisibleContentPosition={fixedScrollOffset}
-          overrideProps={initialBatch}
           ListHeaderComponent={
             titleElement || header ? (
               <View style={styles.header}>

@@ -59,8 +59,6 @@ interface ScrollLayout {
     | 'scrollEventThrottle'
   >;
   contentInsets: { paddingBottom: number; paddingHorizontal: number };
-  /** The content has left its top position. */
-  isScrolled: boolean;
   titleElement: ReactNode;
 }
 
@@ -123,7 +121,6 @@ export function ScreenFrame({
             paddingBottom: coveredHeight + spacing.cardInset,
             paddingHorizontal: spacing.cardInset,
           },
-          isScrolled,
           titleElement: largeTitle !== undefined && (
             <View style={styles.largeTitle}>
               {largeTitleContent ?? (

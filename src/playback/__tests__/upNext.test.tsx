@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { pressButton } from '../../../dev/testing/pressButton';
 import type { TestBlockFields } from '../../../dev/testing/testData';
@@ -26,6 +26,11 @@ test('lists five more songs of an open-ended block, and the blocks after it', as
     [createManualBlock('ABCDEFGH'), createSongCountBlock('XY', 2)],
     repeatBlocks(1, 2),
   );
+
+  // The last rows start below the fold.
+  fireEvent.scroll(screen.getByText('Song C'), {
+    nativeEvent: { contentOffset: { x: 0, y: 100 } },
+  });
 
   expect(getListedTitles()).toEqual([...'BCDEFBXY'].map(id => `Song ${id}`));
 });

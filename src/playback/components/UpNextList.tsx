@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '../../components/Button';
+import { RecyclingList } from '../../components/RecyclingList';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatCount } from '../../formatting/formatCount';
 import { useEntryMenu } from '../hooks/useEntryMenu';
@@ -19,9 +19,6 @@ import {
 } from '../models/trackListItems';
 import { BlockButton } from './trackList/BlockButton';
 import { EntryRow, NoteRow } from './trackList/EntryRow';
-
-// With the default, the earlier blocks would open out of view.
-const fixedScrollOffset = { disabled: true };
 
 /** Leaves out the fields of a run that change while a track plays. */
 function selectDraft(run: RunDraft): RunDraft {
@@ -103,10 +100,9 @@ export function UpNextList({ onJump }: { onJump: () => void }): ReactElement {
   }
 
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       getItemType={item => item.type}
-      indicatorStyle="white"
       keyExtractor={item => item.key}
       ListHeaderComponent={
         firstBlockIndex > 0 ? (
@@ -119,7 +115,6 @@ export function UpNextList({ onJump }: { onJump: () => void }): ReactElement {
           />
         ) : null
       }
-      maintainVisibleContentPosition={fixedScrollOffset}
       renderItem={renderItem}
     />
   );

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { Sheet } from '../../../components/Sheet';
 import { colors } from '../../../constants/theme';
 import type { TrackSelection } from '../../hooks/useTrackSelection';
@@ -51,9 +51,8 @@ export function SelectionSheet({
       onClose={onClose}
       title="Your selection"
     >
-      <FlashList
+      <RecyclingList
         data={tracks}
-        indicatorStyle="white"
         keyExtractor={track => track.id}
         renderItem={({ item, index }) => (
           <View style={styles.row}>

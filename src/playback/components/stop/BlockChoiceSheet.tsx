@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ListRow } from '../../../components/ListRow';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { Sheet } from '../../../components/Sheet';
 import { efforts } from '../../../constants/efforts';
 import { endRules } from '../../../constants/endRules';
@@ -36,9 +36,8 @@ export function BlockChoiceSheet({
       onClose={onClose}
       title="Choose a block"
     >
-      <FlashList
+      <RecyclingList
         data={items}
-        indicatorStyle="white"
         keyExtractor={({ blockIndex }) => String(blockIndex)}
         renderItem={({ item: { block, blockIndex } }) => (
           <View style={styles.row}>

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
+import { RecyclingList } from '../../../components/RecyclingList';
 import { useTrackActions } from '../../hooks/useTrackActions';
 import type { DraftEdit, PickedTrack } from '../../models/blockDraft';
 import type { StartSettings } from '../../models/trackStart';
@@ -24,8 +24,6 @@ interface PickedTrackListProps {
 }
 
 const getPickKey = (pick: PickedTrack): string => String(pick.key);
-// With the default, the viewport would follow the first visible row when it moves.
-const fixedScrollOffset = { disabled: true };
 
 export function PickedTrackList({
   isFull,
@@ -103,13 +101,11 @@ export function PickedTrackList({
           />
         </Animated.ScrollView>
       ) : (
-        <FlashList
+        <RecyclingList
           data={picks}
           // FlashList does not render a row again when only its index changes.
           extraData={picks}
-          indicatorStyle="white"
           keyExtractor={getPickKey}
-          maintainVisibleContentPosition={fixedScrollOffset}
           renderItem={renderTrack}
         />
       )}
