@@ -72,8 +72,8 @@ export function useSearchResults(
   );
   const topGroups = useMemo(
     () =>
-      section === 'tracks' && groupIndexes && local?.readings
-        ? findTopGroups(groupIndexes, local.readings)
+      section === 'tracks' && groupIndexes && local?.variants
+        ? findTopGroups(groupIndexes, local.variants)
         : [],
     [groupIndexes, local, section],
   );
@@ -107,7 +107,7 @@ export function useSearchResults(
     hasTrack: ({ id, title, artist, album }) =>
       query === '' ||
       service.items.some(item => item.id === id) ||
-      isTextMatch(`${title} ${artist} ${album}`, local?.readings ?? []),
+      isTextMatch(`${title} ${artist} ${album}`, local?.variants ?? []),
     showNextPage() {
       if (items.length < itemCount) return;
       setPaging({ searchKey, itemCount: itemCount + PAGE_SIZE });

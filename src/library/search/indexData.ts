@@ -1,7 +1,8 @@
 import type { SlicedTask } from '../../utils/timeSlices';
-import { forEachInBatches } from './batches';
+import { forEachInBatches, mapInBatches } from './batches';
 import { analyzeText } from './searchTerms';
-import { createSortKey, MAX_CHARACTER, sortIndexes } from './sorting';
+import { sortIndexes, sortStrings } from './sorting';
+import { createSortKey, MAX_CHARACTER } from './sortKeys';
 import type { PostingTable } from './termIndex';
 import { createVocabulary } from './vocabulary';
 
@@ -32,7 +33,7 @@ export function getTitleKey(title: string): string {
   return createSortKey(analyzeText(title).words) || MAX_CHARACTER;
 }
 
-/** A counting sort of all pairs of term and document. */
+/** A counting sort of all pairs of term and document. `termOrder` has the term ids in the order of the sorted terms. */
 function* buildPostingTable(
   trackOrder: readonly number[],
   termOrder: readonly number[],
@@ -41,10 +42,7 @@ function* buildPostingTable(
   // First the number of postings of each term, then the offset of its next one.
   const cursors = new Array<number>(termOrder.length).fill(0);
   yield* forEachInBatches(termIdsByTrack, DOCUMENT_BATCH_SIZE, termIds => {
-    for (let index = 0; index < termIds.length; index += 1) {
-      const termId = termIds[index] ?? 0;
-      cursors[termId] = (cursors[termId] ?? 0) + 1;
-    }
+    for (const termId of termIds) cursors[termId] = (cursors[termId] ?? 0) + 1;
   });
 
   const offsets = new Int32Array(termOrder.length + 1);
@@ -61,9 +59,7 @@ function* buildPostingTable(
     trackOrder,
     DOCUMENT_BATCH_SIZE,
     (trackIndex, document) => {
-      const termIds = termIdsByTrack[trackIndex] ?? [];
-      for (let index = 0; index < termIds.length; index += 1) {
-        const termId = termIds[index] ?? 0;
+      for (const termId of termIdsByTrack[trackIndex] ?? []) {
         const offset = cursors[termId] ?? 0;
         postings[offset] = document;
         cursors[termId] = offset + 1;
@@ -83,17 +79,18 @@ export function* buildIndexData(
   const albumTermIds: number[][] = [];
   yield* forEachInBatches(tracks, TRACK_BATCH_SIZE, track => {
     const title = vocabulary.analyzePhrase(track.title);
-    titleKeys.push(title.key || MAX_CHARACTER);
+    titleKeys.push(title.sortKey || MAX_CHARACTER);
     titleTermIds.push(title.termIds);
     artistTermIds.push(vocabulary.getCachedPhrase(track.artist).termIds);
     albumTermIds.push(vocabulary.getCachedPhrase(track.album).termIds);
   });
 
   const trackOrder = yield* sortIndexes(titleKeys);
-  const termOrder = yield* sortIndexes(vocabulary.terms);
-  const terms: string[] = [];
-  yield* forEachInBatches(termOrder, TERM_BATCH_SIZE, termId =>
-    terms.push(vocabulary.terms[termId] ?? ''),
+  const terms = yield* sortStrings(vocabulary.terms);
+  const termOrder = yield* mapInBatches(
+    terms,
+    TERM_BATCH_SIZE,
+    vocabulary.getTermId,
   );
   return {
     trackOrder,

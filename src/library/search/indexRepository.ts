@@ -15,13 +15,13 @@ const TERMS_PER_PART = 5_000;
 // `loadIndexData` validates a part against the list that it belongs to.
 const partFormat = defineRecordFormat(z.unknown());
 
-// An `Int32Array` takes any value, and `z.array` would double the time of the load.
+// `Int32Array` converts any item to a number, and `z.array` would double the load time.
 const numberListSchema = z.custom<number[]>(Array.isArray);
 
 type WriteRecord = RecordStorage['writeRecord'];
 
-// Each list is stored in parts. Every part names the cache content that it was
-// built from, so that an interrupted save cannot pass for a whole index.
+// Each list is stored in parts. Every part has the `fingerprint` of the cache that
+// it was built from, so that the parts of two saves are never loaded as one index.
 const getVersion = (fingerprint: string): string =>
   `${INDEX_VERSION}/${fingerprint}`;
 

@@ -1,17 +1,24 @@
-import { addBitset, countDocuments, isEmpty, type Bitset } from './bitset';
+import {
+  countDocuments,
+  EMPTY_SET,
+  isEmpty,
+  uniteSets,
+  type DocumentSet,
+} from './documentSet';
+import { memoize } from './memoize';
 import {
   analyzeText,
   splitUnspacedText,
   type TextAnalysis,
 } from './searchTerms';
+import { toWholeWord } from './sortKeys';
 import {
   insertMissingSpace,
   isIndexed,
   listCorrections,
   listPhoneticMatches,
-  toWholeWord,
 } from './spelling';
-import type { TermIndex } from './termIndex';
+import { filterDocuments, type Condition, type TermIndex } from './termIndex';
 
 /** People type these between and before names that lack them: `halo by beyonce`. */
 const CONNECTING_WORDS = new Set([
@@ -25,12 +32,8 @@ const CONNECTING_WORDS = new Set([
   'the',
 ]);
 
-/** One word of a query: the prefixes of which a document needs at least one. */
-type Condition = readonly string[];
-type GetCondition = (term: string) => Condition;
-
-/** One interpretation of a query. */
-export interface Reading {
+/** The query as typed, or with its words joined, split or corrected. */
+export interface QueryVariant {
   /** With typing errors corrected. */
   words: string[];
   conditions: Condition[];
@@ -39,170 +42,145 @@ export interface Reading {
 }
 
 export interface QueryMatch {
-  /** The documents that meet any of `readings`. */
-  documents: Bitset;
+  /** The documents that meet any of `variants`. */
+  documents: DocumentSet;
   documentCount: number;
   /** Empty if there is no match. The first one determines the rank. */
-  readings: Reading[];
+  variants: QueryVariant[];
 }
 
-function createReading(
-  words: string[],
-  getCondition: GetCondition = term => [term],
-): Reading {
-  const parts = words.map((word, wordIndex) => {
-    // The last word can be the beginning of any word.
-    const isRequired =
-      wordIndex === words.length - 1 || !CONNECTING_WORDS.has(word);
-    const conditions = isRequired
-      ? splitUnspacedText(word).map(getCondition)
-      : [[word]];
-    const correction = conditions.length === 1 ? conditions[0]?.[0] : undefined;
-    return { conditions, isRequired, word: correction?.trimEnd() ?? word };
-  });
-  return {
-    words: parts.map(part => part.word),
-    conditions: parts.flatMap(part => part.conditions),
-    requiredConditions: parts.flatMap(part =>
-      part.isRequired ? part.conditions : [],
-    ),
+function createVariant(
+  words: readonly string[],
+  getCondition: (term: string) => Condition = term => [term],
+): QueryVariant {
+  const variant: QueryVariant = {
+    words: [],
+    conditions: [],
+    requiredConditions: [],
   };
+  words.forEach((word, wordIndex) => {
+    // The last word is always required, since `the` may begin `theme`.
+    if (CONNECTING_WORDS.has(word) && wordIndex < words.length - 1) {
+      variant.words.push(word);
+      variant.conditions.push([word]);
+      return;
+    }
+    const conditions = splitUnspacedText(word).map(getCondition);
+    const correction = conditions.length === 1 ? conditions[0]?.[0] : undefined;
+    variant.words.push(correction?.trimEnd() ?? word);
+    for (const condition of conditions) {
+      variant.conditions.push(condition);
+      variant.requiredConditions.push(condition);
+    }
+  });
+  return variant;
 }
 
-/** Those of `documents` that meet every condition. */
-export function filterByConditions(
+export function matchVariants(
   index: TermIndex,
-  documents: Bitset,
-  conditions: readonly Condition[],
-): Bitset {
-  let matches = documents;
-  for (const prefixes of conditions) {
-    if (isEmpty(matches)) break;
-    matches = index.filterDocuments(matches, prefixes);
-  }
-  return matches;
-}
-
-export function matchReadings(
-  index: TermIndex,
-  allDocuments: Bitset,
-  readings: readonly Reading[],
+  variants: readonly QueryVariant[],
 ): QueryMatch {
-  const matches = readings
-    .map(reading => ({
-      reading,
-      bitset: filterByConditions(
-        index,
-        allDocuments,
-        reading.requiredConditions,
-      ),
-    }))
-    .filter(({ bitset }) => !isEmpty(bitset));
-  const [documents = new Int32Array(0), ...otherBitsets] = matches.map(
-    ({ bitset }) => bitset,
-  );
-  otherBitsets.forEach(bitset => addBitset(documents, allDocuments, bitset));
+  const { allDocuments } = index;
+  const matchedVariants: QueryVariant[] = [];
+  let documents = EMPTY_SET;
+  for (const variant of variants) {
+    const matches = filterDocuments(
+      index,
+      allDocuments,
+      variant.requiredConditions,
+    );
+    if (isEmpty(matches)) continue;
+    matchedVariants.push(variant);
+    documents = isEmpty(documents)
+      ? matches
+      : uniteSets(allDocuments, [documents, matches]);
+  }
   return {
     documents,
     documentCount: countDocuments(documents),
-    readings: matches.map(({ reading }) => reading),
+    variants: matchedVariants,
   };
 }
 
-/** Whether an index would find `text` by any of `readings`. */
+/** Whether an index would find `text` by any of `variants`. */
 export function isTextMatch(
   text: string,
-  readings: readonly Reading[],
+  variants: readonly QueryVariant[],
 ): boolean {
   const terms = analyzeText(text).terms.map(toWholeWord);
   const hasPrefix = (prefix: string): boolean =>
     terms.some(term => term.startsWith(prefix));
-  return readings.some(({ requiredConditions }) =>
+  return variants.some(({ requiredConditions }) =>
     requiredConditions.every(prefixes => prefixes.some(hasPrefix)),
   );
 }
 
-/** `ac/dc` is also read as `acdc`, and `rock'n'roll` as three whole words. */
-function listExactReadings(query: TextAnalysis, words: string[]): Reading[] {
-  const readings = [createReading(words)];
+/** `ac/dc` also has the variant `acdc`, and `rock'n'roll` one of three whole words. */
+function listExactVariants(
+  query: TextAnalysis,
+  words: string[],
+): QueryVariant[] {
+  const variants = [createVariant(words)];
   if (query.joinedWords.length < query.words.length) {
-    readings.push(createReading(query.joinedWords));
+    variants.push(createVariant(query.joinedWords));
   }
   if (query.wordPieces.length > query.words.length) {
-    readings.push(
-      createReading(query.wordPieces, term => [
+    variants.push(
+      createVariant(query.wordPieces, term => [
         words.includes(term) ? term : toWholeWord(term),
       ]),
     );
   }
-  return readings;
+  return variants;
 }
 
-/** The readings for a query without an exact match, likeliest first. Null is one that does not apply. */
-function listFallbacks(
+/** For a query without an exact match: tries corrections of `words`, likeliest first. */
+function matchCorrections(
   index: TermIndex,
   words: string[],
-): (() => Reading | null)[] {
-  const correctionsByTerm = new Map<string, Condition>();
-  function getCorrections(term: string): Condition {
-    const corrections =
-      correctionsByTerm.get(term) ?? listCorrections(index, term);
-    correctionsByTerm.set(term, corrections);
-    return corrections;
+): QueryMatch | null {
+  function tryVariant(variant: QueryVariant): QueryMatch | null {
+    const match = matchVariants(index, [variant]);
+    return match.documentCount > 0 ? match : null;
   }
-  const isKnown = (term: string): boolean => isIndexed(index, term);
+  const getCorrections = memoize((term: string) =>
+    listCorrections(index, term),
+  );
+  const isKnownTerm = (term: string): boolean => isIndexed(index, term);
   const isKnownWord = (word: string): boolean =>
-    CONNECTING_WORDS.has(word) || splitUnspacedText(word).every(isKnown);
-  const hasUnknownWord = !words.every(isKnownWord);
-  const endsWithConnectingWord =
-    words.length > 1 && CONNECTING_WORDS.has(words[words.length - 1] ?? '');
-  const nameWords = endsWithConnectingWord ? words.slice(0, -1) : words;
-
-  return [
-    () => (endsWithConnectingWord ? createReading(nameWords) : null),
-    // A word that no document has is the likeliest error, so it is corrected alone first.
-    () =>
-      hasUnknownWord
-        ? createReading(nameWords, term =>
-            isKnown(term) ? [term] : getCorrections(term),
-          )
-        : null,
-    () =>
-      hasUnknownWord
-        ? createReading(
-            nameWords.flatMap(word =>
-              isKnownWord(word) ? [word] : insertMissingSpace(index, word),
-            ),
-          )
-        : null,
-    () => createReading(nameWords, getCorrections),
-    () =>
-      createReading(nameWords, term => [
-        ...listPhoneticMatches(index, term),
-        ...getCorrections(term),
-      ]),
+    CONNECTING_WORDS.has(word) || splitUnspacedText(word).every(isKnownTerm);
+  const correctUnknownTerm = (term: string): Condition =>
+    isKnownTerm(term) ? [term] : getCorrections(term);
+  const splitUnknownWord = (word: string): string[] =>
+    isKnownWord(word) ? [word] : insertMissingSpace(index, word);
+  const correctPhonetically = (term: string): Condition => [
+    ...listPhoneticMatches(index, term),
+    ...getCorrections(term),
   ];
+
+  // A word that no document has is the likeliest error, so it is corrected alone first.
+  const unknownWordMatch = words.every(isKnownWord)
+    ? null
+    : (tryVariant(createVariant(words, correctUnknownTerm)) ??
+      tryVariant(createVariant(words.flatMap(splitUnknownWord))));
+  return (
+    unknownWordMatch ??
+    tryVariant(createVariant(words, getCorrections)) ??
+    tryVariant(createVariant(words, correctPhonetically))
+  );
 }
 
-/** Finds the documents that have every word of `query`, or else those of the first fallback with a match. */
-export function matchQuery(
-  index: TermIndex,
-  allDocuments: Bitset,
-  query: TextAnalysis,
-): QueryMatch {
+/** Finds the documents that have every word of `query`, or else those of the first correction with a match. */
+export function matchQuery(index: TermIndex, query: TextAnalysis): QueryMatch {
   // Symbols count only in a query that has nothing else.
-  const words = query.words.length > 0 ? query.words : query.symbols;
-  const exactMatch = matchReadings(
-    index,
-    allDocuments,
-    listExactReadings(query, words),
-  );
-  if (exactMatch.documentCount > 0) return exactMatch;
+  let words = query.words.length > 0 ? query.words : query.symbols;
+  let match = matchVariants(index, listExactVariants(query, words));
+  if (match.documentCount > 0) return match;
 
-  for (const createFallback of listFallbacks(index, words)) {
-    const reading = createFallback();
-    const match = reading && matchReadings(index, allDocuments, [reading]);
-    if (match?.documentCount) return match;
+  if (words.length > 1 && CONNECTING_WORDS.has(words.at(-1) ?? '')) {
+    words = words.slice(0, -1);
+    match = matchVariants(index, [createVariant(words)]);
+    if (match.documentCount > 0) return match;
   }
-  return exactMatch;
+  return matchCorrections(index, words) ?? match;
 }

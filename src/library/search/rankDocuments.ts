@@ -1,37 +1,55 @@
-import { collectDocuments, hasDocument, type Bitset } from './bitset';
-import { filterByConditions, type QueryMatch } from './matchQuery';
+import { collectDocuments, hasDocument, type DocumentSet } from './documentSet';
+import type { QueryMatch } from './matchQuery';
 import {
   createSortKey,
-  findLowerBound,
   MAX_CHARACTER,
+  toWholeWord,
   WORD_END,
-} from './sorting';
-import { toWholeWord } from './spelling';
-import type { TermIndex } from './termIndex';
+} from './sortKeys';
+import { filterDocuments, type Condition, type TermIndex } from './termIndex';
 
 /** Documents are numbered in the order of their title keys. */
 export interface RankingSource {
   documentCount: number;
   getTitleKey(document: number): string;
   titleIndex: TermIndex;
-  /** Covers title and artist. */
-  nameIndex: TermIndex;
-  /** Covers title, artist and album. */
-  textIndex: TermIndex;
+  titleArtistIndex: TermIndex;
+  allFieldsIndex: TermIndex;
 }
 
-type DocumentRange = [start: number, end: number];
+interface DocumentRange {
+  start: number;
+  end: number;
+}
+
+/** The first document from `start` on whose title key is not below `key`. */
+function findFirstTitle(
+  { documentCount, getTitleKey }: RankingSource,
+  key: string,
+  start: number,
+): number {
+  let low = start;
+  let high = documentCount;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (getTitleKey(middle) < key) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
 
 /** The documents whose title key is from `firstKey` up to `endKey`. */
 function findTitles(
-  { documentCount, getTitleKey }: RankingSource,
+  source: RankingSource,
   firstKey: string,
   endKey: string,
 ): DocumentRange {
-  const start = findLowerBound(getTitleKey, 0, documentCount, firstKey);
-  return getTitleKey(start) < endKey
-    ? [start, findLowerBound(getTitleKey, start, documentCount, endKey)]
-    : [start, start];
+  const start = findFirstTitle(source, firstKey, 0);
+  const hasTitle = source.getTitleKey(start) < endKey;
+  return {
+    start,
+    end: hasTitle ? findFirstTitle(source, endKey, start) : start,
+  };
 }
 
 /** The documents whose whole title is the first or the last of `words`, longest first. */
@@ -49,57 +67,67 @@ function findContainedTitles(
   return ranges;
 }
 
-/** The first `count` matches. Each tier is in title order, and is computed only if needed. */
+/**
+ * The best `maxCount` matches, in order. The numbers are those of the tiers in
+ * docs/search.md. Each tier is in title order, and is computed only if needed.
+ */
 export function rankDocuments(
   source: RankingSource,
-  { documents, documentCount, readings: [reading] }: QueryMatch,
-  count: number,
-): number[] {
-  if (!reading) return [];
-  const { titleIndex, nameIndex, textIndex } = source;
-  const { conditions, requiredConditions, words } = reading;
+  { documents, documentCount, variants }: QueryMatch,
+  maxCount: number,
+): Set<number> {
   const ranked = new Set<number>();
-  const isComplete = (): boolean =>
-    ranked.size >= Math.min(count, documentCount);
+  const count = Math.min(maxCount, documentCount);
+  const variant = variants[0];
+  // A long query costs the most to rank, and often has only one match.
+  if (!variant || documentCount === 1) {
+    collectDocuments(ranked, documents, count);
+    return ranked;
+  }
 
-  function addRanges(ranges: DocumentRange[], matches: Bitset): void {
-    for (const [start, end] of ranges) {
+  function addTitles(
+    ranges: readonly DocumentRange[],
+    matches: DocumentSet,
+  ): void {
+    for (const { start, end } of ranges) {
       for (let document = start; document < end; document += 1) {
         if (ranked.size >= count) return;
         if (hasDocument(matches, document)) ranked.add(document);
       }
     }
   }
-  function addTier(index: TermIndex, tierConditions: typeof conditions): void {
-    if (isComplete()) return;
+  function addMatches(
+    index: TermIndex,
+    conditions: readonly Condition[],
+  ): void {
+    if (ranked.size >= count) return;
     collectDocuments(
       ranked,
-      filterByConditions(index, documents, tierConditions),
+      filterDocuments(index, documents, conditions),
       count,
     );
   }
 
-  // A long query costs the most to rank, and often has only one match.
-  if (documentCount > 1) {
-    const phrase = createSortKey(words).trimEnd();
-    const wholeWords = conditions.map(prefixes => prefixes.map(toWholeWord));
-    addRanges([findTitles(source, phrase, phrase + MAX_CHARACTER)], documents);
-    addTier(titleIndex, wholeWords);
-    if (isComplete()) return [...ranked];
+  const { titleIndex, titleArtistIndex, allFieldsIndex } = source;
+  const { conditions, requiredConditions, words } = variant;
+  const phrase = createSortKey(words).trimEnd();
+  const wholeWords = conditions.map(prefixes => prefixes.map(toWholeWord));
+  addTitles([findTitles(source, phrase, phrase + MAX_CHARACTER)], documents); // 1
+  addMatches(titleIndex, wholeWords); // 2
+  if (ranked.size >= count) return ranked;
 
-    const containedTitles = findContainedTitles(source, words);
-    const nameMatches = filterByConditions(
-      nameIndex,
-      documents,
-      requiredConditions,
-    );
-    addRanges(containedTitles, nameMatches);
-    addTier(titleIndex, conditions);
-    addTier(nameIndex, wholeWords);
-    collectDocuments(ranked, nameMatches, count);
-    addRanges(containedTitles, documents);
-    addTier(textIndex, wholeWords);
-  }
-  collectDocuments(ranked, documents, count);
-  return [...ranked];
+  const containedTitles = findContainedTitles(source, words);
+  const titleArtistMatches = filterDocuments(
+    titleArtistIndex,
+    documents,
+    requiredConditions,
+  );
+  addTitles(containedTitles, titleArtistMatches); // 3
+  addMatches(titleIndex, conditions); // 4
+  addMatches(titleArtistIndex, wholeWords); // 5
+  collectDocuments(ranked, titleArtistMatches, count); // 6
+  addTitles(containedTitles, documents); // 7
+  addMatches(allFieldsIndex, wholeWords); // 8
+  collectDocuments(ranked, documents, count); // 9
+  return ranked;
 }

@@ -1,6 +1,6 @@
 import { runToCompletion, type SlicedTask } from '../../utils/timeSlices';
-import { forEachInBatches } from './batches';
-import { createBitset } from './bitset';
+import { mapInBatches } from './batches';
+import { createFullSet } from './documentSet';
 import {
   buildIndexData,
   getTitleKey,
@@ -9,10 +9,11 @@ import {
 } from './indexData';
 import {
   matchQuery,
-  matchReadings,
+  matchVariants,
   type QueryMatch,
-  type Reading,
+  type QueryVariant,
 } from './matchQuery';
+import { memoize } from './memoize';
 import { rankDocuments, type RankingSource } from './rankDocuments';
 import { analyzeText } from './searchTerms';
 import { openTermIndex, type PostingTable, type TermIndex } from './termIndex';
@@ -22,8 +23,8 @@ const COPY_BATCH_SIZE = 10_000;
 interface SearchResult<Item> {
   tracks: Item[];
   totalCount: number;
-  /** How the query was understood. Null for an empty query, which matches everything. */
-  readings: Reading[] | null;
+  /** The variants of the query that matched. Null for an empty query, which matches everything. */
+  variants: QueryVariant[] | null;
 }
 
 export interface SearchIndex<Item> {
@@ -33,8 +34,8 @@ export interface SearchIndex<Item> {
     offset: number,
     limit: number,
   ): SearchResult<Item>;
-  /** Repeats the search of another index, and corrects no typing error itself. */
-  searchReadings(readings: readonly Reading[], limit: number): Item[];
+  /** Searches with the `variants` of another index's result, and corrects no typing error itself. */
+  searchVariants(variants: readonly QueryVariant[], limit: number): Item[];
 }
 
 /** `data` must come from `buildIndexData` for the same `tracks` in the same order. */
@@ -42,32 +43,37 @@ export function* openSearchIndex<Item extends SearchableTrack>(
   tracks: readonly Item[],
   { trackOrder, terms, titleTable, artistTable, albumTable }: SearchIndexData,
 ): SlicedTask<SearchIndex<Item>> {
-  const sortedTracks: Item[] = [];
-  yield* forEachInBatches(trackOrder, COPY_BATCH_SIZE, trackIndex => {
-    const track = tracks[trackIndex];
-    if (!track) throw new Error(`trackOrder has no track for ${trackIndex}`);
-    sortedTracks.push(track);
-  });
-  const allDocuments = createBitset(tracks.length).fill(-1);
+  const sortedTracks = yield* mapInBatches(
+    trackOrder,
+    COPY_BATCH_SIZE,
+    trackIndex => {
+      const track = tracks[trackIndex];
+      if (!track)
+        throw new Error(`tracks has no index ${trackIndex} of trackOrder`);
+      return track;
+    },
+  );
+  const allDocuments = createFullSet(tracks.length);
   const openTables = (...tables: PostingTable[]): SlicedTask<TermIndex> =>
     openTermIndex(terms, tables, allDocuments);
-  // Successive keystrokes search the same titles.
-  const titleKeys: Record<number, string> = {};
   const source: RankingSource = {
     documentCount: tracks.length,
-    getTitleKey: document =>
-      (titleKeys[document] ??= getTitleKey(
-        sortedTracks[document]?.title ?? '',
-      )),
+    // Successive keystrokes compare the same titles.
+    getTitleKey: memoize(document =>
+      getTitleKey(sortedTracks[document]?.title ?? ''),
+    ),
     titleIndex: yield* openTables(titleTable),
-    nameIndex: yield* openTables(titleTable, artistTable),
-    textIndex: yield* openTables(titleTable, artistTable, albumTable),
+    titleArtistIndex: yield* openTables(titleTable, artistTable),
+    allFieldsIndex: yield* openTables(titleTable, artistTable, albumTable),
   };
 
-  const listMatches = (match: QueryMatch, count: number): Item[] =>
-    rankDocuments(source, match, count).flatMap(
-      document => sortedTracks[document] ?? [],
+  function listMatches(match: QueryMatch, count: number): Item[] {
+    const matches: Item[] = [];
+    rankDocuments(source, match, count).forEach(document =>
+      matches.push(sortedTracks[document] as Item),
     );
+    return matches;
+  }
 
   return {
     searchTracks(query, offset, limit) {
@@ -76,22 +82,19 @@ export function* openSearchIndex<Item extends SearchableTrack>(
         return {
           tracks: sortedTracks.slice(offset, offset + limit),
           totalCount: sortedTracks.length,
-          readings: null,
+          variants: null,
         };
       }
-      const match = matchQuery(source.textIndex, allDocuments, analysis);
+      const match = matchQuery(source.allFieldsIndex, analysis);
       return {
         tracks: listMatches(match, offset + limit).slice(offset),
         totalCount: match.documentCount,
-        readings: match.readings,
+        variants: match.variants,
       };
     },
 
-    searchReadings: (readings, limit) =>
-      listMatches(
-        matchReadings(source.textIndex, allDocuments, readings),
-        limit,
-      ),
+    searchVariants: (variants, limit) =>
+      listMatches(matchVariants(source.allFieldsIndex, variants), limit),
   };
 }
 

@@ -7,20 +7,20 @@ import { createTaskQueue } from '../../utils/taskQueue';
 import { runInSlices, type SlicedTask } from '../../utils/timeSlices';
 import type { LibraryStore } from '../libraryStore';
 import type { SyncProgress } from '../librarySync';
+import type { LibraryCache } from '../repositories/cacheRepository';
 import { buildIndexData } from './indexData';
+import { loadIndexData, saveIndexData } from './indexRepository';
 import {
   buildSearchIndex,
   openSearchIndex,
   type SearchIndex,
 } from './searchIndex';
 import { buildGroupIndexes } from './trackGroups';
-import type { LibraryCache } from '../repositories/cacheRepository';
-import { loadIndexData, saveIndexData } from './indexRepository';
 
 /** During a sync, this keeps the total work of all rebuilds linear in the library's size. */
 const REBUILD_GROWTH_FACTOR = 2;
 
-/** Keeps the store's indexes in step with `cache`, until the result is called. */
+/** Updates the indexes in `store` whenever `cache` changes, until the returned function is called. */
 export function startSearchIndexer(
   { services: { clock }, storage, logEvent }: ModuleDependencies,
   store: LibraryStore,
@@ -59,12 +59,12 @@ export function startSearchIndexer(
     store.setState({ playlistIndex });
   }
 
-  const isCurrent = (fingerprint: string): boolean =>
+  const isCurrentFingerprint = (fingerprint: string): boolean =>
     cache.tracks.getFingerprint() === fingerprint;
 
-  function isTrackIndexDue(): boolean {
+  function shouldUpdateTrackIndex(): boolean {
     if (indexedTracks === null) return true;
-    if (isCurrent(indexedTracks.fingerprint)) return false;
+    if (isCurrentFingerprint(indexedTracks.fingerprint)) return false;
     const { syncStatus, syncProgress } = store.getState();
     return (
       syncStatus !== 'syncing' ||
@@ -84,7 +84,7 @@ export function startSearchIndexer(
       tracks,
       await runTask(openSearchIndex(tracks, data)),
     );
-    if (tracks.length === 0 || !isCurrent(fingerprint)) return;
+    if (tracks.length === 0 || !isCurrentFingerprint(fingerprint)) return;
     logEvent('sync', 'Search index built', {
       trackCount: tracks.length,
       durationMs: clock.getNowMs() - startMs,
@@ -101,15 +101,15 @@ export function startSearchIndexer(
   }
 
   async function updateTrackIndexes(): Promise<void> {
-    if (!isTrackIndexDue()) return;
+    if (!shouldUpdateTrackIndex()) return;
     const fingerprint = cache.tracks.getFingerprint();
     const entryCount = cache.tracks.getEntryCount();
     const syncPhase = store.getState().syncProgress.phase;
     const tracks = await runTask(cache.tracks.listTracks());
 
-    // A saved index that is absent, outdated or invalid is simply built again.
+    // A saved index that is absent, outdated or invalid is built again.
     const savedIndex =
-      indexedTracks === null && isCurrent(fingerprint)
+      indexedTracks === null && isCurrentFingerprint(fingerprint)
         ? await loadIndexData(storage, fingerprint)
             .then(data => runTask(openSearchIndex(tracks, data)))
             .catch(() => null)

@@ -2,8 +2,8 @@ import { normalizeText } from './searchText';
 
 const PLAIN_WORDS = /^[A-Za-z0-9]+( [A-Za-z0-9]+)*$/;
 const ASCII = /^[ -~]*$/;
-const ASCII_PUNCTUATION = /[^a-z0-9']+/;
-const PUNCTUATION = /[^\p{L}\p{N}\p{M}']+/u;
+const TOKENS = /\S+/g;
+const WORDS = /[\p{L}\p{N}\p{M}']+/gu;
 /** Thai, Lao, Myanmar, Khmer, kana and Chinese characters, which use no spaces. */
 const UNSPACED_RUN =
   /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3099-\u30ff\u3400-\u9fff\u{20000}-\u{3ffff}]+)/u;
@@ -49,36 +49,39 @@ function createEmptyAnalysis(): TextAnalysis {
   return { words: [], joinedWords: [], wordPieces: [], symbols: [], terms: [] };
 }
 
+function addTerms(analysis: TextAnalysis, word: string): void {
+  for (const term of splitUnspacedText(word)) analysis.terms.push(term);
+}
+
 function addToken(analysis: TextAnalysis, token: string): void {
-  const words: string[] = [];
-  const searchableWords = new Set<string>();
-  const punctuation = ASCII.test(token) ? ASCII_PUNCTUATION : PUNCTUATION;
-  for (const part of token.split(punctuation)) {
-    const pieces = part.split("'").filter(Boolean);
+  const searchableWords: string[] = [];
+  let joinedWord = '';
+  for (const match of token.match(WORDS) ?? []) {
+    const pieces = match.split("'").filter(Boolean);
     if (pieces.length === 0) continue;
     const word = pieces.join('');
-    words.push(word);
+    joinedWord += word;
+    analysis.words.push(word);
     analysis.wordPieces.push(...pieces);
-    searchableWords.add(word);
     // `l'amour` is also found by `amour`.
-    pieces.slice(1).forEach(piece => searchableWords.add(piece));
+    searchableWords.push(word, ...pieces.slice(1));
   }
 
-  if (words.length === 0) {
+  if (joinedWord === '') {
     analysis.symbols.push(token);
-    analysis.terms.push(...splitUnspacedText(token));
+    addTerms(analysis, token);
     if (token === '&') analysis.terms.push('and');
     return;
   }
-  const joinedWord = words.join('');
-  analysis.words.push(...words);
   analysis.joinedWords.push(joinedWord);
-  searchableWords
-    .add(joinedWord)
-    .forEach(word => analysis.terms.push(...splitUnspacedText(word)));
+  searchableWords.push(joinedWord);
+  searchableWords.forEach((word, index) => {
+    const isRepeated = searchableWords.indexOf(word) < index;
+    if (!isRepeated) addTerms(analysis, word);
+  });
 }
 
-/** `Ke$ha` is read as `kesha`. The terms keep the literal reading too, as `Go!Go!` needs. */
+/** `Ke$ha` gives the word `kesha`. The terms also include those of the literal token, which `Go!Go!` needs. */
 function addStylizedToken(analysis: TextAnalysis, token: string): void {
   const spelledToken = token.replace(
     STYLIZED_LETTERS,
@@ -102,9 +105,9 @@ export function analyzeText(text: string): TextAnalysis {
     };
   }
   const analysis = createEmptyAnalysis();
-  for (const token of normalizeText(text).split(/\s+/)) {
+  for (const token of normalizeText(text).match(TOKENS) ?? []) {
     if (STYLIZED_SYMBOL.test(token)) addStylizedToken(analysis, token);
-    else if (token !== '') addToken(analysis, token);
+    else addToken(analysis, token);
   }
   return analysis;
 }

@@ -1,6 +1,7 @@
 import { collapseWhitespace } from '../../formatting/collapseWhitespace';
 
-const NON_ASCII = /[^ -~]|`/;
+/** Anything but printable ASCII, or the backtick, which counts as an apostrophe. */
+const SPECIAL_CHARACTER = /[^ -~]|`/;
 const APOSTROPHES = /[`´‘’‛′ʻʼ＇]/g;
 // Accents, Hebrew and Arabic vowel points, and invisible characters. Japanese,
 // Thai and Indic marks stay, since they distinguish letters.
@@ -30,7 +31,7 @@ const UNDECOMPOSED_LETTERS = new RegExp(
 
 /** Removes the differences of case, accent, width, kana and apostrophe style. */
 export function normalizeText(text: string): string {
-  if (!NON_ASCII.test(text)) return text.toLowerCase();
+  if (!SPECIAL_CHARACTER.test(text)) return text.toLowerCase();
   return text
     .replace(APOSTROPHES, "'")
     .normalize('NFKD')
@@ -42,7 +43,7 @@ export function normalizeText(text: string): string {
     );
 }
 
-/** Equal for names that a listener would call the same. */
+/** Equal for names that differ only in what `normalizeText` removes, and in whitespace. */
 export function getNameKey(name: string): string {
   return collapseWhitespace(normalizeText(name));
 }

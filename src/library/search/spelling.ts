@@ -1,31 +1,30 @@
-import { WORD_END } from './sorting';
-import type { TermIndex, TermRange } from './termIndex';
+import { toWholeWord, WORD_END } from './sortKeys';
+import { countPostings, type TermIndex } from './termIndex';
+import { findRange, listChildRanges, type TermRange } from './termRanges';
 
+/** Shorter words are not corrected. */
 const MIN_WORD_LENGTH = 3;
-/** One edit turns a shorter word into the beginning of almost any term. */
+/** Shorter words are corrected only to whole words, since one edit turns them into almost any prefix. */
 const MIN_PREFIX_LENGTH = 4;
 /** Characters whose codes differ only in the lowest byte count as one alphabet. */
 const ALPHABET_SIZE = 256;
 
-/** The letters that people guess when they spell a name by ear. */
-const UNCERTAIN_LETTERS = [...'aehiouy'];
+/** The letters that phonetic spellings of a name differ in. */
+const OPTIONAL_LETTERS = 'aehiouy';
 const PHONETIC_WORD = /^[a-z]{5,}$/;
 /** Includes `WORD_END`. Fewer consonants fit too many words. */
-const MIN_SKELETON_LENGTH = 4;
+const MIN_PHONETIC_KEY_LENGTH = 4;
 
-export function toWholeWord(prefix: string): string {
-  return prefix.endsWith(WORD_END) ? prefix : prefix + WORD_END;
+export function isIndexed({ terms }: TermIndex, prefix: string): boolean {
+  const { start, end } = findRange(terms, prefix);
+  return start < end;
 }
 
-export function isIndexed(index: TermIndex, prefix: string): boolean {
-  return index.countPostings(index.findRange(prefix)) > 0;
-}
-
-/** The terms in the alphabet of `word`, which leaves out the thousands of Chinese initials. */
-function narrowToAlphabet(index: TermIndex, word: string): TermRange {
+/** The terms in the alphabet of `word`, so that no correction tries thousands of Chinese characters. */
+function findAlphabetRange(terms: readonly string[], word: string): TermRange {
   const firstCode = word.charCodeAt(0) - (word.charCodeAt(0) % ALPHABET_SIZE);
   const findStart = (code: number): number =>
-    index.findRange(String.fromCharCode(code)).start;
+    findRange(terms, String.fromCharCode(code)).start;
   return {
     prefix: '',
     start: findStart(firstCode),
@@ -39,18 +38,19 @@ function narrowToAlphabet(index: TermIndex, word: string): TermRange {
  */
 export function listCorrections(index: TermIndex, word: string): string[] {
   if (word.length < MIN_WORD_LENGTH) return [word];
+  const { terms } = index;
   const suffix = word.length < MIN_PREFIX_LENGTH ? WORD_END : '';
-  const wordCountsByPrefix = new Map<string, number>();
+  const frequenciesByPrefix = new Map<string, number>();
 
   function addIfIndexed(head: TermRange, tail: string): void {
-    const range = index.findRange(head.prefix + tail, head);
+    const range = findRange(terms, head.prefix + tail, head);
     if (range.start === range.end) return;
-    const wholeWord = index.findRange(toWholeWord(range.prefix), range);
-    wordCountsByPrefix.set(range.prefix, index.countPostings(wholeWord));
+    const wholeWord = findRange(terms, toWholeWord(range.prefix), range);
+    frequenciesByPrefix.set(range.prefix, countPostings(index, wholeWord));
   }
 
   // `head` covers the characters before the error, which must begin some term.
-  let head = narrowToAlphabet(index, word);
+  let head = findAlphabetRange(terms, word);
   addIfIndexed(head, word);
   for (
     let position = 0;
@@ -59,49 +59,55 @@ export function listCorrections(index: TermIndex, word: string): string[] {
   ) {
     const character = word.charAt(position);
     const rest = word.slice(position + 1);
-    addIfIndexed(head, rest + suffix);
-    addIfIndexed(head, rest.charAt(0) + character + rest.slice(1) + suffix);
-    for (const child of index.listChildren(head)) {
+    addIfIndexed(head, rest + suffix); // Deletion
+    addIfIndexed(head, rest.charAt(0) + character + rest.slice(1) + suffix); // Swap
+    for (const child of listChildRanges(terms, head)) {
       if (child.prefix.endsWith(WORD_END)) continue;
-      addIfIndexed(child, rest + suffix);
-      addIfIndexed(child, character + rest + suffix);
+      addIfIndexed(child, rest + suffix); // Replacement
+      addIfIndexed(child, character + rest + suffix); // Insertion
     }
-    head = index.findRange(head.prefix + character, head);
+    head = findRange(terms, head.prefix + character, head);
   }
-  return [...wordCountsByPrefix]
+  return [...frequenciesByPrefix]
     .sort(([, firstCount], [, secondCount]) => secondCount - firstCount)
     .map(([prefix]) => prefix);
 }
 
 /**
  * The whole words in `index` that begin like `word`, and differ from it only in
- * `UNCERTAIN_LETTERS` and doubled consonants: `zeplin` gives `zeppelin`.
+ * `OPTIONAL_LETTERS` and doubled consonants: `zeplin` gives `zeppelin`.
  */
-export function listPhoneticMatches(index: TermIndex, word: string): string[] {
+export function listPhoneticMatches(
+  { terms }: TermIndex,
+  word: string,
+): string[] {
   if (!PHONETIC_WORD.test(word)) return [];
-  const skeleton = [...toWholeWord(word)].filter(
+  const phoneticKey = [...toWholeWord(word)].filter(
     (letter, position) =>
       position === 0 ||
-      (!UNCERTAIN_LETTERS.includes(letter) && letter !== word[position - 1]),
+      (!OPTIONAL_LETTERS.includes(letter) && letter !== word[position - 1]),
   );
-  if (skeleton.length < MIN_SKELETON_LENGTH) return [];
+  if (phoneticKey.length < MIN_PHONETIC_KEY_LENGTH) return [];
 
-  /** `range` covers the first `matchedCount` letters of `skeleton`. */
-  function findWords(range: TermRange, matchedCount: number): string[] {
-    if (matchedCount === skeleton.length) return [range.prefix];
-    return index.listChildren(range).flatMap(child => {
-      const letter = child.prefix.slice(-1);
-      const isSkippable =
-        UNCERTAIN_LETTERS.includes(letter) || range.prefix.endsWith(letter);
-      return [
-        ...(letter === skeleton[matchedCount]
-          ? findWords(child, matchedCount + 1)
-          : []),
-        ...(isSkippable ? findWords(child, matchedCount) : []),
-      ];
-    });
+  const matches: string[] = [];
+  /** `range.prefix` has the first `matchedCount` letters of `phoneticKey`. */
+  function addMatches(range: TermRange, matchedCount: number): void {
+    if (matchedCount === phoneticKey.length) {
+      matches.push(range.prefix);
+      return;
+    }
+    const previousLetter = range.prefix.slice(-1);
+    for (const child of listChildRanges(terms, range)) {
+      const letter = child.prefix.charAt(range.prefix.length);
+      if (letter === phoneticKey[matchedCount])
+        addMatches(child, matchedCount + 1);
+      if (letter === previousLetter || OPTIONAL_LETTERS.includes(letter)) {
+        addMatches(child, matchedCount);
+      }
+    }
   }
-  return findWords(index.findRange(word.charAt(0)), 1);
+  addMatches(findRange(terms, word.charAt(0)), 1);
+  return matches;
 }
 
 /** Splits `word` into a whole word and a prefix of `index`, or else returns it alone. */

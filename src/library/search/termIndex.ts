@@ -1,13 +1,22 @@
 import type { SlicedTask } from '../../utils/timeSlices';
 import { processInBatches } from './batches';
-import { addBitset, addDocuments, type Bitset } from './bitset';
-import { findLowerBound, MAX_CHARACTER, WORD_END } from './sorting';
+import {
+  addPostings,
+  addSet,
+  EMPTY_SET,
+  finishSubset,
+  intersectSets,
+  isEmpty,
+  startSubset,
+  type DocumentSet,
+} from './documentSet';
+import { findRange, listChildRanges, type TermRange } from './termRanges';
 
-/** A prefix with this many postings gets a bitset, which bounds the work of a query. */
-const FREQUENT_POSTING_COUNT = 5_000;
+/** Fewer postings are read quickly in a library of any size. */
+const MIN_FREQUENT_POSTING_COUNT = 1_000;
 const POSTING_BATCH_SIZE = 5_000;
 
-/** An inverted index over sorted terms, so the postings of one prefix are adjacent. */
+/** The inverted index of one field. The postings of one prefix are adjacent, as its terms are. */
 export interface PostingTable {
   /** The postings of `terms[i]` are those from `offsets[i]` up to `offsets[i + 1]`. */
   offsets: Int32Array;
@@ -15,125 +24,135 @@ export interface PostingTable {
   postings: Int32Array;
 }
 
-/** The terms from index `start` up to `end`, which are all those with `prefix`. */
-export interface TermRange {
-  prefix: string;
-  start: number;
-  end: number;
-}
+/** One word of a query: the prefixes of which a document needs at least one. */
+export type Condition = readonly string[];
 
+/** Searches one or more fields as one. */
 export interface TermIndex {
-  /** `parent`, if given, is the range of a beginning of `prefix` and narrows the search. */
-  findRange(prefix: string, parent?: TermRange): TermRange;
-  /** The non-empty ranges whose prefix is one character longer. */
-  listChildren(parent: TermRange): TermRange[];
-  countPostings(range: TermRange): number;
-  /** Those of `documents` that have a term with one of `prefixes`. */
-  filterDocuments(documents: Bitset, prefixes: readonly string[]): Bitset;
+  /** In ascending order. All fields share them. */
+  terms: readonly string[];
+  tables: readonly PostingTable[];
+  allDocuments: DocumentSet;
+  /** The documents of each prefix with many postings, which bounds the work of a query. */
+  frequentSets: Map<string, DocumentSet>;
 }
 
-/** Searches `tables` as one. They share `terms`. */
+export function countPostings(
+  { tables }: TermIndex,
+  { start, end }: TermRange,
+): number {
+  let count = 0;
+  for (const { offsets } of tables) {
+    count += (offsets[end] ?? 0) - (offsets[start] ?? 0);
+  }
+  return count;
+}
+
+/** The children of `parent` whose set is quicker to read than their postings. */
+function listFrequentChildren(
+  index: TermIndex,
+  parent: TermRange,
+): TermRange[] {
+  const minPostingCount =
+    MIN_FREQUENT_POSTING_COUNT + index.allDocuments.bitset.length;
+  return listChildRanges(index.terms, parent).filter(
+    child => countPostings(index, child) >= minPostingCount,
+  );
+}
+
+/** Also builds the sets of the frequent children, and reuses them so that no posting is read twice. */
+function* buildFrequentSet(
+  index: TermIndex,
+  range: TermRange,
+): SlicedTask<DocumentSet> {
+  const { allDocuments, frequentSets, tables } = index;
+  const builder = startSubset(allDocuments);
+  function* addTerms(startTerm: number, endTerm: number): SlicedTask<void> {
+    for (const { offsets, postings } of tables) {
+      yield* processInBatches(
+        offsets[startTerm] ?? 0,
+        offsets[endTerm] ?? 0,
+        POSTING_BATCH_SIZE,
+        (start, end) => addPostings(builder, postings, start, end),
+      );
+    }
+  }
+  let nextTerm = range.start;
+  for (const child of listFrequentChildren(index, range)) {
+    yield* addTerms(nextTerm, child.start);
+    addSet(builder, yield* buildFrequentSet(index, child));
+    nextTerm = child.end;
+  }
+  yield* addTerms(nextTerm, range.end);
+  // Most elements are in use, so all frequent sets share one list of indexes.
+  const documents = { ...allDocuments, bitset: builder.bitset };
+  frequentSets.set(range.prefix, documents);
+  yield;
+  return documents;
+}
+
 export function* openTermIndex(
   terms: readonly string[],
   tables: readonly PostingTable[],
-  allDocuments: Bitset,
+  allDocuments: DocumentSet,
 ): SlicedTask<TermIndex> {
-  const getTerm = (termIndex: number): string => terms[termIndex] ?? '';
-  const createEmptySet = (): Bitset => new Int32Array(allDocuments.length);
-  const root: TermRange = { prefix: '', start: 0, end: terms.length };
+  const frequentSets = new Map<string, DocumentSet>();
+  const index = { terms, tables, allDocuments, frequentSets };
+  const allTerms = { prefix: '', start: 0, end: terms.length };
+  for (const range of listFrequentChildren(index, allTerms)) {
+    yield* buildFrequentSet(index, range);
+  }
+  return index;
+}
 
-  function findRange(prefix: string, parent = root): TermRange {
-    const start = findLowerBound(getTerm, parent.start, parent.end, prefix);
-    const end = getTerm(start).startsWith(prefix)
-      ? findLowerBound(getTerm, start, parent.end, prefix + MAX_CHARACTER)
-      : start;
-    return { prefix, start, end };
+/** Those of `documents` that have a term of any of `ranges`. */
+function filterByRanges(
+  { allDocuments, frequentSets, tables }: TermIndex,
+  documents: DocumentSet,
+  ranges: readonly TermRange[],
+): DocumentSet {
+  const onlySet =
+    ranges.length === 1 && frequentSets.get(ranges[0]?.prefix ?? '');
+  if (onlySet) {
+    return documents === allDocuments
+      ? onlySet
+      : intersectSets(documents, onlySet);
   }
 
-  function listChildren(parent: TermRange): TermRange[] {
-    const children: TermRange[] = [];
-    if (parent.prefix.endsWith(WORD_END)) return children;
-    for (let start = parent.start; start < parent.end;) {
-      const prefix = getTerm(start).slice(0, parent.prefix.length + 1);
-      const end = findLowerBound(
-        getTerm,
-        start + 1,
-        parent.end,
-        prefix + MAX_CHARACTER,
-      );
-      children.push({ prefix, start, end });
-      start = end;
+  const builder = startSubset(documents);
+  for (const { prefix, start, end } of ranges) {
+    const frequentSet = frequentSets.get(prefix);
+    if (frequentSet) {
+      addSet(builder, frequentSet);
+      continue;
     }
-    return children;
-  }
-
-  const countPostings = ({ start, end }: TermRange): number =>
-    tables.reduce(
-      (count, { offsets }) =>
-        count + (offsets[end] ?? 0) - (offsets[start] ?? 0),
-      0,
-    );
-  const isFrequent = (range: TermRange): boolean =>
-    countPostings(range) >= FREQUENT_POSTING_COUNT;
-
-  const frequentBitsets = new Map<string, Bitset>();
-
-  /** Reuses the bitsets of the frequent children, so that no posting is read twice. */
-  function* buildBitset(range: TermRange): SlicedTask<Bitset> {
-    const bitset = createEmptySet();
-    function* addPostings(
-      startTerm: number,
-      endTerm: number,
-    ): SlicedTask<void> {
-      for (const { offsets, postings } of tables) {
-        yield* processInBatches(
-          offsets[startTerm] ?? 0,
-          offsets[endTerm] ?? 0,
-          POSTING_BATCH_SIZE,
-          (start, end) => addDocuments(bitset, null, postings, start, end),
-        );
-      }
+    for (const { offsets, postings } of tables) {
+      addPostings(builder, postings, offsets[start] ?? 0, offsets[end] ?? 0);
     }
-    let nextTerm = range.start;
-    for (const child of listChildren(range).filter(isFrequent)) {
-      yield* addPostings(nextTerm, child.start);
-      addBitset(bitset, allDocuments, yield* buildBitset(child));
-      nextTerm = child.end;
-    }
-    yield* addPostings(nextTerm, range.end);
-    frequentBitsets.set(range.prefix, bitset);
-    yield;
-    return bitset;
   }
-  for (const range of listChildren(root).filter(isFrequent)) {
-    yield* buildBitset(range);
+  return finishSubset(builder);
+}
+
+/** Those of `documents` that meet every one of `conditions`. */
+export function filterDocuments(
+  index: TermIndex,
+  documents: DocumentSet,
+  conditions: readonly Condition[],
+): DocumentSet {
+  const filters: { ranges: TermRange[]; postingCount: number }[] = [];
+  for (const prefixes of conditions) {
+    const ranges = prefixes.map(prefix => findRange(index.terms, prefix));
+    let postingCount = 0;
+    for (const range of ranges) postingCount += countPostings(index, range);
+    if (postingCount === 0) return EMPTY_SET;
+    filters.push({ ranges, postingCount });
   }
-
-  return {
-    findRange,
-    listChildren,
-    countPostings,
-
-    filterDocuments(documents, prefixes) {
-      const matches = createEmptySet();
-      for (const prefix of prefixes) {
-        const bitset = frequentBitsets.get(prefix);
-        if (bitset) {
-          addBitset(matches, documents, bitset);
-        } else {
-          const { start, end } = findRange(prefix);
-          for (const { offsets, postings } of tables) {
-            addDocuments(
-              matches,
-              documents,
-              postings,
-              offsets[start] ?? 0,
-              offsets[end] ?? 0,
-            );
-          }
-        }
-      }
-      return matches;
-    },
-  };
+  // The rarest condition goes first, and leaves few documents to the others.
+  filters.sort((first, second) => first.postingCount - second.postingCount);
+  let matches = documents;
+  for (const { ranges } of filters) {
+    if (isEmpty(matches)) break;
+    matches = filterByRanges(index, matches, ranges);
+  }
+  return matches;
 }

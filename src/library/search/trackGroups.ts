@@ -2,7 +2,8 @@ import { collapseWhitespace } from '../../formatting/collapseWhitespace';
 import { runToCompletion, type SlicedTask } from '../../utils/timeSlices';
 import { forEachInBatches } from './batches';
 import { getTitleKey, type SearchableTrack } from './indexData';
-import type { Reading } from './matchQuery';
+import type { QueryVariant } from './matchQuery';
+import { memoize } from './memoize';
 import { buildSearchIndex, type SearchIndex } from './searchIndex';
 import { getNameKey } from './searchText';
 import { sortIndexes } from './sorting';
@@ -10,7 +11,7 @@ import { sortIndexes } from './sorting';
 const TRACK_BATCH_SIZE = 250;
 const GROUP_BATCH_SIZE = 50;
 const MIN_COMPILATION_ARTIST_COUNT = 4;
-/** Of each kind, above the tracks that a query finds. */
+/** The most artists, and the most albums, that are listed above the tracks of a query. */
 const TOP_MATCH_COUNT = 4;
 
 const FEATURED_ARTISTS = /\s[([]?(?:feat|ft|featuring)\b.*/i;
@@ -40,26 +41,18 @@ function createGrouper<Item>(getName: (fieldText: string) => string): {
 } {
   const groups: NamedTracks<Item>[] = [];
   const groupsByKey = new Map<string, NamedTracks<Item>>();
-  // Most texts repeat, which spares them the normalization.
-  const groupsByText = new Map<string, NamedTracks<Item>>();
-
-  function findOrAddGroup(fieldText: string): NamedTracks<Item> {
+  // Most texts repeat, and are normalized only once.
+  const getGroup = memoize((fieldText: string) => {
     const name = collapseWhitespace(getName(fieldText));
     const key = getNameKey(name);
     const group = groupsByKey.get(key) ?? { name, tracks: [] };
     if (group.tracks.length === 0) groups.push(group);
     groupsByKey.set(key, group);
-    groupsByText.set(fieldText, group);
     return group;
-  }
-
+  });
   return {
     groups,
-    addTrack(fieldText, track) {
-      (groupsByText.get(fieldText) ?? findOrAddGroup(fieldText)).tracks.push(
-        track,
-      );
-    },
+    addTrack: (fieldText, track) => getGroup(fieldText).tracks.push(track),
   };
 }
 
@@ -135,17 +128,18 @@ export function* buildGroupIndexes<Item extends SearchableTrack>(
   };
 }
 
-/** The best artists and then the best albums for the `readings` of a track search. */
+/** The best artists and then the best albums for the `variants` of a track search. */
 export function findTopGroups<Item>(
   { artists, albums }: GroupIndexes<Item>,
-  readings: readonly Reading[],
+  variants: readonly QueryVariant[],
 ): TrackGroup<Item>[] {
-  return [artists, albums].flatMap(index =>
-    index.searchReadings(readings, TOP_MATCH_COUNT),
-  );
+  return [
+    ...artists.searchVariants(variants, TOP_MATCH_COUNT),
+    ...albums.searchVariants(variants, TOP_MATCH_COUNT),
+  ];
 }
 
-/** `group` as `indexes` has it, which can be newer than the index that found it. */
+/** The version of `group` in the given indexes, which can be newer than the index that found it. */
 export function findCurrentGroup<Item>(
   { artists, albums }: GroupIndexes<Item>,
   group: TrackGroup<Item>,

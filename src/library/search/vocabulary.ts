@@ -1,18 +1,19 @@
+import { memoize } from './memoize';
 import { analyzeText } from './searchTerms';
-import { createSortKey, WORD_END } from './sorting';
+import { createSortKey, WORD_END } from './sortKeys';
 
 const PLAIN_WORD = /^[A-Za-z]+$/;
 
 interface Phrase {
-  /** As `createSortKey` returns it. */
-  key: string;
+  sortKey: string;
   termIds: number[];
 }
 
-/** Numbers the terms of a library. */
+/** Numbers the terms of a library in the order of their first use. */
 interface Vocabulary {
   /** By term id, each with `WORD_END`. */
   terms: string[];
+  getTermId(term: string): number;
   analyzePhrase(text: string): Phrase;
   /** As `analyzePhrase`, for a text that repeats, such as an artist. */
   getCachedPhrase(text: string): Phrase;
@@ -20,61 +21,37 @@ interface Vocabulary {
 
 export function createVocabulary(): Vocabulary {
   const terms: string[] = [];
-  const termIdsByText = new Map<string, number>();
-  const phrasesByText = new Map<string, Phrase>();
+  const getTermId = memoize((term: string) => terms.push(term) - 1);
 
-  function getTermId(text: string): number {
-    let termId = termIdsByText.get(text);
-    if (termId === undefined) {
-      termId = terms.length;
-      termIdsByText.set(text, termId);
-      terms.push(text + WORD_END);
-    }
-    return termId;
-  }
-
-  function analyzeToken(token: string): Phrase {
+  const analyzeToken = memoize((token: string): Phrase => {
+    // The result of `analyzeText` for most tokens, at a fraction of its cost.
     if (PLAIN_WORD.test(token)) {
-      const word = token.toLowerCase();
-      return { key: word + WORD_END, termIds: [getTermId(word)] };
+      const term = token.toLowerCase() + WORD_END;
+      return { sortKey: term, termIds: [getTermId(term)] };
     }
     const analysis = analyzeText(token);
     return {
-      key: createSortKey(analysis.words),
-      termIds: analysis.terms.map(getTermId),
+      sortKey: createSortKey(analysis.words),
+      termIds: analysis.terms.map(term => getTermId(term + WORD_END)),
     };
-  }
+  });
 
   // Most tokens repeat, so looking them up is several times as fast as analyzing `text`.
   function analyzePhrase(text: string): Phrase {
-    const tokens = text.split(' ');
-    let key = '';
+    let sortKey = '';
     const termIds: number[] = [];
-    for (let tokenIndex = 0; tokenIndex < tokens.length; tokenIndex += 1) {
-      const token = getOrAnalyze(tokens[tokenIndex] ?? '', analyzeToken);
-      key += token.key;
-      for (let index = 0; index < token.termIds.length; index += 1) {
-        termIds.push(token.termIds[index] ?? 0);
-      }
+    for (const token of text.split(' ')) {
+      const phrase = analyzeToken(token);
+      sortKey += phrase.sortKey;
+      for (const termId of phrase.termIds) termIds.push(termId);
     }
-    return { key, termIds };
-  }
-
-  function getOrAnalyze(
-    text: string,
-    analyze: (text: string) => Phrase,
-  ): Phrase {
-    let phrase = phrasesByText.get(text);
-    if (!phrase) {
-      phrase = analyze(text);
-      phrasesByText.set(text, phrase);
-    }
-    return phrase;
+    return { sortKey, termIds };
   }
 
   return {
     terms,
+    getTermId,
     analyzePhrase,
-    getCachedPhrase: text => getOrAnalyze(text, analyzePhrase),
+    getCachedPhrase: memoize(analyzePhrase),
   };
 }

@@ -6,7 +6,7 @@ import { isTextMatch } from '../matchQuery';
 import { createSearchIndex } from '../searchIndex';
 import { createTracks, findTitles, type TrackNames } from './testTracks';
 
-/** Few distinct words, so that many prefixes are frequent enough to get a bitset. */
+/** Few distinct words, so that many prefixes are frequent enough to get a stored set. */
 function createLargeLibrary(trackCount: number): SearchableTrack[] {
   const words = 'the then theme love low a and you night run'.split(' ');
   const random = createSeededRandom(1);
@@ -38,7 +38,7 @@ describe('matching', () => {
   });
 
   test.each(["can't", 'can’t', 'cant', 'can´t'])(
-    '%s finds both styles of apostrophe',
+    'finds both styles of apostrophe for %s',
     query => {
       expect(
         findTitles(['Can’t Stop', "Can't Stop", 'Can Talk'], query),
@@ -62,7 +62,7 @@ describe('matching', () => {
     ['rock n roll', 'Rock and Roll'],
     ['guns and roses', "Guns N' Roses"],
     ['the low tides', 'Low Tides'],
-  ])('%s finds %s', (query, title) => {
+  ])('finds another spelling of a name: %s finds %s', (query, title) => {
     // The second track matches exactly, so typo tolerance cannot be the cause.
     expect(findTitles([title, `Also ${query}`], query)).toContain(title);
   });
@@ -71,9 +71,12 @@ describe('matching', () => {
     ['伝言', 'ルージュの伝言'],
     ['丽君', '邓丽君'],
     ['КИНО', 'Кино'],
-  ])('%s finds %s', (query, title) => {
-    expect(findTitles([title, '言葉', '君丽'], query)).toEqual([title]);
-  });
+  ])(
+    'finds only the matching title in a non-Latin script: %s finds %s',
+    (query, title) => {
+      expect(findTitles([title, '言葉', '君丽'], query)).toEqual([title]);
+    },
+  );
 
   test.each([
     ['lodz', 'Łódź'],
@@ -98,9 +101,12 @@ describe('matching', () => {
     ['salt and pepper', 'Salt & Pepper'],
     ['salt & pepper', 'Salt and Pepper'],
     ['  hey   jude ', 'Hey\u00a0Jude'],
-  ])('%s finds %s', (query, title) => {
-    expect(findTitles([title, `Also ${query}`], query)).toContain(title);
-  });
+  ])(
+    'normalizes letters, spaces and punctuation: %s finds %s',
+    (query, title) => {
+      expect(findTitles([title, `Also ${query}`], query)).toContain(title);
+    },
+  );
 
   test.each(['!!!', '÷', '+/-', '( )', '❤️'])(
     'finds the name %s, which has only symbols',
@@ -119,9 +125,16 @@ describe('matching', () => {
     expect(findTitles(tracks, query)).toHaveLength(1);
   });
 
-  test('reads a last connecting word as the beginning of a word', () => {
+  test('matches a connecting word at the end of the query as a prefix', () => {
     expect(findTitles(['Love Theme', 'Love Me'], 'love the')).toEqual([
       'Love Theme',
+    ]);
+  });
+
+  test('finds the tracks of both the split and the joined variant', () => {
+    expect(findTitles(['ACDC', 'DC Ace', 'Ace'], 'ac/dc')).toEqual([
+      'DC Ace',
+      'ACDC',
     ]);
   });
 
@@ -160,15 +173,15 @@ describe('matching', () => {
     fc.assert(
       fc.property(fc.array(text), text, (titles, query) => {
         const library = createTracks(titles);
-        const { readings, tracks } = createSearchIndex(library).searchTracks(
+        const { variants, tracks } = createSearchIndex(library).searchTracks(
           query,
           0,
           50,
         );
-        fc.pre(readings !== null);
+        fc.pre(variants !== null);
 
         const matches = library.filter(({ title }) =>
-          isTextMatch(title, readings ?? []),
+          isTextMatch(title, variants ?? []),
         );
 
         expect(new Set(matches)).toEqual(new Set(tracks));
@@ -192,7 +205,7 @@ describe('a library of 21,502 tracks', () => {
       .map(track => track.id)
       .sort();
 
-  test('paging to the end has no gap and no duplicate', () => {
+  test('returns each match on exactly one page', () => {
     const { totalCount } = index.searchTracks('the', 0, 50);
     const pagedIds: string[] = [];
 
@@ -215,4 +228,10 @@ describe('a library of 21,502 tracks', () => {
       expect(result.totalCount).toBe(result.tracks.length);
     },
   );
+
+  test('finds the tracks of every frequent correction of a word', () => {
+    const { tracks: matches } = index.searchTracks('thex', 0, tracks.length);
+
+    expect(matches.map(track => track.id).sort()).toEqual(scanTrackIds('the'));
+  });
 });

@@ -36,11 +36,11 @@ test.each([
   ['led zeplin', 'Led Zeppelin'],
   ['brittany spears', 'Britney Spears'],
   ['bohemien rapsodie', 'Bohemian Rhapsody'],
-])('finds a name that is spelled by ear: %s', (query, title) => {
+])('finds a name by its phonetic spelling: %s', (query, title) => {
   expect(findTitles([title, 'Brittany Coast'], query)).toEqual([title]);
 });
 
-test('matches a word that is spelled by ear only as a whole', () => {
+test('matches a phonetic spelling only with a whole word', () => {
   expect(findTitles(['Battlestar'], 'beatles')).toEqual([]);
 });
 
@@ -48,6 +48,6 @@ test('does not tolerate two wrong consonants in one word', () => {
   expect(findTitles(tracks, 'bokenian')).toEqual([]);
 });
 
-test('adds no near match when something matches exactly', () => {
+test('corrects no word when the query has an exact match', () => {
   expect(findTitles(tracks, 'form')).toEqual(['Form and Void']);
 });

@@ -22,9 +22,9 @@ function listGroups(kind: 'artists' | 'albums', names: TrackNames[]): string[] {
 
 function listTopGroups(names: TrackNames[], query: string): string[] {
   const tracks = createTracks(names);
-  const { readings } = createSearchIndex(tracks).searchTracks(query, 0, 50);
+  const { variants } = createSearchIndex(tracks).searchTracks(query, 0, 50);
   const indexes = runToCompletion(buildGroupIndexes(tracks));
-  return findTopGroups(indexes, readings ?? []).map(describeGroup);
+  return findTopGroups(indexes, variants ?? []).map(describeGroup);
 }
 
 describe('artists', () => {
