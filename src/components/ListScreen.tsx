@@ -1,5 +1,10 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../constants/theme';
@@ -13,7 +18,7 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
     FlashListProps<Item>,
     'contentContainerStyle' | 'ListHeaderComponent' | 'onScroll'
   >;
-  listRef?: Ref<FlashListRef<Item>>;
+  listRef?: RefObject<FlashListRef<Item> | null>;
 }
 
 /** The `ItemSeparatorComponent` of a list of cards. */
@@ -28,12 +33,17 @@ export function ListScreen<Item>({
   listRef,
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const ref = listRef ?? ownRef;
   return (
     <ScreenFrame
       {...frameProps}
+      scrollToOffset={offset =>
+        ref.current?.scrollToOffset({ offset, animated: true })
+      }
       renderScrollView={({ scrollProps, contentInsets, titleElement }) => (
         <RecyclingList
-          ref={listRef}
+          ref={ref}
           // Growing lets an empty state center itself, as it does in a `Screen`.
           contentContainerStyle={{
             ...contentInsets,

@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { type AnimatedRef } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedRef,
+  type AnimatedRef,
+} from 'react-native-reanimated';
 
 import { spacing } from '../constants/theme';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
@@ -17,12 +20,15 @@ export function Screen({
   scrollRef,
   ...frameProps
 }: ScreenProps): ReactElement {
+  const ownRef = useAnimatedRef<Animated.ScrollView>();
+  const ref = scrollRef ?? ownRef;
   return (
     <ScreenFrame
       {...frameProps}
+      scrollToOffset={y => ref.current?.scrollTo({ y })}
       renderScrollView={({ scrollProps, contentInsets, titleElement }) => (
         <Animated.ScrollView
-          ref={scrollRef}
+          ref={ref}
           contentContainerStyle={[styles.content, contentInsets]}
           {...scrollProps}
         >

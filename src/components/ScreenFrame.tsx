@@ -21,10 +21,13 @@ import { usePanelBottomInset } from './FloatingPanel';
 import { HeaderBar } from './HeaderBar';
 import { ToastSlot } from './Toast';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useToastClearance } from './useToastClearance';
 
 const COLLAPSE_OFFSET = 36;
 /** Below it the footer is opaque, so no text shows between its panels. */
-const MAX_FADE_HEIGHT = 72;
+const MAX_FADE_HEIGHT = 40;
+/** The fade starts above the footer, which sets a panel off from a card behind it. */
+const FADE_OVERHANG = spacing.cardInset;
 const MAX_LARGE_TITLE_LENGTH = 32;
 const transparentBackground = applyOpacity(colors.background, 0);
 
@@ -55,6 +58,7 @@ interface ScrollLayout {
     | 'indicatorStyle'
     | 'keyboardDismissMode'
     | 'keyboardShouldPersistTaps'
+    | 'onContentSizeChange'
     | 'onScroll'
     | 'scrollEventThrottle'
   >;
@@ -76,10 +80,12 @@ export function ScreenFrame({
   leading = <BackButton />,
   pinnedContent,
   renderScrollView,
+  scrollToOffset,
   title,
   trailing,
 }: ScreenFrameProps & {
   renderScrollView: (layout: ScrollLayout) => ReactNode;
+  scrollToOffset: (offset: number) => void;
 }): ReactElement {
   const miniPlayer = use(MiniPlayerContext);
   const insets = useSafeAreaInsets();
@@ -92,6 +98,11 @@ export function ScreenFrame({
   const coveredHeight = isKeyboardVisible
     ? 0
     : Math.max(footerHeight, insets.bottom);
+  const paddingBottom = coveredHeight + spacing.cardInset;
+  const { setToastHeight, updateMetrics } = useToastClearance(
+    paddingBottom,
+    scrollToOffset,
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -107,18 +118,28 @@ export function ScreenFrame({
         <View style={{ height: insets.top }} />
       )}
       {pinnedContent && <View style={styles.pinned}>{pinnedContent}</View>}
-      <View style={styles.body}>
+      <View
+        onLayout={({ nativeEvent }) =>
+          updateMetrics({ viewportHeight: nativeEvent.layout.height })
+        }
+        style={styles.body}
+      >
         {renderScrollView({
           scrollProps: {
             indicatorStyle: 'white',
             keyboardDismissMode: 'on-drag',
             keyboardShouldPersistTaps: 'handled',
-            onScroll: ({ nativeEvent }) =>
-              setIsScrolled(nativeEvent.contentOffset.y > COLLAPSE_OFFSET),
+            onContentSizeChange: (_, height) =>
+              updateMetrics({ rowsHeight: height - paddingBottom }),
+            onScroll({ nativeEvent }) {
+              const offset = nativeEvent.contentOffset.y;
+              updateMetrics({ offset });
+              setIsScrolled(offset > COLLAPSE_OFFSET);
+            },
             scrollEventThrottle: 16,
           },
           contentInsets: {
-            paddingBottom: coveredHeight + spacing.cardInset,
+            paddingBottom,
             paddingHorizontal: spacing.cardInset,
           },
           titleElement: largeTitle !== undefined && (
@@ -149,10 +170,13 @@ export function ScreenFrame({
         >
           <LinearGradient
             colors={[transparentBackground, colors.background]}
-            locations={[0, Math.min(0.8, MAX_FADE_HEIGHT / footerHeight)]}
+            locations={[
+              0,
+              Math.min(0.8, MAX_FADE_HEIGHT / (footerHeight + FADE_OVERHANG)),
+            ]}
             style={styles.bottomFade}
           />
-          <ToastSlot />
+          <ToastSlot onHeightChange={setToastHeight} />
           {!isKeyboardVisible && miniPlayer}
           {footer}
         </View>
@@ -182,7 +206,11 @@ const styles = StyleSheet.create({
     right: 0,
     top: 0,
   },
-  bottomFade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  bottomFade: {
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'none',
+    top: -FADE_OVERHANG,
+  },
   footer: {
     gap: spacing.cardGap,
     paddingHorizontal: spacing.cardInset,

@@ -99,14 +99,25 @@ export function ToastScope({
  * Draws the current toast in the layout, above a floating panel. `Screen`,
  * `ListScreen` and every sheet include one.
  */
-export function ToastSlot(): ReactElement | null {
+export function ToastSlot({
+  onHeightChange,
+}: {
+  /** Receives 0 when no toast shows. */
+  onHeightChange?: (height: number) => void;
+}): ReactElement | null {
   const toast = use(ToastContext);
+  useEffect(() => {
+    if (toast === null) onHeightChange?.(0);
+  }, [onHeightChange, toast]);
   if (toast === null) return null;
   const { action, dismissToast, kind, text } = toast;
 
   return (
     <Animated.View
       entering={FadeInDown.duration(durationsMs.transition)}
+      onLayout={({ nativeEvent }) =>
+        onHeightChange?.(nativeEvent.layout.height)
+      }
       style={styles.toast}
     >
       <PressableSurface
