@@ -64,7 +64,7 @@ export function BackupsScreen(): ReactElement {
           icon="cloud-lock-outline"
           illustration="backupsOff"
           title="Backups are off"
-          message="Add a daily encrypted copy to what your iPhone’s own backup keeps. It needs no account."
+          message="Turn them on for a daily encrypted copy, besides your iPhone’s own backup. No account needed."
         />
       )}
       {secret && <RecoveryCodeCard secret={secret} />}

@@ -195,7 +195,9 @@ test('no banner outlasts the reconnection after an attempt while offline', async
 
   await act(async () => services.network.setOnline(true));
 
-  expect(screen.queryByText(/^(Offline|The last backup failed)$/)).toBeNull();
+  expect(
+    screen.queryByText(/^(You’re offline|The last backup failed)$/),
+  ).toBeNull();
 });
 
 describe('with a stored backup', () => {

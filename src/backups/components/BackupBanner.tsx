@@ -27,8 +27,8 @@ export function BackupBanner(): ReactElement | null {
   if (!isOnline) {
     return (
       <Banner
-        icon="wifi-off"
-        title="Offline"
+        icon="cloud-off-outline"
+        title="You’re offline"
         message="Backing up and restoring need a connection."
       />
     );

@@ -115,7 +115,7 @@ describe('the interval timer', () => {
     fireEvent.changeText(screen.getByLabelText('Number of rounds'), '1');
 
     expect(
-      screen.getByRole('alert', { name: /must add up to 1 to 240 minutes/ }),
+      screen.getByRole('alert', { name: /must total 1 to 240 minutes/ }),
     ).toBeOnTheScreen();
     expect(getButton('Save')).toBeDisabled();
   });

@@ -117,7 +117,7 @@ test.each<[string, TestBlockFields, string]>([
   [
     'an interval timer of 30 s',
     createTimer(20, 10, 30),
-    'The rounds must add up to 1 to 240 minutes',
+    'The rounds must total 1 to 240 minutes',
   ],
   [
     'a negative start position',

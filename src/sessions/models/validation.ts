@@ -38,7 +38,7 @@ function validateIntervalTimer(
   }
   return isInRange(durationSec, DURATION_SEC_RANGE)
     ? null
-    : `The rounds must add up to ${DURATION_RANGE_TEXT}`;
+    : `The rounds must total ${DURATION_RANGE_TEXT}`;
 }
 
 export function validateEnding(ending: Ending): string | null {
