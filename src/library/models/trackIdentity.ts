@@ -10,9 +10,17 @@ export function getArtistIdentity({ artist }: Pick<Track, 'artist'>): string {
   return normalizeIdentityText(artist);
 }
 
+/** `getTrackIdentity` for a caller that already has the track's `getArtistIdentity`. */
+export function createTrackIdentity(
+  { id, title }: Pick<Track, 'id' | 'title'>,
+  artistIdentity: string,
+): string {
+  return `${normalizeIdentityText(title) || id}\n${artistIdentity}`;
+}
+
 /** Equal for tracks with the same title and artist, such as one on two albums. An untitled track has its own. */
 export function getTrackIdentity(
   track: Pick<Track, 'id' | 'title' | 'artist'>,
 ): string {
-  return `${normalizeIdentityText(track.title) || track.id}\n${getArtistIdentity(track)}`;
+  return createTrackIdentity(track, getArtistIdentity(track));
 }
