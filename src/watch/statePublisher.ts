@@ -1,4 +1,5 @@
 import { getErrorMessage } from '../utils/getErrorMessage';
+import { createRunProfile, type RunProfile } from './models/watchProfile';
 import {
   encodePhoneMessage,
   type WatchRun,
@@ -23,6 +24,7 @@ export function createStatePublisher({
 }: WatchDependencies): StatePublisher {
   let revision = 0;
   let publishedSnapshot: WatchSnapshot | null = null;
+  let runProfile: RunProfile | null = null;
   let listedState = sessions.store.getState();
   let sessionList = createSessionList(listedState);
 
@@ -42,7 +44,9 @@ export function createStatePublisher({
 
   function readRun(nowMs: number): WatchRun | null {
     const { run } = playback.store.getState();
-    return run && createWatchRun(run, nowMs);
+    if (!run) return null;
+    if (runProfile?.plan !== run.plan) runProfile = createRunProfile(run.plan);
+    return createWatchRun(run, runProfile, nowMs);
   }
 
   function createSnapshot(

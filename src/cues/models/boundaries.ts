@@ -144,7 +144,7 @@ export function listBoundaries(
   let blockElapsedSec = getBlockElapsedSec(run) + unobservedSec;
   let untilBlockSec = 0;
 
-  for (const { blockIndex, remainingSec } of listBlockEnds(run)) {
+  for (const { blockIndex, remainingSec } of listBlockEnds(run, maxCount)) {
     const freeCount = maxCount - boundaries.length;
     if (freeCount <= 0) break;
     const block = getPlanBlock(run.plan, blockIndex);

@@ -105,14 +105,14 @@ function getUnscheduledSec(run: RunState, blockIndex: number): number {
   );
 }
 
-/** The ends of the current block and of those after it, up to the first open-ended block. */
-export function listBlockEnds(run: RunState): BlockEnd[] {
+/** The ends of the current block and of those after it, up to `maxCount` or the first open-ended block. */
+export function listBlockEnds(run: RunState, maxCount = Infinity): BlockEnd[] {
   const { cursor, plan } = run;
   const blockEnds: BlockEnd[] = [];
   let remainingSec = getUnplayedSec(run);
   for (
     let blockIndex = cursor.blockIndex;
-    blockIndex < plan.blocks.length;
+    blockIndex < plan.blocks.length && blockEnds.length < maxCount;
     blockIndex += 1
   ) {
     const entries = getBlockEntries(run, blockIndex);

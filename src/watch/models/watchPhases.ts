@@ -1,14 +1,10 @@
-import {
-  getProgressWidth,
-  layOutSegments,
-  type EffortSegment,
-} from '../../components/profileBars';
+import { getProgressWidth } from '../../components/profileBars';
 import {
   getCurrentSegment,
   listBoundaries,
 } from '../../cues/models/boundaries';
 import { truncateText } from '../../formatting/truncateText';
-import { findNextBlockIndex } from '../../playback/models/blockNeighbors';
+import { findPlayableBlockIndex } from '../../playback/models/blockNeighbors';
 import { getExpectedSec } from '../../playback/models/planning/blockTiming';
 import { getBlockEntries } from '../../playback/models/planning/runDraft';
 import { getPlanBlock } from '../../playback/models/planning/runPlan';
@@ -18,6 +14,7 @@ import {
   type RunProgress,
 } from '../../playback/models/runProgress';
 import type { RunState } from '../../playback/models/runState';
+import type { RunProfile } from './watchProfile';
 import type { Phase } from './watchProtocol';
 
 /** The watch requests the state whenever it is looked at, so it needs only the near future. */
@@ -142,13 +139,9 @@ function formatInterval({ phase, number, count }: IntervalProgress): string {
   return `${phase === 'work' ? 'Work' : 'Rest'} ${number}/${count}`;
 }
 
-/** The phases from the run's last observation on. `segments` is its effort profile. */
-export function listPhases(
-  run: RunState,
-  segments: readonly EffortSegment[],
-): Phase[] {
+/** The phases from the run's last observation on. */
+export function listPhases(run: RunState, spans: RunProfile['spans']): Phase[] {
   const progress = getRunProgress(run, run.play.observedAtMs);
-  const spans = layOutSegments(segments, 1);
 
   function createPhase(range: TimeRange, counter: Counter): Phase {
     const { blockIndex, interval } = range;
@@ -164,11 +157,7 @@ export function listPhases(
       intervalText: interval && formatInterval(interval),
       effort: interval?.phase === 'rest' ? 'easy' : effort,
       canFinish: endRule === 'finishSignal',
-      isLastBlock:
-        findNextBlockIndex({
-          ...run,
-          cursor: { ...run.cursor, blockIndex },
-        }) === null,
+      isLastBlock: findPlayableBlockIndex(run, blockIndex + 1) === null,
       startMs: Math.round(counter.startSec * 1000),
       endMs: counter.endSec === null ? null : Math.round(counter.endSec * 1000),
       countText: counter.countText ?? null,

@@ -3,6 +3,9 @@ import {
   listBars,
   type EffortSegment,
 } from '../../components/profileBars';
+import { isOvertimeBlock } from '../../history/models/runBlocks';
+import type { RunPlan } from '../../playback/models/planning/runPlan';
+import { createPlannedSegment } from '../../sessions/models/profile';
 
 /** About the width of the profile on the watch, in points. */
 const COLUMN_COUNT = 160;
@@ -23,4 +26,24 @@ export function encodeProfile(segments: readonly EffortSegment[]): string {
     );
   }
   return columns.join('');
+}
+
+/** The effort profile of a plan, which stays the same throughout its run. */
+export interface RunProfile {
+  plan: RunPlan;
+  /** See `encodeProfile`. */
+  columns: string;
+  /** The part of the profile that each block covers, from 0 to 1. */
+  spans: { left: number; width: number }[];
+}
+
+export function createRunProfile(plan: RunPlan): RunProfile {
+  const segments = plan.blocks
+    .filter(block => !isOvertimeBlock(block))
+    .map(block => createPlannedSegment(block, block.estimatedSec));
+  return {
+    plan,
+    columns: encodeProfile(segments),
+    spans: layOutSegments(segments, 1),
+  };
 }

@@ -1,5 +1,4 @@
 import { truncateText } from '../../formatting/truncateText';
-import { isOvertimeBlock } from '../../history/models/runBlocks';
 import { getTrackTitle } from '../../library/models/track';
 import { getCurrentEntry } from '../../playback/models/planning/runDraft';
 import {
@@ -12,17 +11,21 @@ import {
   isRunActive,
   type RunState,
 } from '../../playback/models/runState';
-import { createPlannedSegment } from '../../sessions/models/profile';
 import { describeInterruption } from './watchNotices';
 import { listPhases } from './watchPhases';
-import { encodeProfile } from './watchProfile';
+import type { RunProfile } from './watchProfile';
 import type { WatchRun } from './watchProtocol';
 
 /** Track titles have no length limit of their own, and a message has one. */
 const MAX_TITLE_CODE_POINTS = 60;
 const MAX_TIME_DRIFT_MS = 1000;
 
-export function createWatchRun(run: RunState, nowMs: number): WatchRun {
+/** `profile` is that of the run's plan. */
+export function createWatchRun(
+  run: RunState,
+  profile: RunProfile,
+  nowMs: number,
+): WatchRun {
   const { plan, play, status, undoPoint } = run;
   const { elapsedSec, endSec, positionSec } = getRunProgress(
     run,
@@ -31,9 +34,6 @@ export function createWatchRun(run: RunState, nowMs: number): WatchRun {
   const isCounting = status === 'playing' && play.isAdvancing;
   const unobservedMs = isCounting ? Math.max(0, nowMs - play.observedAtMs) : 0;
   const hasPosition = isRunActive(run) && run.pauseReason !== 'unknownStop';
-  const segments = plan.blocks
-    .filter(block => !isOvertimeBlock(block))
-    .map(block => createPlannedSegment(block, block.estimatedSec));
   return {
     runId: run.id,
     sessionName: plan.sessionName,
@@ -55,8 +55,8 @@ export function createWatchRun(run: RunState, nowMs: number): WatchRun {
       undoPoint && canUndo(run, nowMs)
         ? undoPoint.createdAtMs + UNDO_TIMEOUT_MS - nowMs
         : 0,
-    profile: encodeProfile(segments),
-    phases: hasPosition ? listPhases(run, segments) : [],
+    profile: profile.columns,
+    phases: hasPosition ? listPhases(run, profile.spans) : [],
   };
 }
 
@@ -93,11 +93,12 @@ export function hasRunChanged(
 ): boolean {
   if (previous === null || next === null) return previous !== next;
   const nextTimes = listTimes(next, 0);
+  const hasTimeChanged = listTimes(previous, ageMs).some(
+    (timeMs, index) =>
+      Math.abs(timeMs - (nextTimes[index] ?? 0)) > MAX_TIME_DRIFT_MS,
+  );
   return (
-    serializeStableFields(previous) !== serializeStableFields(next) ||
-    listTimes(previous, ageMs).some(
-      (timeMs, index) =>
-        Math.abs(timeMs - (nextTimes[index] ?? 0)) > MAX_TIME_DRIFT_MS,
-    )
+    hasTimeChanged ||
+    serializeStableFields(previous) !== serializeStableFields(next)
   );
 }
