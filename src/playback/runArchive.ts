@@ -1,5 +1,6 @@
 import type { History } from '../history/history';
 import type { ModuleDependencies } from '../moduleDependencies';
+import { createTaskDeferrer } from '../utils/taskDeferrer';
 import { applyCommand } from './models/applyCommand';
 import {
   createRunRecord,
@@ -43,6 +44,10 @@ export function createRunArchive({
   history,
 }: ModuleDependencies & { history: History }): RunArchive {
   const repository = createActiveRunRepository(storage);
+  const { cancelTask, deferTask } = createTaskDeferrer(
+    clock,
+    lifecycle.isForeground,
+  );
   const unreadableRunIds: string[] = [];
   let isFailureReported = false;
 
@@ -88,13 +93,13 @@ export function createRunArchive({
   }
 
   function storeRun(run: RunState): void {
-    if (isRunActive(run)) void saveProgress(run);
-    else
-      backgroundTasks
-        .runTask('End of a run', () => moveToHistory(run))
-        .catch((error: unknown) =>
-          reportError('Couldn’t finish saving your run.', error),
-        );
+    if (isRunActive(run)) return deferTask(() => void saveProgress(run));
+    cancelTask();
+    backgroundTasks
+      .runTask('End of a run', () => moveToHistory(run))
+      .catch((error: unknown) =>
+        reportError('Couldn’t finish saving your run.', error),
+      );
   }
 
   async function readRuns(): Promise<RunState[]> {
@@ -142,6 +147,9 @@ export function createRunArchive({
       return interruptedRun;
     },
     storeRun,
-    discardRun: repository.removeRun,
+    discardRun(runId) {
+      cancelTask();
+      return repository.removeRun(runId);
+    },
   };
 }

@@ -1,6 +1,7 @@
 import type { WatchRequest } from '../services/watchBridge';
 import type { Unsubscribe } from '../utils/emitter';
 import { getErrorMessage } from '../utils/getErrorMessage';
+import { createTaskDeferrer } from '../utils/taskDeferrer';
 import { createCommandExecutor } from './commandExecutor';
 import { ACCEPTED } from './models/commandRules';
 import {
@@ -23,7 +24,11 @@ export function createWatchController(
   dependencies: WatchDependencies,
 ): WatchController {
   const { services, logEvent, playback, sessions } = dependencies;
-  const { watchBridge } = services;
+  const { clock, lifecycle, watchBridge } = services;
+  const { cancelTask, deferTask } = createTaskDeferrer(
+    clock,
+    lifecycle.isForeground,
+  );
   const executor = createCommandExecutor(dependencies);
   let unsubscribers: Unsubscribe[] = [];
 
@@ -67,7 +72,8 @@ export function createWatchController(
       const publisher = createStatePublisher(dependencies);
       publisher.publishChanges();
       unsubscribers = [
-        playback.store.subscribe(publisher.publishChanges),
+        playback.store.subscribe(() => deferTask(publisher.publishChanges)),
+        cancelTask,
         sessions.store.subscribe(publisher.publishChanges),
         watchBridge.subscribeToStatus(status =>
           logEvent('watch', `Watch status changed to ${status}`),

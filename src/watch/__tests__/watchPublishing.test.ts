@@ -38,8 +38,14 @@ describe('run', () => {
   });
 
   test('a replay shows each block as a count of its recorded tracks', async () => {
-    const { startRun, sendCommand, getRun, modules, getPublishedSnapshot } =
-      await startPhone();
+    const {
+      services,
+      startRun,
+      sendCommand,
+      getRun,
+      modules,
+      getPublishedSnapshot,
+    } = await startPhone();
     await startRun();
     await sendCommand({ action: 'skip' });
     await modules.playback.reconcileRun();
@@ -47,6 +53,7 @@ describe('run', () => {
 
     await modules.playback.startReplay(getRun()?.id ?? '');
     await modules.playback.reconcileRun();
+    await services.clock.advanceBy(0);
 
     expect(getPublishedSnapshot().run).toMatchObject({
       status: 'playing',
