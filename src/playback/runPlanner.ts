@@ -9,7 +9,7 @@ import {
 import type { Session } from '../sessions/models/session';
 import { isSessionValid } from '../sessions/models/validation';
 import type { Sessions } from '../sessions/sessions';
-import { runInSlices } from '../utils/timeSlices';
+import { runInSlices, type SlicedTask } from '../utils/timeSlices';
 import type { RunDraft } from './models/planning/runDraft';
 import {
   createReplayPlan,
@@ -49,6 +49,16 @@ export function createRunPlanner({
     if (!hasSynced && !isCacheSufficient(lookup)) await library.syncLibrary();
   }
 
+  function* createSessionDraft(
+    ...args: Parameters<typeof createSessionPlan>
+  ): SlicedTask<RunDraft> {
+    const plan = yield* createSessionPlan(...args);
+    return yield* createRunDraft(
+      plan,
+      hiddenTracks.store.getState().identities,
+    );
+  }
+
   return {
     async loadValidSession(sessionId) {
       const [storedSession] = await Promise.all([
@@ -78,11 +88,7 @@ export function createRunPlanner({
     async draftSession(session, seed) {
       const { lookup } = library.store.getState();
       const recentRuns = await history.readRecentRuns(RECENT_RUN_COUNT);
-      const plan = await runInSlices(
-        createSessionPlan(session, lookup, seed, recentRuns),
-      );
-      const { identities } = hiddenTracks.store.getState();
-      return runInSlices(createRunDraft(plan, identities));
+      return runInSlices(createSessionDraft(session, lookup, seed, recentRuns));
     },
 
     async draftReplay(runId) {

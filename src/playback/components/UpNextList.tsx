@@ -26,7 +26,7 @@ function selectDraft(run: RunDraft): RunDraft {
     plan: run.plan,
     schedule: run.schedule,
     cursor: run.cursor,
-    playEvents: run.playEvents,
+    playedTracks: run.playedTracks,
     hiddenIdentities: run.hiddenIdentities,
     unavailableTrackIds: run.unavailableTrackIds,
   };

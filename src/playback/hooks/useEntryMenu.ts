@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
 import { useTrackMenu } from '../../hiddenTracks/hooks/useTrackMenu';
-import { listReplacements } from '../models/planning/replaceEntry';
+import { canReplaceEntry } from '../models/planning/replaceEntry';
 import type { RunDraft, RunEntry } from '../models/planning/runDraft';
 import { getPlanBlock } from '../models/planning/runPlan';
 
@@ -11,9 +11,9 @@ function getSwapRefusal(draft: RunDraft, entry: RunEntry): string | undefined {
     return 'A replay plays the same songs again.';
   if (drawMode === 'fixed') return 'A Fixed block plays the songs you picked.';
   if (drawMode === 'ordered') return 'This playlist plays in its own order.';
-  return listReplacements(draft, entry).length === 0
-    ? 'This block has no other song left to draw.'
-    : undefined;
+  return canReplaceEntry(draft, entry)
+    ? undefined
+    : 'This block has no other song left to draw.';
 }
 
 /** Shows the menu of an entry of `draft`. The function keeps its identity, so that a change renders only its rows. */

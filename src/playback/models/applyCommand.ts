@@ -43,30 +43,28 @@ function startBlock(run: RunState, blockIndex: number): RunState {
 }
 
 function leaveBlock(run: RunState, nowMs: number): RunState {
-  const { cursor, play, playEvents, schedule, visit } = run;
+  const { cursor, play, playedTracks, playEvents, schedule, visit } = run;
   return {
     ...startBlock(run, cursor.blockIndex + 1),
     undoPoint: {
+      createdAtMs: nowMs,
       cursor,
       play,
+      playedTracks,
       playEvents,
       schedule,
       visit,
-      createdAtMs: nowMs,
     },
   };
 }
 
 function undoLeavingBlock(run: RunState, nowMs: number): RunState {
   if (!run.undoPoint || !canUndo(run, nowMs)) return run;
-  const { cursor, play, playEvents, schedule, visit } = run.undoPoint;
+  const { createdAtMs, play, ...savedFields } = run.undoPoint;
   return updateSchedule({
     ...continueRun(run),
-    cursor,
+    ...savedFields,
     play: { ...play, isAdvancing: false },
-    playEvents,
-    schedule,
-    visit,
     seekCount: run.seekCount + 1,
     undoPoint: null,
   });
@@ -126,7 +124,10 @@ function applyToKnownPosition(
       return isUpcoming ? swapEntry(run, command, command.seed) : run;
     }
     case 'setHiddenTracks':
-      return updateSchedule({ ...run, hiddenIdentities: command.identities });
+      return updateSchedule(
+        { ...run, hiddenIdentities: command.identities },
+        run,
+      );
     case 'chooseStop':
       return applyStopChoice(run, command.choice);
     case 'end':

@@ -1,3 +1,4 @@
+import { findPlayableBlockIndex } from './blockNeighbors';
 import {
   getExpectedSec,
   isEndingReached,
@@ -94,9 +95,8 @@ function getCarriedSec(run: RunState, blockIndex: number): number {
 
 /** Enters the first block from `firstIndex` on that has a playable track, or ends the run. Follows `recordPlay`. */
 export function moveToBlock(run: RunState, firstIndex: number): RunState {
-  const blockIndexes = [...run.plan.blocks.keys()].slice(firstIndex);
-  const blockIndex = blockIndexes.find(index => hasPlayableTrack(run, index));
-  if (blockIndex === undefined) {
+  const blockIndex = findPlayableBlockIndex(run, firstIndex);
+  if (blockIndex === null) {
     const hasOnlyUnplayableTracks =
       run.playEvents.length > 0 &&
       run.playEvents.every(event => event.unavailable);
@@ -106,7 +106,10 @@ export function moveToBlock(run: RunState, firstIndex: number): RunState {
   }
   const passedOverBlockIndexes = [
     ...run.passedOverBlockIndexes,
-    ...blockIndexes.slice(0, blockIndex - firstIndex),
+    ...Array.from(
+      { length: blockIndex - firstIndex },
+      (_, offset) => firstIndex + offset,
+    ),
   ];
   const carriedSec =
     blockIndex > run.cursor.blockIndex ? getCarriedSec(run, blockIndex) : 0;
@@ -137,9 +140,10 @@ export function moveToNextEntry(run: RunState): RunState {
   )
     return moveToBlock(run, blockIndex + 1);
 
-  // Until it is current, the next entry is replaced if it is hidden or unavailable.
-  const scheduled =
-    run.unavailableTrackIds.length > 0 ? updateSchedule(run) : run;
+  // A track that has just failed is replaced in the next entry before that becomes current.
+  const scheduled = isTrackAvailable(run, getCurrentEntry(run).track)
+    ? run
+    : updateSchedule(run);
   const moved = {
     ...scheduled,
     cursor: { blockIndex, entryIndex: entryIndex + 1, elapsedSec },

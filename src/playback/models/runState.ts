@@ -1,8 +1,8 @@
 import { isOvertimeBlock } from '../../history/models/runBlocks';
-import {
-  runBlockSchema,
-  type FailureReason,
-  type RunRecord,
+import type {
+  FailureReason,
+  PlayEvent,
+  RunRecord,
 } from '../../history/models/runRecord';
 import { sumPlayedSec } from '../../history/models/visits';
 import type { EntryPosition, RunDraft, RunEntry } from './planning/runDraft';
@@ -83,7 +83,7 @@ export interface PlayerQueue {
 
 type UndoPoint = Pick<
   RunState,
-  'cursor' | 'play' | 'playEvents' | 'schedule' | 'visit'
+  'cursor' | 'play' | 'playedTracks' | 'playEvents' | 'schedule' | 'visit'
 > & {
   createdAtMs: number;
 };
@@ -94,6 +94,7 @@ export interface RunState extends RunDraft {
   status: RunStatus;
   pauseReason: PauseReason | null;
   failureReason: FailureReason | null;
+  playEvents: PlayEvent[];
   visit: CurrentVisit;
   play: CurrentPlay;
   /** Null while the player does not hold this run. */
@@ -141,6 +142,7 @@ export function createRunState(
     pauseReason: null,
     failureReason: null,
     cursor: { blockIndex, entryIndex: 0, elapsedSec: 0 },
+    playEvents: [],
     visit: { index: 0, carriedSec: 0, extraSec: 0 },
     play: createCurrentPlay(startSec, nowMs),
     queue: null,
@@ -199,7 +201,7 @@ export function createRunRecord(run: RunState): RunRecord {
     replayOfRunId: plan.replayOfRunId,
     blocks: plan.blocks
       .filter((block, index) => !isOvertimeBlock(block) || isListed(index))
-      .map(block => runBlockSchema.parse(block)),
+      .map(({ drawMode, estimatedSec, sourceId, tracks, ...block }) => block),
     playEvents,
     isStarred: false,
   };

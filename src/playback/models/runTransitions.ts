@@ -23,7 +23,8 @@ export function addPlayedTime(run: RunState, addedSec: number): RunState {
 /** Turns the current play into a PlayEvent. The cursor stays where it is. */
 export function recordPlay(run: RunState, flags: PlayFlags = {}): RunState {
   const { play } = run;
-  const { blockIndex, startSec, track } = getCurrentEntry(run);
+  const entry = getCurrentEntry(run);
+  const { blockIndex, startSec, track } = entry;
   const playEvent: PlayEvent = {
     blockIndex,
     visitIndex: run.visit.index,
@@ -39,6 +40,7 @@ export function recordPlay(run: RunState, flags: PlayFlags = {}): RunState {
   return {
     ...run,
     playEvents: [...run.playEvents, playEvent],
+    playedTracks: [...run.playedTracks, entry],
     play: createCurrentPlay(startSec, play.observedAtMs),
   };
 }

@@ -6,14 +6,19 @@ import {
   runBlockSchema,
 } from '../../history/models/runRecord';
 import { trackSchema } from '../../library/models/track';
+import {
+  getArtistIdentity,
+  getTrackIdentity,
+} from '../../library/models/trackIdentity';
 import { cueModeSchema } from '../../sessions/models/session';
 import { defineRecordFormat } from '../../storage/recordFormat';
 import { timeEntries } from '../models/planning/blockTiming';
 import type { RunDraft, RunEntry } from '../models/planning/runDraft';
+import type { PlanTrack } from '../models/planning/planTrack';
 import {
   drawModes,
   type PlanBlock,
-  type PlanTrack,
+  type RunPlan,
 } from '../models/planning/runPlan';
 import { updateSchedule } from '../models/planning/schedule';
 import { pauseReasons, runStatuses, type RunState } from '../models/runState';
@@ -102,20 +107,31 @@ export const positionFormat = defineRecordFormat(
 
 type ProgressRecord = z.infer<typeof progressSchema>;
 
-/** `tracksIndexes` has the `tracksIndex` of each block. */
+export type PlanRecord = ProgressRecord['plan'];
+
+/** Blocks that share their `tracks` get the index of the first one as `tracksIndex`. */
+export function createPlanRecord(plan: RunPlan): PlanRecord {
+  const trackLists = plan.blocks.map(({ tracks }) => tracks);
+  return {
+    ...plan,
+    blocks: plan.blocks.map(({ tracks, ...block }) => ({
+      ...block,
+      tracksIndex: trackLists.indexOf(tracks),
+    })),
+  };
+}
+
+export const listTracksIndexes = ({ blocks }: PlanRecord): number[] => [
+  ...new Set(blocks.map(({ tracksIndex }) => tracksIndex)),
+];
+
 export function createProgressRecord(
   run: RunState,
-  tracksIndexes: number[],
+  plan: PlanRecord,
 ): Omit<ProgressRecord, 'position' | 'revision'> {
   return {
     ...statusSchema.parse(run),
-    plan: {
-      ...run.plan,
-      blocks: run.plan.blocks.map(({ tracks, ...block }, index) => ({
-        ...block,
-        tracksIndex: tracksIndexes[index] ?? index,
-      })),
-    },
+    plan,
     schedule: run.schedule.map(entries =>
       entries.map(({ track, sourceIndex }) => [track.id, sourceIndex]),
     ),
@@ -154,7 +170,11 @@ function restoreDraft(record: ProgressRecord, blocks: PlanBlock[]): RunDraft {
       })),
     ),
     cursor,
-    playEvents,
+    playedTracks: playEvents.map(({ blockIndex, track }) => ({
+      blockIndex,
+      identity: getTrackIdentity(track),
+      artistIdentity: getArtistIdentity(track),
+    })),
     hiddenIdentities: new Set(record.hiddenIdentities),
     unavailableTrackIds,
   };
@@ -185,6 +205,7 @@ export function restoreRun(
     ...restoreDraft(record, blocks),
     ...statusSchema.parse(record),
     id,
+    playEvents: record.playEvents,
     play: { ...record.position.play, isAdvancing: false },
     queue: null,
     seekCount: 0,

@@ -2,18 +2,21 @@ import type { RecordFormat } from '../../storage/recordFormat';
 import type { RecordStorage } from '../../storage/recordStorage';
 import { createTaskQueue } from '../../utils/taskQueue';
 import {
-  createPlanTracks,
-  getPlanBlock,
+  restorePlanTracks,
   type PlanTrack,
-} from '../models/planning/runPlan';
+} from '../models/planning/planTrack';
+import { getPlanBlock } from '../models/planning/runPlan';
 import { hasStructureChanged } from '../models/runChanges';
 import type { RunState } from '../models/runState';
 import {
+  createPlanRecord,
   createProgressRecord,
+  listTracksIndexes,
   positionFormat,
   progressFormat,
   restoreRun,
   tracksFormat,
+  type PlanRecord,
 } from './activeRunRecords';
 
 const KEY_PREFIX = 'activeRun/';
@@ -29,7 +32,7 @@ interface SavedProgress {
   /** Null until this launch has written the run's progress. */
   run: RunState | null;
   revision: number;
-  tracksIndexes: number[];
+  plan: PlanRecord;
 }
 
 /** Holds each run from its start until History has it. Operations run in call order. */
@@ -47,15 +50,6 @@ const getPositionKey = (runId: string): string =>
   `${KEY_PREFIX}${runId}/position`;
 const getTracksKey = (runId: string, tracksIndex: number): string =>
   `${KEY_PREFIX}${runId}/tracks/${tracksIndex}`;
-
-const hasSameTracks = (first: PlanTrack[], second: PlanTrack[]): boolean =>
-  first === second ||
-  (first.length === second.length &&
-    first.every(
-      ({ track, startSec }, index) =>
-        track.id === second[index]?.track.id &&
-        startSec === second[index].startSec,
-    ));
 
 export function createActiveRunRepository(
   storage: RecordStorage,
@@ -87,11 +81,10 @@ export function createActiveRunRepository(
         ? latestPosition
         : progress.position;
     const tracksByIndex = new Map<number, PlanTrack[]>();
-    const tracksIndexes = progress.plan.blocks.map(block => block.tracksIndex);
-    for (const index of new Set(tracksIndexes))
+    for (const index of listTracksIndexes(progress.plan))
       tracksByIndex.set(
         index,
-        createPlanTracks(
+        restorePlanTracks(
           await readRequiredRecord(getTracksKey(runId, index), tracksFormat),
         ),
       );
@@ -100,22 +93,20 @@ export function createActiveRunRepository(
     progressByRunId.set(runId, {
       run: null,
       revision: progress.revision,
-      tracksIndexes,
+      plan: progress.plan,
     });
     return { run, canPlayUnobserved: position.canPlayUnobserved };
   }
 
   async function writeTracks({ id, plan }: RunState): Promise<SavedProgress> {
-    const tracksIndexes = plan.blocks.map(({ tracks }) =>
-      plan.blocks.findIndex(block => hasSameTracks(block.tracks, tracks)),
-    );
-    for (const index of new Set(tracksIndexes)) {
+    const planRecord = createPlanRecord(plan);
+    for (const index of listTracksIndexes(planRecord)) {
       const items = getPlanBlock(plan, index).tracks.map(
         ({ track, startSec }) => ({ track, startSec }),
       );
       await storage.writeRecord(getTracksKey(id, index), tracksFormat, items);
     }
-    const saved = { run: null, revision: 0, tracksIndexes };
+    const saved = { run: null, revision: 0, plan: planRecord };
     progressByRunId.set(id, saved);
     return saved;
   }
@@ -124,7 +115,7 @@ export function createActiveRunRepository(
     const {
       run: savedRun,
       revision,
-      tracksIndexes,
+      plan,
     } = progressByRunId.get(run.id) ?? (await writeTracks(run));
     const position = { play: run.play, canPlayUnobserved };
     if (savedRun && !hasStructureChanged(savedRun, run))
@@ -134,11 +125,11 @@ export function createActiveRunRepository(
       });
 
     await storage.writeRecord(getProgressKey(run.id), progressFormat, {
-      ...createProgressRecord(run, tracksIndexes),
+      ...createProgressRecord(run, plan),
       position,
       revision: revision + 1,
     });
-    progressByRunId.set(run.id, { run, revision: revision + 1, tracksIndexes });
+    progressByRunId.set(run.id, { run, revision: revision + 1, plan });
   }
 
   async function removeRun(runId: string): Promise<void> {

@@ -6,7 +6,8 @@ import {
   type RunDraft,
   type RunEntry,
 } from './runDraft';
-import { getPlanBlock, getPlanTrackLengthSec, type PlanTrack } from './runPlan';
+import { getPlanTrackLengthSec, type PlanTrack } from './planTrack';
+import { getPlanBlock } from './runPlan';
 
 export const FADE_SEC = 3;
 /** A smaller difference between two times is measurement noise. */
@@ -61,6 +62,27 @@ export function getExpectedSec(draft: RunDraft, entry: RunEntry): number {
   return isTrackAvailable(draft, entry.track) ? getEntryLengthSec(entry) : 0;
 }
 
+function createEntry(
+  { artistIdentity, identity, isCopy, sourceIndex, startSec, track }: PlanTrack,
+  blockIndex: number,
+  entryIndex: number,
+  endSec: number | null,
+): RunEntry {
+  const key = `${blockIndex}/${entryIndex}/${track.id}/${endSec}`;
+  return {
+    track,
+    startSec,
+    sourceIndex,
+    identity,
+    artistIdentity,
+    isCopy,
+    blockIndex,
+    entryIndex,
+    endSec,
+    key,
+  };
+}
+
 /**
  * Turns `tracks`, a block's tracks from its first one, into entries, up to the
  * block's ending. The entries before the cursor stay as they are.
@@ -79,10 +101,8 @@ export function timeEntries(
   let elapsedSec = isCurrentBlock ? draft.cursor.elapsedSec : 0;
 
   for (const planTrack of tracks.slice(entries.length)) {
-    const entryIndex = entries.length;
     const endSec = getEndSec(block, planTrack, elapsedSec);
-    const key = `${blockIndex}/${entryIndex}/${planTrack.track.id}/${endSec}`;
-    const entry = { ...planTrack, blockIndex, entryIndex, endSec, key };
+    const entry = createEntry(planTrack, blockIndex, entries.length, endSec);
     entries.push(entry);
     elapsedSec += getExpectedSec(draft, entry);
     if (isEndingReached(block, entries.length, elapsedSec))

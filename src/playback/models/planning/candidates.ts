@@ -1,131 +1,155 @@
-import {
-  getArtistIdentity,
-  getTrackIdentity,
-} from '../../../library/models/trackIdentity';
+import type { Random } from '../../../utils/seededRandom';
+import type { DraftEditor } from './draftEditor';
+import { SPARE_TRACK_COUNT } from './durationFit';
+import { pickItem } from './randomPicks';
 import {
   createHiddenFilter,
   getBlockEntries,
   isTrackAvailable,
   listPlannedEntries,
+  type PlayedTrack,
   type RunDraft,
 } from './runDraft';
-import { getPlanBlock, getPlanTrackLengthSec, type PlanTrack } from './runPlan';
+import { getPlanTrackLengthSec, type PlanTrack } from './planTrack';
+import { getPlanBlock } from './runPlan';
 import {
   getNeighborPenalty,
   penalties,
   type Candidate,
+  type DrawGoal,
   type Neighbor,
   type Neighbors,
 } from './trackOrder';
+
+/** Sampling stops after misses for this share of the pool, because listing all of it is then cheaper. */
+const MAX_MISS_SHARE = 0.25;
 
 export interface BlockCandidate extends Candidate {
   planTrack: PlanTrack;
 }
 
-interface TrackUse {
-  identity: string;
-  blockIndex: number;
-  isPlayed: boolean;
+function convertToNeighbor(track: PlanTrack | PlayedTrack): Neighbor {
+  return { id: track.identity, artist: track.artistIdentity };
 }
 
-function convertToNeighbor({ identity, artistIdentity }: PlanTrack): Neighbor {
-  return { id: identity, artist: artistIdentity };
+function createCandidate(
+  planTrack: PlanTrack,
+  penalty: number,
+): BlockCandidate {
+  return {
+    id: planTrack.identity,
+    artist: planTrack.artistIdentity,
+    durationSec: getPlanTrackLengthSec(planTrack),
+    penalty,
+    planTrack,
+  };
 }
 
-/** What the run has played and planned. `ownTracks` stands for the entries of the block at `blockIndex`. */
-function listUses(
-  draft: RunDraft,
-  blockIndex: number,
-  ownTracks: readonly PlanTrack[],
-): TrackUse[] {
-  const { cursor, plan, playEvents } = draft;
-  const uses = playEvents.map(event => ({
-    identity: getTrackIdentity(event.track),
-    blockIndex: event.blockIndex,
-    isPlayed: true,
-  }));
-  for (let index = cursor.blockIndex; index < plan.blocks.length; index += 1) {
-    const tracks =
-      index === blockIndex ? ownTracks : listPlannedEntries(draft, index);
-    for (const { identity } of tracks.slice(
-      index === cursor.blockIndex ? cursor.entryIndex : 0,
-    ))
-      uses.push({ identity, blockIndex: index, isPlayed: false });
-  }
-  return uses;
-}
-
+/**
+ * Gives a track's penalty in a random block, and Infinity if the block leaves it
+ * out. `ownTracks` stands for the entries of that block.
+ */
 function createPenaltyLookup(
-  draft: RunDraft,
+  { draft, getRecency, listUses }: DraftEditor,
   blockIndex: number,
   ownTracks: readonly PlanTrack[],
-): (identity: string) => number {
-  const { plan } = draft;
-  const { sourceId } = getPlanBlock(plan, blockIndex);
-  const playCounts = new Map<string, number>();
-  const blockDistances = new Map<string, number>();
-  for (const use of listUses(draft, blockIndex, ownTracks)) {
-    const { identity } = use;
-    const distance = Math.abs(use.blockIndex - blockIndex);
-    blockDistances.set(
-      identity,
-      Math.min(distance, blockDistances.get(identity) ?? Infinity),
-    );
-    const isEarlier = use.isPlayed || use.blockIndex <= blockIndex;
-    if (isEarlier && plan.blocks[use.blockIndex]?.sourceId === sourceId)
-      playCounts.set(identity, (playCounts.get(identity) ?? 0) + 1);
-  }
-  const recencies = new Map(
-    [...plan.recentIdentities]
-      .reverse()
-      .flatMap((identities, index) =>
-        identities.map(identity => [identity, index + 1] as const),
-      ),
-  );
+): (planTrack: PlanTrack) => number {
+  const { cursor, plan } = draft;
+  const { drawMode, sourceId } = getPlanBlock(plan, blockIndex);
+  const isHidden = createHiddenFilter(draft, blockIndex);
+  const ownCounts = new Map<string, number>();
+  for (const { identity } of ownTracks.slice(
+    blockIndex === cursor.blockIndex ? cursor.entryIndex : 0,
+  ))
+    ownCounts.set(identity, (ownCounts.get(identity) ?? 0) + 1);
 
-  return identity => {
-    const distance = blockDistances.get(identity);
-    if (distance === undefined)
-      return (recencies.get(identity) ?? 0) * penalties.eachRunOfRecency;
+  return planTrack => {
+    const { identity, track } = planTrack;
+    if (isHidden(planTrack) || !isTrackAvailable(draft, track)) return Infinity;
+    if (drawMode === 'independent') return 0;
+
+    let playCount = ownCounts.get(identity) ?? 0;
+    let blockDistance = playCount > 0 ? 0 : Infinity;
+    listUses(identity)?.forEach(use => {
+      if (!use.isPlayed && use.blockIndex === blockIndex) return;
+      blockDistance = Math.min(
+        blockDistance,
+        Math.abs(use.blockIndex - blockIndex),
+      );
+      const isEarlier = use.isPlayed || use.blockIndex < blockIndex;
+      if (isEarlier && plan.blocks[use.blockIndex]?.sourceId === sourceId)
+        playCount += 1;
+    });
+    if (blockDistance === Infinity)
+      return getRecency(identity) * penalties.eachRunOfRecency;
     // Of the tracks that the run uses anyway, the one that is furthest away comes first.
     return (
-      (playCounts.get(identity) ?? 0) * penalties.eachPlayInBlock +
+      playCount * penalties.eachPlayInBlock +
       penalties.usedInRun +
-      1 / (1 + distance)
+      1 / (1 + blockDistance)
     );
   };
 }
 
 /** The tracks that a random block can draw after `ownTracks`, one for each identity. */
 export function listCandidates(
-  draft: RunDraft,
+  editor: DraftEditor,
   blockIndex: number,
   ownTracks: readonly PlanTrack[],
 ): BlockCandidate[] {
-  const { drawMode, tracks } = getPlanBlock(draft.plan, blockIndex);
-  const isHidden = createHiddenFilter(draft, blockIndex);
-  const getPenalty =
-    drawMode === 'shuffled'
-      ? createPenaltyLookup(draft, blockIndex, ownTracks)
-      : () => 0;
+  const getPenalty = createPenaltyLookup(editor, blockIndex, ownTracks);
   const candidatesById = new Map<string, BlockCandidate>();
-  for (const planTrack of tracks) {
-    const { identity, artistIdentity, track } = planTrack;
+  getPlanBlock(editor.draft.plan, blockIndex).tracks.forEach(planTrack => {
+    const penalty = getPenalty(planTrack);
+    if (penalty < Infinity && !candidatesById.has(planTrack.identity))
+      candidatesById.set(
+        planTrack.identity,
+        createCandidate(planTrack, penalty),
+      );
+  });
+  return Array.from(candidatesById.values());
+}
+
+/**
+ * Random ones of `listCandidates` that have no penalty: enough for `goal`, and
+ * spare ones. The cost does not depend on the pool's size. In a block with
+ * repeats, a track can occur twice. Null if the pool has too few such tracks.
+ */
+export function sampleCandidates(
+  editor: DraftEditor,
+  blockIndex: number,
+  ownTracks: readonly PlanTrack[],
+  goal: DrawGoal,
+  random: Random,
+): BlockCandidate[] | null {
+  const { drawMode, tracks } = getPlanBlock(editor.draft.plan, blockIndex);
+  if (tracks.length <= SPARE_TRACK_COUNT * 2) return null;
+  const getPenalty = createPenaltyLookup(editor, blockIndex, ownTracks);
+  const sample: BlockCandidate[] = [];
+  const sampledTracks = new Set<PlanTrack>();
+  let totalSec = 0;
+  let spareCount = 0;
+  let missCount = 0;
+  while (spareCount < SPARE_TRACK_COUNT) {
+    const planTrack = pickItem(tracks, random);
     if (
-      candidatesById.has(identity) ||
-      isHidden(planTrack) ||
-      !isTrackAvailable(draft, track)
-    )
+      !planTrack ||
+      planTrack.isCopy ||
+      sampledTracks.has(planTrack) ||
+      getPenalty(planTrack) > 0
+    ) {
+      missCount += 1;
+      if (missCount > tracks.length * MAX_MISS_SHARE) return null;
       continue;
-    candidatesById.set(identity, {
-      id: identity,
-      artist: artistIdentity,
-      durationSec: getPlanTrackLengthSec(planTrack),
-      penalty: getPenalty(identity),
-      planTrack,
-    });
+    }
+    if (sample.length >= goal.trackCount || totalSec >= goal.durationSec)
+      spareCount += 1;
+    if (drawMode === 'shuffled') sampledTracks.add(planTrack);
+    const candidate = createCandidate(planTrack, 0);
+    sample.push(candidate);
+    totalSec += candidate.durationSec;
   }
-  return [...candidatesById.values()];
+  return sample;
 }
 
 /** The tracks around the gap between a block's `tracksBefore` and `tracksAfter`. */
@@ -140,16 +164,11 @@ export function findNeighbors(
     tracksBefore.at(-1) ??
     (isCurrentBlock
       ? undefined
-      : listPlannedEntries(draft, blockIndex - 1).at(-1));
+      : listPlannedEntries(draft, blockIndex - 1).at(-1)) ??
+    draft.playedTracks.at(-1);
   const next = tracksAfter[0] ?? getBlockEntries(draft, blockIndex + 1)[0];
-  const lastPlayed = draft.playEvents.at(-1)?.track;
   return {
-    previous: previous
-      ? convertToNeighbor(previous)
-      : lastPlayed && {
-          id: getTrackIdentity(lastPlayed),
-          artist: getArtistIdentity(lastPlayed),
-        },
+    previous: previous && convertToNeighbor(previous),
     next: next && convertToNeighbor(next),
   };
 }

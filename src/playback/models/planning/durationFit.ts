@@ -1,12 +1,17 @@
 import { getTrackLengthSec } from '../../../services/trackLength';
 import type { Random } from '../../../utils/seededRandom';
 import { MAX_OVERRUN_SEC } from './blockTiming';
+import { pickItem, pickItems } from './randomPicks';
 import {
   drawTracks,
   getNeighborPenalty,
-  pickItem,
+  getPenalty,
+  groupByPenalty,
+  pickBestTrack,
+  sumNeighborPenalties,
   type Candidate,
   type Neighbors,
+  type PenaltyGroups,
 } from './trackOrder';
 
 /** In a shorter block the best fit would always be the same few tracks. */
@@ -16,103 +21,100 @@ const NEGLIGIBLE_OVERRUN_SEC = 5;
 /** Only the last tracks of a draw, its ending, are chosen for their length. */
 const ENDING_TRACK_COUNT = 4;
 /** The endings are made of the drawn one and this many other tracks. */
-const SPARE_TRACK_COUNT = 28;
-/** One of this many endings plays. A track of a convenient length cannot dominate, because few of them may hold it. */
-const ENDING_COUNT = 13;
-const MAX_ENDING_COUNT_PER_TRACK = 2;
-/** A short block has few endings with a negligible overrun, and a longer search would keep finding the same ones. */
-const SHORT_BLOCK_ATTEMPT_COUNT = 6;
-const MAX_ATTEMPT_COUNT = 24;
-const MIN_LONG_BLOCK_SEC = 900;
+export const SPARE_TRACK_COUNT = 28;
 const MAX_DRAW_COUNT = 4;
+const MIN_LONG_BLOCK_SEC = 900;
 
-/** The time that an ending fills, and the tracks around it. */
-interface Gap extends Neighbors {
-  durationSec: number;
-  /** The sum that a plain draw has. No ending may have more conflicts. */
-  maxNeighborPenalty: number;
+interface SearchLimits {
+  /** One of this many endings plays. They share no track, so that one of a convenient length cannot dominate. */
+  endingCount: number;
   /** How long the search insists on a negligible overrun. */
   attemptCount: number;
 }
 
-const getPenalty = ({ penalty = 0 }: Candidate): number => penalty;
+/** In a short block a track's fair share is small, and a longer search would keep finding the same few endings. */
+const shortBlockLimits: SearchLimits = { endingCount: 7, attemptCount: 8 };
+const longBlockLimits: SearchLimits = { endingCount: 5, attemptCount: 24 };
+
+/** The time that an ending fills, and the tracks around it. */
+interface Gap extends Neighbors, SearchLimits {
+  durationSec: number;
+  /** The sum that a plain draw has. No ending may have more conflicts. */
+  maxNeighborPenalty: number;
+}
+
+/** Random tracks, which one more track completes to an ending. */
+interface Attempt<Item> {
+  firstTracks: Item[];
+  /** What they leave of the gap. */
+  remainingSec: number;
+}
 
 const sumDurationSec = (tracks: readonly Candidate[]): number =>
   tracks.reduce((sum, track) => sum + getTrackLengthSec(track), 0);
 
-function sumNeighborPenalties(
-  tracks: readonly Candidate[],
-  { previous, next }: Neighbors,
-): number {
-  return tracks.reduce(
-    (sum, track, index) =>
-      sum +
-      getNeighborPenalty(track, tracks[index - 1] ?? previous) +
-      (index === tracks.length - 1 ? getNeighborPenalty(track, next) : 0),
-    0,
-  );
-}
-
-/** Random tracks, and then each track that can end `gap` after them without a cut. */
-function drawEndings<Item extends Candidate>(
+function drawAttempt<Item extends Candidate>(
   options: readonly Item[],
-  gap: Gap,
+  { durationSec, previous }: Gap,
   random: Random,
-): Item[][] {
-  const goal = { trackCount: Infinity, durationSec: gap.durationSec };
-  const firstTracks = drawTracks(options, goal, random, gap).slice(0, -1);
-  const remainingSec = gap.durationSec - sumDurationSec(firstTracks);
-  return options
-    .filter(track => {
-      const overrunSec = getTrackLengthSec(track) - remainingSec;
-      return (
-        overrunSec >= 0 &&
-        overrunSec <= MAX_OVERRUN_SEC &&
-        !firstTracks.includes(track)
-      );
-    })
-    .map(track => [...firstTracks, track])
-    .filter(
-      ending => sumNeighborPenalties(ending, gap) <= gap.maxNeighborPenalty,
-    );
+): Attempt<Item> {
+  const firstTracks: Item[] = [];
+  let lastTrack = previous;
+  let remainingSec = durationSec;
+  const getConflictPenalty = (track: Item): number =>
+    firstTracks.includes(track)
+      ? Infinity
+      : getNeighborPenalty(track, lastTrack);
+  for (;;) {
+    const track = pickBestTrack([options], getConflictPenalty, random);
+    if (!track || getTrackLengthSec(track) >= remainingSec)
+      return { firstTracks, remainingSec };
+    firstTracks.push(track);
+    lastTrack = track;
+    remainingSec -= getTrackLengthSec(track);
+  }
 }
 
-/** An ending with a negligible overrun, or else any whose last track plays out. */
+/** The first ending found with a negligible overrun, or else the closest one whose last track plays out. */
 function findEnding<Item extends Candidate>(
   options: readonly Item[],
   gap: Gap,
   random: Random,
 ): Item[] | undefined {
-  const endings: Item[][] = [];
-  // Few pairs fit, so settling for one would make runs more alike.
-  const listLongEndings = (): Item[][] =>
-    endings.filter(ending => ending.length > 2);
-
-  for (let count = 1; count <= MAX_ATTEMPT_COUNT; count += 1) {
-    const drawnEndings = drawEndings(options, gap, random);
-    const closeEndings = drawnEndings.filter(
-      ending =>
-        sumDurationSec(ending) - gap.durationSec <= NEGLIGIBLE_OVERRUN_SEC,
-    );
-    if (closeEndings.length > 0) return pickItem(closeEndings, random);
-    endings.push(...drawnEndings);
-    if (count >= gap.attemptCount && listLongEndings().length > 0)
-      return pickItem(listLongEndings(), random);
+  let bestEnding: Item[] | undefined;
+  let bestOverrunSec = MAX_OVERRUN_SEC;
+  for (
+    let count = 0;
+    count < (bestEnding ? gap.attemptCount : longBlockLimits.attemptCount);
+    count += 1
+  ) {
+    const { firstTracks, remainingSec } = drawAttempt(options, gap, random);
+    for (const track of options) {
+      const overrunSec = getTrackLengthSec(track) - remainingSec;
+      if (
+        overrunSec < 0 ||
+        overrunSec > bestOverrunSec ||
+        firstTracks.includes(track)
+      )
+        continue;
+      const ending = firstTracks.concat(track);
+      if (sumNeighborPenalties(ending, gap) > gap.maxNeighborPenalty) continue;
+      if (overrunSec <= NEGLIGIBLE_OVERRUN_SEC) return ending;
+      bestEnding = ending;
+      bestOverrunSec = overrunSec;
+    }
   }
-  return pickItem(endings, random);
+  return bestEnding;
 }
 
-/** A random one of up to `ENDING_COUNT` endings. Only those up to the picked one are searched for. */
+/** A random one of up to `endingCount` endings. Only those up to the picked one are searched for. */
 function pickEnding<Item extends Candidate>(
   tracks: readonly Item[],
   gap: Gap,
   random: Random,
 ): Item[] | undefined {
-  const pickedIndex = Math.floor(random() * ENDING_COUNT);
+  const pickedIndex = Math.floor(random() * gap.endingCount);
   const endings: Item[][] = [];
-  const isExhausted = (track: Item): boolean =>
-    endings.filter(ending => ending.includes(track)).length >=
-    MAX_ENDING_COUNT_PER_TRACK;
   let options = tracks.filter(
     track => getTrackLengthSec(track) <= gap.durationSec + MAX_OVERRUN_SEC,
   );
@@ -120,23 +122,16 @@ function pickEnding<Item extends Candidate>(
     const ending = findEnding(options, gap, random);
     if (!ending) return pickItem(endings, random);
     endings.push(ending);
-    options = options.filter(
-      track => !ending.includes(track) || !isExhausted(track),
-    );
+    options = options.filter(track => !ending.includes(track));
   }
   return endings[pickedIndex];
 }
 
 /** Replaces the ending of `drawn` with one of equally preferred tracks that fits, if there is one. */
 function replaceEnding<Item extends Candidate>(
-  tracks: readonly Item[],
+  groups: PenaltyGroups<Item>,
   drawn: readonly Item[],
-  {
-    attemptCount,
-    durationSec,
-    next,
-    previous,
-  }: Omit<Gap, 'maxNeighborPenalty'>,
+  wholeGap: Omit<Gap, 'maxNeighborPenalty'>,
   random: Random,
 ): Item[] | undefined {
   const maxPenalty = Math.max(...drawn.map(getPenalty));
@@ -146,19 +141,22 @@ function replaceEnding<Item extends Candidate>(
   );
   const keptTracks = drawn.slice(0, Math.min(keptCount, drawn.length - 1));
   const drawnEnding = drawn.slice(keptTracks.length);
-  const drawnTracks = new Set(drawn);
-  const spareTracks = drawTracks(
-    tracks.filter(
-      track => getPenalty(track) <= maxPenalty && !drawnTracks.has(track),
-    ),
-    { trackCount: SPARE_TRACK_COUNT, durationSec: Infinity },
+  const spareTracks = pickItems(
+    groups
+      .filter(group => group[0] && getPenalty(group[0]) <= maxPenalty)
+      .flat()
+      .filter(track => !drawn.includes(track)),
+    SPARE_TRACK_COUNT,
     random,
   );
-  const neighbors = { previous: keptTracks.at(-1) ?? previous, next };
+  const neighbors = {
+    previous: keptTracks.at(-1) ?? wholeGap.previous,
+    next: wholeGap.next,
+  };
   const gap = {
+    ...wholeGap,
     ...neighbors,
-    attemptCount,
-    durationSec: durationSec - sumDurationSec(keptTracks),
+    durationSec: wholeGap.durationSec - sumDurationSec(keptTracks),
     maxNeighborPenalty: sumNeighborPenalties(drawnEnding, neighbors),
   };
   const ending = pickEnding([...drawnEnding, ...spareTracks], gap, random);
@@ -166,7 +164,7 @@ function replaceEnding<Item extends Candidate>(
 }
 
 /**
- * Like `drawTracks`, but the last track ends soon after `durationSec` if the
+ * Draws like `drawTracks`, but the last track ends soon after `durationSec` if the
  * preferred tracks allow it. `elapsedSec` is the block's time before the draw.
  */
 export function fitTracksToDuration<Item extends Candidate>(
@@ -177,23 +175,22 @@ export function fitTracksToDuration<Item extends Candidate>(
   elapsedSec = 0,
 ): Item[] {
   const goal = { trackCount: Infinity, durationSec };
+  const groups = groupByPenalty(tracks);
   const blockSec = elapsedSec + durationSec;
-  const attemptCount =
-    blockSec < MIN_LONG_BLOCK_SEC
-      ? SHORT_BLOCK_ATTEMPT_COUNT
-      : MAX_ATTEMPT_COUNT;
+  const limits =
+    blockSec < MIN_LONG_BLOCK_SEC ? shortBlockLimits : longBlockLimits;
   const canFit =
     blockSec >= MIN_FITTED_DURATION_SEC &&
     sumDurationSec(tracks) >= durationSec;
   for (let count = 0; canFit && count < MAX_DRAW_COUNT; count += 1) {
-    const drawn = drawTracks(tracks, goal, random, neighbors);
+    const drawn = drawTracks(groups, goal, random, neighbors);
     const fitted = replaceEnding(
-      tracks,
+      groups,
       drawn,
-      { ...neighbors, attemptCount, durationSec },
+      { ...neighbors, ...limits, durationSec },
       random,
     );
     if (fitted) return fitted;
   }
-  return drawTracks(tracks, goal, random, neighbors);
+  return drawTracks(groups, goal, random, neighbors);
 }

@@ -7,24 +7,21 @@ import {
 import {
   findNeighbors,
   listCandidates,
+  sampleCandidates,
   type BlockCandidate,
 } from './candidates';
+import type { DraftEditor } from './draftEditor';
 import { fitTracksToDuration, MIN_FITTED_DURATION_SEC } from './durationFit';
 import {
   createHiddenFilter,
   getReservedCount,
   hasPlayableTrack,
   listPlannedEntries,
-  setBlockEntries,
   type RunDraft,
 } from './runDraft';
-import {
-  getPlanBlock,
-  isRandomBlock,
-  type PlanBlock,
-  type PlanTrack,
-} from './runPlan';
-import { drawTracks, drawTracksWithRepeats } from './trackOrder';
+import type { PlanTrack } from './planTrack';
+import { getPlanBlock, isRandomBlock, type PlanBlock } from './runPlan';
+import { drawTracks, groupByPenalty, sumNeighborPenalties } from './trackOrder';
 
 /** A block schedules at most this many entries ahead, and more as it plays. */
 export const MAX_LOOKAHEAD_COUNT = 200;
@@ -75,18 +72,18 @@ function continueInOrder(
 }
 
 function drawAtRandom(
-  draft: RunDraft,
+  editor: DraftEditor,
   blockIndex: number,
   { entries, elapsedSec }: TimedEntries,
   trackCount: number,
 ): BlockCandidate[] {
+  const { draft } = editor;
   const block = getPlanBlock(draft.plan, blockIndex);
-  const candidates = listCandidates(draft, blockIndex, entries);
   const random = createSeededRandom(
     draft.plan.seed,
     blockIndex,
     entries.length,
-    draft.playEvents.length,
+    draft.playedTracks.length,
   );
   const neighbors = findNeighbors(draft, blockIndex, entries);
   const remainingSec =
@@ -96,18 +93,34 @@ function drawAtRandom(
     trackCount,
     durationSec: Math.max(remainingSec - TIME_TOLERANCE_SEC, Number.EPSILON),
   };
+  const drawFrom = (
+    candidates: BlockCandidate[],
+    allowsRepeats = false,
+  ): BlockCandidate[] =>
+    isFittedBlock(block)
+      ? fitTracksToDuration(
+          candidates,
+          remainingSec,
+          random,
+          neighbors,
+          elapsedSec,
+        )
+      : drawTracks(
+          groupByPenalty(candidates),
+          goal,
+          random,
+          neighbors,
+          allowsRepeats,
+        );
 
-  if (block.drawMode === 'independent')
-    return drawTracksWithRepeats(candidates, goal, random, neighbors);
-  return isFittedBlock(block)
-    ? fitTracksToDuration(
-        candidates,
-        remainingSec,
-        random,
-        neighbors,
-        elapsedSec,
-      )
-    : drawTracks(candidates, goal, random, neighbors);
+  // A draw without any penalty is as good as one from the whole pool.
+  const sample = sampleCandidates(editor, blockIndex, entries, goal, random);
+  const drawn = sample && drawFrom(sample);
+  if (drawn && sumNeighborPenalties(drawn, neighbors) === 0) return drawn;
+  return drawFrom(
+    listCandidates(editor, blockIndex, entries),
+    block.drawMode === 'independent',
+  );
 }
 
 function getDefaultEntryCount(draft: RunDraft, blockIndex: number): number {
@@ -122,23 +135,24 @@ function getDefaultEntryCount(draft: RunDraft, blockIndex: number): number {
 }
 
 /** Schedules `keptTracks`, and after them more until the block ends or has `entryCount` entries. */
-export function fillBlock<Draft extends RunDraft>(
-  draft: Draft,
+export function fillBlock(
+  editor: DraftEditor,
   blockIndex: number,
   keptTracks: readonly PlanTrack[],
-  entryCount = getDefaultEntryCount(draft, blockIndex),
-): Draft {
+  entryCount = getDefaultEntryCount(editor.draft, blockIndex),
+): void {
+  const { draft } = editor;
   const isRandom = isRandomBlock(getPlanBlock(draft.plan, blockIndex));
   const canPlay = hasPlayableTrack(draft, blockIndex);
   let timed = timeEntries(draft, blockIndex, keptTracks);
   while (canPlay && !timed.isComplete && timed.entries.length < entryCount) {
     const trackCount = entryCount - timed.entries.length;
     const addedTracks = isRandom
-      ? drawAtRandom(draft, blockIndex, timed, trackCount).map(
+      ? drawAtRandom(editor, blockIndex, timed, trackCount).map(
           ({ planTrack }) => planTrack,
         )
       : continueInOrder(draft, blockIndex, timed, trackCount);
     timed = timeEntries(draft, blockIndex, [...timed.entries, ...addedTracks]);
   }
-  return setBlockEntries(draft, blockIndex, timed.entries);
+  editor.setEntries(blockIndex, timed.entries);
 }

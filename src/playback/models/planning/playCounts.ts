@@ -1,47 +1,54 @@
-import { getTrackIdentity } from '../../../library/models/trackIdentity';
 import {
   createHiddenFilter,
   isTrackAvailable,
+  listUnplayedEntries,
   type RunDraft,
 } from './runDraft';
 import { getPlanBlock } from './runPlan';
 
-/** How often the rounds of each block have played each track, as a pass over the schedule goes on. */
+/** How often the rounds of one block have played each track, as a pass over the schedule goes on. */
 export interface PlayCounts {
-  addPlay(blockIndex: number, identity: string): void;
+  addPlay(identity: string): void;
   /** Whether the track would play again before another one of the block has had its turn. */
-  isEarlyRepeat(blockIndex: number, identity: string): boolean;
+  isEarlyRepeat(identity: string): boolean;
 }
 
-export function createPlayCounts(draft: RunDraft): PlayCounts {
-  const countsBySourceId = new Map<string, Map<string, number>>();
+/** Starts with what the rounds have played, and what those before `blockIndex` have planned. */
+export function createPlayCounts(
+  draft: RunDraft,
+  blockIndex: number,
+): PlayCounts {
+  const { blocks } = draft.plan;
+  const { sourceId, tracks } = getPlanBlock(draft.plan, blockIndex);
+  const isHidden = createHiddenFilter(draft, blockIndex);
+  const counts = new Map<string, number>();
+  const getCount = (identity: string): number => counts.get(identity) ?? 0;
 
-  function getCounts(blockIndex: number): Map<string, number> {
-    const { sourceId } = getPlanBlock(draft.plan, blockIndex);
-    const counts = countsBySourceId.get(sourceId) ?? new Map<string, number>();
-    countsBySourceId.set(sourceId, counts);
-    return counts;
+  function addPlay(identity: string): void {
+    counts.set(identity, getCount(identity) + 1);
   }
 
-  function addPlay(blockIndex: number, identity: string): void {
-    const counts = getCounts(blockIndex);
-    counts.set(identity, (counts.get(identity) ?? 0) + 1);
-  }
-
-  function isEarlyRepeat(blockIndex: number, identity: string): boolean {
-    const counts = getCounts(blockIndex);
-    const playCount = counts.get(identity) ?? 0;
-    if (playCount === 0) return false;
-    const isHidden = createHiddenFilter(draft, blockIndex);
-    return getPlanBlock(draft.plan, blockIndex).tracks.some(
-      other =>
-        (counts.get(other.identity) ?? 0) < playCount &&
-        !isHidden(other) &&
-        isTrackAvailable(draft, other.track),
+  function isEarlyRepeat(identity: string): boolean {
+    const playCount = getCount(identity);
+    return (
+      playCount > 0 &&
+      tracks.some(
+        other =>
+          getCount(other.identity) < playCount &&
+          !isHidden(other) &&
+          isTrackAvailable(draft, other.track),
+      )
     );
   }
 
-  for (const { blockIndex, track } of draft.playEvents)
-    addPlay(blockIndex, getTrackIdentity(track));
+  draft.playedTracks.forEach(track => {
+    if (blocks[track.blockIndex]?.sourceId === sourceId)
+      addPlay(track.identity);
+  });
+  for (let index = draft.cursor.blockIndex; index < blockIndex; index += 1)
+    if (blocks[index]?.sourceId === sourceId)
+      listUnplayedEntries(draft, index).forEach(({ identity }) =>
+        addPlay(identity),
+      );
   return { addPlay, isEarlyRepeat };
 }

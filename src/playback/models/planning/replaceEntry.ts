@@ -1,34 +1,79 @@
-import { createSeededRandom } from '../../../utils/seededRandom';
+import { createSeededRandom, type Random } from '../../../utils/seededRandom';
 import { timeEntries } from './blockTiming';
 import {
   findNeighbors,
   listCandidates,
+  sampleCandidates,
   type BlockCandidate,
 } from './candidates';
+import { createDraftEditor, type DraftEditor } from './draftEditor';
 import { fillBlock } from './fillBlock';
+import { pickItem } from './randomPicks';
 import {
   getBlockEntries,
   listAnnouncedEntries,
   type EntryPosition,
   type RunDraft,
 } from './runDraft';
-import { getPlanBlock, isRandomBlock, type PlanTrack } from './runPlan';
-import { drawTracks, penalties } from './trackOrder';
+import type { PlanTrack } from './planTrack';
+import { getPlanBlock, isRandomBlock } from './runPlan';
+import {
+  getNeighborPenalty,
+  getPenalty,
+  groupByPenalty,
+  listBestTracks,
+  penalties,
+} from './trackOrder';
 
 const MAX_ATTEMPT_COUNT = 24;
 const ONE_TRACK = { trackCount: 1, durationSec: Infinity };
 
-/** The other tracks that can take `position` without a change to any other entry. */
-export function listReplacements(
-  draft: RunDraft,
+/** The most preferred of the other tracks that can take `position` without a change to any other entry. */
+function listReplacements(
+  editor: DraftEditor,
   { blockIndex, entryIndex }: EntryPosition,
+  random: Random,
 ): BlockCandidate[] {
+  const { draft } = editor;
   const entries = listAnnouncedEntries(draft, blockIndex);
   const entry = entries[entryIndex];
   if (!entry || !isRandomBlock(getPlanBlock(draft.plan, blockIndex))) return [];
-  return listCandidates(draft, blockIndex, entries).filter(
-    ({ id, penalty = 0 }) =>
-      id !== entry.identity && penalty < penalties.usedInRun,
+  const { previous, next } = findNeighbors(
+    draft,
+    blockIndex,
+    entries.slice(0, entryIndex),
+    entries.slice(entryIndex + 1),
+  );
+  const getConflictPenalty = (candidate: BlockCandidate): number =>
+    getNeighborPenalty(candidate, previous) +
+    getNeighborPenalty(candidate, next);
+  const isOtherTrack = ({ id }: BlockCandidate): boolean =>
+    id !== entry.identity;
+
+  const sample = sampleCandidates(
+    editor,
+    blockIndex,
+    entries,
+    ONE_TRACK,
+    random,
+  )?.filter(
+    candidate => isOtherTrack(candidate) && getConflictPenalty(candidate) === 0,
+  );
+  if (sample?.length) return sample;
+  const candidates = listCandidates(editor, blockIndex, entries).filter(
+    candidate =>
+      isOtherTrack(candidate) && getPenalty(candidate) < penalties.usedInRun,
+  );
+  return listBestTracks(groupByPenalty(candidates), getConflictPenalty);
+}
+
+export function canReplaceEntry(
+  draft: RunDraft,
+  position: EntryPosition,
+): boolean {
+  const random = createSeededRandom(draft.plan.seed);
+  return (
+    listReplacements(createDraftEditor(draft), position, random).length > 0
   );
 }
 
@@ -52,37 +97,32 @@ function getSideEffectRank(
     : sideEffects.cut;
 }
 
-/** Draws one of `listReplacements` for `position`. Returns `draft` itself if there is none. */
-export function replaceEntry<Draft extends RunDraft>(
-  draft: Draft,
+/** Draws one of `listReplacements` for `position`. Returns false if there is none. */
+export function replaceEntry(
+  editor: DraftEditor,
   position: EntryPosition,
   seed: number,
-): Draft {
+): boolean {
   const { blockIndex, entryIndex } = position;
-  const options = listReplacements(draft, position);
-  const entries = listAnnouncedEntries(draft, blockIndex);
-  const entriesBefore = entries.slice(0, entryIndex);
-  const entriesAfter = entries.slice(entryIndex + 1);
-  const neighbors = findNeighbors(
-    draft,
-    blockIndex,
-    entriesBefore,
-    entriesAfter,
-  );
   const random = createSeededRandom(seed, blockIndex, entryIndex);
+  const options = listReplacements(editor, position, random);
+  const entries = listAnnouncedEntries(editor.draft, blockIndex);
 
-  let bestTracks = null;
+  let bestTracks: PlanTrack[] | null = null;
   let bestRank = Infinity;
   for (
     let count = 0;
     count < MAX_ATTEMPT_COUNT && bestRank > sideEffects.none;
     count += 1
   ) {
-    const [option] = drawTracks(options, ONE_TRACK, random, neighbors);
+    const option = pickItem(options, random);
     if (!option) break;
-    const tracks = [...entriesBefore, option.planTrack, ...entriesAfter];
-    const rank = getSideEffectRank(draft, blockIndex, tracks);
+    const tracks = entries.map((entry, index) =>
+      index === entryIndex ? option.planTrack : entry,
+    );
+    const rank = getSideEffectRank(editor.draft, blockIndex, tracks);
     if (rank < bestRank) [bestTracks, bestRank] = [tracks, rank];
   }
-  return bestTracks ? fillBlock(draft, blockIndex, bestTracks) : draft;
+  if (bestTracks) fillBlock(editor, blockIndex, bestTracks);
+  return bestTracks !== null;
 }

@@ -1,46 +1,37 @@
 import { findNeighbors, opensWithConflict } from './candidates';
 import { fillBlock } from './fillBlock';
-import type { PlayCounts } from './playCounts';
+import { createPlayCounts } from './playCounts';
 import { replaceEntry } from './replaceEntry';
+import type { Revision } from './revision';
 import {
   createHiddenFilter,
   getBlockEntries,
   isTrackAvailable,
   listAnnouncedEntries,
-  listPlannedEntries,
+  listUnplayedEntries,
   type RunDraft,
   type RunEntry,
 } from './runDraft';
 import { getPlanBlock } from './runPlan';
 
-/** What a pass over the schedule knows of the blocks that it has visited. */
-export interface Revision {
-  /** The draft before the change that the pass follows. */
-  previous: RunDraft;
-  /** The tracks that those blocks have gained since `previous`. */
-  takenIdentities: Set<string>;
-  playCounts: PlayCounts;
-}
-
 /** Replaces single entries where it can, because the user may have seen the others. */
-function replaceInvalidEntries<Draft extends RunDraft>(
-  initialDraft: Draft,
+function replaceInvalidEntries(
+  { editor, takenIdentities }: Revision,
   blockIndex: number,
   fixedCount: number,
-  { takenIdentities }: Revision,
-): Draft {
-  const { plan } = initialDraft;
+): void {
+  const { draft } = editor;
+  const { plan } = draft;
   const isShuffled = getPlanBlock(plan, blockIndex).drawMode === 'shuffled';
-  const isHidden = createHiddenFilter(initialDraft, blockIndex);
+  const isHidden = createHiddenFilter(draft, blockIndex);
   const isExcluded = (entry: RunEntry): boolean =>
-    isHidden(entry) || !isTrackAvailable(initialDraft, entry.track);
+    isHidden(entry) || !isTrackAvailable(draft, entry.track);
   const isTaken = (entry: RunEntry): boolean =>
     isShuffled && takenIdentities.has(entry.identity);
 
-  let draft = initialDraft;
   for (const entry of listAnnouncedEntries(draft, blockIndex).slice(fixedCount))
     if (isExcluded(entry) || isTaken(entry))
-      draft = replaceEntry(draft, entry, plan.seed);
+      replaceEntry(editor, entry, plan.seed);
 
   // An announced track that is merely taken stays if it has no replacement.
   const announcedCount = listAnnouncedEntries(draft, blockIndex).length;
@@ -50,77 +41,73 @@ function replaceInvalidEntries<Draft extends RunDraft>(
       index >= fixedCount &&
       (isExcluded(entry) || (index >= announcedCount && isTaken(entry))),
   );
-  return invalidIndex < 0
-    ? draft
-    : fillBlock(draft, blockIndex, entries.slice(0, invalidIndex));
+  if (invalidIndex >= 0)
+    fillBlock(editor, blockIndex, entries.slice(0, invalidIndex));
 }
 
 /** A block can now follow another track than the one that its first draw avoided. */
-function resolveOpeningConflict<Draft extends RunDraft>(
-  draft: Draft,
+function resolveOpeningConflict(
+  { editor, previous }: Revision,
   blockIndex: number,
-  { previous }: Revision,
-): Draft {
+): void {
+  const { draft } = editor;
   const getPrecedingId = (source: RunDraft): string | undefined =>
     findNeighbors(source, blockIndex, []).previous?.id;
   if (
     !opensWithConflict(draft, blockIndex) ||
     getPrecedingId(draft) === getPrecedingId(previous)
   )
-    return draft;
+    return;
 
-  const position = { blockIndex, entryIndex: 0 };
-  const replaced = replaceEntry(draft, position, draft.plan.seed);
-  if (!opensWithConflict(replaced, blockIndex)) return replaced;
-  const redrawn = fillBlock(draft, blockIndex, []);
-  return opensWithConflict(redrawn, blockIndex) ? draft : redrawn;
+  const entries = getBlockEntries(draft, blockIndex);
+  replaceEntry(editor, { blockIndex, entryIndex: 0 }, draft.plan.seed);
+  if (opensWithConflict(draft, blockIndex)) fillBlock(editor, blockIndex, []);
+  if (opensWithConflict(draft, blockIndex))
+    editor.setEntries(blockIndex, entries);
 }
 
 /** Rounds share one cycle, so a change in an earlier round can make an entry repeat too early. */
-function redrawEarlyRepeats<Draft extends RunDraft>(
-  initialDraft: Draft,
+function redrawEarlyRepeats(
+  { editor, playCountsBySourceId }: Revision,
   blockIndex: number,
   fixedCount: number,
-  { playCounts }: Revision,
-): Draft {
-  const { cursor } = initialDraft;
-  let draft = initialDraft;
-  let entries = listPlannedEntries(draft, blockIndex);
-  // "Previous" can leave a played track after the cursor, where it plays again on purpose.
-  let canRedraw = fixedCount === 0;
-  for (
-    let index = blockIndex === cursor.blockIndex ? cursor.entryIndex : 0;
-    index < entries.length;
-    index += 1
-  ) {
-    const identity = entries[index]?.identity ?? '';
-    if (canRedraw && playCounts.isEarlyRepeat(blockIndex, identity)) {
-      draft = fillBlock(draft, blockIndex, entries.slice(0, index));
-      entries = listPlannedEntries(draft, blockIndex);
-      canRedraw = false;
+): void {
+  const { draft } = editor;
+  const { sourceId } = getPlanBlock(draft.plan, blockIndex);
+  const playCounts =
+    playCountsBySourceId.get(sourceId) ?? createPlayCounts(draft, blockIndex);
+  playCountsBySourceId.set(sourceId, playCounts);
+
+  const entries = listUnplayedEntries(draft, blockIndex);
+  for (const [index, { entryIndex, identity }] of entries.entries()) {
+    // "Previous" can leave a played track after the cursor, where it plays again on purpose.
+    if (fixedCount === 0 && playCounts.isEarlyRepeat(identity)) {
+      const keptEntries = getBlockEntries(draft, blockIndex).slice(
+        0,
+        entryIndex,
+      );
+      fillBlock(editor, blockIndex, keptEntries);
+      for (const entry of listUnplayedEntries(draft, blockIndex).slice(index))
+        playCounts.addPlay(entry.identity);
+      return;
     }
-    playCounts.addPlay(blockIndex, entries[index]?.identity ?? '');
+    playCounts.addPlay(identity);
   }
-  return draft;
 }
 
 /** A random block keeps its first `fixedCount` entries, and each later one that can still play there. */
-export function reviseRandomBlock<Draft extends RunDraft>(
-  initialDraft: Draft,
+export function reviseRandomBlock(
+  revision: Revision,
   blockIndex: number,
   fixedCount: number,
-  revision: Revision,
-): Draft {
-  const { cursor, plan } = initialDraft;
-  const entries = getBlockEntries(initialDraft, blockIndex);
-  let draft =
-    blockIndex === cursor.blockIndex || entries.length === 0
-      ? fillBlock(initialDraft, blockIndex, entries)
-      : initialDraft;
-  draft = replaceInvalidEntries(draft, blockIndex, fixedCount, revision);
-  if (fixedCount === 0)
-    draft = resolveOpeningConflict(draft, blockIndex, revision);
-  return getPlanBlock(plan, blockIndex).drawMode === 'shuffled'
-    ? redrawEarlyRepeats(draft, blockIndex, fixedCount, revision)
-    : draft;
+): void {
+  const { editor } = revision;
+  const { cursor, plan } = editor.draft;
+  const entries = getBlockEntries(editor.draft, blockIndex);
+  if (blockIndex === cursor.blockIndex || entries.length === 0)
+    fillBlock(editor, blockIndex, entries);
+  replaceInvalidEntries(revision, blockIndex, fixedCount);
+  if (fixedCount === 0) resolveOpeningConflict(revision, blockIndex);
+  if (getPlanBlock(plan, blockIndex).drawMode === 'shuffled')
+    redrawEarlyRepeats(revision, blockIndex, fixedCount);
 }

@@ -1,11 +1,6 @@
-import type { PlayEvent } from '../../../history/models/runRecord';
 import type { QueueEntry, Track } from '../../../services/musicProvider';
-import {
-  getPlanBlock,
-  isRandomBlock,
-  type PlanTrack,
-  type RunPlan,
-} from './runPlan';
+import type { PlanTrack } from './planTrack';
+import { getPlanBlock, isRandomBlock, type RunPlan } from './runPlan';
 
 /** How many tracks of an open-ended block the rest of the run counts on. */
 const RESERVED_COUNTS = { round: 1, random: 3, ordered: 20 };
@@ -21,6 +16,11 @@ export interface RunEntry extends PlanTrack, QueueEntry {
 
 export type EntryPosition = Pick<RunEntry, 'blockIndex' | 'entryIndex'>;
 
+export type PlayedTrack = Pick<
+  RunEntry,
+  'artistIdentity' | 'blockIndex' | 'identity'
+>;
+
 export interface Cursor {
   blockIndex: number;
   entryIndex: number;
@@ -34,7 +34,8 @@ export interface RunDraft {
   /** The entries of each block. A block before the cursor keeps those that it reached. */
   schedule: RunEntry[][];
   cursor: Cursor;
-  playEvents: PlayEvent[];
+  /** One for each PlayEvent of the run. */
+  playedTracks: PlayedTrack[];
   hiddenIdentities: ReadonlySet<string>;
   /** Tracks that the player failed to play during this run. */
   unavailableTrackIds: readonly string[];
@@ -59,8 +60,8 @@ export function createHiddenFilter(
   blockIndex: number,
 ): (track: PlanTrack) => boolean {
   const { drawMode, tracks } = getPlanBlock(draft.plan, blockIndex);
-  const isHidden = ({ identity }: PlanTrack): boolean =>
-    draft.hiddenIdentities.has(identity);
+  const isHidden = (track: PlanTrack): boolean =>
+    draft.hiddenIdentities.has(track.identity);
   const hasOtherTrack = tracks.some(
     item => !isHidden(item) && isTrackAvailable(draft, item.track),
   );
@@ -125,6 +126,19 @@ export function listPlannedEntries(
       ? null
       : getReservedCount(draft, blockIndex);
   return reservedCount === null ? entries : entries.slice(0, reservedCount);
+}
+
+/** The planned entries of a block from the cursor on. */
+export function listUnplayedEntries(
+  draft: RunDraft,
+  blockIndex: number,
+): RunEntry[] {
+  const { cursor } = draft;
+  if (blockIndex < cursor.blockIndex) return [];
+  const entries = listPlannedEntries(draft, blockIndex);
+  return blockIndex === cursor.blockIndex
+    ? entries.slice(cursor.entryIndex)
+    : entries;
 }
 
 /** The entries that the user can see: the planned ones, and in the current open-ended block the next few. */

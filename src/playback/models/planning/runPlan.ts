@@ -5,12 +5,8 @@ import {
   type RunRecord,
 } from '../../../history/models/runRecord';
 import type { LibraryLookup } from '../../../library/models/track';
-import {
-  getArtistIdentity,
-  getTrackIdentity,
-} from '../../../library/models/trackIdentity';
+import { getTrackIdentity } from '../../../library/models/trackIdentity';
 import type { Track } from '../../../services/musicProvider';
-import { getTrackLengthSec } from '../../../services/trackLength';
 import { getBlockTracks } from '../../../sessions/models/blockTracks';
 import { estimateBlock } from '../../../sessions/models/estimate';
 import { expandBlocks } from '../../../sessions/models/rounds';
@@ -20,6 +16,12 @@ import {
   resolveStartSettings,
 } from '../../../sessions/models/trackStart';
 import type { SlicedTask } from '../../../utils/timeSlices';
+import {
+  createPlanTracks,
+  getPlanTrackLengthSec,
+  restorePlanTracks,
+  type PlanTrack,
+} from './planTrack';
 
 /** How many earlier runs a draw avoids. */
 export const RECENT_RUN_COUNT = 3;
@@ -35,20 +37,11 @@ export const drawModes = [
   'independent',
 ] as const;
 
-export interface PlanTrack {
-  track: Track;
-  startSec: number;
-  /** The index in the block's `tracks`. */
-  sourceIndex: number;
-  identity: string;
-  artistIdentity: string;
-}
-
 interface TrackSource {
   /** Blocks with the same `sourceId` continue one sequence: rounds, and blocks on one ordered playlist. */
   sourceId: string;
   drawMode: (typeof drawModes)[number];
-  /** Never empty. The rounds of a block share one array. */
+  /** Never empty. Blocks with equal tracks share one array. */
   tracks: PlanTrack[];
   estimatedSec: number;
 }
@@ -70,22 +63,6 @@ export interface RunPlan {
   blocks: PlanBlock[];
 }
 
-export function createPlanTracks(
-  items: { track: Track; startSec: number }[],
-): PlanTrack[] {
-  return items.map(({ track, startSec }, sourceIndex) => ({
-    track,
-    startSec,
-    sourceIndex,
-    identity: getTrackIdentity(track),
-    artistIdentity: getArtistIdentity(track),
-  }));
-}
-
-export function getPlanTrackLengthSec({ track, startSec }: PlanTrack): number {
-  return getTrackLengthSec(track) - startSec;
-}
-
 function getDrawMode({
   type,
   allowRepeats,
@@ -96,19 +73,33 @@ function getDrawMode({
   return shuffle ? 'shuffled' : 'ordered';
 }
 
-function createTrackSource(block: Block, lookup: LibraryLookup): TrackSource {
+/** Equal for blocks whose `tracks` are equal. */
+function getTrackListKey(block: Block): string {
+  const { playlistId, skipsIntros, startSecByTrackId, trackIds, type } = block;
+  const source = type === 'playlist' ? playlistId : trackIds;
+  return JSON.stringify([type, source, skipsIntros, startSecByTrackId]);
+}
+
+function* createPlanBlock(
+  block: Block,
+  lookup: LibraryLookup,
+  tracksByKey: Map<string, PlanTrack[]>,
+): SlicedTask<PlanBlock> {
   const drawMode = getDrawMode(block);
   const startSettings = resolveStartSettings(block, lookup);
+  const key = getTrackListKey(block);
+  const tracks =
+    tracksByKey.get(key) ??
+    (yield* createPlanTracks(getBlockTracks(block, lookup), track =>
+      getTrackStartSec(startSettings, track),
+    ));
+  tracksByKey.set(key, tracks);
   return {
+    ...runBlockSchema.parse({ ...block, round: null }),
     sourceId:
       drawMode === 'ordered' ? `playlist/${block.playlistId}` : block.id,
     drawMode,
-    tracks: createPlanTracks(
-      getBlockTracks(block, lookup).map(track => ({
-        track,
-        startSec: getTrackStartSec(startSettings, track),
-      })),
-    ),
+    tracks,
     estimatedSec: estimateBlock(block, lookup).durationSec,
   };
 }
@@ -140,13 +131,15 @@ export function* createSessionPlan(
   seed: number,
   recentRuns: readonly Pick<RunRecord, 'playEvents'>[] = [],
 ): SlicedTask<RunPlan> {
-  const sourcesByBlockId = new Map<string, TrackSource>();
+  const tracksByKey = new Map<string, PlanTrack[]>();
+  const planBlocksById = new Map<string, PlanBlock>();
   const blocks: PlanBlock[] = [];
   for (const block of expandBlocks(session)) {
-    const source =
-      sourcesByBlockId.get(block.id) ?? createTrackSource(block, lookup);
-    sourcesByBlockId.set(block.id, source);
-    blocks.push({ ...runBlockSchema.parse(block), ...source });
+    const planBlock =
+      planBlocksById.get(block.id) ??
+      (yield* createPlanBlock(block, lookup, tracksByKey));
+    planBlocksById.set(block.id, planBlock);
+    blocks.push({ ...planBlock, round: block.round });
     yield;
   }
   const lastBlock = blocks.at(-1);
@@ -190,7 +183,7 @@ export function createReplayPlan(
       const block = source.blocks[blockIndex];
       if (!block) return [];
       const { id, name, effort, round } = block;
-      const tracks = createPlanTracks(
+      const tracks = restorePlanTracks(
         playEvents.filter(event => event.visitIndex === visitIndex),
       );
       return [

@@ -1,13 +1,16 @@
 import type { SlicedTask } from '../../../utils/timeSlices';
 import { timeEntries } from './blockTiming';
+import { createDraftEditor, type DraftEditor } from './draftEditor';
 import { fillBlock, isFittedBlock, MAX_LOOKAHEAD_COUNT } from './fillBlock';
-import { createPlayCounts } from './playCounts';
-import { reviseRandomBlock, type Revision } from './reviseRandomBlock';
+import { reviseRandomBlock } from './reviseRandomBlock';
+import {
+  createRevision,
+  isBlockAffected,
+  recordBlockChanges,
+} from './revision';
 import {
   getBlockEntries,
-  getReservedCount,
   hasPlayableTrack,
-  listPlannedEntries,
   setBlockEntries,
   type RunDraft,
 } from './runDraft';
@@ -18,35 +21,33 @@ export const MAX_QUEUE_LENGTH = 150;
 /** Up to this overrun, a block keeps the tracks that Up Next announced. */
 const ACCEPTED_OVERRUN_SEC = 10;
 
-function listRemainingBlockIndexes({ cursor, plan }: RunDraft): number[] {
-  return [...plan.blocks.keys()].slice(cursor.blockIndex);
-}
-
 /** The player stays in the next open-ended block until the user leaves it, so that block fills the queue. */
-function extendOpenEndedBlock<Draft extends RunDraft>(draft: Draft): Draft {
-  const blockIndex = listRemainingBlockIndexes(draft).find(
-    index =>
-      getReservedCount(draft, index) !== null && hasPlayableTrack(draft, index),
+function extendOpenEndedBlock(editor: DraftEditor): void {
+  const { draft } = editor;
+  const { cursor, plan } = draft;
+  const blockIndex = plan.blocks.findIndex(
+    (block, index) =>
+      block.endValue === null &&
+      index >= cursor.blockIndex &&
+      hasPlayableTrack(draft, index),
   );
-  if (blockIndex === undefined) return draft;
+  if (blockIndex < 0) return;
   const entries = getBlockEntries(draft, blockIndex);
-  const { cursor } = draft;
   const reachedCount =
     blockIndex === cursor.blockIndex ? cursor.entryIndex + 1 : 0;
-  return entries.length - reachedCount > MAX_QUEUE_LENGTH
-    ? draft
-    : fillBlock(draft, blockIndex, entries, reachedCount + MAX_LOOKAHEAD_COUNT);
+  if (entries.length - reachedCount <= MAX_QUEUE_LENGTH)
+    fillBlock(editor, blockIndex, entries, reachedCount + MAX_LOOKAHEAD_COUNT);
 }
 
-/** Ordered blocks come first, so that the random ones can leave their tracks to them. */
-function listSchedulingOrder(draft: RunDraft): number[] {
-  const blockIndexes = listRemainingBlockIndexes(draft);
-  const isRandom = (index: number): boolean =>
-    isRandomBlock(getPlanBlock(draft.plan, index));
-  return [
-    ...blockIndexes.filter(index => !isRandom(index)),
-    ...blockIndexes.filter(isRandom),
-  ];
+/** The blocks from the cursor on. Ordered ones come first, so that the random ones can leave their tracks to them. */
+function listSchedulingOrder({ cursor, plan }: RunDraft): number[] {
+  const orderedIndexes: number[] = [];
+  const randomIndexes: number[] = [];
+  plan.blocks.forEach((block, index) => {
+    if (index >= cursor.blockIndex)
+      (isRandomBlock(block) ? randomIndexes : orderedIndexes).push(index);
+  });
+  return orderedIndexes.concat(randomIndexes);
 }
 
 /** Draws the tracks of a whole run. */
@@ -54,59 +55,55 @@ export function* createRunDraft(
   plan: RunPlan,
   hiddenIdentities: ReadonlySet<string> = new Set(),
 ): SlicedTask<RunDraft> {
-  let draft: RunDraft = {
+  const editor = createDraftEditor<RunDraft>({
     plan,
     schedule: plan.blocks.map(() => []),
     cursor: { blockIndex: 0, entryIndex: 0, elapsedSec: 0 },
-    playEvents: [],
+    playedTracks: [],
     hiddenIdentities,
     unavailableTrackIds: [],
-  };
-  for (const blockIndex of listSchedulingOrder(draft)) {
-    draft = fillBlock(draft, blockIndex, []);
+  });
+  for (const blockIndex of listSchedulingOrder(editor.draft)) {
+    fillBlock(editor, blockIndex, []);
     yield;
   }
-  return extendOpenEndedBlock(draft);
+  extendOpenEndedBlock(editor);
+  return editor.draft;
 }
 
 /** The current block keeps its first `currentFixedCount` entries. */
 function reviseBlocks<Draft extends RunDraft>(
-  initialDraft: Draft,
+  changedDraft: Draft,
   previous: RunDraft,
   currentFixedCount: number,
 ): Draft {
-  const revision: Revision = {
-    previous,
-    takenIdentities: new Set(),
-    playCounts: createPlayCounts(initialDraft),
-  };
-  let draft = initialDraft;
-  for (const blockIndex of listSchedulingOrder(draft)) {
+  const editor = createDraftEditor(changedDraft);
+  const { draft } = editor;
+  const revision = createRevision(editor, previous);
+  const revisesAll = previous === changedDraft;
+  listSchedulingOrder(draft).forEach(blockIndex => {
+    if (!revisesAll && !isBlockAffected(revision, blockIndex)) return;
     const fixedCount =
       blockIndex === draft.cursor.blockIndex ? currentFixedCount : 0;
     // An ordered block follows from where the blocks before it stop.
-    draft = isRandomBlock(getPlanBlock(draft.plan, blockIndex))
-      ? reviseRandomBlock(draft, blockIndex, fixedCount, revision)
-      : fillBlock(
-          draft,
-          blockIndex,
-          getBlockEntries(draft, blockIndex).slice(0, fixedCount),
-        );
-
-    const previousEntries = listPlannedEntries(previous, blockIndex);
-    for (const { entryIndex, identity } of listPlannedEntries(
-      draft,
-      blockIndex,
-    ))
-      if (previousEntries[entryIndex]?.identity !== identity)
-        revision.takenIdentities.add(identity);
-  }
-  return extendOpenEndedBlock(draft);
+    if (isRandomBlock(getPlanBlock(draft.plan, blockIndex)))
+      reviseRandomBlock(revision, blockIndex, fixedCount);
+    else
+      fillBlock(
+        editor,
+        blockIndex,
+        getBlockEntries(draft, blockIndex).slice(0, fixedCount),
+      );
+    recordBlockChanges(revision, blockIndex);
+  });
+  extendOpenEndedBlock(editor);
+  return draft;
 }
 
 /**
  * Brings the entries after the current one in line with the cursor, and changes
- * no more than it has to. `previous` is the draft before the cursor moved.
+ * no more than it has to. `previous` is the draft before the change. Without it,
+ * every block is checked.
  */
 export function updateSchedule<Draft extends RunDraft>(
   draft: Draft,

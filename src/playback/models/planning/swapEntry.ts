@@ -1,3 +1,4 @@
+import { createDraftEditor } from './draftEditor';
 import { replaceEntry } from './replaceEntry';
 import type { EntryPosition, RunDraft } from './runDraft';
 import { updateSchedule } from './schedule';
@@ -8,6 +9,8 @@ export function swapEntry<Draft extends RunDraft>(
   position: EntryPosition,
   seed: number,
 ): Draft {
-  const swapped = replaceEntry(draft, position, seed);
-  return swapped === draft ? draft : updateSchedule(swapped, draft);
+  const editor = createDraftEditor(draft);
+  return replaceEntry(editor, position, seed)
+    ? updateSchedule(editor.draft, draft)
+    : draft;
 }

@@ -1,5 +1,8 @@
 import { getTrackLengthSec } from '../../../services/trackLength';
 import type { Random } from '../../../utils/seededRandom';
+import { pickItem } from './randomPicks';
+
+const MAX_TRY_COUNT = 3;
 
 /** What a draw avoids. Each penalty outweighs the sum of those after it. */
 export const penalties = {
@@ -28,124 +31,135 @@ export interface Neighbors {
 }
 
 /** A draw ends at whichever it reaches first. */
-interface DrawGoal {
+export interface DrawGoal {
   trackCount: number;
   durationSec: number;
 }
 
+/** One list for each penalty, the lowest first. None is empty. */
+export type PenaltyGroups<Item> = readonly (readonly Item[])[];
+
+export const getPenalty = (track: Candidate): number => track.penalty ?? 0;
+
 /** How often the block has already played or planned the candidate. */
-const getPlayCount = ({ penalty = 0 }: Candidate): number =>
-  Math.floor(penalty / penalties.eachPlayInBlock);
+const getPlayCount = (track: Candidate): number =>
+  Math.floor(getPenalty(track) / penalties.eachPlayInBlock);
 
 export function getNeighborPenalty(
-  { id, artist }: Neighbor,
+  track: Neighbor,
   neighbor: Neighbor | undefined,
 ): number {
-  if (id === neighbor?.id) return penalties.sameTrackAsNeighbor;
-  return artist !== '' && artist === neighbor?.artist
+  if (!neighbor) return 0;
+  if (track.id === neighbor.id) return penalties.sameTrackAsNeighbor;
+  return track.artist === neighbor.artist && track.artist !== ''
     ? penalties.sameArtistAsNeighbor
     : 0;
 }
 
-export function pickItem<Item>(
-  items: readonly Item[],
-  random: Random,
-): Item | undefined {
-  return items[Math.floor(random() * items.length)];
+export function sumNeighborPenalties(
+  tracks: readonly Neighbor[],
+  { previous, next }: Neighbors,
+): number {
+  return tracks.reduce(
+    (sum, track, index) =>
+      sum +
+      getNeighborPenalty(track, index === 0 ? previous : tracks[index - 1]) +
+      (index === tracks.length - 1 ? getNeighborPenalty(track, next) : 0),
+    0,
+  );
 }
 
-/** One list for each penalty, the lowest first. */
-function groupByPenalty<Item extends Candidate>(
+export function groupByPenalty<Item extends Candidate>(
   tracks: readonly Item[],
-): Item[][] {
+): PenaltyGroups<Item> {
   const groups = new Map<number, Item[]>();
-  for (const track of tracks) {
-    const group = groups.get(track.penalty ?? 0);
+  tracks.forEach(track => {
+    const group = groups.get(getPenalty(track));
     if (group) group.push(track);
-    else groups.set(track.penalty ?? 0, [track]);
-  }
-  return [...groups]
-    .sort(([first], [second]) => first - second)
-    .map(([, group]) => group);
+    else groups.set(getPenalty(track), [track]);
+  });
+  return Array.from(groups.keys())
+    .sort((first, second) => first - second)
+    .map(penalty => groups.get(penalty) ?? []);
 }
 
-/** A random one of the tracks whose own penalty and `getConflictPenalty` have the lowest sum. */
-function pickTrack<Item extends Candidate>(
-  groups: Item[][],
+/** The tracks whose own penalty and `getConflictPenalty` have the lowest finite sum. */
+export function listBestTracks<Item extends Candidate>(
+  groups: PenaltyGroups<Item>,
+  getConflictPenalty: (track: Item) => number,
+): Item[] {
+  let bestTracks: Item[] = [];
+  let bestPenalty = Number.MAX_VALUE;
+  for (const group of groups) {
+    if (group[0] && getPenalty(group[0]) > bestPenalty) break;
+    for (const track of group) {
+      const penalty = getPenalty(track) + getConflictPenalty(track);
+      if (penalty > bestPenalty) continue;
+      if (penalty < bestPenalty) bestTracks = [];
+      bestTracks.push(track);
+      bestPenalty = penalty;
+    }
+  }
+  return bestTracks;
+}
+
+/** A random one of `listBestTracks`. */
+export function pickBestTrack<Item extends Candidate>(
+  groups: PenaltyGroups<Item>,
   getConflictPenalty: (track: Item) => number,
   random: Random,
 ): Item | undefined {
-  // The first try nearly always succeeds, which spares a pass over a large pool.
-  const firstTry = pickItem(
-    groups.find(group => group.length > 0) ?? [],
-    random,
-  );
-  if (!firstTry || getConflictPenalty(firstTry) === 0) return firstTry;
-
-  let bestTracks: Item[] = [];
-  let bestPenalty = Infinity;
-  for (const track of groups.flat()) {
-    const penalty = (track.penalty ?? 0) + getConflictPenalty(track);
-    if (penalty < bestPenalty) [bestTracks, bestPenalty] = [[track], penalty];
-    else if (penalty === bestPenalty) bestTracks.push(track);
+  // One of a few tries nearly always succeeds, which spares a pass over the pool.
+  for (let count = 0; count < MAX_TRY_COUNT; count += 1) {
+    const track = pickItem(groups[0] ?? [], random);
+    if (track && getConflictPenalty(track) === 0) return track;
   }
-  return pickItem(bestTracks, random);
+  return pickItem(listBestTracks(groups, getConflictPenalty), random);
 }
 
-function drawFromGroups<Item extends Candidate>(
-  groups: Item[][],
+function removeTrack<Item>(groups: Item[][], track: Item): void {
+  const groupIndex = groups.findIndex(group => group.includes(track));
+  const group = groups[groupIndex] ?? [];
+  group.splice(group.indexOf(track), 1);
+  if (group.length === 0) groups.splice(groupIndex, 1);
+}
+
+/**
+ * Draws each track once at most, until `goal` is reached or none is left. With
+ * `allowsRepeats`, the draws are independent, apart from the rule on neighbors.
+ */
+export function drawTracks<Item extends Candidate>(
+  groups: PenaltyGroups<Item>,
   goal: DrawGoal,
   random: Random,
   { previous, next }: Neighbors,
   allowsRepeats = false,
 ): Item[] {
+  const remainingGroups = groups.map(group => group.slice());
   const drawn: Item[] = [];
+  let lastTrack = previous;
   let totalSec = 0;
   const isReached = (trackCount: number, durationSec: number): boolean =>
     trackCount >= goal.trackCount || durationSec >= goal.durationSec;
   const getConflictPenalty = (track: Item): number =>
-    getNeighborPenalty(track, drawn.at(-1) ?? previous) +
-    (isReached(drawn.length + 1, totalSec + getTrackLengthSec(track))
+    getNeighborPenalty(track, lastTrack) +
+    (next && isReached(drawn.length + 1, totalSec + getTrackLengthSec(track))
       ? getNeighborPenalty(track, next)
       : 0);
 
   while (!isReached(drawn.length, totalSec)) {
-    const track = pickTrack(groups, getConflictPenalty, random);
+    const track = pickBestTrack(remainingGroups, getConflictPenalty, random);
     if (!track) return drawn;
     drawn.push(track);
+    lastTrack = track;
     totalSec += getTrackLengthSec(track);
-    const group = groups.find(items => items.includes(track));
-    if (!allowsRepeats) group?.splice(group.indexOf(track), 1);
+    if (!allowsRepeats) removeTrack(remainingGroups, track);
   }
+  if (lastTrack?.id !== next?.id) return drawn;
   // The track that the next block opens with has a penalty for that use, so a
   // pool that needs all of its tracks draws it last.
   const [secondLast, last] = drawn.slice(-2);
-  if (
-    secondLast &&
-    last &&
-    last.id === next?.id &&
-    getPlayCount(secondLast) === getPlayCount(last)
-  )
+  if (secondLast && last && getPlayCount(secondLast) === getPlayCount(last))
     drawn.splice(-2, 2, last, secondLast);
   return drawn;
-}
-
-/** Draws each track once at most, until `goal` is reached or none is left. */
-export function drawTracks<Item extends Candidate>(
-  tracks: readonly Item[],
-  goal: DrawGoal,
-  random: Random,
-  neighbors: Neighbors = {},
-): Item[] {
-  return drawFromGroups(groupByPenalty(tracks), goal, random, neighbors);
-}
-
-/** Draws until `goal` is reached. Apart from the rule on neighbors, the draws are independent. */
-export function drawTracksWithRepeats<Item extends Candidate>(
-  tracks: readonly Item[],
-  goal: DrawGoal,
-  random: Random,
-  neighbors: Neighbors,
-): Item[] {
-  return drawFromGroups(groupByPenalty(tracks), goal, random, neighbors, true);
 }
