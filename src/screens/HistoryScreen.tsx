@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
+import { useScreenStore } from '../components/useScreenStore';
 import { colors } from '../constants/theme';
 import { useAppModules } from '../contexts/AppModulesContext';
 import { HistoryList } from '../history/components/HistoryList';
@@ -14,7 +14,7 @@ export function HistoryScreen({
   navigation,
 }: ScreenProps<'History'>): ReactElement {
   const { history } = useAppModules();
-  const { entries, status } = useStore(history.store);
+  const { entries, status } = useScreenStore(history.store, state => state);
 
   if (status === 'loaded' && entries.length > 0) {
     return <HistoryList />;

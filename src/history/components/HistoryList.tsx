@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ViewToken } from '@shopify/flash-list';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
 
 import { EmptyState } from '../../components/EmptyState';
 import { CardGap, ListScreen } from '../../components/ListScreen';
 import { SectionTitle } from '../../components/SectionTitle';
+import { useScreenStore } from '../../components/useScreenStore';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { useDeleteRuns } from '../hooks/useDeleteRuns';
 import { emptyFilter, filterEntries } from '../models/historyFilter';
@@ -19,7 +19,10 @@ import { WeekCard } from './WeekCard';
 export function HistoryList(): ReactElement {
   const navigation = useNavigation();
   const { history } = useAppModules();
-  const { entries, unreadableRunIds } = useStore(history.store);
+  const { entries, unreadableRunIds } = useScreenStore(
+    history.store,
+    state => state,
+  );
   const deleteRuns = useDeleteRuns();
   const [filter, setFilter] = useState(emptyFilter);
   const matches = useMemo(

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '../../components/AppText';
+import { useScreenStore } from '../../components/useScreenStore';
 import { colors, spacing } from '../../constants/theme';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import { formatClock } from '../../formatting/formatClock';
@@ -36,7 +36,7 @@ export function SessionProgress({
 }): ReactElement | null {
   const { playback, services } = useAppModules();
   const { clock } = services;
-  const runState = useStore(playback.store, state => state.run);
+  const runState = useScreenStore(playback.store, state => state.run);
   const conventions = useDateConventions();
   const progress = useRunProgress();
   if (progress === null || runState === null) return null;

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useReducer, useSyncExternalStore } from 'react';
-import { useStore } from 'zustand';
 
+import { useScreenStore } from '../../components/useScreenStore';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import type { CancelTimeout } from '../../utils/clock';
 import { getRunProgress, type RunProgress } from '../models/runProgress';
@@ -15,7 +15,7 @@ const TICK_MS = 1000;
 export function useRunProgress(): RunProgress | null {
   const { playback, services } = useAppModules();
   const { clock, lifecycle } = services;
-  const run = useStore(playback.store, state => state.run);
+  const run = useScreenStore(playback.store, state => state.run);
   const isForeground = useSyncExternalStore(
     lifecycle.subscribe,
     lifecycle.isForeground,

@@ -1,6 +1,6 @@
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useScreenStore } from '../../components/useScreenStore';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import type { Track } from '../../services/musicProvider';
 import {
@@ -66,7 +66,7 @@ export function createRunView(run: RunState): RunView {
 
 export function useRunView(): RunView | null {
   const { playback } = useAppModules();
-  return useStore(
+  return useScreenStore(
     playback.store,
     useShallow(({ run }) => run && createRunView(run)),
   );

@@ -1,7 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import { useStore } from 'zustand';
 
+import { useScreenStore } from '../../components/useScreenStore';
 import { useAppModules } from '../../contexts/AppModulesContext';
 import {
   createSessionRows,
@@ -24,8 +24,11 @@ interface SessionList {
 /** The rows that match the search. Keeps a new session and a new first row in view. */
 export function useSessionList(): SessionList {
   const { sessions } = useAppModules();
-  const summaries = useStore(sessions.store, state => state.summaries);
-  const unreadableIds = useStore(sessions.store, state => state.unreadableIds);
+  const summaries = useScreenStore(sessions.store, state => state.summaries);
+  const unreadableIds = useScreenStore(
+    sessions.store,
+    state => state.unreadableIds,
+  );
   const [query, setQuery] = useState('');
   const [scrollTarget, setScrollTarget] = useState<SessionSummary>();
   const listRef = useRef<FlashListRef<SessionRow>>(null);
