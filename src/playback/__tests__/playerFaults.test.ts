@@ -67,6 +67,32 @@ describe.each([
     },
   );
 
+  test.each([
+    ['B', false],
+    ['C', false],
+    ['C', true],
+  ])(
+    'Autoplay does not stand in for dropped track %s, with dropsOnLoad %s',
+    async (droppedId, dropsOnLoad) => {
+      const driver = await startRun([createSongCountBlock('ABC', 3)], {
+        unplayableTrackIds: [droppedId],
+        dropsOnLoad,
+        queueEnd: 'autoplay',
+      });
+      await driver.advanceClock(5);
+
+      await driver[passTime](80);
+
+      expect(driver.getRun()).toMatchObject({
+        status: 'ended',
+        playEvents: [...'ABC'].map(id => ({
+          track: { id },
+          playedSec: closeToSec(id === droppedId ? 0 : 30),
+        })),
+      });
+    },
+  );
+
   test('an unplayable last track still ends the run', async () => {
     const driver = await startRun([createSongCountBlock('AB', 2)], {
       unplayableTrackIds: ['B'],

@@ -243,7 +243,9 @@ export function createNativeMusicPlayer({
 
     if (snapshot.kind === 'atEntry' && alignedEntry) {
       const { isPlaying, positionSec } = snapshot;
+      const lastEntry = reading.entries.at(-1);
       updateQueue({
+        settledLastEntry: lastEntry?.isTransient === false ? lastEntry : null,
         currentEntry: alignedEntry,
         isPlaying,
         positionSec,

@@ -70,7 +70,11 @@ export function createReading(
 ): PlayerReading {
   const reading = {
     ...state,
-    alignedEntries: alignEntries(queue.submittedEntries, state.entries),
+    alignedEntries: alignEntries(
+      queue.submittedEntries,
+      state.entries,
+      queue.settledLastEntry,
+    ),
     elapsedSec: getElapsedSec(queue.observedAtMs, nowMs),
   };
   const currentIndex = state.currentIndex ?? findCurrentIndex(queue, reading);

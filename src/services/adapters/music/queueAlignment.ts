@@ -15,11 +15,13 @@ export function isSameTrack(
 /**
  * The player drops entries silently, but keeps their order. Tracks are compared
  * only while the counts differ, because the catalog's name for a track can
- * differ from the library's.
+ * differ from the library's. `settledLastEntry` ended the player's list at an
+ * earlier reading.
  */
 export function alignEntries(
   submittedEntries: QueueEntry[],
   nativeEntries: NativeEntry[],
+  settledLastEntry: NativeEntry | null = null,
 ): (QueueEntry | null)[] {
   const lastMatchIndex = nativeEntries.findLastIndex(nativeEntry =>
     submittedEntries.some(entry => isSameTrack(entry, nativeEntry)),
@@ -29,7 +31,16 @@ export function alignEntries(
     nativeEntries.some(
       ({ artist }, index) => artist === submittedEntries[index]?.track.artist,
     );
-  if (isSameQueue && submittedEntries.length === nativeEntries.length)
+  // A track that Autoplay appends can make up for a dropped one in the count.
+  const hasAppendedTrack =
+    settledLastEntry !== null &&
+    lastMatchIndex < nativeEntries.length - 1 &&
+    nativeEntries.at(-1)?.title !== settledLastEntry.title;
+  if (
+    isSameQueue &&
+    !hasAppendedTrack &&
+    submittedEntries.length === nativeEntries.length
+  )
     return submittedEntries;
 
   let submittedIndex = 0;
@@ -39,7 +50,7 @@ export function alignEntries(
     const droppedCount =
       submittedEntries.length -
       submittedIndex -
-      (nativeEntries.length - nativeIndex);
+      (lastMatchIndex + 1 - nativeIndex);
     const matchOffset = submittedEntries
       .slice(submittedIndex, submittedIndex + Math.max(0, droppedCount) + 1)
       .findIndex(entry => isSameTrack(entry, nativeEntry));

@@ -118,6 +118,7 @@ export function createQueueEditor(
         ...queue.submittedEntries.filter(entry => keptEntries.includes(entry)),
         ...playableTrailingEntries,
       ],
+      settledLastEntry: null,
     };
   }
 
@@ -133,6 +134,7 @@ export function createQueueEditor(
       return {
         entries,
         submittedEntries,
+        settledLastEntry: null,
         currentEntry,
         isPlaying: false,
         positionSec,

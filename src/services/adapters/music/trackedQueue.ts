@@ -1,3 +1,4 @@
+import type { NativeEntry } from '../../../../modules/splitbeat-music';
 import type { QueueEntry } from '../../musicProvider';
 import { getEntryEndSec, getEntryLengthSec } from '../../trackLength';
 
@@ -15,6 +16,8 @@ export interface TrackedQueue {
   entries: QueueEntry[];
   /** Those of `entries` whose track was found, and that the player therefore received. */
   submittedEntries: QueueEntry[];
+  /** The resolved entry that ended the player's list at the last observation. Null after an edit. */
+  settledLastEntry: NativeEntry | null;
   currentEntry: QueueEntry;
   isPlaying: boolean;
   positionSec: number;

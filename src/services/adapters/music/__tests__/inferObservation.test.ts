@@ -26,6 +26,7 @@ function infer(
   const queue = {
     entries: queuedEntries,
     submittedEntries: queuedEntries,
+    settledLastEntry: null,
     currentEntry: queuedEntries.find(({ key }) => key === previous.key),
     isPlaying: previous.status === 'playing',
     positionSec: previous.positionSec,

@@ -74,6 +74,16 @@ describe('alignEntries', () => {
     ]);
   });
 
+  test('aligns a renamed last track that the player has held all along', () => {
+    const renamed = createNativeEntry(entryB, { title: '曲', artist: '歌手' });
+    const nativeEntries = [createNativeEntry(entryA), renamed];
+
+    expect(alignEntries([entryA, entryB], nativeEntries, renamed)).toEqual([
+      entryA,
+      entryB,
+    ]);
+  });
+
   test('aligns an inserted track with no entry', () => {
     const nativeEntries = [entryA, entryC, entryB].map(entry =>
       createNativeEntry(entry),
