@@ -47,7 +47,10 @@ export function useRunToasts(): void {
         undoPoint &&
         (notice || undoPoint !== previousRun?.undoPoint)
       ) {
-        const { name } = getPlanBlock(run.plan, undoPoint.cursor.blockIndex);
+        const { name } = getPlanBlock(
+          run.plan,
+          undoPoint.run.cursor.blockIndex,
+        );
         toasts.showToast({
           kind: 'info',
           text: notice ?? `${quoteName(name, MAX_NAME_CODE_POINTS)} ended`,

@@ -43,31 +43,30 @@ function startBlock(run: RunState, blockIndex: number): RunState {
 }
 
 function leaveBlock(run: RunState, nowMs: number): RunState {
-  const { cursor, play, playedTracks, playEvents, schedule, visit } = run;
   return {
-    ...startBlock(run, cursor.blockIndex + 1),
-    undoPoint: {
-      createdAtMs: nowMs,
-      cursor,
-      play,
-      playedTracks,
-      playEvents,
-      schedule,
-      visit,
-    },
+    ...startBlock(run, run.cursor.blockIndex + 1),
+    undoPoint: { run: { ...run, undoPoint: null }, createdAtMs: nowMs },
   };
 }
 
 function undoLeavingBlock(run: RunState, nowMs: number): RunState {
   if (!run.undoPoint || !canUndo(run, nowMs)) return run;
-  const { createdAtMs, play, ...savedFields } = run.undoPoint;
-  return updateSchedule({
-    ...continueRun(run),
-    ...savedFields,
-    play: { ...play, isAdvancing: false },
-    seekCount: run.seekCount + 1,
-    undoPoint: null,
-  });
+  const savedRun = run.undoPoint.run;
+  const { cursor, play, playedTracks, playEvents, schedule, visit } = savedRun;
+  return updateSchedule(
+    {
+      ...continueRun(run),
+      cursor,
+      play: { ...play, isAdvancing: false },
+      playedTracks,
+      playEvents,
+      schedule,
+      visit,
+      seekCount: run.seekCount + 1,
+      undoPoint: null,
+    },
+    savedRun,
+  );
 }
 
 function addTime(run: RunState): RunState {

@@ -42,6 +42,11 @@ function measureCursorTime(
     : measuredSec;
 }
 
+/** Moves the cursor within its block to a time that the schedule did not expect. */
+function rescheduleAt(run: RunState, cursor: Cursor): RunState {
+  return updateSchedule(discardUnfittingEntries({ ...run, cursor }), run);
+}
+
 /** `run` is scheduled, and its cursor is on an entry that has not started. */
 function startEntry(run: RunState): RunState {
   return {
@@ -168,15 +173,14 @@ export function followEntry(run: RunState, entry: RunEntry): RunState {
   const entries = getBlockEntries(moved, blockIndex);
   // After a refused edit, the player holds other entries than the schedule.
   const isScheduled = entries[entryIndex]?.key === entry.key;
-  return {
-    ...(isScheduled
+  return startEntry(
+    isScheduled
       ? moved
       : setBlockEntries(moved, blockIndex, [
           ...entries.slice(0, entryIndex),
           entry,
-        ])),
-    play: createCurrentPlay(entry.startSec, run.play.observedAtMs),
-  };
+        ]),
+  );
 }
 
 /** Schedules the rest of the run again if the time that the block has really played differs from the cursor's. */
@@ -189,8 +193,7 @@ export function correctCursorTime(run: RunState): RunState {
     secondsSinceStart,
   );
   if (elapsedSec === run.cursor.elapsedSec) return run;
-  const cursor: Cursor = { ...run.cursor, elapsedSec };
-  return updateSchedule(discardUnfittingEntries({ ...run, cursor }), run);
+  return rescheduleAt(run, { ...run.cursor, elapsedSec });
 }
 
 export function restartEntry(run: RunState): RunState {
@@ -220,12 +223,6 @@ export function moveToEarlierEntry(
   const recorded = recordPlayIfStarted(run, { skipped: true });
   const elapsedSec = getBlockElapsedSec(recorded) - run.visit.extraSec;
   return startEntry(
-    updateSchedule(
-      discardUnfittingEntries({
-        ...recorded,
-        cursor: { blockIndex, entryIndex, elapsedSec },
-      }),
-      run,
-    ),
+    rescheduleAt(recorded, { blockIndex, entryIndex, elapsedSec }),
   );
 }

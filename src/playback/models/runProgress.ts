@@ -1,6 +1,7 @@
 import { isOvertimeBlock } from '../../history/models/runBlocks';
 import { sumPlayedSec } from '../../history/models/visits';
 import { getEntryEndSec } from '../../services/trackLength';
+import { OPEN_ENDED_SEGMENT_SEC } from '../../sessions/models/profile';
 import type { IntervalTimer } from '../../sessions/models/session';
 import { FADE_SEC, getExpectedSec } from './planning/blockTiming';
 import { MAX_LOOKAHEAD_COUNT } from './planning/fillBlock';
@@ -10,7 +11,6 @@ import {
   type RunEntry,
 } from './planning/runDraft';
 import { getPlanBlock } from './planning/runPlan';
-import { OPEN_ENDED_SEGMENT_SEC } from '../../sessions/models/profile';
 import { isRunActive, type RunState } from './runState';
 
 export const UNDO_TIMEOUT_MS = 10_000;

@@ -81,13 +81,6 @@ export interface PlayerQueue {
   isEditRefused: boolean;
 }
 
-type UndoPoint = Pick<
-  RunState,
-  'cursor' | 'play' | 'playedTracks' | 'playEvents' | 'schedule' | 'visit'
-> & {
-  createdAtMs: number;
-};
-
 export interface RunState extends RunDraft {
   id: string;
   startedAt: number;
@@ -102,7 +95,7 @@ export interface RunState extends RunDraft {
   /** Increases when the run moves to a position that the player can reach only through a new queue. */
   seekCount: number;
   /** The state before the last Next block or Finish. */
-  undoPoint: UndoPoint | null;
+  undoPoint: { run: RunState; createdAtMs: number } | null;
   /** The run is paused offline, and continues by itself if the connection returns soon. */
   isAwaitingConnection: boolean;
   /** Set while `pauseReason` is `unknownStop`. */

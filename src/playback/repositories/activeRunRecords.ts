@@ -13,8 +13,8 @@ import {
 import { cueModeSchema } from '../../sessions/models/session';
 import { defineRecordFormat } from '../../storage/recordFormat';
 import { timeEntries } from '../models/planning/blockTiming';
-import type { RunDraft, RunEntry } from '../models/planning/runDraft';
 import type { PlanTrack } from '../models/planning/planTrack';
+import type { RunDraft, RunEntry } from '../models/planning/runDraft';
 import {
   drawModes,
   type PlanBlock,

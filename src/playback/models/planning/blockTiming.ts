@@ -1,12 +1,12 @@
 import { getEntryLengthSec } from '../../../services/trackLength';
 import type { Ending } from '../../../sessions/models/session';
+import { getPlanTrackLengthSec, type PlanTrack } from './planTrack';
 import {
   getBlockEntries,
   isTrackAvailable,
   type RunDraft,
   type RunEntry,
 } from './runDraft';
-import { getPlanTrackLengthSec, type PlanTrack } from './planTrack';
 import { getPlanBlock } from './runPlan';
 
 export const FADE_SEC = 3;

@@ -1,6 +1,7 @@
 import type { Random } from '../../../utils/seededRandom';
 import type { DraftEditor } from './draftEditor';
 import { SPARE_TRACK_COUNT } from './durationFit';
+import { getPlanTrackLengthSec, type PlanTrack } from './planTrack';
 import { pickItem } from './randomPicks';
 import {
   createHiddenFilter,
@@ -10,7 +11,6 @@ import {
   type PlayedTrack,
   type RunDraft,
 } from './runDraft';
-import { getPlanTrackLengthSec, type PlanTrack } from './planTrack';
 import { getPlanBlock } from './runPlan';
 import {
   getNeighborPenalty,
@@ -21,6 +21,7 @@ import {
   type Neighbors,
 } from './trackOrder';
 
+const MIN_SAMPLED_POOL_SIZE = 2 * SPARE_TRACK_COUNT;
 /** Sampling stops after misses for this share of the pool, because listing all of it is then cheaper. */
 const MAX_MISS_SHARE = 0.25;
 
@@ -123,7 +124,7 @@ export function sampleCandidates(
   random: Random,
 ): BlockCandidate[] | null {
   const { drawMode, tracks } = getPlanBlock(editor.draft.plan, blockIndex);
-  if (tracks.length <= SPARE_TRACK_COUNT * 2) return null;
+  if (tracks.length < MIN_SAMPLED_POOL_SIZE) return null;
   const getPenalty = createPenaltyLookup(editor, blockIndex, ownTracks);
   const sample: BlockCandidate[] = [];
   const sampledTracks = new Set<PlanTrack>();

@@ -12,6 +12,7 @@ import {
 } from './candidates';
 import type { DraftEditor } from './draftEditor';
 import { fitTracksToDuration, MIN_FITTED_DURATION_SEC } from './durationFit';
+import type { PlanTrack } from './planTrack';
 import {
   createHiddenFilter,
   getReservedCount,
@@ -19,7 +20,6 @@ import {
   listPlannedEntries,
   type RunDraft,
 } from './runDraft';
-import type { PlanTrack } from './planTrack';
 import { getPlanBlock, isRandomBlock, type PlanBlock } from './runPlan';
 import { drawTracks, groupByPenalty, sumNeighborPenalties } from './trackOrder';
 

@@ -8,6 +8,7 @@ import {
 } from './candidates';
 import { createDraftEditor, type DraftEditor } from './draftEditor';
 import { fillBlock } from './fillBlock';
+import type { PlanTrack } from './planTrack';
 import { pickItem } from './randomPicks';
 import {
   getBlockEntries,
@@ -15,7 +16,6 @@ import {
   type EntryPosition,
   type RunDraft,
 } from './runDraft';
-import type { PlanTrack } from './planTrack';
 import { getPlanBlock, isRandomBlock } from './runPlan';
 import {
   getNeighborPenalty,
