@@ -1,5 +1,5 @@
 import type { SlicedTask } from '../../utils/timeSlices';
-import { forEachInBatches, mapInBatches } from './batches';
+import { forEachInBatches, mapInBatches, processInBatches } from './batches';
 import { analyzeText } from './searchTerms';
 import { sortIndexes, sortStrings } from './sorting';
 import { createSortKey, MAX_CHARACTER } from './sortKeys';
@@ -47,12 +47,20 @@ function* buildPostingTable(
 
   const offsets = new Int32Array(termOrder.length + 1);
   let postingCount = 0;
-  yield* forEachInBatches(termOrder, TERM_BATCH_SIZE, (termId, position) => {
-    const count = cursors[termId] ?? 0;
-    cursors[termId] = postingCount;
-    postingCount += count;
-    offsets[position + 1] = postingCount;
-  });
+  yield* processInBatches(
+    0,
+    termOrder.length,
+    TERM_BATCH_SIZE,
+    (start, end) => {
+      for (let position = start; position < end; position += 1) {
+        const termId = termOrder[position] ?? 0;
+        const count = cursors[termId] ?? 0;
+        cursors[termId] = postingCount;
+        postingCount += count;
+        offsets[position + 1] = postingCount;
+      }
+    },
+  );
 
   const postings = new Int32Array(postingCount);
   yield* forEachInBatches(

@@ -1,8 +1,9 @@
 import { normalizeText } from './searchText';
 
 const PLAIN_WORDS = /^[A-Za-z0-9]+( [A-Za-z0-9]+)*$/;
-const ASCII = /^[ -~]*$/;
-const TOKENS = /\S+/g;
+const NON_ASCII = /[^ -~]/;
+/** The matches of `WORDS` in ASCII text, at a third of its cost. */
+const ASCII_WORDS = /[a-z0-9']+/g;
 const WORDS = /[\p{L}\p{N}\p{M}']+/gu;
 /** Thai, Lao, Myanmar, Khmer, kana and Chinese characters, which use no spaces. */
 const UNSPACED_RUN =
@@ -34,7 +35,7 @@ export interface TextAnalysis {
  * that it matches from the middle. The last character also stands alone.
  */
 export function splitUnspacedText(word: string): string[] {
-  if (ASCII.test(word)) return [word];
+  if (!NON_ASCII.test(word)) return [word];
   // The runs that the pattern captures have the odd indexes.
   return word.split(UNSPACED_RUN).flatMap((part, partIndex) => {
     if (partIndex % 2 === 0) return part === '' ? [] : [part];
@@ -54,17 +55,19 @@ function addTerms(analysis: TextAnalysis, word: string): void {
 }
 
 function addToken(analysis: TextAnalysis, token: string): void {
-  const searchableWords: string[] = [];
+  const searchableWords = new Set<string>();
   let joinedWord = '';
-  for (const match of token.match(WORDS) ?? []) {
+  const wordPattern = NON_ASCII.test(token) ? WORDS : ASCII_WORDS;
+  for (const match of token.match(wordPattern) ?? []) {
     const pieces = match.split("'").filter(Boolean);
     if (pieces.length === 0) continue;
     const word = pieces.join('');
     joinedWord += word;
     analysis.words.push(word);
-    analysis.wordPieces.push(...pieces);
+    searchableWords.add(word);
+    for (const piece of pieces) analysis.wordPieces.push(piece);
     // `l'amour` is also found by `amour`.
-    searchableWords.push(word, ...pieces.slice(1));
+    for (const piece of pieces.slice(1)) searchableWords.add(piece);
   }
 
   if (joinedWord === '') {
@@ -74,11 +77,7 @@ function addToken(analysis: TextAnalysis, token: string): void {
     return;
   }
   analysis.joinedWords.push(joinedWord);
-  searchableWords.push(joinedWord);
-  searchableWords.forEach((word, index) => {
-    const isRepeated = searchableWords.indexOf(word) < index;
-    if (!isRepeated) addTerms(analysis, word);
-  });
+  searchableWords.add(joinedWord).forEach(word => addTerms(analysis, word));
 }
 
 /** `Ke$ha` gives the word `kesha`. The terms also include those of the literal token, which `Go!Go!` needs. */
@@ -105,9 +104,9 @@ export function analyzeText(text: string): TextAnalysis {
     };
   }
   const analysis = createEmptyAnalysis();
-  for (const token of normalizeText(text).match(TOKENS) ?? []) {
+  for (const token of normalizeText(text).split(' ')) {
     if (STYLIZED_SYMBOL.test(token)) addStylizedToken(analysis, token);
-    else addToken(analysis, token);
+    else if (token !== '') addToken(analysis, token);
   }
   return analysis;
 }

@@ -7,6 +7,7 @@ const APOSTROPHES = /[`´‘’‛′ʻʼ＇]/g;
 // Thai and Indic marks stay, since they distinguish letters.
 const IGNORED_MARKS =
   /[\u0300-\u036f\u0591-\u05bd\u064b-\u065f\u00ad\u200b-\u200f\ufe0f\ufeff]/g;
+const WHITESPACE = /\s/g;
 const HIRAGANA = /[\u3041-\u3096]/g;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
@@ -29,7 +30,7 @@ const UNDECOMPOSED_LETTERS = new RegExp(
   'g',
 );
 
-/** Removes the differences of case, accent, width, kana and apostrophe style. */
+/** Removes the differences of case, accent, width, kana, and the kind of apostrophe or space. */
 export function normalizeText(text: string): string {
   if (!SPECIAL_CHARACTER.test(text)) return text.toLowerCase();
   return text
@@ -37,6 +38,7 @@ export function normalizeText(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_MARKS, '')
+    .replace(WHITESPACE, ' ')
     .replace(UNDECOMPOSED_LETTERS, letter => BASE_LETTERS[letter] ?? letter)
     .replace(HIRAGANA, kana =>
       String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET),

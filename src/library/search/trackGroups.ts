@@ -63,6 +63,10 @@ const getMainArtist = (artist: string): string =>
 function splitByArtist<Item extends SearchableTrack>(
   tracks: Item[],
 ): NamedTracks<Item>[] {
+  const firstArtist = tracks[0]?.artist ?? '';
+  if (tracks.every(track => track.artist === firstArtist)) {
+    return [{ name: firstArtist, tracks }];
+  }
   const { groups, addTrack } = createGrouper<Item>(artist =>
     getMainArtist(artist).replace(FURTHER_ARTISTS, ''),
   );

@@ -2,7 +2,7 @@ import { memoize } from './memoize';
 import { analyzeText } from './searchTerms';
 import { createSortKey, WORD_END } from './sortKeys';
 
-const PLAIN_WORD = /^[A-Za-z]+$/;
+const NON_LETTER = /[^A-Za-z]/;
 
 interface Phrase {
   sortKey: string;
@@ -25,7 +25,7 @@ export function createVocabulary(): Vocabulary {
 
   const analyzeToken = memoize((token: string): Phrase => {
     // The result of `analyzeText` for most tokens, at a fraction of its cost.
-    if (PLAIN_WORD.test(token)) {
+    if (token !== '' && !NON_LETTER.test(token)) {
       const term = token.toLowerCase() + WORD_END;
       return { sortKey: term, termIds: [getTermId(term)] };
     }
