@@ -80,7 +80,7 @@ export function collectDocuments(
   }
 }
 
-/** Takes time in proportion to `smaller`. */
+/** Takes time in proportion to the first set, which should be the smaller one. */
 export function intersectSets(
   { bitset: smaller, usedIndexes: smallerIndexes }: DocumentSet,
   { bitset: larger }: DocumentSet,

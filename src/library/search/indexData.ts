@@ -1,3 +1,8 @@
+/*
+ * A document is a track's number in title order. A term is a normalized word,
+ * and a posting records that a field of a document has a term.
+ */
+
 import type { SlicedTask } from '../../utils/timeSlices';
 import { forEachInBatches, mapInBatches, processInBatches } from './batches';
 import { analyzeText } from './searchTerms';

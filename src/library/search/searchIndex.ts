@@ -48,8 +48,7 @@ export function* openSearchIndex<Item extends SearchableTrack>(
     COPY_BATCH_SIZE,
     trackIndex => {
       const track = tracks[trackIndex];
-      if (!track)
-        throw new Error(`tracks has no index ${trackIndex} of trackOrder`);
+      if (!track) throw new Error(`tracks[${trackIndex}] does not exist`);
       return track;
     },
   );

@@ -2,9 +2,9 @@ import { normalizeText } from './searchText';
 
 const PLAIN_WORDS = /^[A-Za-z0-9]+( [A-Za-z0-9]+)*$/;
 const NON_ASCII = /[^ -~]/;
-/** The matches of `WORDS` in ASCII text, at a third of its cost. */
-const ASCII_WORDS = /[a-z0-9']+/g;
 const WORDS = /[\p{L}\p{N}\p{M}']+/gu;
+/** Equals `WORDS` for lower-case ASCII text, and is faster. */
+const ASCII_WORDS = /[a-z0-9']+/g;
 /** Thai, Lao, Myanmar, Khmer, kana and Chinese characters, which use no spaces. */
 const UNSPACED_RUN =
   /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3005-\u3007\u3099-\u30ff\u3400-\u9fff\u{20000}-\u{3ffff}]+)/u;
@@ -54,6 +54,7 @@ function addTerms(analysis: TextAnalysis, word: string): void {
   for (const term of splitUnspacedText(word)) analysis.terms.push(term);
 }
 
+/** `token` is normalized text without a space. */
 function addToken(analysis: TextAnalysis, token: string): void {
   const searchableWords = new Set<string>();
   let joinedWord = '';
@@ -93,6 +94,7 @@ function addStylizedToken(analysis: TextAnalysis, token: string): void {
 
 /** The one analysis that both the indexed names and the queries go through. */
 export function analyzeText(text: string): TextAnalysis {
+  // The loop below gives the same result for such text, more slowly.
   if (PLAIN_WORDS.test(text)) {
     const words = text.toLowerCase().split(' ');
     return {

@@ -99,8 +99,9 @@ export function listPhoneticMatches(
     const previousLetter = range.prefix.slice(-1);
     for (const child of listChildRanges(terms, range)) {
       const letter = child.prefix.charAt(range.prefix.length);
-      if (letter === phoneticKey[matchedCount])
+      if (letter === phoneticKey[matchedCount]) {
         addMatches(child, matchedCount + 1);
+      }
       if (letter === previousLetter || OPTIONAL_LETTERS.includes(letter)) {
         addMatches(child, matchedCount);
       }

@@ -12,8 +12,8 @@ import {
 } from './documentSet';
 import { findRange, listChildRanges, type TermRange } from './termRanges';
 
-/** Fewer postings are read quickly in a library of any size. */
-const MIN_FREQUENT_POSTING_COUNT = 1_000;
+/** Added to the threshold for a frequent prefix, so that a small library stores few sets. */
+const FREQUENT_POSTING_MARGIN = 1_000;
 const POSTING_BATCH_SIZE = 5_000;
 
 /** The inverted index of one field. The postings of one prefix are adjacent, as its terms are. */
@@ -48,13 +48,13 @@ export function countPostings(
   return count;
 }
 
-/** The children of `parent` whose set is quicker to read than their postings. */
+/** The children of `parent` that have more postings than a bitset has elements. */
 function listFrequentChildren(
   index: TermIndex,
   parent: TermRange,
 ): TermRange[] {
   const minPostingCount =
-    MIN_FREQUENT_POSTING_COUNT + index.allDocuments.bitset.length;
+    FREQUENT_POSTING_MARGIN + index.allDocuments.bitset.length;
   return listChildRanges(index.terms, parent).filter(
     child => countPostings(index, child) >= minPostingCount,
   );

@@ -13,6 +13,7 @@ interface Phrase {
 interface Vocabulary {
   /** By term id, each with `WORD_END`. */
   terms: string[];
+  /** Adds `term` if it is new. */
   getTermId(term: string): number;
   analyzePhrase(text: string): Phrase;
   /** As `analyzePhrase`, for a text that repeats, such as an artist. */
