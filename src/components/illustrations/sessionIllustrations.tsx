@@ -88,9 +88,10 @@ export const sessionIllustrations = {
       {renderBlock(90, steady)}
     </>
   ),
+  // A sheet, which has the color of a card, shows it.
   noPickedTracks: (
     <>
-      <Panel />
+      <Panel color={colors.background} />
       {[14, 50, 86].map(y => (
         <G key={y} transform={`translate(0 ${y})`}>
           <DashedBox

@@ -39,13 +39,14 @@ export function PickedTrackSheet({
   const usageText = isOrdered
     ? 'Played in order. Tap a song to move it or to set where it starts.'
     : 'Drawn at random on every run. Tap a song to set where it starts.';
+  const message = isFull ? `${usageText}\n${LIMIT_TEXT}` : usageText;
   return (
     <Sheet
       hasList
       isOpen={isOpen}
       onClose={onClose}
       title={formatCount(picks.length, 'song')}
-      message={isFull ? `${usageText}\n${LIMIT_TEXT}` : usageText}
+      message={picks.length > 0 ? message : undefined}
       footer={
         <View style={styles.buttons}>
           <Button
