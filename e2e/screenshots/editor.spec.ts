@@ -101,6 +101,14 @@ test('block editor', async ({ page, preview }) => {
   await preview.capture('block-song-menu');
   await findButton(page, 'Move to…').click();
   await preview.capture('block-500-songs');
+
+  await preview.open({ sessions });
+  await findButton(page, /^Tuesday Tempo,/).click();
+  await findButton(page, /^Cool-down,/).click();
+  await findButton(page, /^2 songs,/).click();
+  await findButton(page, 'Remove Exhale').click();
+  await findButton(page, 'Remove Walk It Off').click();
+  await preview.capture('block-no-songs');
 });
 
 test('rounds', async ({ page, preview }) => {

@@ -170,6 +170,15 @@ test('picking a playlist', async ({ page, preview }) => {
   await clickButton(page, 'Back to library');
   await clickButton(page, 'Show songs in Someday');
   await preview.capture('library-playlist-empty');
+
+  await clickButton(page, 'Back to library');
+  await preview.evaluate(({ music }, changed) => music.setCatalog(changed), {
+    tracks,
+    playlists: [],
+  });
+  await clickButton(page, 'Show songs in Climb');
+  await expect(page.getByText('This playlist was deleted')).toBeVisible();
+  await preview.capture('library-playlist-deleted');
 });
 
 test('searching without a result or a service', async ({ page, preview }) => {

@@ -82,6 +82,14 @@ test('session list', async ({ page, preview }) => {
   });
   await expect(page.getByText('Unknown session')).toBeVisible();
   await preview.capture('sessions-unreadable');
+
+  await preview.evaluate(({ services }) => {
+    services.keyValueStore.getAllKeys = () =>
+      Promise.reject(new Error('getAllKeys failed'));
+  });
+  await preview.relaunchApp();
+  await expect(page.getByText('Couldn’t load your sessions')).toBeVisible();
+  await preview.capture('sessions-error');
 });
 
 test('long session list', async ({ page, preview }) => {

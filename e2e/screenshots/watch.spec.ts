@@ -251,6 +251,8 @@ test('long names and a failure', async ({ preview }) => {
   await preview.configure({ isOnline: false });
   await pressButton(preview, 'Skip song');
   await captureWatch(preview, 'offline', 'Phone is offline');
+  await preview.advanceClock(130_000);
+  await captureWatch(preview, 'offline-paused', 'Resume once it’s online');
 
   await preview.configure({ isOnline: true, subscriptionStatus: 'inactive' });
   await captureWatch(preview, 'failed', 'subscription stopped');
