@@ -22,7 +22,7 @@ interface DocumentRange {
   end: number;
 }
 
-/** The first document from `start` on whose title key is not below `key`. */
+/** The first document from `start` on whose title key is not below `key`. Only the compared keys are computed. */
 function findFirstTitle(
   { documentCount, getTitleKey }: RankingSource,
   key: string,
