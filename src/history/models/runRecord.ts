@@ -23,15 +23,22 @@ export const playEventSchema = z.object({
   estimated: z.boolean(),
 });
 
-export const runBlockSchema = z
-  .object({
-    /** The session's block. Its rounds share the id. */
-    id: z.string(),
-    name: z.string(),
-    effort: effortSchema,
-    round: roundSchema.nullable(),
-  })
-  .and(endingSchema);
+const runBlockFields = {
+  /** The session's block. Its rounds share the id. */
+  id: z.string(),
+  name: z.string(),
+  effort: effortSchema,
+  round: roundSchema.nullable(),
+};
+
+const [songCountSchema, durationSchema, openEndedSchema] = endingSchema.options;
+
+// An intersection with `endingSchema` would parse each block twice and merge the results.
+export const runBlockSchema = z.discriminatedUnion('endRule', [
+  songCountSchema.extend(runBlockFields),
+  durationSchema.extend(runBlockFields),
+  openEndedSchema.extend(runBlockFields),
+]);
 
 export const failureReasonSchema = z.enum([
   'subscriptionLost',
