@@ -18,6 +18,9 @@ import {
 } from './models/planning/runPlan';
 import { createRunDraft } from './models/planning/schedule';
 
+/** Planning shares its frames with the opening of Preview or Now Playing. */
+const SLICE_BUDGET_MS = 6;
+
 /** Reads what a run needs, and draws its tracks. */
 export interface RunPlanner {
   /** Reads the session's playlists again. Resolves to null unless the session is then valid. */
@@ -88,7 +91,10 @@ export function createRunPlanner({
     async draftSession(session, seed) {
       const { lookup } = library.store.getState();
       const recentRuns = await history.readRecentRuns(RECENT_RUN_COUNT);
-      return runInSlices(createSessionDraft(session, lookup, seed, recentRuns));
+      return runInSlices(
+        createSessionDraft(session, lookup, seed, recentRuns),
+        SLICE_BUDGET_MS,
+      );
     },
 
     async draftReplay(runId) {
@@ -104,6 +110,7 @@ export function createRunPlanner({
       );
       return runInSlices(
         createRunDraft(createReplayPlan(source, library.resolveTrack)),
+        SLICE_BUDGET_MS,
       );
     },
   };

@@ -8,15 +8,16 @@ export function yieldToEventLoop(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, 0));
 }
 
-/** Runs `task`, and returns to the event loop after each half frame of work. */
+/** Runs `task`, and returns to the event loop after each `budgetMs` of work, by default half a frame. */
 export async function runInSlices<Result>(
   task: SlicedTask<Result>,
+  budgetMs = SLICE_BUDGET_MS,
 ): Promise<Result> {
   let sliceStartMs = performance.now();
   for (;;) {
     const step = task.next();
     if (step.done) return step.value;
-    if (performance.now() - sliceStartMs >= SLICE_BUDGET_MS) {
+    if (performance.now() - sliceStartMs >= budgetMs) {
       await yieldToEventLoop();
       sliceStartMs = performance.now();
     }
