@@ -9,7 +9,7 @@ import { createCuePlayer } from './cuePlayer';
 import {
   getCurrentSegment,
   getSegmentAfterBlock,
-  listBoundaries,
+  listBoundaryTimes,
 } from './models/boundaries';
 import {
   createEndSegment,
@@ -95,7 +95,7 @@ export function createCueScheduler(
 
   /** Plays the tick that is due before an exact boundary, and sets the timer for the next tick or the boundary. */
   function updateCountdown(run: RunState, nowMs: number): void {
-    const [boundary] = listBoundaries(run, nowMs, 1);
+    const [boundary] = listBoundaryTimes(run, nowMs, 1);
     if (!boundary?.isExact || boundary.remainingSec <= 0) return;
     const { remainingSec } = boundary;
     const wholeSec = Math.ceil(remainingSec);

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isRunActive, type RunState } from '../playback/models/runState';
 import type { Unsubscribe } from '../utils/emitter';
 import { getErrorMessage } from '../utils/getErrorMessage';
+import { createTaskDeferrer } from '../utils/taskDeferrer';
 import { createAlertSync } from './blockAlerts';
 import type { CueDependencies } from './cueDependencies';
 import { createCueScheduler } from './cueScheduler';
@@ -32,7 +33,7 @@ export interface Cues {
 
 export function createCues(dependencies: CueDependencies): Cues {
   const { services, storage, logEvent, reportError, playback } = dependencies;
-  const { keepAwake, lifecycle, notifications } = services;
+  const { clock, keepAwake, lifecycle, notifications } = services;
   const store = createStore<CueState>(() => ({
     settings: defaultCueSettings,
     permission: null,
@@ -42,6 +43,10 @@ export function createCues(dependencies: CueDependencies): Cues {
   const scheduler = createCueScheduler(dependencies);
   const syncAlerts = createAlertSync(dependencies, () =>
     getBlockAlertsStatus(store.getState()) === 'on' ? getRun() : null,
+  );
+  const { cancelTask, deferTask } = createTaskDeferrer(
+    clock,
+    lifecycle.isForeground,
   );
   let unsubscribers: Unsubscribe[] = [];
   let isScreenKeptAwake = false;
@@ -69,7 +74,7 @@ export function createCues(dependencies: CueDependencies): Cues {
     notifications.setShownInForeground(
       isRunActive(run) && !isNowPlayingVisible,
     );
-    void syncAlerts();
+    deferTask(() => void syncAlerts());
   }
 
   /** Reads the permission, which the Settings app can change, and dismisses the delivered alerts. */
@@ -120,6 +125,7 @@ export function createCues(dependencies: CueDependencies): Cues {
     },
     stop() {
       unsubscribers.forEach(unsubscribe => unsubscribe());
+      cancelTask();
       scheduler.stop();
       setScreenKeptAwake(false);
     },

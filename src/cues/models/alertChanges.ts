@@ -52,9 +52,8 @@ function isAboutToBeDelivered(
     : run.status === 'playing' && id === getCurrentSegment(run, nowMs).id;
 }
 
-const isSameAlert = (first: BlockAlert, second: BlockAlert): boolean =>
-  first.id === second.id &&
-  first.title === second.title &&
+const isSameAlert = (first: BlockAlert, second?: BlockAlert): boolean =>
+  first.title === second?.title &&
   first.body === second.body &&
   Math.abs(first.dueAtMs - second.dueAtMs) <= TIME_TOLERANCE_MS;
 
@@ -72,18 +71,19 @@ export function getAlertChanges(
     nowMs,
     MAX_PENDING_NOTIFICATION_COUNT - imminent.length,
   );
+  const expectedById = new Map(expected.map(alert => [alert.id, alert]));
   const kept = scheduled.filter(
     alert =>
       imminent.includes(alert) ||
-      expected.some(other => isSameAlert(alert, other)),
+      isSameAlert(alert, expectedById.get(alert.id)),
   );
+  const keptIds = new Set(kept.map(({ id }) => id));
   return {
     kept,
-    removed: scheduled.filter(alert => !kept.includes(alert)),
+    removed: scheduled.filter(({ id }) => !keptIds.has(id)),
     added: expected.filter(
-      alert =>
-        alert.dueAtMs - nowMs >= MIN_LEAD_TIME_MS &&
-        !kept.some(({ id }) => id === alert.id),
+      ({ dueAtMs, id }) =>
+        dueAtMs - nowMs >= MIN_LEAD_TIME_MS && !keptIds.has(id),
     ),
   };
 }

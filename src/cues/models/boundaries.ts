@@ -17,8 +17,11 @@ import {
   type Segment,
 } from './segment';
 
+/** What identifies a segment. */
+type SegmentStart = Pick<Segment, 'blockIndex' | 'interval'>;
+
 /** A change that comes by itself, and the segment that starts with it. */
-interface Boundary extends Segment {
+interface BoundaryTime extends SegmentStart {
   /** Playing time until the boundary. */
   remainingSec: number;
   /** A timer ends the segment before it, and not the end of a track. */
@@ -55,16 +58,33 @@ function getInterval(timer: BlockTimer, elapsedSec: number): IntervalProgress {
   return getIntervalProgress(timer, elapsedSec, timer.targetSec);
 }
 
-function getSegment(
+function getPhaseStart(
   run: RunState,
   blockIndex: number,
-  phaseIndex = 0,
-): Segment {
-  const block = getPlanBlock(run.plan, blockIndex);
+  phaseIndex: number,
+): SegmentStart {
   const timer = getBlockTimer(run, blockIndex);
-  if (!timer) return createBlockSegment(block, blockIndex);
-  const interval = getInterval(timer, getPhaseStartSec(timer, phaseIndex));
-  return createIntervalSegment(block, blockIndex, interval);
+  const interval =
+    timer && getInterval(timer, getPhaseStartSec(timer, phaseIndex));
+  return { blockIndex, interval };
+}
+
+function getStartAfterBlock(run: RunState, blockIndex: number): SegmentStart {
+  for (let index = blockIndex + 1; index < run.schedule.length; index += 1)
+    if (getBlockEntries(run, index).length > 0)
+      return getPhaseStart(run, index, 0);
+  return { blockIndex: null, interval: null };
+}
+
+function getSegment(
+  { plan }: RunState,
+  { blockIndex, interval }: SegmentStart,
+): Segment {
+  if (blockIndex === null) return createEndSegment(plan.sessionName);
+  const block = getPlanBlock(plan, blockIndex);
+  return interval
+    ? createIntervalSegment(block, blockIndex, interval)
+    : createBlockSegment(block, blockIndex);
 }
 
 /** The first segment of the next block that has something to play, or else the end. */
@@ -72,12 +92,7 @@ export function getSegmentAfterBlock(
   run: RunState,
   blockIndex: number,
 ): Segment {
-  const nextIndex = run.schedule.findIndex(
-    (entries, index) => index > blockIndex && entries.length > 0,
-  );
-  return nextIndex < 0
-    ? createEndSegment(run.plan.sessionName)
-    : getSegment(run, nextIndex);
+  return getSegment(run, getStartAfterBlock(run, blockIndex));
 }
 
 export function getCurrentSegment(
@@ -96,7 +111,7 @@ export function getCurrentSegment(
       ? getPhaseStartSec(timer, phaseIndex)
       : run.visit.carriedSec;
   return {
-    ...getSegment(run, blockIndex, phaseIndex),
+    ...getSegment(run, getPhaseStart(run, blockIndex, phaseIndex)),
     phaseIndex,
     elapsedSec: blockElapsedSec - startSec,
   };
@@ -108,14 +123,14 @@ function listPhaseBoundaries(
   blockIndex: number,
   elapsedSec: number,
   maxCount: number,
-): Boundary[] {
+): BoundaryTime[] {
   const timer = getBlockTimer(run, blockIndex);
   if (!timer) return [];
   const firstIndex = getPhaseIndex(getInterval(timer, elapsedSec)) + 1;
   const lastIndex = getPhaseIndex(getInterval(timer, timer.targetSec));
   const length = Math.min(maxCount, lastIndex - firstIndex + 1);
   return Array.from({ length }, (_, offset) => ({
-    ...getSegment(run, blockIndex, firstIndex + offset),
+    ...getPhaseStart(run, blockIndex, firstIndex + offset),
     remainingSec: getPhaseStartSec(timer, firstIndex + offset) - elapsedSec,
     isExact: true,
   }));
@@ -133,14 +148,14 @@ function hasUnknownLength(run: RunState, blockIndex: number): boolean {
  * The next `maxCount` boundaries that the run reaches without the user, in
  * order. The list stops at the start of an open-ended block.
  */
-export function listBoundaries(
+export function listBoundaryTimes(
   run: RunState,
   nowMs: number,
   maxCount: number,
-): Boundary[] {
+): BoundaryTime[] {
   if (!isRunActive(run)) return [];
   const unobservedSec = getUnobservedSec(run, nowMs);
-  const boundaries: Boundary[] = [];
+  const boundaries: BoundaryTime[] = [];
   let blockElapsedSec = getBlockElapsedSec(run) + unobservedSec;
   let untilBlockSec = 0;
 
@@ -162,10 +177,22 @@ export function listBoundaries(
     blockElapsedSec = 0;
     untilBlockSec = remainingSec - unobservedSec;
     boundaries.push({
-      ...getSegmentAfterBlock(run, blockIndex),
+      ...getStartAfterBlock(run, blockIndex),
       remainingSec: untilBlockSec,
       isExact,
     });
   }
   return boundaries.slice(0, maxCount);
+}
+
+/** `listBoundaryTimes`, each with the texts of its segment. */
+export function listBoundaries(
+  run: RunState,
+  nowMs: number,
+  maxCount: number,
+): (BoundaryTime & Segment)[] {
+  return listBoundaryTimes(run, nowMs, maxCount).map(boundary => ({
+    ...boundary,
+    ...getSegment(run, boundary),
+  }));
 }

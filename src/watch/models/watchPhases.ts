@@ -1,7 +1,7 @@
 import { getProgressWidth } from '../../components/profileBars';
 import {
   getCurrentSegment,
-  listBoundaries,
+  listBoundaryTimes,
 } from '../../cues/models/boundaries';
 import { truncateText } from '../../formatting/truncateText';
 import { findPlayableBlockIndex } from '../../playback/models/blockNeighbors';
@@ -52,7 +52,11 @@ function listTimeRanges(run: RunState, progress: RunProgress): TimeRange[] {
     endSec: null,
   };
   const ranges: TimeRange[] = [];
-  for (const boundary of listBoundaries(run, observedAtMs, MAX_PHASE_COUNT)) {
+  for (const boundary of listBoundaryTimes(
+    run,
+    observedAtMs,
+    MAX_PHASE_COUNT,
+  )) {
     const { blockIndex, interval } = boundary;
     const startSec = elapsedSec + boundary.remainingSec;
     ranges.push({ ...range, endSec: startSec });
