@@ -1,5 +1,4 @@
-import { useCallback, useLayoutEffect, useRef } from 'react';
-
+import { useStableCallback } from '../../components/useStableCallback';
 import { useTrackMenu } from '../../hiddenTracks/hooks/useTrackMenu';
 import { canReplaceEntry } from '../models/planning/replaceEntry';
 import type { RunDraft, RunEntry } from '../models/planning/runDraft';
@@ -22,24 +21,18 @@ export function useEntryMenu(
   onSwap: (entry: RunEntry) => unknown,
 ): (entry: RunEntry) => void {
   const { showTrackMenu } = useTrackMenu();
-  const latestRef = useRef({ draft, onSwap });
-  useLayoutEffect(() => {
-    latestRef.current = { draft, onSwap };
-  });
+  // The menu stays open across renders, and Swap must act on the latest draft.
+  const swapEntry = useStableCallback(onSwap);
 
-  return useCallback(
-    entry => {
-      const latestDraft = latestRef.current.draft;
-      if (!latestDraft) return;
-      showTrackMenu(entry.track, [
-        {
-          icon: 'swap-horizontal',
-          label: 'Swap',
-          disabledReason: getSwapRefusal(latestDraft, entry),
-          onPress: () => latestRef.current.onSwap(entry),
-        },
-      ]);
-    },
-    [showTrackMenu],
-  );
+  return useStableCallback(entry => {
+    if (!draft) return;
+    showTrackMenu(entry.track, [
+      {
+        icon: 'swap-horizontal',
+        label: 'Swap',
+        disabledReason: getSwapRefusal(draft, entry),
+        onPress: () => swapEntry(entry),
+      },
+    ]);
+  });
 }
