@@ -1,12 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../../constants/theme';
 
+interface ShelfProps {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}
+
 /** A row above a list that scrolls sideways, from edge to edge of the screen. */
-export function Shelf({ children }: { children: ReactNode }): ReactElement {
+export function Shelf({ children, ref }: ShelfProps): ReactElement {
   return (
     <ScrollView
+      ref={ref}
       contentContainerStyle={styles.content}
       horizontal
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { PressableSurface } from '../../../components/PressableSurface';
@@ -20,13 +20,20 @@ export const TopGroups = memo(function TopGroups({
   groups,
   onOpen,
 }: TopGroupsProps): ReactElement | null {
+  const shelfRef = useRef<ScrollView>(null);
+  const bestMatchId = groups[0]?.id;
+  // A new best match starts the row at its left end again.
+  useEffect(() => {
+    shelfRef.current?.scrollTo({ x: 0, animated: false });
+  }, [bestMatchId]);
+
   if (groups.length === 0) return null;
   return (
-    // A new best match starts the row at its left end again.
-    <Shelf key={groups[0]?.id}>
-      {groups.map(group => (
+    <Shelf ref={shelfRef}>
+      {groups.map((group, index) => (
         <PressableSurface
-          key={group.id}
+          // By index, so that a keystroke reuses the views of the previous matches.
+          key={index}
           aria-label={describeGroup(group)}
           onPress={() => onOpen(group)}
           style={styles.card}
