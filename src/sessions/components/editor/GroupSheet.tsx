@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AlertText } from '../../../components/AlertText';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { DeferredMount } from '../../../components/DeferredMount';
 import { Icon } from '../../../components/Icon';
 import { PressableSurface } from '../../../components/PressableSurface';
 import { Sheet } from '../../../components/Sheet';
@@ -29,6 +30,8 @@ import { CountStepper } from '../stepper/CountStepper';
 
 /** With more, the group itself could start below the fold. */
 const MAX_PRECEDING_BLOCK_COUNT = 2;
+/** These options fill the tallest sheet. The later ones mount in a background render. */
+const FIRST_BATCH_SIZE = 12;
 
 interface BlockOptionProps {
   block: Block;
@@ -96,6 +99,7 @@ export function GroupSheet({
   const visibleCandidates = candidates.slice(
     Math.max(0, firstIndex - MAX_PRECEDING_BLOCK_COUNT),
   );
+  const laterCandidates = visibleCandidates.slice(FIRST_BATCH_SIZE);
   const groupBlocks = listGroupBlocks(session.blocks, group);
   const hasOneBlock = groupBlocks.length === 1;
   const structure = { blocks: groupBlocks, repeatGroups: [group] };
@@ -104,6 +108,17 @@ export function GroupSheet({
     onSave(group);
     onClose();
   }
+
+  const renderOption = (block: Block): ReactElement => (
+    <BlockOption
+      key={block.id}
+      block={block}
+      isChecked={group.blockIds.includes(block.id)}
+      onPress={() =>
+        setDraftGroup(toggleGroupBlock(draftGroup, candidates, block.id))
+      }
+    />
+  );
 
   return (
     <Sheet
@@ -159,16 +174,10 @@ export function GroupSheet({
             value={group.skipsLastBlock}
           />
         </View>
-        {visibleCandidates.map(block => (
-          <BlockOption
-            key={block.id}
-            block={block}
-            isChecked={group.blockIds.includes(block.id)}
-            onPress={() =>
-              setDraftGroup(toggleGroupBlock(draftGroup, candidates, block.id))
-            }
-          />
-        ))}
+        {visibleCandidates.slice(0, FIRST_BATCH_SIZE).map(renderOption)}
+        {laterCandidates.length > 0 && (
+          <DeferredMount>{laterCandidates.map(renderOption)}</DeferredMount>
+        )}
       </View>
     </Sheet>
   );
