@@ -41,6 +41,8 @@ const commonConfig = {
 module.exports = {
   // For a test that hangs. One that misses an element fails after `asyncUtilTimeout`.
   testTimeout: 60_000,
+  maxWorkers: '100%',
+  testSequencer: '<rootDir>/dev/testing/warmCacheSequencer.js',
   projects: [
     {
       ...commonConfig,
