@@ -1,7 +1,11 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { getDevelopmentPorts } from './dev/scripts/developmentPorts';
 import { findChromium } from './e2e/findChromium';
+
+/** One Metro process serves the bundle to all workers. */
+const MAX_WORKER_COUNT = 4;
 
 const { previewPort } = getDevelopmentPorts(process.env);
 const baseURL = `http://127.0.0.1:${previewPort}`;
@@ -14,7 +18,7 @@ export default defineConfig({
   globalSetup: './e2e/buildBundle.ts',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  workers: 2,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 240_000,
   expect: { timeout: 30_000 },
   use: {
@@ -28,7 +32,7 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e/flows' },
+    { name: 'e2e', testDir: 'e2e/flows', fullyParallel: true },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

@@ -12,6 +12,7 @@ import type { Preview } from '../dev/preview/preview';
 import type { PreviewSettings } from '../dev/preview/previewSettings';
 import type { Scenario } from '../dev/preview/scenario';
 import { collectConsoleProblems } from './consoleProblems';
+import { disableReactTracing } from './disableReactTracing';
 import { spaceOutClicks } from './spaceOutClicks';
 import { waitForStableLayout } from './waitForStableLayout';
 
@@ -143,6 +144,7 @@ class PreviewDriver {
 /** Adds the `preview` fixture, which also fails a test on a console warning or error. */
 export const test = baseTest.extend<{ preview: PreviewDriver }>({
   preview: async ({ hasTouch, page }, runTest) => {
+    await page.addInitScript(disableReactTracing);
     if (!hasTouch) await page.addInitScript(spaceOutClicks);
     const consoleProblems = collectConsoleProblems(page);
     // Metro's sockets stay unconnected, so that an edit cannot reload the page.

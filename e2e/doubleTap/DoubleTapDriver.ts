@@ -3,16 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { expect } from '../preview';
 import type { Control, Point } from './pageControls';
+import { readStableState, type AppState } from './readStableState';
 
 /** A control's whole name, or a pattern for it. */
 export type ControlName = string | RegExp;
-
-/** What a stray tap could delete, start or advance. */
-interface AppState {
-  controls: Control[];
-  headings: string[];
-  player: string;
-}
 
 const CLOSE_CONTROL_NAME = /^(Dismiss|Back|Close.*|Discard.*|Minimize)$/;
 /** A screen with changes takes two taps to close. */
@@ -23,10 +17,13 @@ export function matchesName({ name }: Control, pattern: ControlName): boolean {
   return typeof pattern === 'string' ? name === pattern : pattern.test(name);
 }
 
+const findControlIndex = (state: AppState, pattern: ControlName): number =>
+  state.controls.findIndex(control => matchesName(control, pattern));
+
 /** Opens one screen or sheet, and double-taps its controls. */
 export class DoubleTapDriver {
   /** The state at launch, and after each step of `path`. */
-  private readonly pathStates: AppState[] = [];
+  private pathStates: AppState[] = [];
 
   constructor(
     private readonly page: Page,
@@ -38,68 +35,76 @@ export class DoubleTapDriver {
   /** Launches the app, follows `path`, and returns the controls at its end. */
   async launch(): Promise<Control[]> {
     await this.launchApp();
-    await this.followPath(0);
-    return this.pathStates[this.path.length].controls;
+    this.pathStates = [];
+    for (const name of this.path) {
+      await this.tapControl(
+        findControlIndex(await this.recordState(name), name),
+      );
+    }
+    return (await this.recordState(/./)).controls;
   }
 
   /** Expects that a double tap on the control ends in the state of a single tap. */
   async checkControl(index: number): Promise<void> {
-    await this.returnToPathEnd();
+    if (!(await this.returnToPathEnd())) await this.launch();
     const point = await this.tapControl(index);
-    const singleTapState = await this.readStableState();
+    const singleTapState = await this.readState();
     // The click count dates this tap 200 ms after the first (`spaceOutClicks`).
     await this.page.mouse.move(point.x, point.y);
     await this.page.mouse.down({ clickCount: 2 });
     await this.page.mouse.up({ clickCount: 2 });
-    const doubleTapState = await this.readStableState();
+    const doubleTapState = await this.readState();
     if (isDeepStrictEqual(doubleTapState, singleTapState)) return;
 
     // The difference can also be a slow result of the first tap.
     await this.launch();
     await this.tapControl(index);
     await expect
-      .poll(() => this.readStableState(), POLL_OPTIONS)
+      .poll(() => this.readState(), POLL_OPTIONS)
       .toEqual(doubleTapState);
   }
 
-  private async followPath(startIndex: number): Promise<void> {
-    for (let index = startIndex; index < this.path.length; index += 1) {
-      await this.tapControl(await this.waitForControl(index));
-    }
-    await this.waitForControl(this.path.length);
-  }
-
-  /** Records the state before a step, and returns the index of that step's control. */
-  private async waitForControl(stepIndex: number): Promise<number> {
-    const pattern = this.path[stepIndex] ?? /./;
-    let controlIndex = -1;
+  /** Waits for a state that differs from the last one of `pathStates` and has the control `name`. */
+  private async recordState(name: ControlName): Promise<AppState> {
+    let state!: AppState;
     await expect(async () => {
-      const state = await this.readStableState();
-      this.pathStates[stepIndex] = state;
-      controlIndex = state.controls.findIndex(it => matchesName(it, pattern));
-      expect(controlIndex, `index of ${pattern}`).not.toBe(-1);
+      state = await this.readState();
+      expect(state).not.toEqual(this.pathStates.at(-1));
+      expect(findControlIndex(state, name), `index of ${name}`).not.toBe(-1);
     }).toPass(POLL_OPTIONS);
-    return controlIndex;
+    this.pathStates.push(state);
+    return state;
   }
 
-  /** Closes what the last tap opened, or opens what it closed. A launch is slower. */
-  private async returnToPathEnd(): Promise<void> {
-    const [endState, previousState] = this.pathStates.toReversed();
-    for (let closeCount = 0; closeCount <= MAX_CLOSE_COUNT; closeCount += 1) {
-      const state = await this.readStableState();
-      if (isDeepStrictEqual(state, endState)) return;
-      if (isDeepStrictEqual(state, previousState)) {
-        await this.followPath(this.path.length - 1);
-        if (isDeepStrictEqual(this.pathStates.at(-1), endState)) return;
-        break;
-      }
+  /**
+   * Closes views until one of `pathStates` shows, and follows `path` from
+   * there, which is faster than a launch. Returns whether it reached the end.
+   */
+  private async returnToPathEnd(): Promise<boolean> {
+    for (let closeCount = 0; ; closeCount += 1) {
+      const state = await this.readState();
+      const stepIndex = this.pathStates.findLastIndex(pathState =>
+        isDeepStrictEqual(pathState, state),
+      );
+      if (stepIndex !== -1) return this.repeatSteps(stepIndex);
       const closeIndex = state.controls.findLastIndex(control =>
         matchesName(control, CLOSE_CONTROL_NAME),
       );
-      if (closeIndex === -1 || closeCount === MAX_CLOSE_COUNT) break;
+      if (closeIndex === -1 || closeCount === MAX_CLOSE_COUNT) return false;
       await this.tapControl(closeIndex);
     }
-    await this.launch();
+  }
+
+  /** Returns false once a step does not lead to its state in `pathStates`. */
+  private async repeatSteps(startIndex: number): Promise<boolean> {
+    for (let index = startIndex; index < this.path.length; index += 1) {
+      await this.tapControl(
+        findControlIndex(this.pathStates[index], this.path[index]),
+      );
+      const state = await this.readState();
+      if (!isDeepStrictEqual(state, this.pathStates[index + 1])) return false;
+    }
+    return true;
   }
 
   private async tapControl(index: number): Promise<Point> {
@@ -113,33 +118,7 @@ export class DoubleTapDriver {
     return point;
   }
 
-  /** Resolves once the app accepts taps, nothing is loading, and the state has lasted for two frames. */
-  private readStableState(): Promise<AppState> {
-    return this.page.evaluate(async () => {
-      const { music, store } = window.splitbeatPreview!;
-      const readState = () => ({
-        controls: window.pageControls.listControls(),
-        headings: [...document.querySelectorAll('[role=heading]')]
-          .filter(heading => !heading.closest('[aria-hidden=true]'))
-          .map(heading => heading.textContent),
-        player: `${music.getStatus()} ${music.getCurrentTrack()?.id}`,
-      });
-      const loadingSelector =
-        '[aria-busy=true], [role=progressbar]:not([aria-valuenow])';
-
-      let previousJson = '';
-      for (let stableCount = 0; stableCount < 2;) {
-        await store.getState().appProcess?.waitForWrites();
-        await new Promise(requestAnimationFrame);
-        const json = JSON.stringify(readState());
-        const isStable =
-          json === previousJson &&
-          window.pageControls.isInteractive() &&
-          !document.querySelector(loadingSelector);
-        stableCount = isStable ? stableCount + 1 : 0;
-        previousJson = json;
-      }
-      return readState();
-    });
+  private readState(): Promise<AppState> {
+    return this.page.evaluate(readStableState);
   }
 }

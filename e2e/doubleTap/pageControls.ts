@@ -44,6 +44,14 @@ export function installPageControls(): void {
     return y === undefined ? null : { x, y };
   }
 
+  function scrollIntoView(element: HTMLElement): void {
+    element.scrollIntoView({ block: 'center' });
+    // That also scrolls a clipped view, which jumps back once a closing sheet is removed.
+    for (let view = element.parentElement; view; view = view.parentElement) {
+      if (getComputedStyle(view).overflow === 'hidden') view.scrollTop = 0;
+    }
+  }
+
   window.pageControls = {
     listControls: () =>
       listElements().map(element => ({
@@ -58,7 +66,7 @@ export function installPageControls(): void {
     revealControl(index) {
       const element = listElements()[index];
       if (!element) return null;
-      if (!findHitPoint(element)) element.scrollIntoView({ block: 'center' });
+      if (!findHitPoint(element)) scrollIntoView(element);
       return findHitPoint(element);
     },
   };

@@ -28,8 +28,6 @@ const test = previewTest.extend<object, { sharedPage: Page }>({
   page: ({ sharedPage }, runTest) => runTest(sharedPage),
 });
 
-test.describe.configure({ mode: 'parallel' });
-
 for (const size of PHONE_SIZES) {
   for (const [view, path] of Object.entries(pathsByView)) {
     test(`a double tap acts once in ${view} at ${size.width}x${size.height}`, async ({
