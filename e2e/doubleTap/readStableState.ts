@@ -9,7 +9,7 @@ export interface AppState {
 
 /**
  * Runs in the browser. Resolves once the app accepts taps, nothing is loading,
- * and the state and the layout have lasted for two frames.
+ * and the state has lasted for two frames.
  */
 export async function readStableState(): Promise<AppState> {
   const { music, store } = window.splitbeatPreview!;
@@ -30,10 +30,7 @@ export async function readStableState(): Promise<AppState> {
   for (let stableCount = 0; stableCount < 2;) {
     await store.getState().appProcess?.waitForWrites();
     await new Promise(requestAnimationFrame);
-    const json = JSON.stringify([
-      readState(),
-      window.pageControls.listBounds(),
-    ]);
+    const json = JSON.stringify(readState());
     const isStable =
       json === previousJson &&
       window.pageControls.isInteractive() &&
