@@ -32,6 +32,10 @@ const scrollTo = (page: Page, text: string) =>
 const serveRecords = (page: Page) =>
   page.route(/\/backups\/[0-9a-f]{64}$/, route =>
     route.fulfill({
+      headers: {
+        'Access-Control-Expose-Headers': 'Deletion-Count',
+        'Deletion-Count': '0',
+      },
       json: route.request().method() === 'PUT' ? records[0] : records,
     }),
   );
