@@ -1,7 +1,6 @@
 import type { RunState } from '../playback/models/runState';
 import { createCoalescedTask } from '../utils/coalescedTask';
 import { getErrorMessage } from '../utils/getErrorMessage';
-import { createTaskQueue } from '../utils/taskQueue';
 import type { CueDependencies } from './cueDependencies';
 import {
   getAlertChanges,
@@ -52,7 +51,7 @@ export function createAlertSync(
     await backgroundTasks.runTask('Block alerts', () => applyChanges(changes));
   }
 
-  const requestSync = createCoalescedTask(createTaskQueue(), async () => {
+  const requestSync = createCoalescedTask(async () => {
     try {
       await syncAlerts();
       hasFailed = false;

@@ -84,7 +84,7 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
   // Starts run one at a time, so a second one finds the first run active.
   const enqueueStart = createTaskQueue();
   let controller: RunController | null = null;
-  let subscriptions: Unsubscribe[] = [];
+  let unsubscribers: Unsubscribe[] = [];
 
   function getActiveRun(): RunState | null {
     const { run } = store.getState();
@@ -192,7 +192,7 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
     start() {
       const run = getActiveRun();
       if (run) attachController(run);
-      subscriptions = [
+      unsubscribers = [
         lifecycle.subscribe(() => void saveLatestRun()),
         dependencies.hiddenTracks.store.subscribe(({ identities }) => {
           void controller?.sendCommand({
@@ -203,7 +203,7 @@ export function createPlayback(dependencies: PlaybackDependencies): Playback {
       ];
     },
     stop() {
-      subscriptions.forEach(unsubscribe => unsubscribe());
+      unsubscribers.forEach(unsubscribe => unsubscribe());
       detachController();
     },
     startSession: (sessionId, options) =>

@@ -9,7 +9,6 @@ import {
 import type { CancelTimeout } from '../utils/clock';
 import { createCoalescedTask } from '../utils/coalescedTask';
 import { getErrorMessage } from '../utils/getErrorMessage';
-import { createTaskQueue } from '../utils/taskQueue';
 import { END_GRACE_SEC } from './models/applyObservation';
 import { FADE_SEC } from './models/planning/blockTiming';
 import { getPlayerEffect, type PlayerEffect } from './models/playerEffect';
@@ -167,7 +166,7 @@ export function createRunController(
     waitingEvents.splice(0).forEach(dispatchEvent => dispatchEvent());
   }
 
-  const reconcile = createCoalescedTask(createTaskQueue(), async () => {
+  const reconcile = createCoalescedTask(async () => {
     await observeAndDispatch();
     if (getNextEffect()) {
       // Without music playing, as during a load, iOS can suspend the app within seconds.
@@ -207,7 +206,7 @@ export function createRunController(
       void sendEvent(() => ({ type: 'subscriptionLost' }));
   }
 
-  const unsubscribes = [
+  const unsubscribers = [
     music.subscribe(requestReconcile),
     musicAccess.store.subscribe(checkSubscription),
     network.subscribe(requestReconcile),
@@ -239,7 +238,7 @@ export function createRunController(
     dispose() {
       isDisposed = true;
       cancelPoll?.();
-      unsubscribes.forEach(unsubscribe => unsubscribe());
+      unsubscribers.forEach(unsubscribe => unsubscribe());
     },
   };
 }

@@ -23,6 +23,9 @@ export type AuthorizationStatus = 'notDetermined' | 'authorized' | 'denied';
 
 export type SubscriptionStatus = 'active' | 'inactive' | 'unknown';
 
+/** After this much of a track, "previous" restarts it, in the app and in the system's controls. */
+export const RESTART_THRESHOLD_SEC = 3;
+
 export interface QueueEntry {
   /** Unique within a queue, also when a track repeats. */
   key: string;

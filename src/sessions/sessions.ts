@@ -6,7 +6,6 @@ import type { ModuleDependencies } from '../moduleDependencies';
 import { createCoalescedTask } from '../utils/coalescedTask';
 import type { UnreadableRecordHandler } from '../storage/readRecords';
 import type { Unsubscribe } from '../utils/emitter';
-import { createTaskQueue } from '../utils/taskQueue';
 import { selectLibrarySnapshot } from './librarySnapshot';
 import { replaceLibraryIds } from './models/libraryIds';
 import type { Session } from './models/session';
@@ -81,7 +80,7 @@ export function createSessions(
     createSessionPersistence(dependencies, store, createSummary);
   let persistence = createPersistence();
 
-  const requestRefresh = createCoalescedTask(createTaskQueue(), async () => {
+  const requestRefresh = createCoalescedTask(async () => {
     const isStarted = unsubscribers.length > 0;
     if (isStarted && library.store.getState().isCacheLoaded) {
       await refreshSummaries(store, persistence, createSummary);

@@ -1,6 +1,4 @@
-export type EnqueueTask = <Result>(
-  task: () => Promise<Result>,
-) => Promise<Result>;
+type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in order. A rejection reaches only its own caller. */
 export function createTaskQueue(): EnqueueTask {

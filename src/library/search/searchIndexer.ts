@@ -3,7 +3,6 @@ import type { Track } from '../../services/musicProvider';
 import { createCoalescedTask } from '../../utils/coalescedTask';
 import type { Unsubscribe } from '../../utils/emitter';
 import { getErrorMessage } from '../../utils/getErrorMessage';
-import { createTaskQueue } from '../../utils/taskQueue';
 import { runInSlices, type SlicedTask } from '../../utils/timeSlices';
 import type { LibraryStore } from '../libraryStore';
 import type { SyncProgress } from '../librarySync';
@@ -119,7 +118,7 @@ export function startSearchIndexer(
     else await buildTrackIndex(tracks, fingerprint);
   }
 
-  const requestUpdate = createCoalescedTask(createTaskQueue(), async () => {
+  const requestUpdate = createCoalescedTask(async () => {
     if (isStopped) return;
     const { hasSynced } = store.getState();
     store.setState({ isIndexing: true });

@@ -1,3 +1,4 @@
+import { RESTART_THRESHOLD_SEC } from '../../services/musicProvider';
 import {
   correctCursorTime,
   listEarlierEntries,
@@ -25,8 +26,6 @@ import {
 } from './runTransitions';
 import { applyStopChoice, getDefaultStopChoice } from './unobservedStop';
 
-/** Within a track's first seconds, "previous" returns to the track before it. */
-const RESTART_THRESHOLD_SEC = 3;
 const ADDED_TIME_SEC = 60;
 
 function applyPrevious(run: RunState): RunState {

@@ -140,7 +140,7 @@ function applyPosition(
 }
 
 /** The system's "previous" control moved the player to `entry`. The run never goes back out of its block. */
-function followPrevious(
+function applySystemPrevious(
   run: RunState,
   entry: RunEntry,
   snapshot: EntrySnapshot,
@@ -157,7 +157,7 @@ function followPrevious(
   return isInBlock ? applyPosition(moved, snapshot, observation.nowMs) : moved;
 }
 
-function followEntrySnapshot(
+function applyEntrySnapshot(
   previousRun: RunState,
   queue: PlayerQueue,
   snapshot: EntrySnapshot,
@@ -179,7 +179,7 @@ function followEntrySnapshot(
     queue: { ...queue, currentIndex, isPlaying, isEditRefused },
   };
   if (currentIndex < queue.currentIndex)
-    return followPrevious(run, entry, snapshot, observation);
+    return applySystemPrevious(run, entry, snapshot, observation);
 
   const passed = applyPassedEntries(run, queue, observation);
   if (!isRunActive(passed) || passed.pauseReason === 'offline') return passed;
@@ -216,7 +216,7 @@ export function applyObservation(
   const { nowMs, snapshot } = observation;
   if (!queue) return awaitConnection(previousRun, observation);
   if (snapshot.kind === 'atEntry')
-    return followEntrySnapshot(previousRun, queue, snapshot, observation);
+    return applyEntrySnapshot(previousRun, queue, snapshot, observation);
 
   const run = { ...previousRun, queue: null };
   switch (snapshot.kind) {

@@ -1,9 +1,8 @@
 import { createCoalescedTask } from '../coalescedTask';
-import { createTaskQueue } from '../taskQueue';
 
 test('calls that precede a run share it', async () => {
   const task = jest.fn(async () => {});
-  const requestRun = createCoalescedTask(createTaskQueue(), task);
+  const requestRun = createCoalescedTask(task);
 
   await Promise.all([requestRun(), requestRun(), requestRun()]);
 
@@ -15,7 +14,7 @@ test('a call during a run queues another run', async () => {
   const task = jest.fn(async () => {
     secondRun ??= requestRun();
   });
-  const requestRun = createCoalescedTask(createTaskQueue(), task);
+  const requestRun = createCoalescedTask(task);
 
   await requestRun();
   await secondRun;

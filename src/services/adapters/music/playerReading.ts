@@ -1,5 +1,5 @@
 import type { NativePlayerState } from '../../../../modules/splitbeat-music';
-import type { QueueEntry } from '../../musicProvider';
+import { RESTART_THRESHOLD_SEC, type QueueEntry } from '../../musicProvider';
 import { alignEntries } from './queueAlignment';
 import {
   getElapsedSec,
@@ -7,9 +7,6 @@ import {
   sumUnplayedSec,
   type TrackedQueue,
 } from './trackedQueue';
-
-/** After this position, the system's "previous" control restarts the track. */
-const RESTART_THRESHOLD_SEC = 3;
 
 /** The player's state in terms of the entries that the app queued. */
 export interface PlayerReading extends NativePlayerState {
