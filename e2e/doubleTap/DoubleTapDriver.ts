@@ -11,6 +11,7 @@ export type ControlName = string | RegExp;
 const CLOSE_CONTROL_NAME = /^(Dismiss|Back|Close.*|Discard.*|Minimize)$/;
 /** A screen with changes takes two taps to close. */
 const MAX_CLOSE_COUNT = 2;
+const MAX_REVEAL_ATTEMPT_COUNT = 100;
 const POLL_OPTIONS = { intervals: [20], timeout: 10_000 };
 
 export function matchesName({ name }: Control, pattern: ControlName): boolean {
@@ -108,14 +109,19 @@ export class DoubleTapDriver {
   }
 
   private async tapControl(index: number): Promise<Point> {
-    const handle = await this.page.waitForFunction(
-      controlIndex => window.pageControls.revealControl(controlIndex),
-      index,
-      { timeout: POLL_OPTIONS.timeout },
-    );
-    const point = (await handle.jsonValue())!;
-    await this.page.mouse.click(point.x, point.y);
-    return point;
+    for (let attempt = 0; attempt < MAX_REVEAL_ATTEMPT_COUNT; attempt += 1) {
+      const point = await this.page.evaluate(
+        controlIndex => window.pageControls.revealControl(controlIndex),
+        index,
+      );
+      if (point) {
+        await this.page.mouse.click(point.x, point.y);
+        return point;
+      }
+      // The layout can still change after a scroll.
+      await this.readState();
+    }
+    throw new Error(`The control at index ${index} is covered or missing`);
   }
 
   private readState(): Promise<AppState> {

@@ -16,7 +16,7 @@ declare global {
       listControls(): Control[];
       /** False while a closing screen still covers the one below it. */
       isInteractive(): boolean;
-      /** Scrolls the control into view, and returns a point at which a tap hits it. */
+      /** Returns a point at which a tap hits the control. Without one, scrolls to it and returns null. */
       revealControl(index: number): Point | null;
     };
   }
@@ -66,8 +66,9 @@ export function installPageControls(): void {
     revealControl(index) {
       const element = listElements()[index];
       if (!element) return null;
-      if (!findHitPoint(element)) scrollIntoView(element);
-      return findHitPoint(element);
+      const point = findHitPoint(element);
+      if (!point) scrollIntoView(element);
+      return point;
     },
   };
 }

@@ -9,7 +9,7 @@ export interface AppState {
 
 /**
  * Runs in the browser. Resolves once the app accepts taps, nothing is loading,
- * and the state has lasted for two frames.
+ * and the state and the layout have lasted for two frames.
  */
 export async function readStableState(): Promise<AppState> {
   const { music, store } = window.splitbeatPreview!;
@@ -20,6 +20,11 @@ export async function readStableState(): Promise<AppState> {
       .map(heading => heading.textContent),
     player: `${music.getStatus()} ${music.getCurrentTrack()?.id}`,
   });
+  // A toast that slides in can cover a control, and moves the end of the content.
+  const readLayout = () =>
+    [...document.querySelectorAll('[role=button], [role=alert]')].map(
+      element => element.getBoundingClientRect().top,
+    );
   const loadingSelector = [
     '[aria-busy=true]',
     '[role=progressbar]:not([aria-valuenow])',
@@ -30,7 +35,7 @@ export async function readStableState(): Promise<AppState> {
   for (let stableCount = 0; stableCount < 2;) {
     await store.getState().appProcess?.waitForWrites();
     await new Promise(requestAnimationFrame);
-    const json = JSON.stringify(readState());
+    const json = JSON.stringify([readState(), readLayout()]);
     const isStable =
       json === previousJson &&
       window.pageControls.isInteractive() &&

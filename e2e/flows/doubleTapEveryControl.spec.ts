@@ -28,6 +28,13 @@ const test = previewTest.extend<object, { sharedPage: Page }>({
   page: ({ sharedPage }, runTest) => runTest(sharedPage),
 });
 
+/** Painting takes a quarter of the CPU time. A transparent page has the same layout and hit testing. */
+const setOpacity = (page: Page, opacity: number) =>
+  page.evaluate(value => (document.body.style.opacity = `${value}`), opacity);
+
+// For the screenshot of a failure.
+test.afterEach(({ page }) => setOpacity(page, 1));
+
 for (const size of PHONE_SIZES) {
   for (const [view, path] of Object.entries(pathsByView)) {
     test(`a double tap acts once in ${view} at ${size.width}x${size.height}`, async ({
@@ -41,6 +48,7 @@ for (const size of PHONE_SIZES) {
       const driver = new DoubleTapDriver(page, launchApp, path);
 
       const controls = await driver.launch();
+      await setOpacity(page, 0);
 
       for (const [index, control] of controls.entries()) {
         if (repeatingControls.some(name => matchesName(control, name)))
