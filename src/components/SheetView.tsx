@@ -167,7 +167,11 @@ export function SheetView({
                   {messageElement}
                   {children}
                 </ScrollView>
-                <LinearGradient colors={fadeColors} style={styles.fade} />
+                <LinearGradient
+                  colors={fadeColors}
+                  locations={[0, 0.65]}
+                  style={styles.fade}
+                />
               </View>
             )}
             {footer && <View style={styles.footer}>{footer}</View>}
