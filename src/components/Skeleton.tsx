@@ -41,6 +41,23 @@ export function SkeletonRow(): ReactElement {
   );
 }
 
+/** The placeholder of a card with `rowCount` rows. */
+export function SkeletonCard({
+  height,
+  rowCount = 1,
+}: {
+  height: number;
+  rowCount?: number;
+}): ReactElement {
+  return (
+    <View style={[styles.card, { height }]}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <SkeletonRow key={index} />
+      ))}
+    </View>
+  );
+}
+
 interface SkeletonGroupProps {
   children: ReactNode;
   /** Read by screen readers, such as "Loading songs". */
@@ -75,6 +92,13 @@ export function SkeletonGroup({
 const styles = StyleSheet.create({
   group: { gap: spacing.cardGap },
   shape: { backgroundColor: colors.glass },
+  card: {
+    backgroundColor: colors.card,
+    borderRadius: radii.card,
+    gap: spacing.cardGap,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.cardPadding,
+  },
   row: { alignItems: 'center', flexDirection: 'row', gap: 12, padding: 2 },
   lines: { flex: 1, gap: 8 },
 });

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import {
+  Skeleton,
+  SkeletonCard,
+  SkeletonGroup,
+} from '../../components/Skeleton';
 import { HISTORY_CARD_HEIGHT } from './HistoryCard';
 import { WEEK_CARD_HEIGHT } from './WeekCard';
 
@@ -16,7 +20,7 @@ export function HistorySkeleton(): ReactElement {
         <Skeleton height={20} width={140} />
       </View>
       {Array.from({ length: CARD_COUNT }, (_, index) => (
-        <Skeleton key={index} height={HISTORY_CARD_HEIGHT} />
+        <SkeletonCard key={index} height={HISTORY_CARD_HEIGHT} />
       ))}
     </SkeletonGroup>
   );

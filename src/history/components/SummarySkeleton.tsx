@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
 import {
   Skeleton,
+  SkeletonCard,
   SkeletonGroup,
-  SkeletonRow,
 } from '../../components/Skeleton';
 import { COVER_SIZE } from './SummaryHeader';
 
@@ -18,16 +17,11 @@ export function SummarySkeleton(): ReactElement {
       </View>
       <Skeleton height={132} />
       <Skeleton height={44} />
-      <Card style={styles.tracks}>
-        <SkeletonRow />
-        <SkeletonRow />
-        <SkeletonRow />
-      </Card>
+      <SkeletonCard height={212} rowCount={3} />
     </SkeletonGroup>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', flexDirection: 'row', gap: 16, padding: 5 },
-  tracks: { gap: 10 },
 });

@@ -7,7 +7,11 @@ import { EmptyState } from '../../components/EmptyState';
 import { FloatingPanel } from '../../components/FloatingPanel';
 import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/ListScreen';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import {
+  Skeleton,
+  SkeletonCard,
+  SkeletonGroup,
+} from '../../components/Skeleton';
 import { colors } from '../../constants/theme';
 import { formatCount } from '../../formatting/formatCount';
 import { MusicAccessBanner } from '../../library/access/MusicAccessBanner';
@@ -55,8 +59,8 @@ function PreviewPlaceholder({
   ) : (
     <SkeletonGroup label="Loading your songs">
       <Skeleton height={126} />
-      <Skeleton height={236} />
-      <Skeleton height={112} />
+      <SkeletonCard height={236} rowCount={3} />
+      <SkeletonCard height={112} />
     </SkeletonGroup>
   );
 }

@@ -3,7 +3,11 @@ import type { ReactElement } from 'react';
 import { DeferredMount } from '../../components/DeferredMount';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import {
+  Skeleton,
+  SkeletonCard,
+  SkeletonGroup,
+} from '../../components/Skeleton';
 import { colors } from '../../constants/theme';
 import { useSession } from '../hooks/useSession';
 import type { Session } from '../models/session';
@@ -27,9 +31,9 @@ function SessionPlaceholder({
       {isLoading ? (
         <SkeletonGroup label="Loading session">
           <Skeleton height={44} radius={12} width="60%" />
-          <Skeleton height={BLOCK_HEIGHT} />
-          <Skeleton height={BLOCK_HEIGHT} />
-          <Skeleton height={BLOCK_HEIGHT} />
+          <SkeletonCard height={BLOCK_HEIGHT} />
+          <SkeletonCard height={BLOCK_HEIGHT} />
+          <SkeletonCard height={BLOCK_HEIGHT} />
         </SkeletonGroup>
       ) : (
         <EmptyState
