@@ -22,7 +22,7 @@ export default function createConfig(): ExpoConfig {
   return {
     name: 'Splitbeat',
     slug: 'splitbeat',
-    version: '1.1.0',
+    version: '1.1.1',
     platforms: ['ios'],
     orientation: 'portrait',
     userInterfaceStyle: 'dark',
