@@ -72,7 +72,8 @@ test('Now Playing in rounds', async ({ page, preview }) => {
 });
 
 test('Now Playing with an interval timer', async ({ page, preview }) => {
-  await startRun(page, preview, 'Lunch Tabata');
+  const tabata = sessions.filter(({ name }) => name === 'Lunch Tabata');
+  await startRun(page, preview, 'Lunch Tabata', tabata);
   await pressButton(page, 'Next: Tabata');
   await preview.advanceClock(66_000);
   await preview.capture('now-playing-work');
