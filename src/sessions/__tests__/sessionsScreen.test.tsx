@@ -191,6 +191,12 @@ describe('search', () => {
     expect(screen.queryByLabelText('Search sessions')).toBeNull();
   });
 
+  test('comes with compact rows that keep the block count', async () => {
+    await renderApp({ sessions: createSessions(names) });
+
+    expect(screen.getAllByText(/^\d+\sblocks? · ≈/)).toHaveLength(names.length);
+  });
+
   test('ignores case, accents, spaces and word order', async () => {
     await renderApp({ sessions: createSessions(names) });
 

@@ -3,7 +3,6 @@ import { normalizeText } from '../../library/search/searchText';
 import type { DateConventions } from '../../services/locale';
 import {
   formatInvalidBlockCount,
-  formatKnownEstimate,
   formatSessionSize,
   type SessionSummary,
 } from './sessionSummary';
@@ -56,8 +55,8 @@ function formatLastRun(day: string | null): string {
 interface SessionDescription {
   sizeText: string;
   statusText: string;
-  /** For example `≈ 48 min` and `Yesterday`. */
-  compactFacts: string[];
+  /** `statusText` for a compact row, for example `Yesterday`. */
+  shortStatusText: string;
   /** For screen readers. */
   label: string;
 }
@@ -78,9 +77,7 @@ export function describeSession(
   return {
     sizeText,
     statusText,
-    compactFacts: problemText
-      ? [problemText]
-      : [formatKnownEstimate(summary) ?? sizeText, lastRunDay ?? 'Not run yet'],
+    shortStatusText: problemText ?? lastRunDay ?? 'Not run yet',
     label: `${name}, ${isPinned ? 'pinned, ' : ''}${sizeText}, ${statusText}`,
   };
 }

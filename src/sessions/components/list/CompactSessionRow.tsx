@@ -24,7 +24,7 @@ export const CompactSessionRow = memo(function CompactSessionRow(
   const { clock } = useServices();
   const conventions = useDateConventions();
   const isLargeText = useIsLargeText();
-  const { label, compactFacts } = describeSession(
+  const { label, shortStatusText, sizeText } = describeSession(
     summary,
     clock.getNowMs(),
     conventions,
@@ -43,17 +43,28 @@ export const CompactSessionRow = memo(function CompactSessionRow(
         )}
         <View style={styles.text}>
           <SessionTitle isCompact summary={summary} />
-          <AppText
-            variant="secondary"
-            color={
-              summary.invalidBlockCount > 0
-                ? colors.warning
-                : colors.secondaryTextOnTint
-            }
-          >
-            {compactFacts.join(isLargeText ? '\n' : ' · ')}
+          <AppText variant="secondary" color={colors.secondaryTextOnTint}>
+            {isLargeText ? sizeText.replace(' · ', '\n') : sizeText}
           </AppText>
-          <EffortProfile height={PROFILE_HEIGHT} segments={summary.segments} />
+          <View style={isLargeText ? styles.stackedStatus : styles.statusLine}>
+            <View style={!isLargeText && styles.profile}>
+              <EffortProfile
+                height={PROFILE_HEIGHT}
+                segments={summary.segments}
+              />
+            </View>
+            <AppText
+              variant="caption"
+              color={
+                summary.invalidBlockCount > 0
+                  ? colors.warning
+                  : colors.secondaryTextOnTint
+              }
+              style={!isLargeText && styles.status}
+            >
+              {shortStatusText}
+            </AppText>
+          </View>
         </View>
       </PressableSurface>
       <SessionControls {...props} isCompact />
@@ -77,4 +88,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1, gap: 3 },
+  statusLine: { alignItems: 'flex-end', flexDirection: 'row', gap: 6 },
+  stackedStatus: { flexDirection: 'column-reverse', gap: 3 },
+  profile: { flex: 1, paddingBottom: 2 },
+  status: { minWidth: 58 },
 });
