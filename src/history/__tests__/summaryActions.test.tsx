@@ -62,6 +62,18 @@ describe('keeping a run', () => {
     ]);
   });
 
+  test('says that it leaves out a block of skipped tracks', async () => {
+    await openSummary(
+      createTestRun([{ plays: ['A'] }, { plays: [createSkippedPlay('B', 9)] }]),
+    );
+
+    await pressButton('Save as session');
+
+    expect(
+      screen.getByText('Saved. 1 block had no song to keep.'),
+    ).toBeOnTheScreen();
+  });
+
   test('says why a run of skipped tracks makes no session', async () => {
     await openSummary(createTestRun([{ plays: [createSkippedPlay('A', 9)] }]));
 

@@ -5,8 +5,24 @@ import { formatCount } from '../../formatting/formatCount';
 import type { RunRecord } from '../models/runRecord';
 import {
   countKeptTracks,
+  countSkippedBlocks,
   createSessionContent,
 } from '../models/sessionFromRun';
+
+function formatResult(
+  omittedTrackCount: number,
+  skippedBlockCount: number,
+): string {
+  const notes = [
+    skippedBlockCount > 0 &&
+      `${formatCount(skippedBlockCount, 'block')} had no song to keep.`,
+    omittedTrackCount > 0 &&
+      `${formatCount(omittedTrackCount, 'song')} couldn’t be included.`,
+  ].filter(Boolean);
+  return notes.length === 0
+    ? 'Saved as a session'
+    : `Saved. ${notes.join(' ')}`;
+}
 
 /** Adds a session of the tracks of `run` and opens it, or says why there is none. */
 export function useSaveAsSession(run: RunRecord): () => Promise<void> {
@@ -45,10 +61,7 @@ export function useSaveAsSession(run: RunRecord): () => Promise<void> {
     navigation.navigate('SessionEditor', { sessionId: session.id });
     toasts.showToast({
       kind: 'success',
-      text:
-        omittedCount === 0
-          ? 'Saved as a session'
-          : `Saved. ${formatCount(omittedCount, 'song')} couldn’t be included.`,
+      text: formatResult(omittedCount, countSkippedBlocks(run)),
     });
   };
 }

@@ -164,6 +164,16 @@ export function countKeptTracks(run: RunRecord): number {
   return listKeptEvents(listVisits(run)).length;
 }
 
+/** The blocks that the run entered, and in which it kept no track. */
+export function countSkippedBlocks(run: RunRecord): number {
+  const visits = listVisits(run).filter(({ block }) => !isOvertimeBlock(block));
+  const isSkipped = (blockId: string): boolean =>
+    listKeptEvents(visits.filter(({ block }) => block.id === blockId))
+      .length === 0;
+  return [...new Set(visits.map(({ block }) => block.id))].filter(isSkipped)
+    .length;
+}
+
 /**
  * Fixed blocks of the tracks that played and were not skipped, or null if the
  * library can play none of them. Rounds become a repeat group again, and
