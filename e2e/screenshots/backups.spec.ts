@@ -109,6 +109,18 @@ test('backups without a working service', async ({ page, preview }) => {
   await preview.capture('backups-off-with-code');
 });
 
+test('a build without a backup service', async ({ page, preview }) => {
+  await preview.open();
+  await preview.evaluate(({ services }) => {
+    services.backupEndpoint = null;
+  });
+  await preview.relaunchApp();
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Backups/);
+  await expect(page.getByText('Backups aren’t available')).toBeVisible();
+  await preview.capture('backups-unavailable');
+});
+
 test('restore from another phone', async ({ page, preview }) => {
   const codeField = page.getByLabel('That phone’s recovery code');
   await serveRecords(page);

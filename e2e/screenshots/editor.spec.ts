@@ -64,6 +64,18 @@ test('session editor', async ({ page, preview }) => {
   await preview.capture('editor-loading');
 });
 
+test('unreadable session', async ({ page, preview }) => {
+  await preview.open({ sessions });
+  await expect(findButton(page, /^Leg Day,.*≈/)).toBeVisible();
+  // The launch reads the session too, and its card opens the editor only until that fails.
+  await preview.configure({ stalledReadKey: 'leg-day' });
+  await preview.relaunchApp();
+  await findButton(page, /^Leg Day,/).click();
+  await preview.configure({ failingReadKey: 'leg-day', stalledReadKey: null });
+  await expect(findButton(page, 'Retry')).toBeVisible();
+  await preview.capture('editor-unreadable');
+});
+
 test('block editor', async ({ page, preview }) => {
   await preview.open({ sessions });
   await findButton(page, /^Tuesday Tempo,/).click();

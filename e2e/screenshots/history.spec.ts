@@ -192,6 +192,12 @@ test('history filters and weeks', async ({ page, preview }) => {
   await preview.capture('history-session-menu');
   await page.getByRole('button', { name: LONG_NAME, exact: true }).click();
   await preview.capture('history-filtered');
+  await page
+    .getByRole('button', { name: `${LONG_NAME},` })
+    .click({ delay: 800 });
+  await pressButton(page, /^Delete$/);
+  await expect(page.getByText('No runs of this session')).toBeVisible();
+  await preview.capture('history-filtered-empty');
 
   await openHistory(page, preview, { runs: [failedRun] });
   await pressButton(page, 'Starred');
